@@ -1,0 +1,30 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const forbidImports = (files, patterns) => ({
+  files,
+  ignores: ['**/__tests__/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const theApp = { group: ['@showroom/app', '**/app/src/**'], message: 'Nothing imports the app.' };
+const theServer = {
+  group: ['@showroom/server', '**/server/src/**'],
+  message: 'Imports point one way: app → domain ← server.',
+};
+const io = { group: ['node:*', 'react', 'react-native'], message: 'The domain is pure: no I/O.' };
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/test-results', '.showroom-*']),
+  { files: ['app/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { ignores: ['app/**'], extends: [typescript.configs.strict] },
+  { files: ['app/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    ignores: ['app/**'],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
+  forbidImports(['app/**'], [theServer]),
+  forbidImports(['server/**'], [theApp]),
+  forbidImports(['domain/**'], [theApp, theServer, io]),
+);
