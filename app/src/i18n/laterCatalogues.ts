@@ -1,0 +1,43 @@
+import { addCatalogues } from '@/i18n';
+import accountAr from './ar/account';
+import cartAr from './ar/cart';
+import checkoutAr from './ar/checkout';
+import manageAr from './ar/manage';
+import ordersAr from './ar/orders';
+import paymentAr from './ar/payment';
+import productAr from './ar/product';
+import staffAr from './ar/staff';
+import accountEn from './en/account';
+import cartEn from './en/cart';
+import checkoutEn from './en/checkout';
+import manageEn from './en/manage';
+import ordersEn from './en/orders';
+import paymentEn from './en/payment';
+import productEn from './en/product';
+import staffEn from './en/staff';
+
+/** Imported by the module that holds the later screens, so the web's first bundle stays small. */
+export const laterCatalogues = {
+  ar: {
+    account: accountAr,
+    cart: cartAr,
+    checkout: checkoutAr,
+    manage: manageAr,
+    orders: ordersAr,
+    payment: paymentAr,
+    product: productAr,
+    staff: staffAr,
+  },
+  en: {
+    account: accountEn,
+    cart: cartEn,
+    checkout: checkoutEn,
+    manage: manageEn,
+    orders: ordersEn,
+    payment: paymentEn,
+    product: productEn,
+    staff: staffEn,
+  },
+};
+
+addCatalogues(laterCatalogues);

@@ -1,0 +1,20 @@
+import type { TextStyle } from 'react-native';
+import { create } from 'zustand';
+import type { Face } from '@/theme';
+import { fetchFontFiles } from './fontFiles';
+
+const useFontsLoaded = create(() => false);
+
+/** Starts loading the fonts. Nothing waits for them: the system face stands in until they come. */
+export function loadFonts(): void {
+  fetchFontFiles().then(
+    () => useFontsLoaded.setState(true),
+    (error: unknown) => console.warn('The fonts did not load', error),
+  );
+}
+
+export function useFace(face: Face): TextStyle {
+  const loaded = useFontsLoaded();
+  if (loaded) return { fontFamily: `shop-${face}` };
+  return { fontWeight: face === 'body' ? '400' : '600' };
+}
