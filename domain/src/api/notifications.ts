@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { ORDER_STEPS } from '../orderSteps';
+import * as field from './fields';
+import { orderStatus } from './orders';
+
+const { id, cents, instant } = field;
+
+export const NOTIFICATION_KINDS = [
+  'order', // The status changed.
+  'order_update', // A step that keeps the status, such as a refund sent.
+  'payment_reminder',
+  'payment_account_changed',
+  'price_drop',
+  'back_in_stock',
+] as const;
+
+export const notification = z.object({
+  id: z.string(),
+  kind: z.enum(NOTIFICATION_KINDS),
+  at: instant,
+  orderId: id.optional(),
+  orderNumber: z.string().optional(),
+  status: orderStatus.optional(),
+  step: z.enum(ORDER_STEPS).optional(),
+  byBuyer: z.boolean().optional().describe('The buyer did it, so it is no news to them'),
+  productId: id.optional(),
+  variantId: id.optional(),
+  nameAr: z.string().optional(),
+  nameEn: z.string().optional(),
+  amountCents: cents.optional().describe("The step's amount, or the new price"),
+});
+export type Notification = z.infer<typeof notification>;
+
+export const LONGEST_WAIT_SECONDS = 25;
+
+/**
+ * GET /notifications, for an account, for order tokens (comma-separated in X-Order-Token), or both.
+ * Given the `version` of its last answer and `wait`, the server holds the request until the first
+ * page differs or the seconds pass.
+ */
+export const notificationsQuery = field.pageQuery.extend({
+  version: z.string().max(64).optional(),
+  wait: field.queryNumber.max(LONGEST_WAIT_SECONDS).default(0),
+});
+
+export const notifications = field.pageOf(notification).extend({ version: z.string() });
+export type Notifications = z.infer<typeof notifications>;

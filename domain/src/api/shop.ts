@@ -1,0 +1,108 @@
+import * as z from 'zod';
+import { WEEKDAYS } from '../hours';
+import { PAYMENT_METHODS } from '../orderSteps';
+import { cleanDigits } from '../typed';
+import * as field from './fields';
+
+const { id, cents } = field;
+
+export const paymentMethod = z.enum(PAYMENT_METHODS);
+
+export const SETUP_STEPS = ['products', 'paymentAccount', 'fulfilment', 'managementLine'] as const;
+
+/** GET /shop, and the answer of PATCH /staff/shop. */
+export const shopInfo = z.object({
+  demo: z.boolean(),
+  managementPhone: z.string().nullable(),
+  paymentMethods: z.array(paymentMethod).describe('Those with an active account'),
+  missing: z.array(z.enum(SETUP_STEPS)).describe('What is still to be set up'),
+});
+export type ShopInfo = z.infer<typeof shopInfo>;
+
+export const shopPatch = z.object({ managementPhone: field.diallable });
+
+/** GET /governorates lists the active ones. */
+export const governorate = z.object({
+  id,
+  nameAr: z.string(),
+  nameEn: z.string(),
+  deliveryFeeCents: cents,
+});
+export type Governorate = z.infer<typeof governorate>;
+
+/** GET /staff/governorates lists all fourteen; PATCH /staff/governorates/:id answers one. */
+export const staffGovernorate = governorate.extend({
+  deliveryFeeCents: cents.nullable(),
+  active: z.boolean(),
+});
+export type StaffGovernorate = z.infer<typeof staffGovernorate>;
+
+/** A first fee also turns delivery on, unless `active` says otherwise. */
+export const governoratePatch = z
+  .object({ deliveryFeeCents: field.feeCents, active: z.boolean() })
+  .partial();
+
+export const timeOfDay = field.parsed((typed) => {
+  const [, hour, minute = '00'] =
+    /^([01]?\d|2[0-4])(?:[:.]([0-5]\d))?$/.exec(cleanDigits(typed)) ?? [];
+  return hour ? `${String(Number(hour) % 24).padStart(2, '0')}:${minute}` : null;
+}, 'invalid');
+
+const weekly = <Time extends z.ZodType>(time: Time) =>
+  z.partialRecord(z.enum(WEEKDAYS), z.array(z.object({ open: time, close: time })).max(3));
+
+/** GET /showrooms lists the active ones, GET /staff/showrooms all. A day with no shift is closed. */
+export const showroom = z.object({
+  id,
+  nameAr: z.string(),
+  nameEn: z.string().nullable(),
+  addressAr: z.string(),
+  addressEn: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  hours: weekly(z.string()),
+  phone: z.string(),
+  active: z.boolean(),
+  openNow: z.boolean(),
+});
+export type Showroom = z.infer<typeof showroom>;
+
+/** POST /staff/showrooms, and any part of it for PATCH /staff/showrooms/:id. */
+export const showroomInput = z.object({
+  nameAr: field.name,
+  nameEn: field.optionalName,
+  addressAr: field.text(),
+  addressEn: field.optionalText,
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  hours: weekly(timeOfDay),
+  phone: field.diallable,
+  active: z.boolean().optional(),
+});
+export type ShowroomInput = z.input<typeof showroomInput>;
+
+/** GET /staff/payment-accounts lists those set; PUT /staff/payment-accounts/:method answers one. */
+export const paymentAccount = z.object({
+  method: paymentMethod,
+  holder: z.string(),
+  accountNumber: z.string(),
+  instructions: z.string().nullable(),
+  qrImageKey: z.string().nullable(),
+  active: z.boolean(),
+});
+export type PaymentAccount = z.infer<typeof paymentAccount>;
+
+export const paymentAccountInput = z.object({
+  holder: field.name,
+  accountNumber: field.accountNumber,
+  instructions: field.optionalText,
+  qrImageKey: field.mediaKey
+    .nullish()
+    .describe('Absent keeps the QR, unless the account changes; null removes it'),
+  active: z.boolean(),
+});
+export type PaymentAccountInput = z.input<typeof paymentAccountInput>;
+
+/** POST /media: multipart field `file`. GET /media/:key?w= serves it. */
+export const upload = z.object({ key: z.string() });
+export type Upload = z.infer<typeof upload>;

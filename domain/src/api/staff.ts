@@ -1,0 +1,103 @@
+import * as z from 'zod';
+import * as field from './fields';
+import { order, orderReturn, orderStatus, proof, refund } from './orders';
+import { paymentMethod } from './shop';
+
+const { id, cents, instant } = field;
+
+const ofOrder = {
+  orderId: id,
+  orderNumber: z.string(),
+  orderStatus,
+  contactName: z.string(),
+  contactPhone: z.string(),
+};
+
+/** GET /staff/counts */
+export const queueCounts = z.object({ proofs: z.int(), returns: z.int(), refunds: z.int() });
+export type QueueCounts = z.infer<typeof queueCounts>;
+
+/** The items of GET /staff/proofs. */
+export const queuedProof = proof.extend({
+  ...ofOrder,
+  dueCents: cents,
+  totalCents: cents,
+  paidCents: cents,
+  alsoUsedOn: z.array(z.string()).describe("Other orders' numbers"),
+  otherUses: z.array(z.object({ orderNumber: z.string(), creditedCents: cents })),
+  needsAmount: z.boolean().describe('Flagged or cancelled: approving has no default amount'),
+});
+export type QueuedProof = z.infer<typeof queuedProof>;
+
+/** POST /staff/proofs/:id/approve */
+export const approval = z.object({ receivedCents: cents.min(1).max(1e13).optional() });
+
+/** Rejecting a proof or a return, and taking an approval back. */
+export const refusal = z.object({ reason: field.text() });
+
+/** GET /staff/orders answers a page of Order, newest first. */
+export const staffOrdersQuery = field.pageQuery.extend({
+  status: orderStatus.optional(),
+  q: field.searchText.describe('An order number, a phone or a transfer reference'),
+});
+
+/** POST /staff/orders/:id/status */
+export const statusChange = z
+  .object({ status: orderStatus, note: field.optionalText, restock: z.boolean().default(true) })
+  .refine((change) => change.status !== 'cancelled' || change.note, {
+    path: ['note'],
+    message: 'required',
+  });
+export type StatusChange = z.input<typeof statusChange>;
+
+/** The items of GET /staff/returns: those requested or approved. */
+export const queuedReturn = orderReturn.extend({
+  ...ofOrder,
+  order,
+  refundableFeeCents: cents.describe('The delivery fee, unless it was refunded already'),
+});
+export type QueuedReturn = z.infer<typeof queuedReturn>;
+
+/** POST /staff/returns/:id/approve */
+export const returnApproval = z.object({ note: field.optionalText });
+
+/** POST /staff/returns/:id/receive */
+export const returnReceipt = z.object({
+  restock: z.boolean(),
+  refundDeliveryFee: z.boolean().default(false),
+});
+
+/** The items of GET /staff/refunds: those due. */
+export const queuedRefund = refund.extend({
+  ...ofOrder,
+  proofs: z.array(proof).describe('The approved proofs: who paid, and from where'),
+});
+export type QueuedRefund = z.infer<typeof queuedRefund>;
+
+/** POST /staff/refunds/:id/sent. The method defaults to the destination's. */
+export const refundSending = z.object({
+  reference: field.reference,
+  method: paymentMethod.optional(),
+});
+
+/** GET /staff/cashbook: one Damascus day, today by default. */
+export const cashbookQuery = z.object({ day: z.iso.date().optional() });
+
+export const cashbook = z.object({
+  day: z.iso.date(),
+  totals: z.array(z.object({ method: paymentMethod, inCents: cents, outCents: cents })),
+  entries: z.array(
+    z.object({
+      id,
+      direction: z.enum(['in', 'out']),
+      method: paymentMethod,
+      amountCents: cents,
+      reference: z.string().nullable(),
+      orderId: id,
+      orderNumber: z.string(),
+      staffName: z.string().nullable(),
+      at: instant,
+    }),
+  ),
+});
+export type Cashbook = z.infer<typeof cashbook>;

@@ -1,0 +1,40 @@
+import { sum } from './money';
+import { purchasePoints } from './points';
+
+export interface ReturnSums {
+  refundCents: number;
+  pointsRestored: number;
+  pointsReversed: number;
+}
+
+/**
+ * What one return moves: the difference between the running totals before and after it, so that
+ * rounding never loses a cent and the parts add up to the whole.
+ */
+export function returnSums(
+  order: { subtotalCents: number; pointsUsed: number },
+  returnedBeforeCents: number,
+  valueCents: number,
+): ReturnSums {
+  const { subtotalCents, pointsUsed } = order;
+  const returnedAfterCents = returnedBeforeCents + valueCents;
+  // The product can pass 2^53.
+  const restoredAt = (returnedCents: number) =>
+    Number((BigInt(pointsUsed) * BigInt(returnedCents)) / BigInt(subtotalCents));
+  const pointsRestored = restoredAt(returnedAfterCents) - restoredAt(returnedBeforeCents);
+  return {
+    refundCents: valueCents - pointsRestored,
+    pointsRestored,
+    pointsReversed:
+      purchasePoints(subtotalCents - returnedBeforeCents) -
+      purchasePoints(subtotalCents - returnedAfterCents),
+  };
+}
+
+/** What was paid and is in no refund yet: what cancelling gives back. */
+export function unrefundedCents(order: {
+  paidCents: number;
+  refunds: readonly { amountCents: number }[];
+}): number {
+  return order.paidCents - sum(order.refunds, (refund) => refund.amountCents);
+}
