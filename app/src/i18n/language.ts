@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { labelOf, type Language } from '@showroom/domain/labels';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { i18n } from '@/i18n';
+import { isolate, keepSizesInOrder } from '@/utils/ltr';
 
-export type Language = 'ar' | 'en';
 export type Direction = 'rtl' | 'ltr';
 
 const useLanguageStore = create(
@@ -25,6 +26,8 @@ export const useLanguage = () => useLanguageStore((state) => state.language);
 
 export const useDirection = (): Direction => (useLanguage() === 'ar' ? 'rtl' : 'ltr');
 
+type Options = Partial<Record<'colour' | 'sizeLabel' | 'fabric', string | null>>;
+
 interface Named {
   nameAr: string;
   nameEn?: string | null;
@@ -37,4 +40,19 @@ export const localName = ({ nameAr, nameEn }: Named, language: Language) =>
 export function useLocalName(): (item: Named) => string {
   const language = useLanguage();
   return (item) => localName(item, language);
+}
+
+/** Words a catalogue value: a colour, material, size, category or the like. */
+export function useLabel(): (value: string) => string {
+  const language = useLanguage();
+  return (value) => keepSizesInOrder(labelOf(value, language));
+}
+
+/** `أخضر · ثلاثة مقاعد · مخمل` */
+export function useOptionsText() {
+  const label = useLabel();
+  return ({ colour, sizeLabel, fabric }: Options) =>
+    [colour, sizeLabel, fabric]
+      .flatMap((value) => (value ? isolate(label(value)) : []))
+      .join(' · ');
 }

@@ -1,0 +1,81 @@
+import { Image, type ImageProps } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { useOnline } from '@/hooks/useOnline';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { mediaUrl } from '@/services/api';
+import { colors, layout, space } from '@/theme';
+
+/** Denser pictures cost bytes that the eye does not repay. */
+const MAX_DENSITY = 2;
+const ROOM_FOR_WORDS = 120;
+
+interface Props extends Pick<ImageProps, 'contentFit' | 'priority' | 'testID'> {
+  imageKey: string | null | undefined;
+  blurhash?: string | null;
+  /** As shown, in points. It also decides which stored size is fetched. */
+  width: number;
+  height?: number;
+  /** Left out where the text beside the picture already names it. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Picture({
+  imageKey,
+  blurhash,
+  width,
+  height = width / layout.pictureRatio,
+  label = '',
+  style,
+  ...props
+}: Props) {
+  const { t } = useTranslation();
+  const still = useReducedMotion();
+  // A failure holds for one picture in one state of the line, so it is retried on reconnection.
+  const attempt = `${imageKey} ${useOnline()}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+  const pixels = Math.round(width * Math.min(PixelRatio.get(), MAX_DENSITY));
+
+  return (
+    <View style={[styles.frame, { width, height }, style]}>
+      {imageKey && failedAttempt !== attempt ? (
+        <Image
+          source={mediaUrl(imageKey, pixels)}
+          placeholder={blurhash ? { blurhash, width: 16, height: 12 } : undefined}
+          placeholderContentFit="cover"
+          recyclingKey={imageKey}
+          cachePolicy="memory-disk"
+          transition={still ? 0 : 150}
+          accessibilityLabel={label}
+          onError={() => setFailedAttempt(attempt)}
+          style={StyleSheet.absoluteFill}
+          {...props}
+        />
+      ) : (
+        <>
+          <Icon icon={ImageOff} color="quiet" />
+          {width >= ROOM_FOR_WORDS && (
+            <AppText variant="caption" color="quiet" align="center">
+              {t(imageKey ? 'photoFailed' : 'noPhoto')}
+            </AppText>
+          )}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.raised,
+  },
+});

@@ -1,0 +1,89 @@
+import type { Card } from '@showroom/domain/api/catalogue';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FavouriteHeart } from '@/components/favourites/FavouriteHeart';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Price } from '@/components/ui/Price';
+import { Row } from '@/components/ui/Stack';
+import { Stars } from '@/components/ui/Stars';
+import { Tappable } from '@/components/ui/Tappable';
+import { useOpenProduct } from '@/hooks/useOpenProduct';
+import { useLocalName } from '@/i18n/language';
+import { colors, radius, space } from '@/theme';
+import { DiscountBadge } from './DiscountBadge';
+import { Picture } from './Picture';
+import { Swatch } from './Swatch';
+
+const MOST_SWATCHES = 5;
+
+/** Cards side by side take the height of the tallest, with their prices on one line. */
+export const ProductCard = memo(function ProductCard({
+  card,
+  width,
+}: {
+  card: Card;
+  width: number;
+}) {
+  const { t } = useTranslation();
+  const nameOf = useLocalName();
+  const openProduct = useOpenProduct();
+  return (
+    <View style={{ width }} testID={`product-card-${card.code}`}>
+      <Tappable
+        role="link"
+        onPress={() => openProduct(card.id, card.variantId)}
+        style={styles.card}
+      >
+        <Picture imageKey={card.imageKey} blurhash={card.blurhash} width={width} />
+        <View style={styles.details}>
+          <AppText strong numberOfLines={2}>
+            {nameOf(card)}
+          </AppText>
+          <Row wrap spread style={styles.traits}>
+            <Row gap="xs">
+              {card.colours.slice(0, MOST_SWATCHES).map((colour) => (
+                <Swatch key={colour} colour={colour} />
+              ))}
+            </Row>
+            {card.ratingCount > 0 && (
+              <Stars value={card.ratingAvg} count={card.ratingCount} size={12} />
+            )}
+          </Row>
+          <Price
+            cents={card.priceCents}
+            compareAtCents={card.compareAtCents}
+            from={card.pricesVary}
+            variant="lead"
+          />
+        </View>
+        {card.inStock ? (
+          <DiscountBadge
+            priceCents={card.priceCents}
+            compareAtCents={card.compareAtCents}
+            style={styles.badge}
+          />
+        ) : (
+          <Badge label={t('soldOut')} style={styles.badge} />
+        )}
+      </Tappable>
+      <View style={styles.heart}>
+        <FavouriteHeart variantId={card.variantId} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  details: { flexGrow: 1, gap: 2, paddingHorizontal: space.ms, paddingVertical: space.sm },
+  traits: { minHeight: 21, marginBottom: 'auto' },
+  badge: { position: 'absolute', top: space.sm, start: space.sm },
+  heart: { position: 'absolute', top: 0, end: 0 },
+});

@@ -1,0 +1,49 @@
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { useDirection } from '@/i18n/language';
+import { colors, typeScale, type ColorName, type TextVariant } from '@/theme';
+import { useFace } from '@/theme/fonts';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  strong?: boolean;
+  align?: 'start' | 'center' | 'end';
+  /** Announces the text as a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+// Phones mirror `left` and `right` in a right-to-left layout; browsers do not.
+const mirrorsItself = Platform.OS !== 'web';
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  strong = false,
+  align = 'start',
+  level,
+  style,
+  ...props
+}: AppTextProps) {
+  const direction = useDirection();
+  const { face, fontSize, lineHeight } = typeScale[variant];
+  const font = useFace(strong && face === 'body' ? 'strong' : face);
+  const leftToRight = mirrorsItself || direction === 'ltr';
+  const side = (align === 'start') === leftToRight ? 'left' : 'right';
+  const look: TextStyle = { fontSize, lineHeight, color: colors[color] };
+
+  return (
+    <Text
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...props}
+      style={[font, look, styles[direction], styles[align === 'center' ? align : side], style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rtl: { writingDirection: 'rtl' },
+  ltr: { writingDirection: 'ltr' },
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+  center: { textAlign: 'center' },
+});

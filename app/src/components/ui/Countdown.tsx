@@ -1,0 +1,30 @@
+import { SECOND } from '@showroom/domain/time';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSecondsLeft } from '@/hooks/useServerTime';
+import { formatCountdown } from '@/utils/format';
+import { ltr } from '@/utils/ltr';
+import { AppText, type AppTextProps } from './AppText';
+
+interface Props extends AppTextProps {
+  endsAt: string;
+  onEnd?: () => void;
+}
+
+/** hh:mm:ss until an instant, by the shop's clock. */
+export function Countdown({ endsAt, onEnd, style, ...props }: Props) {
+  const seconds = useSecondsLeft(endsAt);
+  const ended = seconds === 0;
+  const announceEnd = useEffectEvent(() => onEnd?.());
+  useEffect(() => {
+    if (ended) announceEnd();
+  }, [ended]);
+
+  return (
+    <AppText role="timer" strong {...props} style={[styles.digits, style]}>
+      {ltr(formatCountdown(seconds * SECOND))}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space, type TextVariant } from '@/theme';
+import { money } from '@/utils/format';
+import { AppText } from './AppText';
+import { Row } from './Stack';
+
+interface Props {
+  cents: number;
+  compareAtCents?: number | null;
+  /** The cheapest of several prices. */
+  from?: boolean;
+  variant?: TextVariant;
+  testID?: string;
+}
+
+export function Price({ cents, compareAtCents, from, variant = 'price', testID }: Props) {
+  const { t } = useTranslation();
+  const was = compareAtCents && compareAtCents > cents ? money(compareAtCents) : null;
+  return (
+    <Row gap="none" wrap style={styles.row}>
+      {from && (
+        <AppText variant="caption" color="quiet">
+          {t('priceFrom')}
+        </AppText>
+      )}
+      <AppText variant={variant} strong color={was ? 'action' : 'text'} testID={testID}>
+        {money(cents)}
+      </AppText>
+      {was && (
+        <AppText
+          variant="caption"
+          color="quiet"
+          role="note"
+          aria-label={t('wasPrice', { price: was })}
+          style={styles.struck}
+        >
+          {was}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'baseline', columnGap: space.xs + 2 },
+  struck: { textDecorationLine: 'line-through' },
+});
