@@ -1,0 +1,90 @@
+import type { Postings } from './postings';
+import { swapsOf, typoBudget, typoCost } from './typos';
+import { literalTerm, type Vocabulary } from './vocabulary';
+import { baseForms, withoutArticle, withoutParticle } from './words';
+
+export interface Guess {
+  word: string;
+  cost: number;
+}
+
+const COMPLETION_COST = 0.35;
+const AFFIX_COST = 0.1;
+/** Guesses this close to the best one are all searched for; the other words choose among them. */
+const MARGIN = 0.3;
+const MOST_GUESSES = 24;
+const MOST_COMPLETIONS = 300;
+const LONGEST_WORD = 24;
+
+/** What a word may be the start of, or a misspelling of. */
+export class Guesser {
+  constructor(
+    private readonly vocabulary: Vocabulary,
+    private readonly postings: Postings<unknown>,
+  ) {}
+
+  /** Best first. */
+  guess(typed: string, may: { complete: boolean; correct: boolean }): Guess[] {
+    if (typed.length > LONGEST_WORD) return [];
+    const costs = new Map<string, number>();
+    const consider = (word: string, slip: number) => {
+      const cost = slip + this.unlikeliness(word);
+      if (cost < (costs.get(word) ?? Infinity)) costs.set(word, cost);
+    };
+
+    const starts = new Set([typed, withoutArticle(typed, 1), withoutParticle(typed) ?? typed]);
+    for (const start of may.complete ? starts : []) {
+      let left = MOST_COMPLETIONS;
+      for (const word of this.postings.dictionary.atPrefix(start).keys()) {
+        if (left-- === 0) break;
+        if (word !== typed) consider(word, COMPLETION_COST + (start === typed ? 0 : MARGIN));
+      }
+    }
+    if (may.correct) {
+      for (const form of new Set([...starts, ...baseForms(typed)])) {
+        for (const { word, cost } of this.corrections(form, form === typed)) {
+          consider(word, cost + (form === typed ? 0 : AFFIX_COST));
+        }
+      }
+    }
+
+    const guesses = Array.from(costs, ([word, cost]) => ({ word, cost }));
+    guesses.sort((a, b) => a.cost - b.cost);
+    const limit = (guesses[0]?.cost ?? 0) + MARGIN;
+    return guesses.slice(0, MOST_GUESSES).filter(({ cost }) => cost < limit);
+  }
+
+  private corrections(typed: string, whole: boolean): Guess[] {
+    const { dictionary } = this.postings;
+    // A stem is already a guess, so it gets the allowance of a shorter word.
+    const budget = typoBudget(typed.length - (whole ? 0 : 2));
+    if (budget === 0) return [];
+    const priced = (words: string[]) =>
+      words
+        .map((word) => ({ word, cost: typoCost(typed, word) }))
+        .filter(({ word, cost }) => cost <= (this.isObscure(word) ? budget * 0.7 : budget));
+
+    const swapped = swapsOf(typed).filter((word) => dictionary.has(word));
+    const near = priced([...swapped, ...dictionary.fuzzyGet(typed, 1).keys()]);
+    if (near.length > 0 || !whole || budget <= 1) return near;
+    return priced([...dictionary.fuzzyGet(typed, 2).keys()]);
+  }
+
+  /** Found only in descriptions, where almost any word has a near neighbour. */
+  private isObscure(word: string): boolean {
+    return !this.vocabulary.words.has(word) && !this.postings.get(literalTerm(word))?.prominent;
+  }
+
+  /** People mostly look for a kind of product that the shop has, and by its own name for it. */
+  private unlikeliness(word: string): number {
+    const meaning = this.vocabulary.meaningOf(word);
+    const literal = this.postings.get(literalTerm(word));
+    const stocked = [meaning ?? [], meaning?.alsoShows ?? []]
+      .flat()
+      .some(({ term }) => this.postings.get(term)?.prominent);
+    if (meaning?.role === 'product' && stocked) return literal?.prominent ? 0 : 0.08;
+    if (literal?.prominent) return 0.12;
+    if (stocked) return 0.2;
+    return meaning ? 0.28 : 0.35;
+  }
+}

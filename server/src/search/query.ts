@@ -1,0 +1,167 @@
+import { type Guess, Guesser } from './guesses';
+import type { Posting, Postings } from './postings';
+import { headOf } from './product-terms';
+import { type Concept, literalTerm, stemTerm, type Vocabulary } from './vocabulary';
+import { isNumeric, withoutArticle, withoutParticle, wordsOf } from './words';
+
+/** One word of a query: a product satisfies it by holding any of its terms. */
+export interface Clause<Product> {
+  /** How far each term is trusted to be what the buyer meant. */
+  trust: Map<Posting<Product>, number>;
+  /** Its likeliest reading, corrected if need be. */
+  word: string;
+  meaning?: Concept;
+  guessed: boolean;
+}
+
+export interface Query<Product> {
+  clauses: Clause<Product>[];
+  /** The word that names the kind of product wanted, unless the shop has no such thing. */
+  head?: Clause<Product>;
+}
+
+const TRUST = { phrase: 1.1, literal: 1, synonym: 0.92, related: 0.5, guess: 0.55 };
+/** A guess that costs more than this gives way to reading the word as two. */
+const DOUBTFUL_GUESS = 0.7;
+const MOST_WORDS = 12;
+
+export class QueryReader<Product> {
+  private readonly guesser: Guesser;
+
+  constructor(
+    private readonly vocabulary: Vocabulary,
+    private readonly postings: Postings<Product>,
+  ) {
+    this.guesser = new Guesser(vocabulary, postings);
+  }
+
+  read(text: string): Query<Product> {
+    const clauses = this.clausesOf(this.joinHalves(wordsOf(text).slice(0, MOST_WORDS)));
+    if (clauses.every(({ meaning }) => meaning?.role === 'use')) {
+      // Shoes are not sold here, so only the very word finds the shoe cabinet.
+      for (const clause of clauses) {
+        clause.trust.clear();
+        this.trust(clause, literalTerm(clause.word), TRUST.literal);
+      }
+    }
+
+    let stocked = clauses.every(({ meaning, guessed }) => guessed || meaning?.role !== 'notSold');
+    for (const { concept, start, end } of this.phrasesIn(clauses.map(({ word }) => word))) {
+      const parts = clauses.slice(start, end);
+      if (concept.role === 'notSold') return { clauses: [] };
+      // A "TV table" or a "sofa bed" is a thing of its own, which other tables cannot stand in for.
+      const compound = parts.every(({ meaning }) => meaning && meaning.role !== 'quality');
+      if (compound && !this.postings.get(concept.term)) stocked = false;
+      for (const clause of parts) {
+        this.trust(clause, concept.term, TRUST.phrase * (clause.guessed ? TRUST.guess : 1));
+        for (const { term } of concept.alsoShows) this.trust(clause, term, TRUST.related / 2);
+      }
+    }
+
+    const kinds = clauses.filter(({ meaning }) => meaning?.role === 'product');
+    const certain = kinds.filter(({ guessed }) => !guessed);
+    return { clauses, head: stocked ? headOf(certain.length ? certain : kinds, text) : undefined };
+  }
+
+  private phrasesIn(words: string[]) {
+    return this.vocabulary.phrasesIn(words.map((word) => this.vocabulary.termOf(word)));
+  }
+
+  private clausesOf(words: string[]): Clause<Product>[] {
+    const phrases = this.phrasesIn(words);
+    const all = words.flatMap((word, at) =>
+      phrases.some(({ start, end }) => start <= at && at < end)
+        ? this.asTyped(word)
+        : this.withGuesses(word, at === words.length - 1),
+    );
+    const telling = all.filter(({ meaning }) => meaning?.role !== 'ignored');
+    if (telling.length > 0) return telling;
+    // With nothing else typed, "من" is more likely the start of "منضدة".
+    return all.slice(-1).map((clause) => {
+      const guesses = this.guesser.guess(clause.word, { complete: true, correct: false });
+      if (guesses[0]) this.trustGuesses(clause, guesses, guesses[0]);
+      return clause;
+    });
+  }
+
+  private asTyped(word: string): Clause<Product> {
+    const meaning = this.vocabulary.meaningOf(word);
+    const clause: Clause<Product> = { trust: new Map(), word, meaning, guessed: false };
+    this.trustWord(clause, word, 1);
+    return clause;
+  }
+
+  private withGuesses(word: string, last: boolean): Clause<Product>[] {
+    const clause = this.asTyped(word);
+    const { meaning } = clause;
+    const found = [...clause.trust.keys()];
+    const settled = meaning && (meaning.role !== 'product' || found.length > 0);
+    if (settled || isNumeric(word)) return [clause];
+
+    const exact = meaning || this.postings.get(literalTerm(word)) || found.some((p) => p.prominent);
+    const guesses = this.guesser.guess(word, {
+      complete: last || word.length > 2,
+      correct: !exact,
+    });
+    const [best] = guesses;
+    if (!exact && (!best || best.cost > DOUBTFUL_GUESS)) {
+      const halves = this.split(word);
+      if (halves) return halves.map((half) => this.asTyped(half));
+    }
+    if (best && !exact) {
+      Object.assign(clause, { word: best.word, guessed: true });
+      clause.meaning = this.vocabulary.meaningOf(best.word);
+    }
+    if (best) this.trustGuesses(clause, guesses, best);
+    return [clause];
+  }
+
+  private trustGuesses(clause: Clause<Product>, guesses: Guess[], best: Guess) {
+    // Something the shop does not sell, misspelt, is still something it does not sell.
+    const wanted = clause.meaning?.role === 'notSold' ? [best] : guesses;
+    for (const { word, cost } of wanted) {
+      this.trustWord(clause, word, TRUST.guess * (1 - (cost - best.cost)));
+    }
+  }
+
+  private trustWord(clause: Clause<Product>, word: string, share: number) {
+    const meaning = this.vocabulary.meaningOf(word);
+    this.trust(clause, literalTerm(word), share * TRUST.literal);
+    this.trust(clause, this.vocabulary.termOf(word), share * TRUST.synonym);
+    for (const { term } of meaning?.alsoShows ?? [])
+      this.trust(clause, term, share * TRUST.related);
+    if (meaning || clause.trust.size > 0) return;
+    this.trust(clause, stemTerm(withoutParticle(word) ?? word), share * TRUST.synonym);
+  }
+
+  private trust(clause: Clause<Product>, term: string, trust: number) {
+    const posting = this.postings.get(term);
+    if (posting && trust > (clause.trust.get(posting) ?? 0)) clause.trust.set(posting, trust);
+  }
+
+  private isKnown(word: string): boolean {
+    return this.postings.dictionary.has(word) || this.vocabulary.meaningOf(word) !== undefined;
+  }
+
+  /** Two words typed without the space. */
+  private split(word: string): string[] | undefined {
+    for (let at = word.length - 2; at >= 2; at--) {
+      const halves = [word.slice(0, at), withoutArticle(word.slice(at))];
+      const telling = (half: string) => half.length > 2 || this.vocabulary.words.has(half);
+      if (halves.every((half) => telling(half) && this.isKnown(half))) return halves;
+    }
+    return undefined;
+  }
+
+  /** One word typed with a space inside. */
+  private joinHalves(words: string[]): string[] {
+    return words.reduce<string[]>((joined, word) => {
+      const previous = joined.at(-1);
+      const broken =
+        previous !== undefined &&
+        !(this.isKnown(previous) && this.isKnown(word)) &&
+        this.postings.dictionary.has(previous + word);
+      return broken ? joined.with(-1, previous + word) : [...joined, word];
+    }, []);
+  }
+}

@@ -1,0 +1,102 @@
+import { cleanDigits } from '@showroom/domain/typed';
+
+const PLAIN_LETTERS: Record<string, string> = {
+  ٱ: 'ا',
+  ة: 'ه',
+  ۃ: 'ه',
+  ہ: 'ه',
+  ھ: 'ه',
+  ە: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ے: 'ي',
+  ک: 'ك',
+  گ: 'ك',
+  پ: 'ب',
+  چ: 'ج',
+  ژ: 'ج',
+  ڤ: 'ف',
+};
+const LETTER_FORMS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+// Decomposing turns every hamza on a seat into a mark, so one pattern drops them all.
+const UNSPOKEN = /[\p{M}\p{Cf}ـء'’]/gu;
+const TOKEN =
+  /(\d+(?:\.\d+)?)\s*(?:[x×*]|في|ب|by)\s*(\d+(?:\.\d+)?)|\d+(?:\.\d+)?|[a-z]+|[^\P{L}a-z]+/gu;
+const ARTICLE = /^(?:[وف]?(?:[بكعه]?ال|لل))/;
+const SHORTEST_STEM = 3;
+const LONGEST_SIDE_IN_METRES = 12;
+
+/** Lower case, Western digits, one form of each letter and no diacritics. */
+export function plainText(text: string): string {
+  return cleanDigits(text.normalize('NFKD'))
+    .toLowerCase()
+    .replace(UNSPOKEN, '')
+    .replace(LETTER_FORMS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replaceAll('٫', '.');
+}
+
+/** A size is one word, the same whichever side comes first and in metres or centimetres. */
+export function sizeWord(width: number, length: number): string {
+  const scale = Math.max(width, length) <= LONGEST_SIDE_IN_METRES ? 100 : 1;
+  return [width, length]
+    .map((side) => Math.round(side * scale))
+    .sort((a, b) => a - b)
+    .join('x');
+}
+
+export function withoutArticle(word: string, shortest = SHORTEST_STEM): string {
+  const rest = word.replace(ARTICLE, '');
+  // Again, since a word may itself start with the article's letters: الألماني and ألماني.
+  return rest === word || rest.length < shortest ? word : withoutArticle(rest);
+}
+
+/** The words of a product's text or of a query, in the form that both are compared in. */
+export function wordsOf(text: string): string[] {
+  return Array.from(plainText(text).matchAll(TOKEN), ([word, width, length]) =>
+    width && length
+      ? sizeWord(Number(width), Number(length))
+      : withoutArticle(word.replace(/(\D)\1{2,}/g, '$1$1')),
+  );
+}
+
+/** `sof 01`, `SOF-01` and `SOF٠١` are one code. */
+export const codeOf = (text: string) => plainText(text).replace(/[^\p{L}\d]/gu, '');
+
+export const isNumeric = (word: string) => /^\d/.test(word);
+
+/** Plural, dual, feminine and adjective endings, each with what the base word has in its place. */
+const ENDINGS: [ending: string, ...replacements: string[]][] = [
+  ['يات', 'يه', 'ي', ''],
+  ['ات', 'ه', '', 'ا'],
+  ['تين', 'ه'],
+  ['تان', 'ه'],
+  ['ين', ''],
+  ['يه', 'ي', ''],
+  ['ه', '', 'ا'],
+  ['ي', ''],
+  ['ا', 'ه'],
+  ['ies', 'y'],
+  ['s', ''],
+  ['es', ''],
+];
+
+/** The words that this one may be an inflection of, likeliest first. */
+export function baseForms(word: string): string[] {
+  const forms: string[] = [];
+  for (const [ending, ...replacements] of ENDINGS) {
+    if (!word.endsWith(ending)) continue;
+    const stem = word.slice(0, -ending.length);
+    forms.push(...replacements.map((replacement) => stem + replacement));
+  }
+  return forms.filter((form) => form.length >= SHORTEST_STEM);
+}
+
+/** What a word outside the vocabulary shares with its inflections. */
+export function stemOf(word: string): string {
+  return word.replace(/(?<=.{3})(?:يات|ات|يه|ه|ي|e?s|e)$/, '');
+}
+
+/** The word without a leading "and", "with" or "for", if it may have one. */
+export function withoutParticle(word: string): string | undefined {
+  return word.length > SHORTEST_STEM && /^[وبل]/.test(word) ? word.slice(1) : undefined;
+}
