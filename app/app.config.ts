@@ -1,0 +1,52 @@
+import type { ExpoConfig } from 'expo/config';
+
+const page = '#1C1410';
+const action = '#E8845C';
+
+/** The shop's address, as a phone reaches it. The web app always calls its own origin. */
+const shopUrl = process.env.SHOWROOM_URL;
+const appId = process.env.SHOWROOM_APP_ID ?? 'com.example.showroom';
+
+const config: ExpoConfig = {
+  name: 'المعرض',
+  slug: 'showroom',
+  version: '1.0.0',
+  scheme: 'showroom',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: page,
+  icon: './assets/icon.png',
+  extra: { shopUrl },
+  ios: {
+    bundleIdentifier: appId,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'ar' },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: page },
+    // Expo's template asks for these; photos come through the system picker, which needs none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', lang: 'ar', themeColor: page, favicon: './assets/icon.png' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: page }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'نستخدم الكاميرا لتصوير إيصال التحويل أو القطعة التي تريد إرجاعها.',
+        photosPermission: 'نفتح صورك لتختار إيصال التحويل أو صورة القطعة التي تريد إرجاعها.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification.png', color: action }],
+    'expo-background-task',
+  ],
+};
+
+export default config;

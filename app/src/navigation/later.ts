@@ -1,0 +1,10 @@
+import type { ComponentType } from 'react';
+
+import * as laterScreens from './laterScreens';
+
+export type LaterName = keyof typeof laterScreens;
+
+/** A phone has all its code on board. `later.web.tsx` fetches it when Home is on screen. */
+export const later = (name: LaterName) => laterScreens[name] as ComponentType;
+
+export const LaterOverlays = laterScreens.Overlays;

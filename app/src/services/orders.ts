@@ -1,0 +1,109 @@
+import type { Page } from '@showroom/domain/api/fields';
+import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
+import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { currentUser, saveOrderToken, useOrderTokens } from '@/stores/session';
+
+import { api, failedWith, newIdempotencyKey } from './api';
+import { allItems, byCursor } from './paging';
+import { queryClient, refreshQueries } from './queryClient';
+
+const PAGE_SIZE = 20;
+
+export const orderKeys = {
+  all: ['orders'],
+  list: ['orders', 'list'],
+  detail: (orderId: string) => ['orders', 'detail', orderId],
+} as const;
+
+type OrderPages = InfiniteData<Page<Order>, unknown>;
+
+const fetchOrder = (orderId: string, signal: AbortSignal) =>
+  api.get<Order>(`/orders/${orderId}`, { orderId, signal });
+
+export function useOrder(orderId: string) {
+  const list = () => queryClient.getQueryState<OrderPages>(orderKeys.list);
+  return useQuery<Order>({
+    queryKey: orderKeys.detail(orderId),
+    queryFn: ({ signal }) => fetchOrder(orderId, signal),
+    initialData: () => {
+      const pages = list()?.data;
+      return pages && allItems(pages).find((order) => order.id === orderId);
+    },
+    initialDataUpdatedAt: () => list()?.dataUpdatedAt,
+  });
+}
+
+/** The orders that this device holds tokens for, but for those already `listed`. */
+async function fetchGuestOrders(listed: Order[], signal: AbortSignal): Promise<Order[]> {
+  const orders = await Promise.all(
+    Object.keys(useOrderTokens.getState().byOrderId)
+      .filter((orderId) => !listed.some((order) => order.id === orderId))
+      .map((orderId) =>
+        fetchOrder(orderId, signal).catch((error: unknown) => {
+          if (failedWith(error, 'not_found', 'unauthenticated')) return [];
+          throw error;
+        }),
+      ),
+  );
+  return orders.flat();
+}
+
+function newestFirst(pages: OrderPages): Order[] {
+  const byId = new Map(allItems(pages).map((order) => [order.id, order]));
+  return [...byId.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+/** The account's orders and those placed on this device as a guest. `data` is one flat list. */
+export function useOrderList() {
+  return useInfiniteQuery({
+    ...byCursor,
+    queryKey: orderKeys.list,
+    queryFn: async ({ pageParam: cursor, signal }): Promise<Page<Order>> => {
+      const page = currentUser()
+        ? await api.get<Page<Order>>('/orders', { params: { cursor, limit: PAGE_SIZE }, signal })
+        : { items: [] };
+      if (cursor) return page;
+      return { ...page, items: [...page.items, ...(await fetchGuestOrders(page.items, signal))] };
+    },
+    select: newestFirst,
+  });
+}
+
+/** Shows an order that the server has just answered, and refreshes all that it may have moved. */
+export async function storeOrder({ accessToken, ...order }: PlacedOrder): Promise<void> {
+  if (accessToken) await saveOrderToken(order.id, accessToken);
+  // A read that began before the change would otherwise land on top of it.
+  await queryClient.cancelQueries({ queryKey: orderKeys.detail(order.id) });
+  queryClient.setQueryData(orderKeys.detail(order.id), order);
+  void queryClient.invalidateQueries({ queryKey: orderKeys.list });
+  void refreshQueries('account', 'staff');
+}
+
+/**
+ * Posts to a route that answers with the order. Sending the same thing again after a failure
+ * reuses the idempotency key, so a reply lost on the way cannot make the action count twice.
+ */
+export function useOrderAction<Body = void>(orderId: string, path: string) {
+  const attempt = useRef<{ request: string; key: string }>(null);
+  return useMutation({
+    mutationFn: (body: Body) => {
+      const request = JSON.stringify([path, body]);
+      if (attempt.current?.request !== request) {
+        attempt.current = { request, key: newIdempotencyKey() };
+      }
+      return api.post<Order>(path, body, { orderId, idempotencyKey: attempt.current.key });
+    },
+    onSuccess: (order) => {
+      attempt.current = null;
+      return storeOrder(order);
+    },
+    onError: (error) => {
+      // The screen offered something that the order no longer allows.
+      if (failedWith(error, 'wrong_status', 'return_window_closed')) {
+        void refreshQueries('orders', 'staff');
+      }
+    },
+  });
+}

@@ -1,0 +1,43 @@
+import { DAY } from '@showroom/domain/time';
+import { focusManager, type Query, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { onSignOut, useSession } from '@/stores/session';
+
+import { failedWith } from './apiFailure';
+
+/** Queries whose key starts with one of these are kept on the device, in this order of need. */
+export const KEPT_ROOTS = ['orders', 'shop', 'account', 'catalogue'];
+const PUBLIC_ROOTS = ['shop', 'catalogue'];
+
+export const rootOf = ({ queryKey }: Pick<Query, 'queryKey'>) => String(queryKey[0]);
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Offline, a request fails at once and says so; nothing waits in a hidden queue.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failures, error) => failures < 1 && failedWith(error, 'offline', 'unavailable'),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+for (const root of KEPT_ROOTS) {
+  queryClient.setQueryDefaults([root], { gcTime: root === 'catalogue' ? DAY : Infinity });
+}
+
+export const refreshQueries = (...roots: string[]) =>
+  queryClient.invalidateQueries({ predicate: (query) => roots.includes(rootOf(query)) });
+
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+
+onSignOut(
+  () =>
+    void queryClient.resetQueries({ predicate: (query) => !PUBLIC_ROOTS.includes(rootOf(query)) }),
+);
+
+useSession.subscribe(({ token }, before) => {
+  if (token && token !== before.token) void queryClient.invalidateQueries();
+});

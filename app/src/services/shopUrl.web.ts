@@ -1,0 +1,1 @@
+export const shopUrl = window.location.origin;

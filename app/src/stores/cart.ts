@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { VariantSummary } from '@showroom/domain/api/catalogue';
+import { sum } from '@showroom/domain/money';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { type CartAction, cartReducer, emptyCart, lineOf } from './cartReducer';
+import { onSignOut } from './session';
+
+export { type CartLine, maxQty } from './cartReducer';
+
+export const useCart = create(
+  persist(() => emptyCart, { name: 'cart', storage: createJSONStorage(() => AsyncStorage) }),
+);
+
+/** Applies the action at once, and resolves when the result is on disk. */
+export async function changeCart(action: CartAction): Promise<void> {
+  await useCart.setState((state) => cartReducer(state, action));
+}
+
+onSignOut(() => void changeCart({ type: 'signedOut' }));
+
+export const useCartLines = () => useCart((state) => state.lines);
+
+export const useCartCount = () => useCart((state) => sum(state.lines, (line) => line.qty));
+
+export const useCartQty = (variantId: string) =>
+  useCart((state) => lineOf(state.lines, variantId)?.qty ?? 0);
+
+/** False when nothing was added: the cart holds all the stock, or all the lines it may. */
+export function addToCart(variant: VariantSummary, qty = 1): boolean {
+  const before = useCart.getState().lines;
+  void changeCart({ type: 'add', variant, qty });
+  return useCart.getState().lines !== before;
+}
+
+/** Capped at stock. Zero removes the line. */
+export const setCartQty = (variantId: string, qty: number) =>
+  void changeCart({ type: 'setQty', variantId, qty });
+
+/** The server takes ordered lines out of an account's cart itself. */
+export const removeOrderedLines = (variantIds: string[]) =>
+  changeCart({ type: 'ordered', variantIds });

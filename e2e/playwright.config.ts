@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+/** The system's Chromium; with none, Playwright uses the one it downloaded. */
+const chromiumOnPath = (process.env.PATH ?? '')
+  .split(path.delimiter)
+  .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => path.join(folder, name)))
+  .find((file) => existsSync(file));
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: process.env.CHROMIUM ?? chromiumOnPath },
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    // An English phone far from Damascus: the app must still open in Arabic, on Damascus time.
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
