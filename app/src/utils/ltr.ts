@@ -7,8 +7,5 @@ export const ltr = (value: string | number) => `\u2066${value}\u2069`;
 /** Keeps text of unknown direction, such as a name someone typed, from reordering its sentence. */
 export const isolate = (value: string) => `\u2068${value}\u2069`;
 
-export const withoutDirectionMarks = (text: string) =>
-  text.replace(/[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, '');
-
 /** Isolates each `200×300` in a text, which Arabic would show as `300×200`. */
 export const keepSizesInOrder = (text: string) => text.replace(/\d+(?: ?[×x] ?\d+)+/g, ltr);

@@ -1,18 +1,17 @@
 import type { Card } from '@showroom/domain/api/catalogue';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FavouriteHeart } from '@/components/favourites/FavouriteHeart';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Price } from '@/components/ui/Price';
 import { Row } from '@/components/ui/Stack';
 import { Stars } from '@/components/ui/Stars';
 import { Tappable } from '@/components/ui/Tappable';
 import { useOpenProduct } from '@/hooks/useOpenProduct';
+import { useRepriceAt } from '@/hooks/useRepriceAt';
 import { useLocalName } from '@/i18n/language';
 import { colors, radius, space } from '@/theme';
-import { DiscountBadge } from './DiscountBadge';
+import { CornerBadge } from './CornerBadge';
 import { Picture } from './Picture';
 import { Swatch } from './Swatch';
 
@@ -26,9 +25,9 @@ export const ProductCard = memo(function ProductCard({
   card: Card;
   width: number;
 }) {
-  const { t } = useTranslation();
   const nameOf = useLocalName();
   const openProduct = useOpenProduct();
+  useRepriceAt(card.saleEndsAt);
   return (
     <View style={{ width }} testID={`product-card-${card.code}`}>
       <Tappable
@@ -58,15 +57,7 @@ export const ProductCard = memo(function ProductCard({
             variant="lead"
           />
         </View>
-        {card.inStock ? (
-          <DiscountBadge
-            priceCents={card.priceCents}
-            compareAtCents={card.compareAtCents}
-            style={styles.badge}
-          />
-        ) : (
-          <Badge label={t('soldOut')} style={styles.badge} />
-        )}
+        <CornerBadge item={card} inStock={card.inStock} />
       </Tappable>
       <View style={styles.heart}>
         <FavouriteHeart variantId={card.variantId} />
@@ -84,6 +75,5 @@ const styles = StyleSheet.create({
   },
   details: { flexGrow: 1, gap: 2, paddingHorizontal: space.ms, paddingVertical: space.sm },
   traits: { minHeight: 21, marginBottom: 'auto' },
-  badge: { position: 'absolute', top: space.sm, start: space.sm },
   heart: { position: 'absolute', top: 0, end: 0 },
 });

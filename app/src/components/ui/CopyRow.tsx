@@ -1,9 +1,10 @@
+import { stripMarks } from '@showroom/domain/typed';
 import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ltr, withoutDirectionMarks } from '@/utils/ltr';
+import { ltr } from '@/utils/ltr';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Row, Stack } from './Stack';
@@ -23,7 +24,7 @@ export function CopyButton({ label, value }: { label: string; value: string }) {
   }, [copied]);
 
   async function copy() {
-    const done = await setStringAsync(withoutDirectionMarks(value)).catch(() => false);
+    const done = await setStringAsync(stripMarks(value)).catch(() => false);
     setCopied(done);
     if (!done) showToast(t('copyFailed'), { tone: 'error' });
   }

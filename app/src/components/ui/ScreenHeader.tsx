@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Navigation } from '@/navigation/routes';
 import { layout, space } from '@/theme';
 import { AppText } from './AppText';
 import { CartButton } from './CartButton';
@@ -20,12 +21,12 @@ export interface HeaderProps {
 
 export function ScreenHeader({ title, cart = false, actions, onBack }: HeaderProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<Navigation>();
   const isTab = useNavigationState((state) => state.type === 'tab');
 
   // A screen opened from a link has nothing behind it.
   const goBack = () =>
-    navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs', { screen: 'Home' });
+    navigation.canGoBack() ? navigation.goBack() : navigation.popTo('Tabs', { screen: 'Home' });
 
   return (
     <Row gap="xs" style={[styles.header, isTab && styles.ofTab]}>

@@ -1,1 +1,74 @@
-export const HomeScreen = () => null;
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Sofa from 'lucide-react-native/icons/sofa';
+import { useTranslation } from 'react-i18next';
+import { PayNowStrip } from '@/components/home/PayNowStrip';
+import { ShopWindow, ShopWindowSkeleton } from '@/components/home/ShopWindow';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Stack } from '@/components/ui/Stack';
+import { StarBand } from '@/components/ui/StarBand';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
+import { useHome } from '@/services/home';
+import { useSession } from '@/stores/session';
+
+export function HomeScreen() {
+  const { t } = useTranslation('browse');
+  const navigation = useNavigation();
+  const query = useHome();
+  useRefetchOnReturn(query.refetch);
+
+  return (
+    <Screen
+      title={t('home.title')}
+      cart
+      wide
+      top={<StarBand />}
+      onRefresh={query.refetch}
+      testID="home-screen"
+    >
+      <PayNowStrip />
+      <Stack gap="none">
+        <AppText variant="display" align="center">
+          {t('home.headline')}
+        </AppText>
+        <AppText color="quiet" align="center">
+          {t('home.subline')}
+        </AppText>
+      </Stack>
+      <QueryView query={query} skeleton={<ShopWindowSkeleton />}>
+        {(home) => (home.newest.length > 0 ? <ShopWindow home={home} /> : <EmptyShop />)}
+      </QueryView>
+      <Card>
+        <ListRow
+          icon={MapPin}
+          title={t('home.showrooms')}
+          detail={t('home.showroomsDetail')}
+          onPress={() => navigation.navigate('Showrooms')}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+function EmptyShop() {
+  const { t } = useTranslation('browse');
+  const navigation = useNavigation();
+  const isStaff = useSession(({ user }) => user?.role === 'staff');
+  const addProducts = {
+    label: t('home.addProducts'),
+    onPress: () => navigation.navigate('Products'),
+  };
+  return (
+    <EmptyState
+      icon={Sofa}
+      title={t('home.emptyTitle')}
+      text={t('home.emptyText')}
+      action={isStaff ? addProducts : undefined}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Home } from '@showroom/domain/api/catalogue';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ProductCard } from '@/components/catalogue/ProductCard';
+import { Strip } from '@/components/catalogue/Strip';
+import { OFFER_HEIGHT, OfferCard } from '@/components/offers/OfferCard';
+import { Section } from '@/components/ui/Section';
+import { Loading, Skeleton } from '@/components/ui/Skeleton';
+import { Row } from '@/components/ui/Stack';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { GRID_GAP, useProductGrid } from '@/hooks/useGrid';
+import { useLiveOffers } from '@/hooks/useLiveOffers';
+import { useLabel, useLocalName } from '@/i18n/language';
+import type { ListingParams } from '@/navigation/routes';
+import { space } from '@/theme';
+import { PictureTile } from './PictureTile';
+
+const COLLECTION = { width: 208, height: 176 };
+const WIDEST_OFFER = 400;
+const TALLEST_TILE = 320;
+
+function useSizes() {
+  const column = useColumnWidth('wideColumn');
+  const width = (column - GRID_GAP) / 2;
+  return {
+    tile: { width, height: Math.min(TALLEST_TILE, Math.round(width * 1.1)) },
+    // The next card shows its edge, which says that the row scrolls.
+    offerWidth: Math.min(WIDEST_OFFER, column - space.lg),
+  };
+}
+
+export function ShopWindow({ home }: { home: Home }) {
+  const { t } = useTranslation(['browse', 'common']);
+  const navigation = useNavigation();
+  const label = useLabel();
+  const nameOf = useLocalName();
+  const { tile, offerWidth } = useSizes();
+  const grid = useProductGrid();
+  const flashSales = useLiveOffers(home.flashSales);
+  const list = (params?: ListingParams) => () => navigation.navigate('Listing', params);
+  const seeAll = (onPress: () => void) => ({ label: t('common:seeAll'), onPress });
+
+  return (
+    <>
+      <Row style={styles.grid}>
+        {home.departments.map((department) => (
+          <PictureTile
+            key={department.key}
+            {...tile}
+            picture={department}
+            title={label(department.key)}
+            detail={t('common:items', { count: department.count })}
+            onPress={list({ department: department.key })}
+            testID={`department-${department.key}`}
+          />
+        ))}
+      </Row>
+      {flashSales.length > 0 && (
+        <Section
+          title={t('offers.flash')}
+          action={seeAll(() => navigation.navigate('Tabs', { screen: 'Offers' }))}
+        >
+          <Strip>
+            {flashSales.map((offer) => (
+              <OfferCard key={offer.variantId} offer={offer} width={offerWidth} />
+            ))}
+          </Strip>
+        </Section>
+      )}
+      {home.collections.length > 0 && (
+        <Section title={t('home.collections')}>
+          <Strip>
+            {home.collections.map((collection) => (
+              <PictureTile
+                key={collection.id}
+                {...COLLECTION}
+                picture={collection}
+                title={nameOf(collection)}
+                detail={label(collection.department)}
+                onPress={list({ department: collection.department, collection: collection.nameAr })}
+              />
+            ))}
+          </Strip>
+        </Section>
+      )}
+      <Section title={t('home.newest')} action={seeAll(list())}>
+        <Row wrap style={styles.grid}>
+          {home.newest.map((card) => (
+            <ProductCard key={card.id} card={card} width={grid.width} />
+          ))}
+        </Row>
+      </Section>
+    </>
+  );
+}
+
+export function ShopWindowSkeleton() {
+  const { tile } = useSizes();
+  return (
+    <Loading>
+      <Row style={styles.grid}>
+        <Skeleton {...tile} />
+        <Skeleton {...tile} />
+      </Row>
+      <Skeleton width="45%" height={space.xl} />
+      <Skeleton height={OFFER_HEIGHT} />
+    </Loading>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { alignItems: 'stretch', gap: GRID_GAP } });

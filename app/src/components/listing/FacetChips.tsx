@@ -1,0 +1,40 @@
+import type { Facet, Listing } from '@showroom/domain/api/catalogue';
+import { useTranslation } from 'react-i18next';
+import { Swatch } from '@/components/catalogue/Swatch';
+import { Chip } from '@/components/ui/Chip';
+import { useLabel } from '@/i18n/language';
+import type { ListingParams } from '@/navigation/routes';
+import { FilterGroup } from './FilterGroup';
+import { chosen, toggle } from './filters';
+
+interface Props {
+  facet: Facet;
+  counts: Listing['facets'][Facet] | undefined;
+  filters: ListingParams;
+  onChange: (filters: ListingParams) => void;
+}
+
+export function FacetChips({ facet, counts = [], filters, onChange }: Props) {
+  const { t } = useTranslation('browse');
+  const label = useLabel();
+  const picked = chosen(filters, facet);
+  const countOf = new Map(counts.map(({ value, count }) => [value, count]));
+  // A chosen value stays, to be unchosen, even when nothing has it any more.
+  const values = [...new Set([...countOf.keys(), ...picked])];
+  if (values.length === 0) return null;
+
+  return (
+    <FilterGroup title={t(`listing.facets.${facet}`)}>
+      {values.map((value) => (
+        <Chip
+          key={value}
+          label={label(value)}
+          count={countOf.get(value) ?? 0}
+          selected={picked.includes(value)}
+          leading={facet === 'colour' && <Swatch colour={value} size={18} />}
+          onPress={() => onChange(toggle(filters, facet, value))}
+        />
+      ))}
+    </FilterGroup>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Row, Stack } from '@/components/ui/Stack';
+import { TextBox } from '@/components/ui/TextBox';
+import { FilterGroup } from './FilterGroup';
+import type { Range } from './filters';
+import type { BoundProblems, TypedBounds } from './typedRanges';
+
+const ENDS = [
+  ['min', 'from'],
+  ['max', 'to'],
+] as const;
+
+interface Props {
+  range: Range;
+  typed: TypedBounds;
+  problems: BoundProblems;
+  onChange: (typed: TypedBounds) => void;
+}
+
+export function RangeFields({ range, typed, problems, onChange }: Props) {
+  const { t } = useTranslation('browse', { keyPrefix: 'listing' });
+  const name = t(`ranges.${range}`);
+  return (
+    <FilterGroup title={name}>
+      <Row gap="ms" grow style={styles.ends}>
+        {ENDS.map(([end, word]) => {
+          const bound = `${end}${range}` as const;
+          const problem = problems[bound];
+          return (
+            <Stack key={end} gap="xs" grow>
+              <TextBox
+                aria-label={`${name}: ${t(word)}`}
+                placeholder={t(word)}
+                ltr
+                inputMode={range === 'PriceCents' ? 'decimal' : 'numeric'}
+                maxLength={10}
+                value={typed[bound] ?? ''}
+                onChangeText={(text) => onChange({ ...typed, [bound]: text })}
+                invalid={!!problem}
+                trailing={<AppText color="quiet">{t(`units.${range}`)}</AppText>}
+              />
+              {problem && (
+                <AppText role="alert" variant="caption" color="error">
+                  {t(problem)}
+                </AppText>
+              )}
+            </Stack>
+          );
+        })}
+      </Row>
+    </FilterGroup>
+  );
+}
+
+const styles = StyleSheet.create({ ends: { alignItems: 'flex-start' } });

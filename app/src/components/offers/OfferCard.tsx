@@ -1,0 +1,73 @@
+import type { Offer } from '@showroom/domain/api/catalogue';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CornerBadge } from '@/components/catalogue/CornerBadge';
+import { Picture } from '@/components/catalogue/Picture';
+import { AppText } from '@/components/ui/AppText';
+import { Countdown } from '@/components/ui/Countdown';
+import { Price } from '@/components/ui/Price';
+import { Row } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
+import { useOpenProduct } from '@/hooks/useOpenProduct';
+import { useLocalName, useOptionsText } from '@/i18n/language';
+import { colors, radius, space } from '@/theme';
+
+export const OFFER_HEIGHT = 128;
+const PICTURE_SHARE = 0.44;
+
+export function OfferCard({ offer, width }: { offer: Offer; width: number }) {
+  const { t } = useTranslation('browse');
+  const nameOf = useLocalName();
+  const optionsText = useOptionsText();
+  const openProduct = useOpenProduct();
+  return (
+    <Tappable
+      role="link"
+      onPress={() => openProduct(offer.productId, offer.variantId)}
+      style={[styles.card, { width }]}
+      testID={`offer-${offer.sku}`}
+    >
+      <Picture
+        imageKey={offer.imageKey}
+        blurhash={offer.blurhash}
+        width={Math.round(width * PICTURE_SHARE)}
+        style={styles.picture}
+      />
+      <View style={styles.details}>
+        <AppText strong numberOfLines={2}>
+          {nameOf(offer)}
+        </AppText>
+        <AppText variant="caption" color="quiet" numberOfLines={1}>
+          {optionsText(offer)}
+        </AppText>
+        <Price cents={offer.priceCents} compareAtCents={offer.compareAtCents} variant="lead" />
+        {offer.endsAt && (
+          <Row wrap gap="xs">
+            <AppText variant="caption" color="warning">
+              {t('offers.endsIn')}
+            </AppText>
+            <Countdown endsAt={offer.endsAt} color="warning" />
+          </Row>
+        )}
+      </View>
+      <CornerBadge item={offer} inStock={offer.stock > 0} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    minHeight: OFFER_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  picture: { height: 'auto' },
+  details: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.ms,
+    paddingVertical: space.sm,
+  },
+});

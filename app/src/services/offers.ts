@@ -1,0 +1,14 @@
+import type { Offers } from '@showroom/domain/api/catalogue';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import uniqBy from 'lodash/uniqBy';
+import { api } from './api';
+import { allItems, byCursor } from './paging';
+
+export const useOffers = () =>
+  useInfiniteQuery({
+    ...byCursor,
+    queryKey: ['catalogue', 'offers'],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get<Offers>('/offers', { params: { cursor }, signal }),
+    select: (pages) => uniqBy(allItems(pages), 'variantId'),
+  });
