@@ -55,8 +55,14 @@ export const useSaveProfile = () =>
     },
   });
 
-export const useDeleteAccount = () =>
-  useMutation({ mutationFn: () => api.delete('/me'), onSuccess: endSession });
+export const useDeleteAccount = (onDeleted: () => void) =>
+  useMutation({
+    mutationFn: () => api.delete('/me'),
+    onSuccess: () => {
+      onDeleted();
+      endSession();
+    },
+  });
 
 /** Disabled for a guest. */
 export const useAddresses = () =>

@@ -1,11 +1,11 @@
 import { useCart } from './cart';
+import { usePreferences } from './preferences';
+import { useSeenNotices } from './seenNotices';
 import { useOrderTokens, useSession } from './session';
+
+const stores = [useSession, useOrderTokens, useCart, usePreferences, useSeenNotices];
 
 /** Resolves once the device has been read, whether or not reading succeeded. */
 export async function restoreStores(): Promise<void> {
-  await Promise.all(
-    [useSession, useOrderTokens, useCart].map(
-      ({ persist }) => persist.hasHydrated() || persist.rehydrate(),
-    ),
-  );
+  await Promise.all(stores.map(({ persist }) => persist.hasHydrated() || persist.rehydrate()));
 }

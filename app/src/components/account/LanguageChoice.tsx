@@ -1,0 +1,32 @@
+import Languages from 'lucide-react-native/icons/languages';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
+import { setLanguage, useLanguage } from '@/i18n/language';
+
+// Each is named in itself, so that it can be found by someone who cannot read the other.
+const languages = [
+  { code: 'ar', name: 'العربية' },
+  { code: 'en', name: 'English' },
+] as const;
+
+export function LanguageChoice() {
+  const { t } = useTranslation('account');
+  const language = useLanguage();
+  const choices = (
+    <Row role="radiogroup" aria-label={t('language')}>
+      {languages.map(({ code, name }) => (
+        <Chip
+          key={code}
+          role="radio"
+          label={name}
+          selected={code === language}
+          onPress={() => setLanguage(code)}
+        />
+      ))}
+    </Row>
+  );
+  return <ListRow icon={Languages} title={t('language')} trailing={choices} />;
+}
