@@ -22,7 +22,7 @@ interface Props {
   testID?: string;
 }
 
-export function EmptyState({ icon, title, text, action, children, testID }: Props) {
+export function EmptyState({ icon, title, text, action, children, testID = 'empty-state' }: Props) {
   const band = (
     <View style={styles.band}>
       <StarBand height={BAND} opacity={0.45} />
