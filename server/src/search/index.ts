@@ -1,5 +1,5 @@
-export type { Searchable } from './product-terms';
+export type { Searchable } from './productTerms';
 export type { Hit } from './ranking';
-export { SearchIndex } from './search-index';
+export { SearchIndex } from './searchIndex';
 export { Vocabulary } from './vocabulary';
-export { readVocabularyFiles } from './vocabulary-file';
+export { readVocabularyFiles } from './vocabularyFile';

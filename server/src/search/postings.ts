@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { WEIGHT } from './product-terms';
+import { WEIGHT } from './productTerms';
 import { literalTerm, type Vocabulary } from './vocabulary';
 import { isNumeric } from './words';
 

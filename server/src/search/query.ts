@@ -1,6 +1,6 @@
 import { type Guess, Guesser } from './guesses';
 import type { Posting, Postings } from './postings';
-import { headOf } from './product-terms';
+import { headOf } from './productTerms';
 import { type Concept, literalTerm, stemTerm, type Vocabulary } from './vocabulary';
 import { isNumeric, withoutArticle, withoutParticle, wordsOf } from './words';
 

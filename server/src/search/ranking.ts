@@ -1,5 +1,5 @@
 import type { Posting } from './postings';
-import { WEIGHT } from './product-terms';
+import { WEIGHT } from './productTerms';
 import type { Clause, Query } from './query';
 
 export interface Hit {

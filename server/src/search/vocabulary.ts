@@ -1,4 +1,4 @@
-import type { VocabularyFile } from './vocabulary-file';
+import type { VocabularyFile } from './vocabularyFile';
 import { baseForms, stemOf, withoutParticle, wordsOf } from './words';
 
 type Role = 'product' | 'quality' | 'use' | 'ignored' | 'notSold';

@@ -1,6 +1,6 @@
 import { bestMatches, type Entry, type Hit, variantChooser } from './ranking';
 import { Postings } from './postings';
-import { type Searchable, TermReader } from './product-terms';
+import { type Searchable, TermReader } from './productTerms';
 import { QueryReader } from './query';
 import { onArabicKeyboard } from './typos';
 import type { Vocabulary } from './vocabulary';

@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
+import { CommandRefusal } from '../refusal';
 import builtIn from './vocabulary.json';
 
 const SHOP_FILE = 'search-vocabulary.json';
@@ -51,6 +52,6 @@ export function readVocabularyFiles(dataDir?: string): VocabularyFile[] {
     return [base, readShopFile(path, base)];
   } catch (cause) {
     const reason = cause instanceof Error ? cause.message : String(cause);
-    throw new Error(`${path} cannot be used: ${reason}`, { cause });
+    throw new CommandRefusal(`${path} cannot be used: ${reason}`, { cause });
   }
 }

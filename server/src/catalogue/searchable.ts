@@ -1,0 +1,69 @@
+import { labelOf } from '@showroom/domain/labels';
+import type { Searchable } from '../search';
+import type { StoredProduct } from './stored';
+
+const inBothLanguages = (...values: (string | null | undefined)[]) => [
+  ...new Set(
+    values.flatMap((value) => (value ? [labelOf(value, 'ar'), labelOf(value, 'en')] : [])),
+  ),
+];
+
+/** The words of a product, which is all that search knows of it. */
+export function searchable(product: StoredProduct): Searchable {
+  const { department, category, collection } = product;
+  return {
+    id: product.id,
+    code: product.code,
+    nameAr: product.nameAr,
+    nameEn: product.nameEn,
+    description: product.descriptionAr,
+    attributes: inBothLanguages(product.material, product.origin, product.weave, product.pile),
+    groups: inBothLanguages(department, category, collection?.nameAr, collection?.nameEn),
+    variants: product.variants
+      .filter(({ archived }) => !archived)
+      .map(({ id, sku, colour, fabric, sizeLabel, widthCm, lengthCm }) => ({
+        id,
+        sku,
+        options: inBothLanguages(colour, fabric, sizeLabel),
+        widthCm,
+        lengthCm,
+      })),
+  };
+}
+
+const PRODUCT_WORDS = [
+  'code',
+  'nameAr',
+  'nameEn',
+  'descriptionAr',
+  'department',
+  'category',
+  'material',
+  'origin',
+  'weave',
+  'pile',
+  'archived',
+] as const;
+const VARIANT_WORDS = [
+  'id',
+  'sku',
+  'colour',
+  'fabric',
+  'sizeLabel',
+  'widthCm',
+  'lengthCm',
+  'archived',
+] as const;
+
+/** Whether search would see no difference, as after an order or a change of price. */
+export function readsTheSame(before: StoredProduct, after: StoredProduct): boolean {
+  return (
+    PRODUCT_WORDS.every((field) => before[field] === after[field]) &&
+    before.collection?.nameAr === after.collection?.nameAr &&
+    before.collection?.nameEn === after.collection?.nameEn &&
+    before.variants.length === after.variants.length &&
+    before.variants.every((variant, at) =>
+      VARIANT_WORDS.every((field) => variant[field] === after.variants[at]?.[field]),
+    )
+  );
+}

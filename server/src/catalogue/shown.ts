@@ -1,0 +1,152 @@
+import type { Card, Offer, Product, Variant, VariantSummary } from '@showroom/domain/api/catalogue';
+import { priceAt } from '@showroom/domain/price';
+import type { StoredProduct, StoredVariant } from './stored';
+
+const isoOrNull = (time: number | null) => (time === null ? null : new Date(time).toISOString());
+
+/** A variant with no photos borrows from one that looks the same, never from another colour. */
+function photosOf(variant: StoredVariant, all: StoredVariant[]) {
+  const borrowed = (kind: 'imageKeys' | 'roomImageKeys') =>
+    variant[kind].length > 0
+      ? variant[kind]
+      : (all.find(
+          (other) =>
+            other[kind].length > 0 &&
+            other.colour === variant.colour &&
+            other.fabric === variant.fabric,
+        )?.[kind] ?? []);
+  return { imageKeys: borrowed('imageKeys'), roomImageKeys: borrowed('roomImageKeys') };
+}
+
+/** A product as buyers see it between two changes of its prices. */
+export class ShownProduct {
+  /** Those on sale to buyers, sold out or not: none if the product is archived. */
+  readonly variants: Variant[] = [];
+  private readonly archivedVariants: Variant[] = [];
+  /** The next start or end of a sale. */
+  readonly pricesChangeAt: number = Infinity;
+  private readonly cards: Card[] = [];
+
+  constructor(
+    readonly stored: StoredProduct,
+    at: number,
+  ) {
+    for (const variant of stored.variants) {
+      const price = priceAt(variant, variant.sales, at);
+      const archived = stored.archived || variant.archived;
+      if (!archived)
+        this.pricesChangeAt = Math.min(this.pricesChangeAt, price.changesAt ?? Infinity);
+      (archived ? this.archivedVariants : this.variants).push({
+        id: variant.id,
+        sku: variant.sku,
+        colour: variant.colour,
+        sizeLabel: variant.sizeLabel,
+        fabric: variant.fabric,
+        widthCm: variant.widthCm,
+        lengthCm: variant.lengthCm,
+        heightCm: variant.heightCm,
+        priceCents: price.priceCents,
+        compareAtCents: price.compareAtCents,
+        saleEndsAt: isoOrNull(price.saleEndsAt),
+        stock: archived ? 0 : variant.stock,
+        ...photosOf(variant, stored.variants),
+      });
+    }
+  }
+
+  get isListed(): boolean {
+    return this.variants.length > 0;
+  }
+
+  /** The card that shows the variant at a position of `variants`. */
+  card(position: number): Card {
+    return (this.cards[position] ??= this.buildCard(position));
+  }
+
+  page(related: Card[]): Product {
+    const { stored } = this;
+    return {
+      id: stored.id,
+      code: stored.code,
+      nameAr: stored.nameAr,
+      nameEn: stored.nameEn,
+      descriptionAr: stored.descriptionAr,
+      department: stored.department,
+      collection: stored.collection?.nameAr ?? null,
+      category: stored.category,
+      material: stored.material,
+      origin: stored.origin,
+      weave: stored.weave,
+      pile: stored.pile,
+      ratingAvg: this.ratingAvg,
+      ratingCount: stored.ratingCount,
+      variants: this.variants,
+      blurhashes: stored.blurhashes,
+      pricesChangeAt: isoOrNull(this.pricesChangeAt === Infinity ? null : this.pricesChangeAt),
+      related,
+    };
+  }
+
+  summary(variantId: string): VariantSummary | undefined {
+    const isWanted = ({ id }: Variant) => id === variantId;
+    const listed = this.variants.find(isWanted);
+    const variant = listed ?? this.archivedVariants.find(isWanted);
+    if (!variant) return undefined;
+    const { sku, colour, sizeLabel, fabric, stock } = variant;
+    return {
+      ...this.face(variant),
+      productId: this.stored.id,
+      ...{ sku, colour, sizeLabel, fabric, stock },
+      archived: !listed,
+    };
+  }
+
+  offer(variantId: string): Offer | undefined {
+    const summary = this.summary(variantId);
+    if (!summary?.compareAtCents) return undefined;
+    return { ...summary, compareAtCents: summary.compareAtCents, endsAt: summary.saleEndsAt };
+  }
+
+  /** The picture that stands for a department or a collection: a room if there is one. */
+  cover() {
+    const rooms = this.variants.flatMap(({ roomImageKeys }) => roomImageKeys);
+    return this.picture(rooms[0] ?? this.variants.flatMap(({ imageKeys }) => imageKeys)[0]);
+  }
+
+  private get ratingAvg(): number {
+    const { ratingSum, ratingCount } = this.stored;
+    return ratingCount && Math.round((100 * ratingSum) / ratingCount) / 100;
+  }
+
+  private picture(key: string | undefined) {
+    return { imageKey: key ?? null, blurhash: (key && this.stored.blurhashes[key]) ?? null };
+  }
+
+  /** What a card and a cart line both show. */
+  private face(variant: Variant) {
+    return {
+      nameAr: this.stored.nameAr,
+      nameEn: this.stored.nameEn,
+      variantId: variant.id,
+      priceCents: variant.priceCents,
+      compareAtCents: variant.compareAtCents,
+      saleEndsAt: variant.saleEndsAt,
+      ...this.picture(variant.imageKeys[0] ?? variant.roomImageKeys[0]),
+    };
+  }
+
+  private buildCard(position: number): Card {
+    const variant = this.variants[position];
+    if (!variant) throw new RangeError(`${this.stored.code} has no variant ${position}`);
+    return {
+      id: this.stored.id,
+      code: this.stored.code,
+      ...this.face(variant),
+      inStock: variant.stock > 0,
+      ratingAvg: this.ratingAvg,
+      ratingCount: this.stored.ratingCount,
+      colours: [...new Set(this.variants.map(({ colour }) => colour))],
+      pricesVary: this.variants.some(({ priceCents }) => priceCents > variant.priceCents),
+    };
+  }
+}

@@ -1,0 +1,80 @@
+import type { Collection } from '@showroom/domain/api/manage-catalogue';
+import type { Sale } from '@showroom/domain/price';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { nowDate } from '../clock';
+import { isAnyOf, prepared, type Sql } from '../database';
+import { media } from '../media/tables';
+import { collections, flashSales, products, related, variants } from './tables';
+
+export type StoredVariant = Omit<typeof variants.$inferSelect, 'seq' | 'productId'> & {
+  /** Those running or still to come. */
+  sales: Sale[];
+};
+
+export type StoredProduct = Omit<typeof products.$inferSelect, 'collectionId' | 'createdAt'> & {
+  collection: Collection | null;
+  variants: StoredVariant[];
+  relatedIds: string[];
+  blurhashes: Record<string, string>;
+};
+
+const { collectionId, createdAt, ...productColumns } = getTableColumns(products);
+const { seq: collectionOrder, ...collectionColumns } = getTableColumns(collections);
+export { collectionColumns };
+
+const salesOfVariant = sql`(
+  select coalesce(json_agg(json_build_object(
+    'salePriceCents', ${flashSales.salePriceCents},
+    'startsAt', (extract(epoch from ${flashSales.startsAt}) * 1000)::bigint,
+    'endsAt', (extract(epoch from ${flashSales.endsAt}) * 1000)::bigint
+  )), '[]')
+  from ${flashSales}
+  where ${flashSales.variantId} = ${variants.id} and ${flashSales.endsAt} > ${sql.placeholder('now')}
+)`;
+
+const { seq: variantOrder, productId: owner, ...variantColumns } = getTableColumns(variants);
+const variantFields = Object.entries(variantColumns).map(
+  ([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`,
+);
+
+// One statement for a whole product, so that it is never seen half changed.
+const selectProducts = (db: Sql) =>
+  db
+    .select({
+      ...productColumns,
+      collection: collectionColumns,
+      variants: sql<StoredVariant[]>`(
+        select coalesce(json_agg(
+          json_build_object(${sql.join(variantFields, sql`, `)}, 'sales', ${salesOfVariant})
+          order by ${variantOrder}
+        ), '[]')
+        from ${variants} where ${owner} = ${products.id}
+      )`,
+      relatedIds: sql<string[]>`(
+        select coalesce(json_agg(${related.relatedProductId} order by ${related.rank}), '[]')
+        from ${related} where ${related.productId} = ${products.id}
+      )`,
+      blurhashes: sql<Record<string, string>>`(
+        select coalesce(json_object_agg(${media.key}, ${media.blurhash}), '{}')
+        from ${media} where ${media.key} = any(array(
+          select unnest(${variants.imageKeys} || ${variants.roomImageKeys})
+          from ${variants} where ${owner} = ${products.id}
+        ))
+      )`,
+    })
+    .from(products)
+    .leftJoin(collections, eq(collections.id, collectionId));
+
+const byIds = prepared('products_by_ids', (db) =>
+  selectProducts(db).where(isAnyOf(products.id, sql.placeholder('ids'))),
+);
+
+export async function readProducts(db: Sql, ids: readonly string[]): Promise<StoredProduct[]> {
+  const rows = await byIds(db).execute({ ids, now: nowDate().toISOString() });
+  return rows.sort((a, b) => a.seq - b.seq);
+}
+
+export async function readProductIds(db: Sql): Promise<string[]> {
+  const rows = await db.select({ id: products.id }).from(products).orderBy(products.seq);
+  return rows.map(({ id }) => id);
+}
