@@ -22,7 +22,7 @@ function cheapestCard(product: ShownProduct): api.Card {
 export class CatalogueCopy {
   private readonly table = new FilterTable();
   private readonly index: SearchIndex;
-  private readonly offerList = new OfferList((id) => this.shown(id));
+  private readonly offerList = new OfferList((id) => this.table.productOf(id));
   private readonly productIdOfVariant = new Map<string, string>();
   /** Products with a sale running or to come. */
   private readonly timed = new Map<string, ShownProduct>();
@@ -33,12 +33,13 @@ export class CatalogueCopy {
   }
 
   put(stored: StoredProduct): void {
-    const before = this.shown(stored.id)?.stored;
-    const product = this.show(stored, now());
+    const before = this.table.productOf(stored.id)?.stored;
+    const product = new ShownProduct(stored, now());
+    const slot = this.show(product);
     if (before && readsTheSame(before, stored)) return;
     for (const { id } of stored.variants) this.productIdOfVariant.set(id, stored.id);
-    if (product.isListed) this.index.put(searchable(stored));
-    else this.index.remove(stored.id);
+    if (product.isListed) this.index.put(slot, searchable(stored));
+    else this.index.remove(slot);
   }
 
   list(query: api.ListingQuery): api.Listing {
@@ -48,10 +49,10 @@ export class CatalogueCopy {
 
   product(id: string): api.Product | undefined {
     this.catchUp();
-    const product = this.shown(id);
+    const product = this.table.productOf(id);
     if (!product?.isListed) return undefined;
     const related = product.stored.relatedIds.flatMap((relatedId) => {
-      const other = this.shown(relatedId);
+      const other = this.table.productOf(relatedId);
       return other?.isListed ? cheapestCard(other) : [];
     });
     return product.page(related);
@@ -60,16 +61,18 @@ export class CatalogueCopy {
   /** Archived variants too, with no stock. */
   summaryOf(variantId: string): api.VariantSummary | undefined {
     this.catchUp();
-    return this.shown(this.productIdOfVariant.get(variantId))?.summary(variantId);
+    return this.table.productOf(this.productIdOfVariant.get(variantId) ?? '')?.summary(variantId);
   }
 
   hasProducts(): boolean {
-    return this.table.rows.some(({ product }) => product.isListed);
+    return this.table.products.some(({ isListed }) => isListed);
   }
 
   /** The ids of the listed products that a search finds. */
   idsMatching(text: string): string[] {
-    return this.index.search(text).map(({ productId }) => productId);
+    return this.index
+      .search(text)
+      .flatMap(({ slot }) => this.table.products[slot]?.stored.id ?? []);
   }
 
   offers({ cursor = 0, limit }: PageQuery): api.Offers {
@@ -86,22 +89,17 @@ export class CatalogueCopy {
     return {
       newest: this.list({ limit: ON_HOME }).items,
       flashSales: this.offerList.slice(0, ON_HOME).filter(({ endsAt }) => endsAt),
-      ...homeTiles(this.table.rows),
+      ...homeTiles(this.table.products),
     };
   }
 
-  private shown(id: string | undefined): ShownProduct | undefined {
-    return id === undefined ? undefined : this.table.rowOf(id)?.product;
-  }
-
-  private show(stored: StoredProduct, at: number): ShownProduct {
-    const product = new ShownProduct(stored, at);
-    this.table.put(product);
+  private show(product: ShownProduct): number {
+    const { stored } = product;
     this.offerList.put(product);
     if (product.pricesChangeAt === Infinity) this.timed.delete(stored.id);
     else this.timed.set(stored.id, product);
     this.pricesChangeAt = Math.min(this.pricesChangeAt, product.pricesChangeAt);
-    return product;
+    return this.table.put(product);
   }
 
   /** Every read starts here, so a price turns at its very instant with no timer to wait for. */
@@ -110,7 +108,7 @@ export class CatalogueCopy {
     if (at < this.pricesChangeAt) return at;
     this.pricesChangeAt = Infinity;
     for (const { stored, pricesChangeAt } of this.timed.values()) {
-      if (pricesChangeAt <= at) this.show(stored, at);
+      if (pricesChangeAt <= at) this.show(new ShownProduct(stored, at));
       else this.pricesChangeAt = Math.min(this.pricesChangeAt, pricesChangeAt);
     }
     return at;

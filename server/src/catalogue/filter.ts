@@ -2,7 +2,8 @@ import { FACETS, type Listing, type ListingQuery } from '@showroom/domain/api/ca
 import { LIMITS } from '@showroom/domain/limits';
 import * as layout from './filterTable';
 
-const { COLOUR, FIRST_VARIANT, LENGTH, PRICE, STOCK, VARIANT_CELLS, VARIANT_COUNT, WIDTH } = layout;
+const { COLOUR, FIRST_VARIANT, LENGTH, PRICE, SEQ, STOCK, VARIANT_CELLS, VARIANT_COUNT, WIDTH } =
+  layout;
 
 export type Filters = Omit<ListingQuery, 'q' | 'sort' | 'limit' | 'cursor'>;
 
@@ -62,9 +63,8 @@ export class Filter {
    * The position of the variant that the row's card shows, or NO_MATCH. One variant must pass
    * every filter. Among those, the ones that a search asked for come first.
    */
-  match(row: layout.Row, askedFor?: string[]): number {
+  match(start: number, askedFor?: number[]): number {
     const { cells, refused, counts, countedAt, filtered, bounds } = this;
-    const { start } = row;
 
     let missed = NO_MATCH;
     for (const column of filtered) {
@@ -100,7 +100,7 @@ export class Filter {
       }
 
       let rank = rankOf(price, stock);
-      if (askedFor && !askedFor.includes(row.product.variants[position]?.id ?? '')) {
+      if (askedFor && !askedFor.includes(position)) {
         rank += NOT_ASKED_FOR;
       }
       if (rank < bestRank) {
@@ -110,7 +110,7 @@ export class Filter {
     }
 
     if (best === NO_MATCH) return NO_MATCH;
-    for (let column = 0; column < VARIANT_COUNT; column++) {
+    for (let column = 0; column < SEQ; column++) {
       const value = cells[start + column] ?? 0;
       counts[value] = (counts[value] ?? 0) + 1;
     }

@@ -4,20 +4,14 @@ import type { ShownProduct } from './shown';
 /** Facets with one value for a whole product. Colour belongs to each variant. */
 export const PRODUCT_FACETS = FACETS.filter((facet) => facet !== 'colour');
 
-/** A row is the product's facet values, its number of variants, and then each variant's cells. */
-export const VARIANT_COUNT = PRODUCT_FACETS.length;
-export const FIRST_VARIANT = VARIANT_COUNT + 1;
+/** A row is the product's facet values, two cells more, and then each variant's cells. */
+export const SEQ = PRODUCT_FACETS.length;
+export const VARIANT_COUNT = SEQ + 1;
+export const FIRST_VARIANT = SEQ + 2;
 export const [COLOUR, PRICE, STOCK, WIDTH, LENGTH, VARIANT_CELLS] = [0, 1, 2, 3, 4, 5];
 
 /** The number of a facet value that is not set. */
 export const NONE = 0;
-
-export interface Row {
-  product: ShownProduct;
-  seq: number;
-  start: number;
-  size: number;
-}
 
 /**
  * All that filters look at, packed as integers. A listing reads every row, and one array is
@@ -25,42 +19,44 @@ export interface Row {
  */
 export class FilterTable {
   cells = new Int32Array(1024);
-  readonly rows: Row[] = [];
+  /** By slot, which is the order that products were first seen in. */
+  readonly products: ShownProduct[] = [];
+  readonly starts: number[] = [];
+  private readonly sizes: number[] = [];
   /** Each facet's values in the order first seen, with the numbers that stand for them. */
   readonly values = Object.fromEntries(FACETS.map((facet) => [facet, new Map()])) as Record<
     Facet,
     Map<string, number>
   >;
   valueCount = NONE + 1;
-  private readonly byProduct = new Map<string, Row>();
+  private readonly slots = new Map<string, number>();
   private used = 0;
 
-  rowOf(productId: string): Row | undefined {
-    return this.byProduct.get(productId);
+  productOf(id: string): ShownProduct | undefined {
+    const slot = this.slots.get(id);
+    return slot === undefined ? undefined : this.products[slot];
   }
 
-  put(product: ShownProduct): void {
+  /** Gives the product's slot. */
+  put(product: ShownProduct): number {
     const { stored, variants } = product;
     const cells = PRODUCT_FACETS.map((facet) =>
       this.numberOf(facet, facet === 'collection' ? stored.collection?.nameAr : stored[facet]),
     );
-    cells.push(variants.length);
+    cells.push(stored.seq, variants.length);
     for (const { colour, priceCents, stock, widthCm, lengthCm } of variants) {
       cells.push(this.numberOf('colour', colour), priceCents, stock, widthCm, lengthCm);
     }
 
-    let row = this.byProduct.get(stored.id);
-    if (!row) {
-      row = { product, seq: stored.seq, start: 0, size: 0 };
-      this.byProduct.set(stored.id, row);
-      this.rows.push(row);
+    const slot = this.slots.get(stored.id) ?? this.products.length;
+    this.slots.set(stored.id, slot);
+    this.products[slot] = product;
+    const size = this.sizes[slot] ?? 0;
+    if (cells.length > size) {
+      this.starts[slot] = this.reserve((this.sizes[slot] = Math.max(cells.length, 2 * size)));
     }
-    if (cells.length > row.size) {
-      row.size = Math.max(cells.length, 2 * row.size);
-      row.start = this.reserve(row.size);
-    }
-    row.product = product;
-    this.cells.set(cells, row.start);
+    this.cells.set(cells, this.starts[slot]);
+    return slot;
   }
 
   private numberOf(facet: Facet, value: string | null | undefined): number {

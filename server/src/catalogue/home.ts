@@ -1,9 +1,9 @@
 import type { Home } from '@showroom/domain/api/catalogue';
 import { DEPARTMENTS } from '@showroom/domain/labels';
-import type { Row } from './filterTable';
+import type { ShownProduct } from './shown';
 
 /** The department and featured collection tiles, each showing its oldest product with a picture. */
-export function homeTiles(rows: Row[]): Pick<Home, 'departments' | 'collections'> {
+export function homeTiles(products: ShownProduct[]): Pick<Home, 'departments' | 'collections'> {
   const departments: Home['departments'] = DEPARTMENTS.map((key) => ({
     key,
     count: 0,
@@ -12,7 +12,7 @@ export function homeTiles(rows: Row[]): Pick<Home, 'departments' | 'collections'
   }));
   const collections = new Map<string, Home['collections'][number]>();
 
-  for (const { product } of rows) {
+  for (const product of products) {
     const { department, collection } = product.stored;
     const tile = departments.find(({ key }) => key === department);
     if (!product.isListed || !tile) continue;

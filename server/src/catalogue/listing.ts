@@ -2,14 +2,7 @@ import type { Listing, ListingQuery } from '@showroom/domain/api/catalogue';
 import { LIMITS } from '@showroom/domain/limits';
 import type { Hit } from '../search';
 import { Filter, NO_MATCH } from './filter';
-import {
-  FIRST_VARIANT,
-  type FilterTable,
-  PRICE,
-  type Row,
-  STOCK,
-  VARIANT_CELLS,
-} from './filterTable';
+import { FIRST_VARIANT, type FilterTable, PRICE, SEQ, STOCK, VARIANT_CELLS } from './filterTable';
 
 /**
  * Each match gets one number that orders it, with the newer product first among equals. The last
@@ -17,9 +10,9 @@ import {
  * no card.
  */
 const TIES = 1e7;
-const LAST_KEY = LIMITS.priceCents * TIES - 1;
 const sortKey = (rank: number, seq: number) => rank * TIES + (TIES - 1 - (seq % TIES));
 
+const PRICE_DIRECTION = { newest: 0, price_asc: 1, price_desc: -1 };
 const SCORE_STEPS = 100;
 
 function relevanceRank(score: number, inStock: boolean): number {
@@ -29,15 +22,15 @@ function relevanceRank(score: number, inStock: boolean): number {
 
 /** The matches with the lowest keys, in order. */
 class Leaders {
-  readonly entries: { key: number; row: Row; position: number }[] = [];
-  private worst = Infinity;
+  readonly entries: { key: number; slot: number; position: number }[] = [];
+  /** A key must be below this to get in. */
+  worst = Infinity;
 
   constructor(private readonly size: number) {}
 
-  offer(key: number, row: Row, position: number): void {
-    if (key >= this.worst) return;
+  add(key: number, slot: number, position: number): void {
     const { entries } = this;
-    const entry = { key, row, position };
+    const entry = { key, slot, position };
     let at = Math.min(entries.length, this.size - 1);
     for (let before; at > 0 && (before = entries[at - 1]) && before.key > key; at--) {
       entries[at] = before;
@@ -49,33 +42,35 @@ class Leaders {
 
 /** A page of the products that pass the filters, among a search's hits if there are any. */
 export function listProducts(table: FilterTable, query: ListingQuery, hits?: Hit[]): Listing {
-  const { cells, rows } = table;
-  const { limit, cursor = -1, sort = hits ? 'relevance' : 'newest' } = query;
+  const { cells, starts, products } = table;
+  const { limit, cursor = -1, sort } = query;
+  const byPrice = PRICE_DIRECTION[sort ?? 'newest'];
+  const firstPriceRank = byPrice > 0 ? -1 : LIMITS.priceCents;
   const filter = new Filter(table, query);
   const leaders = new Leaders(limit + 1);
   let total = 0;
 
-  // Backwards, since later rows are newer and so fill the page at once.
-  for (let at = (hits ?? rows).length - 1; at >= 0; at--) {
+  // Backwards, since later slots are newer and so fill the page at once.
+  for (let at = (hits ?? starts).length - 1; at >= 0; at--) {
     const hit = hits?.[at];
-    const row = hit ? table.rowOf(hit.productId) : rows[at];
-    const position = row ? filter.match(row, hit?.variantIds) : NO_MATCH;
-    if (!row || position === NO_MATCH) continue;
+    const slot = hit ? hit.slot : at;
+    const start = starts[slot] ?? 0;
+    const position = filter.match(start, hit?.variants);
+    if (position === NO_MATCH) continue;
     total++;
 
-    const variant = row.start + FIRST_VARIANT + position * VARIANT_CELLS;
-    const price = cells[variant + PRICE] ?? 0;
-    let key;
-    if (sort === 'newest') key = LAST_KEY - row.seq;
-    else if (sort === 'price_asc') key = sortKey(price - 1, row.seq);
-    else if (sort === 'price_desc') key = sortKey(LIMITS.priceCents - price, row.seq);
-    else key = sortKey(relevanceRank(hit?.score ?? 0, cells[variant + STOCK] !== 0), row.seq);
-    if (key > cursor) leaders.offer(key, row, position);
+    const variant = start + FIRST_VARIANT + position * VARIANT_CELLS;
+    const seq = cells[start + SEQ] ?? 0;
+    let rank = LIMITS.priceCents - 1 - Math.floor(seq / TIES);
+    if (byPrice) rank = firstPriceRank + byPrice * (cells[variant + PRICE] ?? 0);
+    else if (hit && !sort) rank = relevanceRank(hit.score, cells[variant + STOCK] !== 0);
+    const key = sortKey(rank, seq);
+    if (key > cursor && key < leaders.worst) leaders.add(key, slot, position);
   }
 
   const page = leaders.entries.slice(0, limit);
   return {
-    items: page.map(({ row, position }) => row.product.card(position)),
+    items: page.flatMap(({ slot, position }) => products[slot]?.card(position) ?? []),
     total,
     nextCursor: leaders.entries.length > limit ? String(page.at(-1)?.key) : undefined,
     facets: filter.facets(),

@@ -2,17 +2,16 @@ import { labelOf } from '@showroom/domain/labels';
 import type { Searchable } from '../search';
 import type { StoredProduct } from './stored';
 
-const inBothLanguages = (...values: (string | null | undefined)[]) => [
-  ...new Set(
-    values.flatMap((value) => (value ? [labelOf(value, 'ar'), labelOf(value, 'en')] : [])),
-  ),
-];
+function inBothLanguages(...values: (string | null | undefined)[]): string[] {
+  const labels = new Set<string>();
+  for (const value of values) if (value) labels.add(labelOf(value, 'ar')).add(labelOf(value, 'en'));
+  return [...labels];
+}
 
 /** The words of a product, which is all that search knows of it. */
 export function searchable(product: StoredProduct): Searchable {
   const { department, category, collection } = product;
   return {
-    id: product.id,
     code: product.code,
     nameAr: product.nameAr,
     nameEn: product.nameEn,
@@ -21,8 +20,7 @@ export function searchable(product: StoredProduct): Searchable {
     groups: inBothLanguages(department, category, collection?.nameAr, collection?.nameEn),
     variants: product.variants
       .filter(({ archived }) => !archived)
-      .map(({ id, sku, colour, fabric, sizeLabel, widthCm, lengthCm }) => ({
-        id,
+      .map(({ sku, colour, fabric, sizeLabel, widthCm, lengthCm }) => ({
         sku,
         options: inBothLanguages(colour, fabric, sizeLabel),
         widthCm,

@@ -5,17 +5,14 @@ import type { StoredProduct, StoredVariant } from './stored';
 const isoOrNull = (time: number | null) => (time === null ? null : new Date(time).toISOString());
 
 /** A variant with no photos borrows from one that looks the same, never from another colour. */
-function photosOf(variant: StoredVariant, all: StoredVariant[]) {
-  const borrowed = (kind: 'imageKeys' | 'roomImageKeys') =>
-    variant[kind].length > 0
-      ? variant[kind]
-      : (all.find(
-          (other) =>
-            other[kind].length > 0 &&
-            other.colour === variant.colour &&
-            other.fabric === variant.fabric,
-        )?.[kind] ?? []);
-  return { imageKeys: borrowed('imageKeys'), roomImageKeys: borrowed('roomImageKeys') };
+function photosOf(
+  variant: StoredVariant,
+  kind: 'imageKeys' | 'roomImageKeys',
+  all: StoredVariant[],
+) {
+  const lends = (other: StoredVariant) =>
+    other[kind].length > 0 && other.colour === variant.colour && other.fabric === variant.fabric;
+  return (lends(variant) ? variant : (all.find(lends) ?? variant))[kind];
 }
 
 /** A product as buyers see it between two changes of its prices. */
@@ -49,7 +46,8 @@ export class ShownProduct {
         compareAtCents: price.compareAtCents,
         saleEndsAt: isoOrNull(price.saleEndsAt),
         stock: archived ? 0 : variant.stock,
-        ...photosOf(variant, stored.variants),
+        imageKeys: photosOf(variant, 'imageKeys', stored.variants),
+        roomImageKeys: photosOf(variant, 'roomImageKeys', stored.variants),
       });
     }
   }

@@ -20,7 +20,7 @@ const LONGEST_WORD = 24;
 export class Guesser {
   constructor(
     private readonly vocabulary: Vocabulary,
-    private readonly postings: Postings<unknown>,
+    private readonly postings: Postings,
   ) {}
 
   /** Best first. */

@@ -1,8 +1,14 @@
-import { type Concept, literalTerm, stemTerm, type Vocabulary } from './vocabulary';
+import {
+  type Concept,
+  isProduct,
+  literalTerm,
+  stemTerm,
+  termOf,
+  type Vocabulary,
+} from './vocabulary';
 import { isNumeric, sizeWord, withoutParticle, wordsOf } from './words';
 
 export interface SearchableVariant {
-  id: string;
   sku: string;
   /** Colour, fabric and size label, in any language. */
   options: string[];
@@ -11,7 +17,6 @@ export interface SearchableVariant {
 }
 
 export interface Searchable {
-  id: string;
   code: string;
   nameAr: string;
   nameEn: string;
@@ -42,74 +47,86 @@ export function headOf<T>(candidates: T[], text: string): T | undefined {
 }
 
 function termsOfText(vocabulary: Vocabulary, text: string, weight: number): Terms {
-  const terms: Terms = new Map();
-  const allWords = wordsOf(text);
-  const words = allWords.filter((word) => !vocabulary.isIgnored(word));
-  const phrases = vocabulary.phrasesIn(words.map((word) => vocabulary.termOf(word)));
-  const meanings = words.map((word) => vocabulary.meaningOf(word));
+  const all = wordsOf(text).map((word) => ({ word, meaning: vocabulary.meaningOf(word) }));
+  const words = all.filter(({ meaning }) => meaning?.role !== 'ignored');
+  const phrases = vocabulary.phrasesIn(words.map(({ word, meaning }) => termOf(word, meaning)));
 
-  const named = meanings.flatMap((meaning, at) => {
-    const covering = phrases.filter(({ start, end }) => start <= at && at < end);
-    const concepts = [...covering.map(({ concept }) => concept), meaning];
-    return concepts.find((concept) => concept?.role === 'product') ?? [];
-  });
-  const kind = weight === WEIGHT.name ? headOf(named, text) : undefined;
+  const kindAt = ({ meaning }: (typeof words)[number], at: number) =>
+    phrases.find(({ concept, start, end }) => isProduct(concept) && start <= at && at < end)
+      ?.concept ?? meaning;
+  const kind =
+    weight === WEIGHT.name ? headOf(words.map(kindAt).filter(isProduct), text) : undefined;
   const weightOf = (concept?: Concept) => {
-    if (concept?.role !== 'product') return weight;
+    if (!concept || !isProduct(concept)) return weight;
     return kind?.lineage.has(concept) ? WEIGHT.kind : Math.min(weight, WEIGHT.mention);
   };
 
-  for (const concept of [...meanings, ...phrases.map((phrase) => phrase.concept)]) {
-    if (!concept || concept.role === 'notSold') continue;
-    for (const broader of concept.lineage) raise(terms, broader.term, weightOf(broader));
-  }
-  for (const word of allWords) {
-    const meaning = vocabulary.meaningOf(word);
+  const terms: Terms = new Map();
+  const addConcept = ({ lineage }: Concept) => {
+    for (const broader of lineage) raise(terms, broader.term, weightOf(broader));
+  };
+  for (const { concept } of phrases) if (concept.role !== 'notSold') addConcept(concept);
+  for (const { word, meaning } of all) {
     raise(terms, literalTerm(word), weightOf(meaning));
-    if (meaning && meaning.role !== 'notSold') continue;
-    const parts = isNumeric(word) ? word.split('x') : [withoutParticle(word) ?? word];
-    for (const part of [word, ...parts]) raise(terms, stemTerm(part), weight);
+    if (!meaning || meaning.role === 'notSold') {
+      const parts = isNumeric(word) ? word.split('x') : [withoutParticle(word) ?? word];
+      for (const part of new Set([word, ...parts])) raise(terms, stemTerm(part), weight);
+    } else if (meaning.role !== 'ignored') {
+      addConcept(meaning);
+    }
   }
   return terms;
 }
 
+/** A colour, material, size or the like. They repeat all over a catalogue, so each is read once. */
+export interface Label {
+  id: number;
+  terms: Terms;
+}
+
 /** Turns products into index terms. */
 export class TermReader {
-  // Colours, materials and sizes repeat all over a catalogue, so each is read once.
-  private readonly labels = new Map<string, Terms>();
+  private readonly labels = {
+    attribute: new Map<string, Label>(),
+    group: new Map<string, Label>(),
+  };
 
   constructor(private readonly vocabulary: Vocabulary) {}
 
-  read(product: Searchable): { terms: Terms; variantTerms: Terms[][] } {
-    const variantTerms = product.variants.map(({ options, widthCm, lengthCm }) =>
-      [...options, sizeWord(widthCm, lengthCm)].map((text) => this.label(text, WEIGHT.attribute)),
+  read(product: Searchable): { terms: Terms; variantLabels: Label[][] } {
+    const attribute = (text: string) => this.label(text, 'attribute');
+    const prose = (text: string, weight: number) => ({
+      terms: termsOfText(this.vocabulary, text, weight),
+    });
+    const variantLabels = product.variants.map(({ options, widthCm, lengthCm }) =>
+      options.concat(sizeWord(widthCm, lengthCm)).map(attribute),
     );
     const places = [
-      [product.nameAr, product.nameEn].map((name) =>
-        termsOfText(this.vocabulary, name, WEIGHT.name),
-      ),
-      product.attributes.map((text) => this.label(text, WEIGHT.attribute)),
-      variantTerms.flat(),
-      product.groups.map((text) => this.label(text, WEIGHT.group)),
-      [termsOfText(this.vocabulary, product.description, WEIGHT.text)],
+      [prose(product.nameAr, WEIGHT.name), prose(product.nameEn, WEIGHT.name)],
+      product.attributes.map(attribute).concat(...variantLabels),
+      product.groups.map((text) => this.label(text, 'group')),
+      [prose(product.description, WEIGHT.text)],
     ];
 
     const terms: Terms = new Map();
     for (const texts of places) {
       const here: Terms = new Map();
-      for (const text of texts) for (const [term, weight] of text) raise(here, term, weight);
-      for (const [term, weight] of here) {
+      for (const text of texts) text.terms.forEach((weight, term) => raise(here, term, weight));
+      here.forEach((weight, term) => {
         const before = terms.get(term) ?? 0;
         terms.set(term, Math.max(before, weight) + Math.floor(ECHO * Math.min(before, weight)));
-      }
+      });
     }
-    return { terms, variantTerms };
+    return { terms, variantLabels };
   }
 
-  private label(text: string, weight: number): Terms {
-    const key = `${weight} ${text}`;
-    const terms = this.labels.get(key) ?? termsOfText(this.vocabulary, text, weight);
-    this.labels.set(key, terms);
-    return terms;
+  private label(text: string, place: keyof TermReader['labels']): Label {
+    const labels = this.labels[place];
+    let label = labels.get(text);
+    if (!label) {
+      label = { id: labels.size, terms: termsOfText(this.vocabulary, text, WEIGHT[place]) };
+      labels.set(text, label);
+    }
+    return label;
   }
 }

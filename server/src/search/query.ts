@@ -5,19 +5,19 @@ import { type Concept, literalTerm, stemTerm, type Vocabulary } from './vocabula
 import { isNumeric, withoutArticle, withoutParticle, wordsOf } from './words';
 
 /** One word of a query: a product satisfies it by holding any of its terms. */
-export interface Clause<Product> {
+export interface Clause {
   /** How far each term is trusted to be what the buyer meant. */
-  trust: Map<Posting<Product>, number>;
+  trust: Map<Posting, number>;
   /** Its likeliest reading, corrected if need be. */
   word: string;
   meaning?: Concept;
   guessed: boolean;
 }
 
-export interface Query<Product> {
-  clauses: Clause<Product>[];
+export interface Query {
+  clauses: Clause[];
   /** The word that names the kind of product wanted, unless the shop has no such thing. */
-  head?: Clause<Product>;
+  head?: Clause;
 }
 
 const TRUST = { phrase: 1.1, literal: 1, synonym: 0.92, related: 0.5, guess: 0.55 };
@@ -25,17 +25,17 @@ const TRUST = { phrase: 1.1, literal: 1, synonym: 0.92, related: 0.5, guess: 0.5
 const DOUBTFUL_GUESS = 0.7;
 const MOST_WORDS = 12;
 
-export class QueryReader<Product> {
+export class QueryReader {
   private readonly guesser: Guesser;
 
   constructor(
     private readonly vocabulary: Vocabulary,
-    private readonly postings: Postings<Product>,
+    private readonly postings: Postings,
   ) {
     this.guesser = new Guesser(vocabulary, postings);
   }
 
-  read(text: string): Query<Product> {
+  read(text: string): Query {
     const clauses = this.clausesOf(this.joinHalves(wordsOf(text).slice(0, MOST_WORDS)));
     if (clauses.every(({ meaning }) => meaning?.role === 'use')) {
       // Shoes are not sold here, so only the very word finds the shoe cabinet.
@@ -67,7 +67,7 @@ export class QueryReader<Product> {
     return this.vocabulary.phrasesIn(words.map((word) => this.vocabulary.termOf(word)));
   }
 
-  private clausesOf(words: string[]): Clause<Product>[] {
+  private clausesOf(words: string[]): Clause[] {
     const phrases = this.phrasesIn(words);
     const all = words.flatMap((word, at) =>
       phrases.some(({ start, end }) => start <= at && at < end)
@@ -84,14 +84,14 @@ export class QueryReader<Product> {
     });
   }
 
-  private asTyped(word: string): Clause<Product> {
+  private asTyped(word: string): Clause {
     const meaning = this.vocabulary.meaningOf(word);
-    const clause: Clause<Product> = { trust: new Map(), word, meaning, guessed: false };
+    const clause: Clause = { trust: new Map(), word, meaning, guessed: false };
     this.trustWord(clause, word, 1);
     return clause;
   }
 
-  private withGuesses(word: string, last: boolean): Clause<Product>[] {
+  private withGuesses(word: string, last: boolean): Clause[] {
     const clause = this.asTyped(word);
     const { meaning } = clause;
     const found = [...clause.trust.keys()];
@@ -116,7 +116,7 @@ export class QueryReader<Product> {
     return [clause];
   }
 
-  private trustGuesses(clause: Clause<Product>, guesses: Guess[], best: Guess) {
+  private trustGuesses(clause: Clause, guesses: Guess[], best: Guess) {
     // Something the shop does not sell, misspelt, is still something it does not sell.
     const wanted = clause.meaning?.role === 'notSold' ? [best] : guesses;
     for (const { word, cost } of wanted) {
@@ -124,7 +124,7 @@ export class QueryReader<Product> {
     }
   }
 
-  private trustWord(clause: Clause<Product>, word: string, share: number) {
+  private trustWord(clause: Clause, word: string, share: number) {
     const meaning = this.vocabulary.meaningOf(word);
     this.trust(clause, literalTerm(word), share * TRUST.literal);
     this.trust(clause, this.vocabulary.termOf(word), share * TRUST.synonym);
@@ -134,7 +134,7 @@ export class QueryReader<Product> {
     this.trust(clause, stemTerm(withoutParticle(word) ?? word), share * TRUST.synonym);
   }
 
-  private trust(clause: Clause<Product>, term: string, trust: number) {
+  private trust(clause: Clause, term: string, trust: number) {
     const posting = this.postings.get(term);
     if (posting && trust > (clause.trust.get(posting) ?? 0)) clause.trust.set(posting, trust);
   }

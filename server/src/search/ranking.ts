@@ -1,23 +1,9 @@
-import type { Posting } from './postings';
+import { slotOf, weightOf } from './postings';
 import { WEIGHT } from './productTerms';
 import type { Clause, Query } from './query';
 
-export interface Hit {
-  productId: string;
-  score: number;
-  /** The variants that fit the query best, when it says anything that tells them apart. */
-  variantIds?: string[];
-}
-
-export interface Entry {
-  id: string;
-  codes: string[];
-  postings: Posting<Entry>[];
-  variants: { id: string; code: string; terms: Map<string, number>[] }[];
-}
-
-interface Match {
-  entry: Entry;
+export interface Match {
+  slot: number;
   score: number;
   /** How many of the query's words it satisfies. */
   satisfied: number;
@@ -27,79 +13,70 @@ interface Match {
 
 const isOfKind = ({ headWeight }: Match) => headWeight >= WEIGHT.kind;
 
-const sizeOf = ({ trust }: Clause<Entry>) =>
-  [...trust.keys()].reduce((size, { weights }) => size + weights.size, 0);
+const sizeOf = ({ trust }: Clause) =>
+  [...trust.keys()].reduce((size, { holders }) => size + holders.length, 0);
 
-/**
- * The products that satisfy every word. When none of them is the kind of thing asked for, as with
- * a sofa in a colour that the shop lacks, those of that kind that satisfy the most words.
- */
-export function bestMatches({ clauses, head }: Query<Entry>): Match[] {
-  const [rarest] = clauses.toSorted((a, b) => sizeOf(a) - sizeOf(b));
-  if (!rarest) return [];
-  const complete = matchesOf(rarest, clauses, head).filter((m) => m.satisfied === clauses.length);
-  if (!head || (head.guessed && complete.length > 0)) return complete;
-  // Beside real lamps, a wardrobe whose description speaks of its light is noise.
-  if (complete.some(isOfKind))
-    return complete.filter(({ headWeight }) => headWeight >= WEIGHT.group);
+/** Scores products for a query. */
+export class Ranker {
+  // By slot, and left zeroed between queries: allocating them for each would cost more than it.
+  private places = new Int32Array(0);
+  private best = new Float32Array(0);
 
-  const partial = matchesOf(head, clauses, head).filter(isOfKind);
-  const most = partial.reduce((best, { satisfied }) => Math.max(best, satisfied), 0);
-  return most > 0 ? partial.filter(({ satisfied }) => satisfied === most) : complete;
-}
-
-function matchesOf(source: Clause<Entry>, clauses: Clause<Entry>[], head?: Clause<Entry>): Match[] {
-  const candidates = new Set<Entry>();
-  for (const { weights } of source.trust.keys()) {
-    for (const entry of weights.keys()) candidates.add(entry);
+  makeRoomFor(slot: number): void {
+    if (slot < this.places.length) return;
+    this.places = new Int32Array(2 * slot + 1);
+    this.best = new Float32Array(2 * slot + 1);
   }
-  const readings = clauses.map((clause) =>
-    Array.from(clause.trust, ([{ weights }, trust]) => ({ weights, trust, head: clause === head })),
-  );
-  return Array.from(candidates, (entry) => {
-    const match: Match = { entry, score: 0, satisfied: 0, headWeight: 0 };
-    for (const alternatives of readings) {
-      let best = 0;
-      for (const reading of alternatives) {
-        const weight = reading.weights.get(entry) ?? 0;
-        best = Math.max(best, weight * reading.trust);
-        if (reading.head) match.headWeight = Math.max(match.headWeight, weight);
+
+  /**
+   * The products that satisfy every word. When none of them is the kind of thing asked for, as with
+   * a sofa in a colour that the shop lacks, those of that kind that satisfy the most words.
+   */
+  bestMatches(query: Query): Match[] {
+    const { clauses, head } = query;
+    const [rarest] = clauses.toSorted((a, b) => sizeOf(a) - sizeOf(b));
+    if (!rarest) return [];
+    const complete = this.matches(rarest, query).filter((m) => m.satisfied === clauses.length);
+    if (!head || (head.guessed && complete.length > 0)) return complete;
+    // Beside real lamps, a wardrobe whose description speaks of its light is noise.
+    if (complete.some(isOfKind)) return complete.filter((m) => m.headWeight >= WEIGHT.group);
+
+    const partial = this.matches(head, query).filter(isOfKind);
+    const most = partial.reduce((best, { satisfied }) => Math.max(best, satisfied), 0);
+    return most > 0 ? partial.filter(({ satisfied }) => satisfied === most) : complete;
+  }
+
+  /** The products that satisfy one clause, scored by all of them. */
+  private matches(source: Clause, { clauses, head }: Query): Match[] {
+    const { places, best } = this;
+    const matches: Match[] = [];
+    for (const { holders } of source.trust.keys()) {
+      for (const holder of holders) {
+        const slot = slotOf(holder);
+        places[slot] ||= matches.push({ slot, score: 0, satisfied: 0, headWeight: 0 });
       }
-      match.score += best;
-      if (best > 0) match.satisfied++;
     }
-    return match;
-  });
-}
 
-/** Picks each match's variants, and ranks lower one whose colour and size are never found together. */
-export function variantChooser({ clauses }: Query<Entry>): (match: Match) => Hit {
-  const wishes = clauses
-    .filter(({ meaning }) => meaning?.role !== 'product')
-    .map(({ trust }) => Array.from(trust, ([{ term }, share]) => ({ term, share })));
-
-  return ({ entry, score }) => {
-    if (wishes.length === 0 || entry.variants.length < 2) return { productId: entry.id, score };
-    const fits = entry.variants.map(() => 0);
-    let possible = 0;
-    for (const wish of wishes) {
-      let closest = 0;
-      entry.variants.forEach(({ terms }, at) => {
-        let fit = 0;
-        for (const { term, share } of wish) {
-          if (share > fit && terms.some((label) => label.has(term))) fit = share;
+    for (const clause of matches.length > 0 ? clauses : []) {
+      for (const [{ holders }, trust] of clause.trust) {
+        for (const holder of holders) {
+          const slot = slotOf(holder);
+          const place = places[slot];
+          const match = place && matches[place - 1];
+          if (!match) continue;
+          best[slot] = Math.max(best[slot] ?? 0, weightOf(holder) * trust);
+          if (clause === head) match.headWeight = Math.max(match.headWeight, weightOf(holder));
         }
-        fits[at] = (fits[at] ?? 0) + fit;
-        closest = Math.max(closest, fit);
-      });
-      possible += closest;
+      }
+      for (const match of matches) {
+        const score = best[match.slot] ?? 0;
+        match.score += score;
+        if (score > 0) match.satisfied++;
+        best[match.slot] = 0;
+      }
     }
-    const best = Math.max(...fits);
-    if (best === 0) return { productId: entry.id, score };
-    return {
-      productId: entry.id,
-      score: score - (possible - best) * WEIGHT.attribute,
-      variantIds: entry.variants.filter((_, at) => fits[at] === best).map(({ id }) => id),
-    };
-  };
+
+    for (const { slot } of matches) places[slot] = 0;
+    return matches;
+  }
 }

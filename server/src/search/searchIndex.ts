@@ -1,18 +1,40 @@
-import { bestMatches, type Entry, type Hit, variantChooser } from './ranking';
-import { Postings } from './postings';
-import { type Searchable, TermReader } from './productTerms';
-import { QueryReader } from './query';
+import { type Posting, Postings } from './postings';
+import { type Searchable, TermReader, WEIGHT } from './productTerms';
+import { type Query, QueryReader } from './query';
+import { Ranker } from './ranking';
 import { onArabicKeyboard } from './typos';
+import { chooseVariants, VariantChooser } from './variantChoice';
 import type { Vocabulary } from './vocabulary';
 import { codeOf } from './words';
 
-/** Finds products by their words. It knows nothing of price or stock, so they never touch it. */
+export interface Hit {
+  slot: number;
+  score: number;
+  /** The positions of the variants that fit the query best, when it tells them apart. */
+  variants?: number[];
+}
+
+interface Entry {
+  /** Its product code, then each variant's SKU. */
+  codes: string[];
+  postings: Posting[];
+  variantLabels: number[][];
+}
+
+const CODE_SCORE = 10_000;
+
+/**
+ * Finds products by their words. It knows nothing of price or stock, so they never touch it.
+ * A product is known by its slot: a small number that the caller gives it.
+ */
 export class SearchIndex {
-  private readonly entries = new Map<string, Entry>();
-  private readonly byCode = new Map<string, Entry[]>();
-  private readonly postings: Postings<Entry>;
+  private readonly entries: (Entry | undefined)[] = [];
+  private readonly slotsByCode = new Map<string, number[]>();
+  private readonly ranker = new Ranker();
+  private readonly chooser = new VariantChooser();
+  private readonly postings: Postings;
   private readonly products: TermReader;
-  private readonly queries: QueryReader<Entry>;
+  private readonly queries: QueryReader;
 
   constructor(vocabulary: Vocabulary) {
     this.postings = new Postings(vocabulary);
@@ -20,56 +42,65 @@ export class SearchIndex {
     this.queries = new QueryReader(vocabulary, this.postings);
   }
 
-  /** Adds a product, or replaces the one with its id. */
-  put(product: Searchable): void {
-    this.remove(product.id);
-    const { terms, variantTerms } = this.products.read(product);
-    const variants = product.variants.map(({ id, sku }, at) => ({
-      id,
-      code: codeOf(sku),
-      terms: variantTerms[at] ?? [],
-    }));
-    const codes = [...new Set([codeOf(product.code), ...variants.map(({ code }) => code)])];
-    const entry: Entry = { id: product.id, codes, postings: [], variants };
-    entry.postings = Array.from(terms, ([term, weight]) => this.postings.add(term, entry, weight));
-    for (const code of codes) this.byCode.set(code, (this.byCode.get(code) ?? []).concat(entry));
-    this.entries.set(product.id, entry);
+  /** Adds a product, or replaces the one in its slot. */
+  put(slot: number, product: Searchable): void {
+    this.remove(slot);
+    const { terms, variantLabels } = this.products.read(product);
+    const postings: Posting[] = [];
+    terms.forEach((weight, term) => postings.push(this.postings.add(term, slot, weight)));
+    const codes = [product.code, ...product.variants.map(({ sku }) => sku)].map(codeOf);
+    for (const code of new Set(codes)) {
+      this.slotsByCode.set(code, (this.slotsByCode.get(code) ?? []).concat(slot));
+    }
+    this.ranker.makeRoomFor(slot);
+    this.entries[slot] = {
+      codes,
+      postings,
+      variantLabels: variantLabels.map((labels) => labels.map((each) => this.chooser.learn(each))),
+    };
   }
 
-  remove(productId: string): void {
-    const entry = this.entries.get(productId);
-    if (!entry) return;
-    for (const posting of entry.postings) this.postings.remove(posting, entry);
-    for (const code of entry.codes) {
-      const others = this.byCode.get(code)?.filter((other) => other !== entry);
-      if (others?.length) this.byCode.set(code, others);
-      else this.byCode.delete(code);
+  remove(slot: number): void {
+    const entry = this.entries[slot];
+    this.entries[slot] = undefined;
+    for (const posting of entry?.postings ?? []) this.postings.remove(posting, slot);
+    for (const code of entry?.codes ?? []) {
+      const others = this.slotsByCode.get(code)?.filter((other) => other !== slot);
+      if (others?.length) this.slotsByCode.set(code, others);
+      else this.slotsByCode.delete(code);
     }
-    this.entries.delete(productId);
   }
 
   /** Every product that matches, in no order. */
   search(text: string): Hit[] {
-    const coded = this.searchCode(codeOf(text));
+    const hits = this.searchCode(codeOf(text));
     // Digits alone may be a size as well as a code.
-    if (coded.length > 0 && /\p{L}/u.test(text)) return coded;
+    if (hits.length > 0 && /\p{L}/u.test(text)) return hits;
+    const coded = hits.map(({ slot }) => slot);
 
-    let query = this.queries.read(text);
-    if (query.clauses.every(({ trust }) => trust.size === 0) && /^[ -~]+$/.test(text)) {
-      const retyped = this.queries.read(onArabicKeyboard(text));
-      if (retyped.clauses.every(({ guessed, word }) => !guessed && word.length > 2))
-        query = retyped;
+    const query = this.read(text);
+    const wishes = this.chooser.wishesOf(query);
+    for (const { slot, score } of this.ranker.bestMatches(query)) {
+      if (coded.includes(slot)) continue;
+      const choice = chooseVariants(this.entries[slot]?.variantLabels ?? [], wishes);
+      const penalty = (choice?.scattered ?? 0) * WEIGHT.attribute;
+      hits.push({ slot, score: score - penalty, variants: choice?.positions });
     }
-    const worded = bestMatches(query)
-      .filter(({ entry }) => !coded.some(({ productId }) => productId === entry.id))
-      .map(variantChooser(query));
-    return coded.concat(worded);
+    return hits;
+  }
+
+  private read(text: string): Query {
+    const query = this.queries.read(text);
+    if (query.clauses.some(({ trust }) => trust.size > 0) || !/^[ -~]+$/.test(text)) return query;
+    const retyped = this.queries.read(onArabicKeyboard(text));
+    const readsWell = retyped.clauses.every(({ guessed, word }) => !guessed && word.length > 2);
+    return readsWell ? retyped : query;
   }
 
   private searchCode(code: string): Hit[] {
-    return ((code && this.byCode.get(code)) || []).map(({ id, variants }) => {
-      const variant = variants.find((each) => each.code === code);
-      return { productId: id, score: Number.MAX_SAFE_INTEGER, variantIds: variant && [variant.id] };
+    return ((code && this.slotsByCode.get(code)) || []).map((slot) => {
+      const variant = (this.entries[slot]?.codes.indexOf(code) ?? 0) - 1;
+      return { slot, score: CODE_SCORE, variants: variant < 0 ? undefined : [variant] };
     });
   }
 }

@@ -23,12 +23,19 @@ const LONGEST_PHRASE = 3;
 
 export const literalTerm = (word: string) => `=${word}`;
 export const stemTerm = (word: string) => `~${stemOf(word)}`;
+export const isProduct = (concept?: Concept) => concept?.role === 'product';
+
+/** What a word has in common with its synonyms and inflections. */
+export const termOf = (word: string, meaning: Concept | undefined) =>
+  meaning && meaning.role !== 'notSold' ? meaning.term : stemTerm(word);
+
 const phraseKey = (terms: string[]) => terms.toSorted().join(' ');
 
 export class Vocabulary {
   private readonly concepts = new Map<string, Concept>();
   private readonly meanings = new Map<string, Concept>();
   private readonly phrases = new Map<string, Concept>();
+  private readonly phraseTerms = new Set<string>();
   /** Every single word that it knows, those inside phrases included. */
   readonly words = new Set<string>();
 
@@ -52,8 +59,13 @@ export class Vocabulary {
     }
     // A phrase is stored by its words' meanings, so "طاولة وسط" also covers "منضدة وسط".
     for (const { concept, words } of names) {
-      const terms = words.filter((word) => !this.isIgnored(word)).map((word) => this.termOf(word));
-      if (words.length > 1 && terms.length > 1) this.phrases.set(phraseKey(terms), concept);
+      const terms = words
+        .filter((word) => this.meaningOf(word)?.role !== 'ignored')
+        .map((word) => this.termOf(word));
+      if (words.length > 1 && terms.length > 1) {
+        this.phrases.set(phraseKey(terms), concept);
+        for (const term of terms) this.phraseTerms.add(term);
+      }
     }
   }
 
@@ -64,14 +76,8 @@ export class Vocabulary {
     return rest === undefined ? undefined : this.inflectedMeaning(rest);
   }
 
-  isIgnored(word: string): boolean {
-    return this.meaningOf(word)?.role === 'ignored';
-  }
-
-  /** What a word has in common with its synonyms and inflections. */
   termOf(word: string): string {
-    const meaning = this.meaningOf(word);
-    return meaning && meaning.role !== 'notSold' ? meaning.term : stemTerm(word);
+    return termOf(word, this.meaningOf(word));
   }
 
   /** The phrases among neighbouring terms, in any word order, longest first. */
@@ -79,7 +85,9 @@ export class Vocabulary {
     const found: Phrase[] = [];
     for (let length = LONGEST_PHRASE; length > 1; length--) {
       for (let start = 0, end = length; end <= terms.length; start++, end++) {
-        const concept = this.phrases.get(phraseKey(terms.slice(start, end)));
+        const parts = terms.slice(start, end);
+        if (!parts.every((term) => this.phraseTerms.has(term))) continue;
+        const concept = this.phrases.get(phraseKey(parts));
         if (concept) found.push({ concept, start, end });
       }
     }

@@ -20,14 +20,14 @@ const PLAIN_LETTERS: Record<string, string> = {
 const LETTER_FORMS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 // Decomposing turns every hamza on a seat into a mark, so one pattern drops them all.
 const UNSPOKEN = /[\p{M}\p{Cf}ـء'’]/gu;
-const TOKEN =
-  /(\d+(?:\.\d+)?)\s*(?:[x×*]|في|ب|by)\s*(\d+(?:\.\d+)?)|\d+(?:\.\d+)?|[a-z]+|[^\P{L}a-z]+/gu;
+const TOKEN = /\d+(?:\.\d+)?(?:\s*(?:[x×*]|في|ب|by)\s*\d+(?:\.\d+)?)?|[a-z]+|[^\P{L}a-z]+/gu;
 const ARTICLE = /^(?:[وف]?(?:[بكعه]?ال|لل))/;
 const SHORTEST_STEM = 3;
 const LONGEST_SIDE_IN_METRES = 12;
 
 /** Lower case, Western digits, one form of each letter and no diacritics. */
 export function plainText(text: string): string {
+  if (/^[ -&(-~]*$/.test(text)) return text.toLowerCase();
   return cleanDigits(text.normalize('NFKD'))
     .toLowerCase()
     .replace(UNSPOKEN, '')
@@ -52,11 +52,11 @@ export function withoutArticle(word: string, shortest = SHORTEST_STEM): string {
 
 /** The words of a product's text or of a query, in the form that both are compared in. */
 export function wordsOf(text: string): string[] {
-  return Array.from(plainText(text).matchAll(TOKEN), ([word, width, length]) =>
-    width && length
-      ? sizeWord(Number(width), Number(length))
-      : withoutArticle(word.replace(/(\D)\1{2,}/g, '$1$1')),
-  );
+  return (plainText(text).match(TOKEN) ?? []).map((word) => {
+    if (!isNumeric(word)) return withoutArticle(word.replace(/(.)\1{2,}/g, '$1$1'));
+    const [width, length] = word.split(/[^\d.]+/);
+    return length ? sizeWord(Number(width), Number(length)) : word;
+  });
 }
 
 /** `sof 01`, `SOF-01` and `SOF٠١` are one code. */
@@ -65,25 +65,25 @@ export const codeOf = (text: string) => plainText(text).replace(/[^\p{L}\d]/gu, 
 export const isNumeric = (word: string) => /^\d/.test(word);
 
 /** Plural, dual, feminine and adjective endings, each with what the base word has in its place. */
-const ENDINGS: [ending: string, ...replacements: string[]][] = [
-  ['يات', 'يه', 'ي', ''],
-  ['ات', 'ه', '', 'ا'],
-  ['تين', 'ه'],
-  ['تان', 'ه'],
-  ['ين', ''],
-  ['يه', 'ي', ''],
-  ['ه', '', 'ا'],
-  ['ي', ''],
-  ['ا', 'ه'],
-  ['ies', 'y'],
-  ['s', ''],
-  ['es', ''],
+const ENDINGS: [ending: string, replacements: string[]][] = [
+  ['يات', ['يه', 'ي', '']],
+  ['ات', ['ه', '', 'ا']],
+  ['تين', ['ه']],
+  ['تان', ['ه']],
+  ['ين', ['']],
+  ['يه', ['ي', '']],
+  ['ه', ['', 'ا']],
+  ['ي', ['']],
+  ['ا', ['ه']],
+  ['ies', ['y']],
+  ['s', ['']],
+  ['es', ['']],
 ];
 
 /** The words that this one may be an inflection of, likeliest first. */
 export function baseForms(word: string): string[] {
   const forms: string[] = [];
-  for (const [ending, ...replacements] of ENDINGS) {
+  for (const [ending, replacements] of ENDINGS) {
     if (!word.endsWith(ending)) continue;
     const stem = word.slice(0, -ending.length);
     forms.push(...replacements.map((replacement) => stem + replacement));
