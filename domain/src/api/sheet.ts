@@ -1,0 +1,106 @@
+import * as z from 'zod';
+import type { ErrorBody } from '../errors';
+import { mediaKey } from './fields';
+
+export const SHEET_LIMITS = {
+  rows: 100_000,
+  fileBytes: 40 * 1024 * 1024,
+  unpackedBytes: 200 * 1024 * 1024,
+  pictureBytes: 25 * 1024 * 1024,
+  listedProblems: 100,
+  listedChanges: 50,
+} as const;
+
+export const SHEET_FORMATS = ['csv', 'xlsx'] as const;
+export type SheetFormat = (typeof SHEET_FORMATS)[number];
+
+export const SHEET_PROBLEMS = [
+  // The file
+  'fileTooLarge',
+  'unpacksTooLarge',
+  'tooManyRows',
+  'notUtf8',
+  'notASheet',
+  'noHeader',
+  'missingColumn',
+  'repeatedColumn',
+  'openQuote',
+  'wrongCellCount',
+  // A cell
+  'required',
+  'tooLong',
+  'outOfRange',
+  'ambiguous',
+  'notAnAmount',
+  'notWhole',
+  'notADepartment',
+  'notAPile',
+  'tooManyItems',
+  'dateCell',
+  'brokenFormula',
+  // A row beside the others, or beside the catalogue
+  'disagrees',
+  'repeatedSku',
+  'skuOfOtherProduct',
+  'unknownRelated',
+  'relatedToItself',
+  'unknownPicture',
+  'unreadablePicture',
+] as const;
+export type SheetProblemKind = (typeof SHEET_PROBLEMS)[number];
+
+export const sheetProblem = z.object({
+  kind: z.enum(SHEET_PROBLEMS),
+  /** As the spreadsheet numbers it. Absent when the whole file is at fault. */
+  row: z.int().optional(),
+  column: z.string().optional(),
+  value: z.string().optional(),
+  /** The earlier row or the other product that this one clashes with. */
+  other: z.string().optional(),
+});
+export type SheetProblem = z.infer<typeof sheetProblem>;
+
+const tally = z.object({ added: z.int(), changed: z.int(), unchanged: z.int() });
+
+export const sheetSummary = z.object({
+  products: tally,
+  variants: tally,
+  /** The first few changes to what is already stored. `code` is a product code or a SKU. */
+  changes: z.array(
+    z.object({ code: z.string(), column: z.string(), from: z.string(), to: z.string() }),
+  ),
+  /** Stored variants whose stock the sheet contradicts, left alone for want of `setStock`. */
+  stockKept: z.int(),
+  /** With `setStock`: variants counted at fewer units than open orders hold. */
+  oversold: z.int(),
+  ignoredColumns: z.array(z.string()),
+  pictureNames: z.array(z.string()),
+});
+export type SheetSummary = z.infer<typeof sheetSummary>;
+
+export const sheetOutcome = z.union([
+  z.object({ summary: sheetSummary }),
+  z.object({ problems: z.array(sheetProblem), problemCount: z.int() }),
+]);
+export type SheetOutcome = z.infer<typeof sheetOutcome>;
+
+/**
+ * POST /staff/sheet/preview and /staff/sheet/import take multipart: these as JSON in the field
+ * `options`, and the sheet in `file`.
+ */
+export const sheetOptions = z.object({
+  setStock: z.boolean().default(false),
+  /** Keys from POST /media, by the file names in the sheet. A preview needs none. */
+  pictures: z.record(z.string(), mediaKey).default({}),
+});
+export type SheetOptions = z.input<typeof sheetOptions>;
+
+/** Both answer in lines of JSON: progress from 0 to 1, then an outcome or an error. */
+export type SheetLine = { progress: number } | SheetOutcome | ErrorBody;
+
+export const sheetExportQuery = z.object({ format: z.enum(SHEET_FORMATS).default('xlsx') });
+
+/** Picture names match whatever their case, and however the system composes their letters. */
+export function comparableFileName(name: string): string {
+  return name.normalize('NFC').replaceAll('\\', '/').toLowerCase();
+}

@@ -1,0 +1,56 @@
+import { isUtf8 } from 'node:buffer';
+import { pipeline } from 'node:stream/promises';
+import { CsvError, parse, type Options } from 'csv-parse';
+import { parse as parseAll } from 'csv-parse/sync';
+import { stringify } from 'csv-stringify/sync';
+import { guardFormula, type Row } from './cells';
+import { COLUMNS, FIELDS, spelled, type Cells } from './columns';
+import { HEADER_DEPTH, isHeader } from './header';
+import { inParts, type Progress } from './pace';
+import { refuse } from './problems';
+
+const CHUNK_BYTES = 32 * 1024;
+
+// Empty lines are kept, so that records are numbered as a spreadsheet numbers its rows.
+const DIALECT: Options = {
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  max_record_size: CHUNK_BYTES * 4,
+};
+
+/** The delimiter is the one under which the top of the file has our header. */
+function delimiterOf(bytes: Buffer): string {
+  const top = bytes.subarray(0, CHUNK_BYTES);
+  const options = { ...DIALECT, to: HEADER_DEPTH, skip_records_with_error: true };
+  const delimiter = [',', ';', '\t', '؛', '،'].find((candidate) =>
+    parseAll(top, { ...options, delimiter: candidate }).some(isHeader),
+  );
+  return delimiter ?? refuse({ kind: 'noHeader' });
+}
+
+export async function readCsv(bytes: Buffer, take: (row: Row) => void, progress: Progress) {
+  if (!isUtf8(bytes) || bytes.subarray(0, 100).includes(0)) refuse({ kind: 'notUtf8' });
+  const parser = parse({ ...DIALECT, delimiter: delimiterOf(bytes) });
+  let number = 0;
+  try {
+    await pipeline(inParts(bytes, progress, CHUNK_BYTES), parser, async (records) => {
+      for await (const cells of records) take({ number: ++number, cells });
+    });
+  } catch (error) {
+    if (error instanceof CsvError) refuse({ kind: 'openQuote', row: parser.info.records + 1 });
+    throw error;
+  }
+}
+
+/** Starts with a byte order mark, without which Excel garbles Arabic. */
+export async function* writeCsv(batches: AsyncIterable<Cells[]>): AsyncGenerator<string> {
+  const dialect = { record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ } as const;
+  yield stringify([FIELDS.map((name) => COLUMNS[name].header)], { ...dialect, bom: true });
+  for await (const rows of batches) {
+    const records = rows.map((row) => FIELDS.map((name) => guardFormula(spelled(name, row[name]))));
+    yield stringify(records, dialect);
+  }
+}

@@ -1,0 +1,34 @@
+import { Readable } from 'node:stream';
+import type { SheetFormat } from '@showroom/domain/api/sheet';
+import { not } from 'drizzle-orm';
+import { products } from '../catalogue/tables';
+import type { Sql } from '../database';
+import type { Cells } from './columns';
+import { writeCsv } from './csv';
+import { inParts } from './pace';
+import { liveVariantsOf, storedProducts, storedVariants } from './stored';
+
+/** `stock` is the shelf's count, as `setStock` reads it. Empty picture cells keep the pictures. */
+async function* catalogueRows(db: Sql): AsyncGenerator<Cells[]> {
+  const live = await db
+    .select({ id: products.id })
+    .from(products)
+    .where(not(products.archived))
+    .orderBy(products.seq);
+  for await (const batch of inParts(live, undefined, 200)) {
+    const ids = batch.map(({ id }) => id);
+    const stored = await storedProducts(db, ids);
+    const groups = new Map(stored.map((product) => [product.id, { product, rows: [] as Cells[] }]));
+    for (const variant of await storedVariants(db, liveVariantsOf(ids))) {
+      const group = groups.get(variant.productId);
+      const stock = variant.forSale + variant.held;
+      group?.rows.push({ ...group.product, ...variant, stock, images: null, roomImages: null });
+    }
+    yield [...groups.values()].flatMap(({ rows }) => rows);
+  }
+}
+
+export async function exportSheet(db: Sql, format: SheetFormat): Promise<Readable> {
+  if (format === 'xlsx') return (await import('./xlsx/write')).writeXlsx(catalogueRows(db));
+  return Readable.from(writeCsv(catalogueRows(db)), { objectMode: false });
+}

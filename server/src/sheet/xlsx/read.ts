@@ -1,0 +1,165 @@
+import { Fault, type Cell, type Row } from '../cells';
+import type { Progress } from '../pace';
+import { refuse, SheetRefusal } from '../problems';
+import { Archive, type Visitor } from './archive';
+
+// Far more than a catalogue has. Cells to the right of them are not read.
+const MOST_COLUMNS = 256;
+
+/** Gathers a string's runs or a cell's value, leaving out formulas and phonetic hints. */
+class CellText {
+  private gathered = '';
+  private reading = false;
+  private inHint = false;
+
+  open(element: string): void {
+    if (element === 'rPh') this.inHint = true;
+    this.reading = (element === 't' || element === 'v') && !this.inHint;
+  }
+
+  add(text: string): void {
+    if (this.reading) this.gathered += text;
+  }
+
+  close(element: string): void {
+    if (element === 'rPh') this.inHint = false;
+    this.reading = false;
+  }
+
+  take(): string {
+    const text = this.gathered;
+    this.gathered = '';
+    return text;
+  }
+}
+
+function stringOf(raw: string): string {
+  const text = raw.replace(/_x([\da-f]{4})_/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+  // A copy, since a slice of the XML would keep all of its chunk in memory.
+  return text.length < 13 ? text : Buffer.from(text).toString();
+}
+
+async function readStrings(archive: Archive, path: string): Promise<string[]> {
+  const strings: string[] = [];
+  const content = new CellText();
+  await archive.visit(path, {
+    open: (element) => content.open(element),
+    text: (text) => content.add(text),
+    close(element) {
+      content.close(element);
+      if (element === 'si') strings.push(stringOf(content.take()));
+    },
+  });
+  return strings;
+}
+
+const BUILT_IN_DATE_FORMATS = [14, 15, 16, 17, 18, 19, 20, 21, 22, 45, 46, 47];
+
+/** For each cell style, whether it shows a number as a date. */
+async function readDateStyles(archive: Archive, path: string): Promise<boolean[]> {
+  const dateFormats = new Set(BUILT_IN_DATE_FORMATS);
+  const styles: boolean[] = [];
+  let inCellStyles = false;
+  await archive.visit(path, {
+    open(element, { numFmtId, formatCode = '' }) {
+      if (element === 'cellXfs') inCellStyles = true;
+      if (element === 'xf' && inCellStyles) styles.push(dateFormats.has(Number(numFmtId)));
+      const pattern = formatCode.slice(0, 255).replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '');
+      if (element === 'numFmt' && /^[^0#]*[dmyh][^0#]*$/i.test(pattern)) {
+        dateFormats.add(Number(numFmtId));
+      }
+    },
+    close(element) {
+      if (element === 'cellXfs') inCellStyles = false;
+    },
+  });
+  return styles;
+}
+
+/** `A1` is 0, `AB7` is 27. */
+function positionOf(reference: string): number {
+  let position = 0;
+  for (let at = 0; reference.charCodeAt(at) >= 65; at++) {
+    position = position * 26 + (reference.charCodeAt(at) % 32);
+  }
+  return position - 1;
+}
+
+function rowVisitor(strings: string[], dateStyles: boolean[], take: (row: Row) => void): Visitor {
+  const content = new CellText();
+  let row: Row = { number: 0, cells: [] };
+  let cell = { position: -1, type: 'n', style: 0, hasFormula: false };
+
+  function valueOf(raw: string): Cell {
+    if (cell.type === 'e') return new Fault('brokenFormula', raw);
+    if (cell.type === 'str' || cell.type === 'inlineStr') return stringOf(raw);
+    if (raw === '') return cell.hasFormula ? new Fault('brokenFormula') : '';
+    if (cell.type === 's') return strings[Number(raw)] ?? refuse({ kind: 'notASheet' });
+    if (cell.type === 'b') return raw === '1' ? 'TRUE' : 'FALSE';
+    if (cell.type === 'd' || dateStyles[cell.style]) return new Fault('dateCell');
+    // A spreadsheet shows 15 digits; the rest is binary noise.
+    return Number(Number(raw).toPrecision(15));
+  }
+
+  return {
+    open(element, { r, t = 'n', s }) {
+      content.open(element);
+      if (element === 'c') {
+        const position = r ? positionOf(r) : cell.position + 1;
+        cell = { position, type: t, style: Number(s ?? 0), hasFormula: false };
+      } else if (element === 'f') cell.hasFormula = true;
+      else if (element === 'row') {
+        row = { number: Number(r) || row.number + 1, cells: [] };
+        cell.position = -1;
+      }
+    },
+    text: (text) => content.add(text),
+    close(element) {
+      content.close(element);
+      if (element === 'row') take(row);
+      if (element !== 'c') return;
+      const value = valueOf(content.take());
+      if (value !== '' && cell.position < MOST_COLUMNS) row.cells[cell.position] = value;
+    },
+  };
+}
+
+function damaged(error: unknown): never {
+  if (error instanceof SheetRefusal) throw error;
+  refuse({ kind: 'notASheet' });
+}
+
+async function openWorkbook(bytes: Buffer) {
+  const archive = await Archive.open(bytes);
+  const workbook = (await archive.linksOf()).find(({ type }) => type === 'officeDocument');
+  if (!workbook) refuse({ kind: 'notASheet' });
+  const links = await archive.linksOf(workbook.path);
+  const paths = new Map(links.map(({ id, path }) => [id, path]));
+  const tabs: string[] = [];
+  await archive.visit(workbook.path, {
+    open(element, attributes) {
+      if (element !== 'sheet' || (attributes.state ?? 'visible') !== 'visible') return;
+      const [, id] = Object.entries(attributes).find(([name]) => name.endsWith(':id')) ?? [];
+      const path = paths.get(id);
+      if (path) tabs.push(path);
+    },
+  });
+  const [strings, styles] = ['sharedStrings', 'styles'].map((wanted) =>
+    links.find(({ type }) => type === wanted),
+  );
+  return {
+    archive,
+    tabs,
+    strings: strings ? await readStrings(archive, strings.path) : [],
+    dateStyles: styles ? await readDateStyles(archive, styles.path) : [],
+  };
+}
+
+/** A reader for each visible tab, in the workbook's order. */
+export async function* tabsOf(bytes: Buffer) {
+  const { archive, tabs, strings, dateStyles } = await openWorkbook(bytes).catch(damaged);
+  for (const path of tabs) {
+    yield (take: (row: Row) => void, progress: Progress) =>
+      archive.visit(path, rowVisitor(strings, dateStyles, take), progress).catch(damaged);
+  }
+}
