@@ -73,6 +73,8 @@ async function send<Answer>(
       data,
       headers: { ...authHeaders(orderId), 'Idempotency-Key': idempotencyKey, ...headers },
     });
+    // A Wi-Fi login page answers 200 too, and must not be kept as the shop's answer.
+    if (!options.responseType && typeof response.data !== 'object') throw new ApiFailure('offline');
     noteAnswer(response);
     return response.data;
   } catch (error) {
