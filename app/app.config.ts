@@ -25,10 +25,9 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: page },
-    // Expo's template asks for these; photos come through the system picker, which needs none.
+    // Expo's template asks for these. Writing to storage stays: the camera needs it up to Android 9.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

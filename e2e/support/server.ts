@@ -73,6 +73,8 @@ function printedAddress(child: ChildProcess): Promise<string> {
     child.stdout?.on('data', read);
     child.stderr?.on('data', read);
     child.once('error', reject);
-    child.once('exit', (code) => reject(new Error(`The server exited with ${code}:\n${output}`)));
+    child.once('exit', (code, signal) =>
+      reject(new Error(`The server exited with ${code ?? signal}:\n${output}`)),
+    );
   });
 }
