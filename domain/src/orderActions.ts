@@ -59,7 +59,7 @@ export function guestMayCancel(order: { status: OrderStatus; paidCents: number }
 /** An approval can be undone while the order is only confirmed and no money has gone back. */
 export function mayTakeBackApproval(order: {
   status: OrderStatus;
-  refunds: readonly { status: string }[];
+  refunds: readonly { sentAt: unknown }[];
 }): boolean {
-  return order.status === 'confirmed' && order.refunds.every(({ status }) => status !== 'sent');
+  return order.status === 'confirmed' && order.refunds.every(({ sentAt }) => !sentAt);
 }

@@ -72,6 +72,7 @@ export const typedAmount = parsed((typed) => {
 
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
+export const variantParams = z.object({ variantId: id });
 export const mediaKey = z.string().regex(/^[a-f0-9]{32}$/);
 export const cents = z.int().min(0);
 export const feeCents = cents.max(LIMITS.priceCents);

@@ -1,0 +1,38 @@
+import { HOLDING_STATUSES } from '@showroom/domain/orderSteps';
+import { and, eq, isNull } from 'drizzle-orm';
+import { cartLines } from '../cart/tables';
+import type { Sql } from '../database';
+import { favourites } from '../favourites/tables';
+import { notifications } from '../notifications/tables';
+import { readOrders, wrongStatus, type WholeOrder } from '../orders';
+import { orders } from '../orders/tables';
+import { addresses, sessions, users } from './tables';
+import { lockAccount } from './users';
+
+function isUnfinished({ status, proofs, refunds }: WholeOrder): boolean {
+  return (
+    [...HOLDING_STATUSES, 'return_requested'].includes(status) ||
+    proofs.some(({ result }) => result === 'pending') ||
+    refunds.some(({ sentAt }) => !sentAt)
+  );
+}
+
+/** Orders stay, as the shop's books; the account that they point to is left blank. */
+export async function deleteAccount(tx: Sql, userId: string): Promise<void> {
+  await lockAccount(tx, userId);
+  // The update also locks the orders, so none can be reopened between the check and the commit.
+  await tx.update(orders).set({ accessTokenHash: null }).where(eq(orders.userId, userId));
+  const unfinished = (await readOrders(tx, eq(orders.userId, userId))).find(isUnfinished);
+  if (unfinished) throw wrongStatus(unfinished, `Order ${unfinished.number} is not finished yet`);
+
+  for (const table of [sessions, addresses, favourites, cartLines]) {
+    await tx.delete(table).where(eq(table.userId, userId));
+  }
+  await tx
+    .delete(notifications)
+    .where(and(eq(notifications.userId, userId), isNull(notifications.smsDueAt)));
+  await tx
+    .update(users)
+    .set({ phone: null, name: null, email: null, role: 'customer', owner: false })
+    .where(eq(users.id, userId));
+}

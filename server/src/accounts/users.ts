@@ -1,0 +1,60 @@
+import type { profilePatch, User } from '@showroom/domain/api/account';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type * as z from 'zod';
+import { nowDate } from '../clock';
+import { only, type Sql } from '../database';
+import { payBonusOnce } from '../rewards';
+import { CLEAR_LETTERS, randomText } from '../secrets';
+import { users, type UserRow } from './tables';
+import { signInNeeded } from './viewer';
+
+export function userView(user: UserRow): User {
+  const { id, phone, name, email, role, owner, pointsBalance, inviteCode } = user;
+  return {
+    ...{ id, name, email, role, owner, pointsBalance, inviteCode },
+    phone: phone ?? '',
+    profileComplete: Boolean(name && email),
+  };
+}
+
+/** Makes one account's changes take turns. Refuses an account deleted a moment ago. */
+export async function lockAccount(tx: Sql, id: string): Promise<UserRow> {
+  const [user] = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.id, id), isNotNull(users.phone)))
+    .for('no key update');
+  if (!user) throw signInNeeded();
+  return user;
+}
+
+export async function userByPhone(db: Sql, phone: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.phone, phone));
+  return user;
+}
+
+export async function findOrAddUser(db: Sql, phone: string, invitedBy?: string): Promise<UserRow> {
+  const known = await userByPhone(db, phone);
+  if (known) return known;
+  const inviteCode = randomText(`${CLEAR_LETTERS}23456789`, 8);
+  await db
+    .insert(users)
+    .values({ phone, inviteCode, invitedBy, createdAt: nowDate() })
+    .onConflictDoNothing();
+  return findOrAddUser(db, phone, invitedBy);
+}
+
+export async function updateProfile(tx: Sql, id: string, changes: z.output<typeof profilePatch>) {
+  const before = await lockAccount(tx, id);
+  const { name = before.name, email = before.email } = changes;
+  await tx.update(users).set({ name, email }).where(eq(users.id, id));
+  if (name && email) await payBonusOnce(tx, 'profile', before);
+  return userView(only(await tx.select().from(users).where(eq(users.id, id))));
+}
+
+export async function setRole(db: Sql, userId: string, role: 'customer' | 'staff' | 'owner') {
+  await db
+    .update(users)
+    .set({ role: role === 'customer' ? role : 'staff', owner: role === 'owner' })
+    .where(eq(users.id, userId));
+}

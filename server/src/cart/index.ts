@@ -1,0 +1,87 @@
+import { cart, cartMerge, cartQuantity, type Cart } from '@showroom/domain/api/account';
+import { variantParams } from '@showroom/domain/api/fields';
+import { LIMITS } from '@showroom/domain/limits';
+import { sumQuantities } from '@showroom/domain/totals';
+import { and, eq } from 'drizzle-orm';
+import { lockAccount } from '../accounts/users';
+import { accountOf } from '../accounts/viewer';
+import { variantsForSale } from '../catalogue';
+import { isAnyOf, type Sql } from '../database';
+import { change, forAccount, requiredKeyOf, type Routes } from '../http';
+import { found, quantityUnavailable } from '../refusal';
+import { cartLines } from './tables';
+
+export async function removeFromCart(tx: Sql, userId: string, variantIds: string[]): Promise<void> {
+  await tx
+    .delete(cartLines)
+    .where(and(eq(cartLines.userId, userId), isAnyOf(cartLines.variantId, variantIds)));
+}
+
+async function setQuantity(tx: Sql, userId: string, variantId: string, qty: number) {
+  if (qty === 0) return removeFromCart(tx, userId, [variantId]);
+  await tx
+    .insert(cartLines)
+    .values({ userId, variantId, qty })
+    .onConflictDoUpdate({ target: [cartLines.userId, cartLines.variantId], set: { qty } });
+}
+
+function linesOf(db: Sql, userId: string) {
+  return db.select().from(cartLines).where(eq(cartLines.userId, userId)).orderBy(cartLines.seq);
+}
+
+export const cartRoutes: Routes = (api, shop) => {
+  const response = { 200: cart };
+
+  async function cartOf(db: Sql, userId: string): Promise<Cart> {
+    const lines = (await linesOf(db, userId)).flatMap(({ variantId, qty }) => {
+      const summary = shop.catalogue.summaryOf(variantId);
+      return summary ? [{ ...summary, qty }] : [];
+    });
+    return { lines };
+  }
+
+  api.get('/cart', { config: forAccount, schema: { response } }, (request) =>
+    cartOf(shop.db.sql, accountOf(request).id),
+  );
+
+  api.put(
+    '/cart/lines/:variantId',
+    { config: forAccount, schema: { params: variantParams, body: cartQuantity, response } },
+    (request) =>
+      change(shop, request, async (tx) => {
+        const { id } = await lockAccount(tx, accountOf(request).id);
+        const [variant] = await variantsForSale(tx, [request.params.variantId]);
+        const { variantId, stock, unitPriceCents } = found(variant, 'Variant');
+        if (request.body.qty > stock)
+          throw quantityUnavailable([{ variantId, stock, unitPriceCents }]);
+        await setQuantity(tx, id, variantId, request.body.qty);
+        return cartOf(tx, id);
+      }),
+  );
+
+  api.post(
+    '/cart/merge',
+    { config: forAccount, schema: { body: cartMerge, response } },
+    (request) => {
+      requiredKeyOf(request);
+      const { lines } = request.body;
+      return change(shop, request, async (tx) => {
+        const { id } = await lockAccount(tx, accountOf(request).id);
+        const wanted = sumQuantities(
+          [...lines, ...(await linesOf(tx, id))],
+          (line) => line.variantId,
+        );
+        const variants = await variantsForSale(
+          tx,
+          lines.map(({ variantId }) => variantId),
+        );
+        for (const [variantId, qty] of wanted) {
+          const stock = variants.find((variant) => variant.variantId === variantId)?.stock;
+          if (stock === undefined) continue;
+          await setQuantity(tx, id, variantId, Math.min(qty, stock, LIMITS.lineQty));
+        }
+        return cartOf(tx, id);
+      });
+    },
+  );
+};

@@ -1,0 +1,113 @@
+import { DEPARTMENTS, PILES } from '@showroom/domain/labels';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { id, instant, sequence } from '../database/columns';
+
+export const collections = pgTable(
+  'collections',
+  {
+    id: id(),
+    seq: sequence(),
+    department: text({ enum: DEPARTMENTS }).notNull(),
+    nameAr: text().notNull(),
+    nameEn: text().notNull(),
+    featured: boolean().notNull().default(false),
+  },
+  (table) => [unique('collections_name').on(table.department, table.nameAr)],
+);
+
+export const products = pgTable('products', {
+  id: id(),
+  seq: sequence(),
+  code: text().notNull().unique(),
+  department: text({ enum: DEPARTMENTS }).notNull(),
+  collectionId: uuid().references(() => collections.id),
+  category: text().notNull(),
+  nameAr: text().notNull(),
+  nameEn: text().notNull().default(''),
+  descriptionAr: text().notNull().default(''),
+  material: text().notNull().default(''),
+  origin: text(),
+  weave: text(),
+  pile: text({ enum: PILES }),
+  /** The stars of all shown reviews, added up. */
+  ratingSum: integer().notNull().default(0),
+  ratingCount: integer().notNull().default(0),
+  archived: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+});
+
+export const productId = () =>
+  uuid()
+    .notNull()
+    .references(() => products.id);
+
+export const variants = pgTable(
+  'variants',
+  {
+    id: id(),
+    seq: sequence(),
+    productId: productId(),
+    sku: text().notNull().unique(),
+    colour: text().notNull(),
+    sizeLabel: text().notNull(),
+    fabric: text(),
+    widthCm: integer().notNull(),
+    lengthCm: integer().notNull(),
+    heightCm: integer(),
+    priceCents: integer().notNull(),
+    compareAtCents: integer(),
+    /** Units that can be ordered now; those held by open orders are already taken off. */
+    stock: integer().notNull(),
+    imageKeys: text().array().notNull().default([]),
+    roomImageKeys: text().array().notNull().default([]),
+    archived: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('variants_product').on(table.productId),
+    check('variants_stock_not_negative', sql`${table.stock} >= 0`),
+    check('variants_price_positive', sql`${table.priceCents} > 0`),
+  ],
+);
+
+export const variantId = () =>
+  uuid()
+    .notNull()
+    .references(() => variants.id);
+
+export const related = pgTable(
+  'related',
+  { productId: productId(), relatedProductId: productId(), rank: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.productId, table.relatedProductId] })],
+);
+
+export const flashSales = pgTable(
+  'flash_sales',
+  {
+    id: id(),
+    seq: sequence(),
+    variantId: variantId(),
+    salePriceCents: integer().notNull(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    /** Its start has been checked against favourites. */
+    announced: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('flash_sales_variant').on(table.variantId, table.endsAt),
+    index('flash_sales_unannounced')
+      .on(table.startsAt)
+      .where(sql`not ${table.announced}`),
+    check('flash_sales_price_positive', sql`${table.salePriceCents} > 0`),
+  ],
+);

@@ -1,0 +1,8 @@
+/** The shop's one clock. SQL is always handed its time and never asks the database. */
+export function now(): number {
+  return Date.now();
+}
+
+export function nowDate(): Date {
+  return new Date(now());
+}

@@ -1,0 +1,27 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+/** The database could not be reached at all. */
+export class DatabaseDown extends Error {}
+
+/** What the driver threw, without drizzle's wrapper, whose message lists the parameters. */
+export function causeOf(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function sqlState(error: unknown): string | undefined {
+  const cause = causeOf(error);
+  const fromDatabase = cause instanceof Error && 'severity' in cause && 'code' in cause;
+  return fromDatabase ? String(cause.code) : undefined;
+}
+
+export const UNIQUE_VIOLATION = '23505';
+export const DEADLOCK = '40P01';
+
+// Connection faults, exhausted resources, and a server that is stopping or starting.
+const OUTAGE_CLASSES = /^(08|53|57)/;
+
+export function isOutage(error: unknown): boolean {
+  const state = sqlState(error);
+  if (state) return OUTAGE_CLASSES.test(state);
+  return error instanceof DatabaseDown || error instanceof DrizzleQueryError;
+}

@@ -1,0 +1,13 @@
+import type { Database } from './database';
+
+export { announce, type Changed } from './changes';
+export type { Database, Sql } from './database';
+export { causeOf, isOutage, sqlState, UNIQUE_VIOLATION } from './failures';
+export { isAnyOf, lockNames, only, paging, placeholders, prepared } from './statements';
+
+/** PostgreSQL when there is a URL, else the embedded database: in a folder, or in memory. */
+export async function openDatabase(place: { url?: string; dataDir?: string }): Promise<Database> {
+  if (place.url) return (await import('./postgres')).openPostgres(place.url);
+  const { openEmbedded, openInMemory } = await import('./embedded');
+  return place.dataDir ? openEmbedded(place.dataDir) : openInMemory();
+}

@@ -1,0 +1,79 @@
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { variantsForSale, type VariantForSale } from '../catalogue/forSale';
+import { products, variants } from '../catalogue/tables';
+import { nowDate } from '../clock';
+import { isAnyOf, type Sql } from '../database';
+import { notify } from '../notifications/notify';
+import { favourites } from './tables';
+
+/** Of these variants, those on sale that somebody has saved. */
+async function savedAmong(tx: Sql, variantIds: readonly string[]): Promise<VariantForSale[]> {
+  if (variantIds.length === 0) return [];
+  const saved = await tx
+    .select({ id: variants.id })
+    .from(variants)
+    .innerJoin(products, eq(products.id, variants.productId))
+    .where(
+      and(
+        inArray(
+          variants.id,
+          tx
+            .select({ id: favourites.variantId })
+            .from(favourites)
+            .where(isAnyOf(favourites.variantId, variantIds)),
+        ),
+        sql`not (${variants.archived} or ${products.archived})`,
+      ),
+    );
+  return variantsForSale(
+    tx,
+    saved.map(({ id }) => id),
+  );
+}
+
+async function alert(
+  tx: Sql,
+  kind: 'price_drop' | 'back_in_stock',
+  { variantId, productId, name, nameEn, unitPriceCents }: VariantForSale,
+  readers: { userId: string }[],
+): Promise<void> {
+  const facts = { variantId, productId, nameAr: name, nameEn, amountCents: unitPriceCents };
+  for (const { userId } of readers) {
+    await notify(tx, { kind, userId, orderId: null, facts, at: nowDate() });
+  }
+}
+
+/**
+ * Call after anything that may have lowered these variants' prices. Saving the new price is what
+ * makes each drop alert once; it is saved with the alert off too, so no old drop fires later.
+ */
+export async function alertPriceDrops(tx: Sql, variantIds: readonly string[]): Promise<void> {
+  for (const variant of await savedAmong(tx, variantIds)) {
+    const lowered = await tx
+      .update(favourites)
+      .set({ priceAtSaveCents: variant.unitPriceCents })
+      .where(
+        and(
+          eq(favourites.variantId, variant.variantId),
+          gt(favourites.priceAtSaveCents, variant.unitPriceCents),
+        ),
+      )
+      .returning();
+    await alert(
+      tx,
+      'price_drop',
+      variant,
+      lowered.filter(({ alertPrice }) => alertPrice),
+    );
+  }
+}
+
+export async function alertBackInStock(tx: Sql, variantIds: readonly string[]): Promise<void> {
+  for (const variant of await savedAmong(tx, variantIds)) {
+    const waiting = await tx
+      .select({ userId: favourites.userId })
+      .from(favourites)
+      .where(and(eq(favourites.variantId, variant.variantId), eq(favourites.alertStock, true)));
+    await alert(tx, 'back_in_stock', variant, waiting);
+  }
+}

@@ -1,0 +1,2 @@
+export { alertPriceDrops } from './alerts';
+export { favouriteRoutes } from './routes';

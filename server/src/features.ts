@@ -1,0 +1,47 @@
+import { accountRoutes, addressRoutes, forgetOldSignIns } from './accounts';
+import { cartRoutes } from './cart';
+import { announceStartedSales, catalogueRoutes, repairCatalogue } from './catalogue';
+import { renewDemoSales } from './demo';
+import { favouriteRoutes } from './favourites';
+import { forgetOldKeys, type Routes } from './http';
+import { forgetOldAttempts } from './limits';
+import { discardUnusedUploads, mediaRoutes } from './media';
+import { notificationRoutes } from './notifications';
+import { keepDeadlines, orderRoutes } from './orders';
+import { paymentRoutes } from './payments';
+import { returnRoutes } from './returns';
+import { reviewRoutes } from './reviews';
+import { rewardRoutes } from './rewards';
+import { settingsRoutes } from './settings';
+import { sheetRoutes } from './sheet';
+import { sendOrderMessages } from './sms';
+import type { Job } from './timedWork';
+
+export const ROUTES: Routes[] = [
+  catalogueRoutes,
+  settingsRoutes,
+  mediaRoutes,
+  accountRoutes,
+  addressRoutes,
+  cartRoutes,
+  favouriteRoutes,
+  reviewRoutes,
+  rewardRoutes,
+  orderRoutes,
+  paymentRoutes,
+  returnRoutes,
+  notificationRoutes,
+  sheetRoutes,
+];
+
+export const JOBS: Job[] = [
+  keepDeadlines,
+  renewDemoSales,
+  announceStartedSales,
+  repairCatalogue,
+  sendOrderMessages,
+  discardUnusedUploads,
+  forgetOldKeys,
+  forgetOldAttempts,
+  forgetOldSignIns,
+];

@@ -1,0 +1,35 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Viewer } from '../accounts/viewer';
+import type { Shop } from '../shop';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export type Routes = (api: Api, shop: Shop) => void;
+
+/**
+ * `anyone` reads credentials if there are any; `buyer` needs an account or an order token.
+ * A route that names none reads no credentials, unless it is under /staff.
+ */
+export type Access = 'anyone' | 'buyer' | 'account' | 'staff' | 'owner';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    viewer: Viewer;
+  }
+}

@@ -1,0 +1,9 @@
+export type { Routes } from './api';
+export { change, forgetOldKeys, logStaffAction, requiredKeyOf } from './change';
+
+export const OK = { ok: true } as const;
+
+export const forAnyone = { access: 'anyone' } as const;
+export const forBuyer = { access: 'buyer' } as const;
+export const forAccount = { access: 'account' } as const;
+export const forOwner = { access: 'owner' } as const;

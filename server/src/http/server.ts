@@ -1,0 +1,102 @@
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { done } from '@showroom/domain/api/fields';
+import { LIMITS } from '@showroom/domain/limits';
+import { MINUTE } from '@showroom/domain/time';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import { OK } from '.';
+import { now } from '../clock';
+import { ROUTES } from '../features';
+import { shippedPath } from '../paths';
+import type { Shop } from '../shop';
+import { guardRoutes } from './access';
+import type { Api } from './api';
+import { answerError } from './errors';
+import { serveWebApp } from './web';
+
+// Made once; Fastify's helmet plugin would build it again for every request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:'],
+      // The demo is reached over plain HTTP on a local network.
+      upgradeInsecureRequests: null,
+    },
+  },
+});
+
+/** A POST with nothing to say may come with no body, whatever its content type claims. */
+function acceptEmptyBodies(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeContentTypeParser(['application/json', 'text/plain']);
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, next) => parseJson(request, text || '{}', next),
+  );
+  api.addHook('preValidation', (request, _reply, next) => {
+    if (request.method !== 'GET') request.body ??= {};
+    next();
+  });
+}
+
+async function registerApi(api: Api, shop: Shop): Promise<void> {
+  api.setValidatorCompiler(validatorCompiler);
+  // Answers are checked against their schemas by the type checker, not again at run time.
+  api.setSerializerCompiler(() => JSON.stringify);
+  acceptEmptyBodies(api);
+  guardRoutes(api, shop.db.sql);
+  api.addHook('onSend', (_request, reply, _payload, next) => {
+    reply.header('x-server-time', now());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    next();
+  });
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(multipart, {
+    limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: LIMITS.textLength },
+  });
+
+  api.get('/health', { schema: { response: { 200: done } } }, async () => {
+    await shop.db.sql.select({ up: sql`1` }).from(sql`(values (1)) as probe`);
+    return OK;
+  });
+  api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
+  for (const routes of ROUTES) routes(api, shop);
+}
+
+export async function buildServer(shop: Shop, proxies = 0): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: LIMITS.jsonBytes,
+    // Long enough for the largest upload on a slow line.
+    requestTimeout: 10 * MINUTE,
+    // Fastify ignores a plain count of hops.
+    trustProxy: proxies > 0 && ((_address: string, hop: number) => hop < proxies),
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.addHook('onRequest', (request, reply, next) =>
+    setSecurityHeaders(request.raw, reply.raw, () => next()),
+  );
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Showroom API', version: '1' },
+      components: {
+        securitySchemes: {
+          account: { type: 'http', scheme: 'bearer' },
+          orderToken: { type: 'apiKey', in: 'header', name: 'X-Order-Token' },
+        },
+      },
+    },
+  });
+  await app.register((api) => registerApi(api.withTypeProvider(), shop), { prefix: '/api' });
+  await serveWebApp(app, shippedPath('dist/web'));
+  return app;
+}

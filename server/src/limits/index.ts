@@ -1,0 +1,94 @@
+import { SECOND } from '@showroom/domain/time';
+import { and, count, eq, gt, lte, min, sql } from 'drizzle-orm';
+import { now, nowDate } from '../clock';
+import { isAnyOf, lockNames, placeholders, prepared, type Sql } from '../database';
+import { Refusal } from '../refusal';
+import { fingerprint } from '../secrets';
+import type { Storage } from '../shop';
+import { attempts } from './tables';
+
+/**
+ * At most `most` attempts in any `window`. The window slides, and counting shares the caller's
+ * transaction: fixed-window limiters let twice the limit through at the seam.
+ */
+export interface Limit {
+  subject: string;
+  most: number;
+  window: number;
+}
+
+export function limitOf(name: string, most: number, window: number) {
+  return (who: string): Limit => ({ subject: fingerprint(name, who), most, window });
+}
+
+const liveAttempts = prepared('live_attempts', (db) =>
+  db
+    .select({ subject: attempts.subject, used: count(), freesAt: min(attempts.expiresAt) })
+    .from(attempts)
+    .where(
+      and(
+        isAnyOf(attempts.subject, sql.placeholder('subjects')),
+        gt(attempts.expiresAt, sql.placeholder('at')),
+      ),
+    )
+    .groupBy(attempts.subject),
+);
+
+const addAttempt = prepared('add_attempt', (db) =>
+  db.insert(attempts).values(placeholders('subject', 'expiresAt')),
+);
+
+async function reached(tx: Sql, limits: Limit[]) {
+  const subjects = limits.map(({ subject }) => subject);
+  const counts = await liveAttempts(tx).execute({ subjects, at: nowDate() });
+  return limits.flatMap((limit) => {
+    const live = counts.find(({ subject }) => subject === limit.subject);
+    return live?.freesAt && live.used >= limit.most ? [{ ...limit, freesAt: live.freesAt }] : [];
+  });
+}
+
+/** Refuses if any limit is used up. Holds them until the transaction ends, so counts are exact. */
+export async function holdWithin(tx: Sql, ...limits: Limit[]): Promise<void> {
+  await lockNames(tx, ...limits.map(({ subject }) => subject));
+  const usedUp = await reached(tx, limits);
+  if (usedUp.length === 0) return;
+  const wait = Math.max(...usedUp.map(({ freesAt }) => freesAt.getTime())) - now();
+  throw new Refusal('too_many_attempts', 'Too many attempts; try again later', {
+    retryAfterSeconds: Math.max(1, Math.ceil(wait / SECOND)),
+  });
+}
+
+async function record(tx: Sql, limits: Limit[]): Promise<void> {
+  for (const { subject, window } of limits) {
+    await addAttempt(tx).execute({ subject, expiresAt: new Date(now() + window) });
+  }
+}
+
+export async function spendAttempt(tx: Sql, ...limits: Limit[]): Promise<void> {
+  await holdWithin(tx, ...limits);
+  await record(tx, limits);
+}
+
+/** After `holdWithin`. The failure that reaches a limit blocks for a whole window from now. */
+export async function recordFailure(tx: Sql, ...limits: Limit[]): Promise<void> {
+  await record(tx, limits);
+  for (const { subject, window } of await reached(tx, limits)) {
+    await tx
+      .update(attempts)
+      .set({ expiresAt: new Date(now() + window) })
+      .where(and(eq(attempts.subject, subject), gt(attempts.expiresAt, nowDate())));
+  }
+}
+
+export async function clearAttempts(db: Sql, { subject }: Limit): Promise<void> {
+  await db.delete(attempts).where(eq(attempts.subject, subject));
+}
+
+export async function refundAttempt(db: Sql, { subject }: Limit): Promise<void> {
+  const latest = sql`(select max(seq) from ${attempts} where subject = ${subject})`;
+  await db.delete(attempts).where(eq(attempts.seq, latest));
+}
+
+export async function forgetOldAttempts({ db }: Storage): Promise<void> {
+  await db.sql.delete(attempts).where(lte(attempts.expiresAt, nowDate()));
+}

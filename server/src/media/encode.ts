@@ -1,0 +1,56 @@
+import { LIMITS } from '@showroom/domain/limits';
+import { encode as toBlurhash } from 'blurhash';
+import sharp from 'sharp';
+import { Refusal } from '../refusal';
+
+// Each picture is worked on once, so a cache would only hold memory.
+sharp.cache(false);
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+
+// Tall enough for a long screenshot of a receipt to stay readable.
+const LARGEST = { width: 1600, height: 4000 };
+const CARD = { width: 400, bytes: 40_000 };
+
+export interface EncodedPicture {
+  webp: Buffer;
+  blurhash: string;
+}
+
+function unreadable(): never {
+  throw new Refusal('unsupported_media', 'The file is not a whole JPEG or PNG picture');
+}
+
+/** Decodes and re-encodes, which drops location data and anything else hidden in the file. */
+export async function encodePicture(bytes: Buffer, formats: string[]): Promise<EncodedPicture> {
+  if (bytes.length === 0) unreadable();
+  const picture = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
+  const { format, width, height } = await picture.metadata().catch(unreadable);
+  if (!formats.includes(format)) unreadable();
+  if (width * height > LIMITS.uploadPixels) {
+    throw new Refusal('too_large', 'The picture has more than 50 megapixels');
+  }
+  const webp = await picture
+    .autoOrient()
+    .resize({ ...LARGEST, fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .webp({ quality: 82, effort: 2 })
+    .toBuffer()
+    .catch(unreadable);
+  const pixels = await sharp(webp).resize(24, 18, { fit: 'fill' }).ensureAlpha().raw().toBuffer();
+  return { webp, blurhash: toBlurhash(new Uint8ClampedArray(pixels), 24, 18, 4, 3) };
+}
+
+/** Never enlarges. A busy pattern at card size gives up quality until it is light enough. */
+export async function resizePicture(webp: Buffer, width: number, quality = 76): Promise<Buffer> {
+  const picture = sharp(webp);
+  if (width > CARD.width && (await picture.metadata()).width <= width) return webp;
+  const resized = await picture
+    .resize({ width, withoutEnlargement: true })
+    .webp({ quality })
+    .toBuffer();
+  const tooHeavy = width <= CARD.width && resized.length >= CARD.bytes && quality > 20;
+  return tooHeavy ? resizePicture(webp, width, quality - 14) : resized;
+}

@@ -1,0 +1,45 @@
+import { mkdir, readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
+import { logFailure } from '../log';
+import { Refusal } from '../refusal';
+
+export interface FileStore {
+  read(name: string): Promise<Buffer | undefined>;
+  write(name: string, bytes: Buffer): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export function filesInMemory(): FileStore {
+  const files = new Map<string, Buffer>();
+  return {
+    read: async (name) => files.get(name),
+    write: async (name, bytes) => void files.set(name, bytes),
+    remove: async (name) => void files.delete(name),
+  };
+}
+
+export function filesInFolder(dataDir: string): FileStore {
+  const folder = join(dataDir, 'media');
+  return {
+    read: (name) =>
+      readFile(join(folder, name)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return undefined;
+        throw unusable(error);
+      }),
+    async write(name, bytes) {
+      try {
+        await mkdir(folder, { recursive: true });
+        await writeFileAtomic(join(folder, name), bytes);
+      } catch (error) {
+        throw unusable(error);
+      }
+    },
+    remove: (name) => rm(join(folder, name), { force: true }),
+  };
+}
+
+function unusable(error: unknown): Refusal {
+  logFailure(error);
+  return new Refusal('unavailable', 'The media folder cannot be used');
+}

@@ -1,0 +1,89 @@
+import { hash, randomBytes } from 'node:crypto';
+import { nearestPictureWidth, PICTURE_WIDTHS } from '@showroom/domain/pictures';
+import { DAY } from '@showroom/domain/time';
+import { inArray, lte } from 'drizzle-orm';
+import type { Viewer } from '../accounts/viewer';
+import { now, nowDate } from '../clock';
+import type { Sql } from '../database';
+import type { Storage } from '../shop';
+import type { EncodedPicture } from './encode';
+import type { FileStore } from './files';
+import { media } from './tables';
+
+// sharp is loaded on first use: it would add to every start.
+const encoder = () => import('./encode');
+
+const fileName = (key: string, width?: number) => (width ? `${key}.${width}.webp` : `${key}.webp`);
+const hashOf = (bytes: Buffer) => hash('sha256', bytes).slice(0, 32);
+
+export type PublicPicture = typeof media.$inferInsert;
+
+/**
+ * Stores a catalogue picture under its content, so storing it again changes nothing. Pass the
+ * result to `registerPictures` in the transaction that uses it.
+ */
+export async function storePublicPicture(
+  files: FileStore,
+  source: Buffer | EncodedPicture,
+): Promise<PublicPicture> {
+  const { webp, blurhash } = Buffer.isBuffer(source)
+    ? await (await encoder()).encodePicture(source, ['jpeg', 'png', 'webp'])
+    : source;
+  const key = hashOf(webp);
+  await files.write(fileName(key), webp);
+  return { key, contentHash: key, blurhash, isPublic: true };
+}
+
+export async function registerPictures(tx: Sql, pictures: PublicPicture[]): Promise<void> {
+  const batch = 1000;
+  for (let start = 0; start < pictures.length; start += batch) {
+    await tx
+      .insert(media)
+      .values(pictures.slice(start, start + batch))
+      .onConflictDoNothing();
+  }
+}
+
+/** An upload's key is random: it must not be found by guessing what the picture shows. */
+export async function storeUpload({ db, files }: Storage, viewer: Viewer, bytes: Buffer) {
+  const { webp, blurhash } = await (await encoder()).encodePicture(bytes, ['jpeg', 'png']);
+  const key = randomBytes(16).toString('hex');
+  // The row comes first, so that a crash cannot leave a file that nothing will ever delete.
+  await db.sql.insert(media).values({
+    key,
+    contentHash: hashOf(webp),
+    blurhash,
+    isPublic: false,
+    uploadedBy: viewer.user?.id,
+    uploadedFor: viewer.tokenOrderIds[0],
+    discardAt: new Date(now() + DAY),
+  });
+  await files.write(fileName(key), webp);
+  return key;
+}
+
+/** Each width is made on first request and kept. */
+export async function readPicture(files: FileStore, key: string, wantedWidth?: number) {
+  const width = wantedWidth && nearestPictureWidth(wantedWidth);
+  const stored = await files.read(fileName(key, width));
+  if (stored || !width) return stored;
+  const full = await files.read(fileName(key));
+  if (!full) return undefined;
+  const resized = await (await encoder()).resizePicture(full, width);
+  // A folder that cannot be written is logged by the store; the picture is still worth showing.
+  await files.write(fileName(key, width), resized).catch(() => undefined);
+  return resized;
+}
+
+export async function discardUnusedUploads({ db, files }: Storage): Promise<void> {
+  const due = db.sql
+    .select({ key: media.key })
+    .from(media)
+    .where(lte(media.discardAt, nowDate()))
+    .limit(500)
+    .for('update', { skipLocked: true });
+  const gone = await db.sql.delete(media).where(inArray(media.key, due)).returning();
+  for (const { key } of gone) {
+    await Promise.all([undefined, ...PICTURE_WIDTHS].map((w) => files.remove(fileName(key, w))));
+  }
+}

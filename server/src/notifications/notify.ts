@@ -1,0 +1,31 @@
+import type { Notification } from '@showroom/domain/api/notifications';
+import { sql } from 'drizzle-orm';
+import { announce, placeholders, prepared, type Sql } from '../database';
+import { notifications, type NotificationFacts } from './tables';
+
+export interface Notice {
+  kind: Notification['kind'];
+  userId: string | null;
+  orderId: string | null;
+  facts: NotificationFacts;
+  at: Date;
+  alsoBySms?: boolean;
+}
+
+const addNotification = prepared('add_notification', (db) =>
+  db.insert(notifications).values({
+    ...placeholders('kind', 'userId', 'orderId', 'facts', 'at'),
+    // Bare, because drizzle's timestamp encoder throws on a null argument.
+    smsDueAt: sql`${sql.placeholder('smsDueAt')}`,
+  }),
+);
+
+/** Written in the transaction of its cause; open apps are woken when that commits. */
+export async function notify(tx: Sql, notice: Notice): Promise<void> {
+  await addNotification(tx).execute({ ...notice, smsDueAt: notice.alsoBySms ? notice.at : null });
+  announce(
+    tx,
+    'inbox',
+    [notice.userId, notice.orderId].filter((id) => id !== null),
+  );
+}

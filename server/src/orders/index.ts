@@ -1,0 +1,10 @@
+export { attachGuestOrders } from './attach';
+export { checkRefundTo, requireOwner } from './cancel';
+export { keepDeadlines } from './deadlines';
+export { buyerAction, partOf, staffActionVia } from './hold';
+export { orderHeading, queuePage, type Queue } from './queue';
+export { readOrder, readOrders, type WholeOrder } from './read';
+export { oweRefund } from './refundDue';
+export { onOrder, orderRoutes } from './routes';
+export { requireStep, takeStep, updateOrder, wrongStatus, type HeldOrder } from './steps';
+export { orderView, proofView, refundView, returnView } from './view';

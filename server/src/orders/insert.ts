@@ -1,0 +1,34 @@
+import { placeholders, prepared, type Sql } from '../database';
+import { CLEAR_LETTERS, randomText } from '../secrets';
+import type { WholeOrder } from './read';
+import { orderLines, orders } from './tables';
+
+const addOrder = prepared('add_order', (db) =>
+  db
+    .insert(orders)
+    .values({
+      ...placeholders('id', 'number', 'userId', 'placedAsGuest', 'accessTokenHash'),
+      ...placeholders('contactName', 'contactPhone', 'fulfilment', 'address', 'showroom'),
+      ...placeholders('subtotalCents', 'deliveryFeeCents', 'pointsUsed', 'totalCents'),
+      ...placeholders('paymentMethod', 'status', 'statusAt', 'paymentDeadline', 'createdAt'),
+    })
+    .onConflictDoNothing({ target: orders.number })
+    .returning({ id: orders.id }),
+);
+
+const addLine = prepared('add_line', (db) =>
+  db.insert(orderLines).values({
+    ...placeholders('id', 'orderId', 'position', 'variantId', 'productId', 'unitPriceCents', 'qty'),
+    ...placeholders('name', 'nameEn', 'sku', 'colour', 'sizeLabel', 'fabric', 'imageKey'),
+  }),
+);
+
+/** Stores a new order and its lines under a random number that no other order has. */
+export async function insertOrder(tx: Sql, draft: Omit<WholeOrder, 'number'>): Promise<WholeOrder> {
+  const number = `${randomText(CLEAR_LETTERS, 1)}-${randomText('0123456789', 6)}`;
+  const order = { ...draft, number };
+  const added = await addOrder(tx).execute(order);
+  if (added.length === 0) return insertOrder(tx, draft);
+  for (const line of order.lines) await addLine(tx).execute(line);
+  return order;
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import type { checkout, Order, Quote } from '@showroom/domain/api/orders';
+import { PAYMENT_WINDOW } from '@showroom/domain/orderActions';
+import type * as z from 'zod';
+import { removeFromCart } from '../cart';
+import { moveLockedStock, type Catalogue } from '../catalogue';
+import { nowDate } from '../clock';
+import type { Sql } from '../database';
+import { quantityUnavailable, Refusal } from '../refusal';
+import { addPoints } from '../rewards';
+import { fingerprint } from '../secrets';
+import { activePaymentAccount } from '../settings';
+import { admitAccount, admitGuest } from './admission';
+import { destinationOf } from './destination';
+import { insertOrder } from './insert';
+import { priceLines, quoteOf } from './pricing';
+import { recordStep } from './steps';
+import { orderView } from './view';
+
+type CheckoutRequest = z.output<typeof checkout>;
+
+export interface Buyer {
+  userId: string | undefined;
+  networkAddress: string;
+  idempotencyKey: string;
+}
+
+/**
+ * Derived from the buyer's secret key, so that a repeated request can be given the same token
+ * though neither is stored in the clear.
+ */
+export function orderTokenOf(orderId: string, idempotencyKey: string): string {
+  return fingerprint('order token', orderId, idempotencyKey);
+}
+
+function checkAgainst(quote: Quote, request: CheckoutRequest): void {
+  const { lines, maxPoints, totalCents } = quote;
+  const short = lines.filter(({ qty, stock }) => qty > stock);
+  if (short.length > 0) throw quantityUnavailable(short);
+  if (request.pointsUsed > maxPoints) {
+    throw new Refusal('points_unavailable', `At most ${maxPoints} points can be used`, {
+      maxPoints,
+    });
+  }
+  if (request.expectedTotalCents !== totalCents) {
+    throw new Refusal('price_changed', 'The total has changed', { lines, totalCents });
+  }
+}
+
+export async function placeOrder(
+  tx: Sql,
+  catalogue: Catalogue,
+  buyer: Buyer,
+  request: CheckoutRequest,
+): Promise<Order> {
+  const user = buyer.userId
+    ? await admitAccount(tx, buyer.userId)
+    : await admitGuest(tx, buyer.networkAddress, request);
+  const account = await activePaymentAccount(tx, request.paymentMethod);
+  const destination = await destinationOf(tx, user, request);
+  const lines = await priceLines(tx, request.lines, 'lock');
+  const points = { wanted: request.pointsUsed, balance: user?.pointsBalance ?? 0 };
+  const quote = quoteOf(lines, destination.deliveryFeeCents, points);
+  checkAgainst(quote, request);
+  await moveLockedStock(tx, new Map(lines.map(({ variantId, qty }) => [variantId, -qty])));
+
+  const id = randomUUID();
+  const at = nowDate();
+  const order = await insertOrder(tx, {
+    id,
+    userId: user?.id ?? null,
+    placedAsGuest: !user,
+    accessTokenHash: user ? null : fingerprint(orderTokenOf(id, buyer.idempotencyKey)),
+    contactName: request.contactName,
+    contactPhone: request.contactPhone,
+    fulfilment: request.fulfilment,
+    ...destination,
+    paymentMethod: request.paymentMethod,
+    account,
+    lines: lines.map(({ stock, ...line }, position) => ({
+      ...line,
+      id: randomUUID(),
+      orderId: id,
+      position,
+      imageKey: catalogue.summaryOf(line.variantId)?.imageKey ?? null,
+      returnedQty: 0,
+    })),
+    subtotalCents: quote.subtotalCents,
+    pointsUsed: quote.pointsUsed,
+    totalCents: quote.totalCents,
+    status: 'pending_payment',
+    statusAt: at,
+    createdAt: at,
+    paymentDeadline: new Date(at.getTime() + PAYMENT_WINDOW),
+    ...{ paidCents: 0, refundedCents: 0, refundTo: null, reminded: false, deliveredAt: null },
+    ...{ events: [], proofs: [], refunds: [], returns: [] },
+  });
+  await recordStep({ ...order, tx }, 'placed', { at });
+  if (user) {
+    await addPoints(tx, { userId: user.id, delta: -order.pointsUsed, kind: 'redeem', refId: id });
+    await removeFromCart(
+      tx,
+      user.id,
+      lines.map(({ variantId }) => variantId),
+    );
+  }
+  return orderView(order);
+}

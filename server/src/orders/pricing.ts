@@ -1,0 +1,42 @@
+import type { Quote } from '@showroom/domain/api/orders';
+import { LIMITS } from '@showroom/domain/limits';
+import { sumQuantities, totalsOf, valueOfLines } from '@showroom/domain/totals';
+import { variantsForSale, type VariantForSale } from '../catalogue';
+import type { Sql } from '../database';
+import { invalid } from '../refusal';
+
+export type PricedLine = VariantForSale & { qty: number };
+
+/** One line for each variant, in the buyer's order, at the price charged now. */
+export async function priceLines(
+  db: Sql,
+  lines: { variantId: string; qty: number }[],
+  lock?: 'lock',
+): Promise<PricedLine[]> {
+  const quantities = sumQuantities(lines, (line) => line.variantId);
+  const variants = await variantsForSale(db, [...quantities.keys()], lock);
+  return [...quantities].map(([variantId, qty]) => {
+    const variant = variants.find((candidate) => candidate.variantId === variantId);
+    if (!variant) throw invalid('lines', 'unknown', `No such variant: ${variantId}`);
+    if (qty > LIMITS.lineQty) {
+      throw invalid('lines', 'outOfRange', `At most ${LIMITS.lineQty} of one variant`);
+    }
+    return { ...variant, qty };
+  });
+}
+
+export function quoteOf(
+  lines: PricedLine[],
+  deliveryFeeCents: number,
+  points: { wanted: number; balance: number },
+): Quote {
+  return {
+    ...totalsOf(valueOfLines(lines), deliveryFeeCents, points),
+    lines: lines.map(({ variantId, qty, unitPriceCents, stock }) => ({
+      variantId,
+      qty,
+      unitPriceCents,
+      stock,
+    })),
+  };
+}

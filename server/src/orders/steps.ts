@@ -1,0 +1,81 @@
+import { allowsStep, STEP_RULES, type OrderStep } from '@showroom/domain/orderSteps';
+import { eq } from 'drizzle-orm';
+import { nowDate } from '../clock';
+import { placeholders, prepared, type Sql } from '../database';
+import { notify } from '../notifications';
+import { Refusal } from '../refusal';
+import { goesBySms } from '../sms';
+import type { WholeOrder } from './read';
+import { orderEvents, orders } from './tables';
+
+/** An order whose row this transaction has locked or made. Only such an order can be changed. */
+export interface HeldOrder extends WholeOrder {
+  readonly tx: Sql;
+}
+
+const BUYER_STEPS = new Set<OrderStep>([
+  'placed',
+  'proof_sent',
+  'late_proof_sent',
+  'cancelled_by_buyer',
+  'return_requested',
+  'return_withdrawn',
+]);
+
+export function wrongStatus(order: Pick<WholeOrder, 'status'>, why?: string): Refusal {
+  const message = why ?? `Not possible while the order is ${order.status}`;
+  return new Refusal('wrong_status', message, { status: order.status });
+}
+
+export function requireStep(order: WholeOrder, step: OrderStep): void {
+  if (!allowsStep(order, step)) throw wrongStatus(order);
+}
+
+type OrderChanges = Partial<Omit<typeof orders.$inferSelect, 'id' | 'seq' | 'status' | 'statusAt'>>;
+
+export async function updateOrder(order: HeldOrder, changes: OrderChanges): Promise<void> {
+  await order.tx.update(orders).set(changes).where(eq(orders.id, order.id));
+  Object.assign(order, changes);
+}
+
+const addEvent = prepared('add_event', (db) =>
+  db
+    .insert(orderEvents)
+    .values(placeholders('orderId', 'step', 'status', 'note', 'amountCents', 'at')),
+);
+
+interface StepFacts {
+  note?: string | null;
+  amountCents?: number;
+  at?: Date;
+}
+
+/** Writes a step's event and its notification. */
+export async function recordStep(order: HeldOrder, step: OrderStep, facts: StepFacts) {
+  const { note = null, amountCents, at = nowDate() } = facts;
+  const event = { step, status: order.status, note, amountCents: amountCents ?? null, at };
+  await addEvent(order.tx).execute({ ...event, orderId: order.id });
+  order.events.push(event);
+  const status = STEP_RULES[step].to;
+  await notify(order.tx, {
+    kind: status ? 'order' : 'order_update',
+    userId: order.userId,
+    orderId: order.id,
+    facts: { orderNumber: order.number, status, step, amountCents, byBuyer: BUYER_STEPS.has(step) },
+    at,
+    alsoBySms: goesBySms(step),
+  });
+}
+
+/** The one way an order's status changes. */
+export async function takeStep(order: HeldOrder, step: OrderStep, facts: StepFacts = {}) {
+  requireStep(order, step);
+  const { at = nowDate() } = facts;
+  const { to } = STEP_RULES[step];
+  if (to) {
+    const moved = { status: to, statusAt: at };
+    await order.tx.update(orders).set(moved).where(eq(orders.id, order.id));
+    Object.assign(order, moved);
+  }
+  await recordStep(order, step, { ...facts, at });
+}

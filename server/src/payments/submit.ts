@@ -1,0 +1,52 @@
+import type { proofInput } from '@showroom/domain/api/orders';
+import { actionsAt } from '@showroom/domain/orderActions';
+import type { PaymentMethod } from '@showroom/domain/orderSteps';
+import type * as z from 'zod';
+import type { Viewer } from '../accounts/viewer';
+import { now, nowDate } from '../clock';
+import { attachPhotos } from '../media';
+import { requireStep, takeStep, updateOrder, wrongStatus, type HeldOrder } from '../orders';
+import { invalid } from '../refusal';
+import { activePaymentAccount } from '../settings';
+import { proofs } from './tables';
+
+export async function submitProof(
+  order: HeldOrder,
+  viewer: Viewer,
+  { reference, receiptKey, senderName }: z.output<typeof proofInput>,
+): Promise<void> {
+  const late = actionsAt(order, now()).includes('late_proof');
+  if (!late && order.status !== 'pending_payment') throw wrongStatus(order);
+  const [receipt] = await attachPhotos(order.tx, viewer, {
+    keys: receiptKey ? [receiptKey] : [],
+    orderId: order.id,
+    field: 'receiptKey',
+  });
+  for (const counted of order.proofs.filter(({ result }) => result === 'approved')) {
+    const message = 'This transfer has already been counted on this order';
+    if (counted.reference && counted.reference === reference) {
+      throw invalid('reference', 'alreadyUsed', message);
+    }
+    if (counted.receiptHash === receipt?.contentHash) {
+      throw invalid('receiptKey', 'alreadyUsed', message);
+    }
+  }
+  const { method, holder, accountNumber } = order.account;
+  await order.tx.insert(proofs).values({
+    orderId: order.id,
+    reference,
+    receiptKey,
+    receiptHash: receipt?.contentHash,
+    senderName,
+    account: { method, holder, accountNumber },
+    result: 'pending',
+    submittedAt: nowDate(),
+  });
+  await takeStep(order, late ? 'late_proof_sent' : 'proof_sent');
+}
+
+export async function switchMethod(order: HeldOrder, paymentMethod: PaymentMethod): Promise<void> {
+  requireStep(order, 'proof_sent');
+  await activePaymentAccount(order.tx, paymentMethod);
+  await updateOrder(order, { paymentMethod });
+}

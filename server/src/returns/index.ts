@@ -1,0 +1,1 @@
+export { RETURN_QUEUE, returnRoutes } from './routes';

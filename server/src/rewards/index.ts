@@ -1,0 +1,2 @@
+export { addPoints, payBonusOnce, rewardPurchase } from './points';
+export { rewardRoutes } from './routes';

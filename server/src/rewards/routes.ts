@@ -1,0 +1,33 @@
+import { points } from '@showroom/domain/api/account';
+import { pageQuery } from '@showroom/domain/api/fields';
+import { and, eq } from 'drizzle-orm';
+import { accountOf } from '../accounts/viewer';
+import { paging } from '../database';
+import { forAccount, type Routes } from '../http';
+import { pointsEntries } from './tables';
+
+export const rewardRoutes: Routes = (api, { db }) => {
+  api.get(
+    '/points',
+    { config: forAccount, schema: { querystring: pageQuery, response: { 200: points } } },
+    async (request) => {
+      const user = accountOf(request);
+      const pages = paging(pointsEntries.seq, request.query);
+      const rows = await db.sql
+        .select()
+        .from(pointsEntries)
+        .where(and(eq(pointsEntries.userId, user.id), pages.after))
+        .orderBy(pages.order)
+        .limit(pages.limit);
+      return {
+        balance: user.pointsBalance,
+        ...pages.of(rows, ({ seq, delta, kind, at }) => ({
+          id: String(seq),
+          delta,
+          kind,
+          at: at.toISOString(),
+        })),
+      };
+    },
+  );
+};

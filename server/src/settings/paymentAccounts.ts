@@ -1,0 +1,99 @@
+import { listOf } from '@showroom/domain/api/fields';
+import {
+  paymentAccount,
+  paymentAccountInput,
+  paymentMethod,
+  type PaymentAccount,
+} from '@showroom/domain/api/shop';
+import { UNPAID_STATUSES, type PaymentMethod } from '@showroom/domain/orderSteps';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { nowDate } from '../clock';
+import { lockNames, prepared, type Sql } from '../database';
+import { change, forOwner, type Routes } from '../http';
+import { publishPictures } from '../media';
+import { notify } from '../notifications';
+import { orders } from '../orders/tables';
+import { invalid } from '../refusal';
+import { paymentAccounts } from './tables';
+
+const accountFor = prepared('account_for', (db) =>
+  db
+    .select()
+    .from(paymentAccounts)
+    .where(eq(paymentAccounts.method, sql.placeholder('method'))),
+);
+
+export async function activePaymentAccount(
+  db: Sql,
+  method: PaymentMethod,
+): Promise<PaymentAccount> {
+  const [account] = await accountFor(db).execute({ method });
+  if (!account?.active)
+    throw invalid('paymentMethod', 'unknown', 'The shop does not take this method');
+  return account;
+}
+
+async function warnThoseWhoOwe(tx: Sql, method: PaymentMethod): Promise<void> {
+  const owing = await tx
+    .select({ orderId: orders.id, userId: orders.userId, orderNumber: orders.number })
+    .from(orders)
+    .where(and(inArray(orders.status, UNPAID_STATUSES), eq(orders.paymentMethod, method)));
+  for (const { orderNumber, ...reader } of owing) {
+    await notify(tx, {
+      kind: 'payment_account_changed',
+      ...reader,
+      facts: { orderNumber },
+      at: nowDate(),
+    });
+  }
+}
+
+/** A QR pays the account that it was made for, so it never outlives that account's details. */
+function qrAfter(before: PaymentAccount | undefined, moved: boolean, given?: string | null) {
+  const isNew = given !== undefined && given !== before?.qrImageKey;
+  if (isNew) return given;
+  return moved ? null : (before?.qrImageKey ?? null);
+}
+
+export const paymentAccountRoutes: Routes = (api, shop) => {
+  api.get(
+    '/staff/payment-accounts',
+    { schema: { response: { 200: listOf(paymentAccount) } } },
+    async () => ({ items: await shop.db.sql.select().from(paymentAccounts) }),
+  );
+
+  api.put(
+    '/staff/payment-accounts/:method',
+    {
+      config: forOwner,
+      schema: {
+        params: z.object({ method: paymentMethod }),
+        body: paymentAccountInput,
+        response: { 200: paymentAccount },
+      },
+    },
+    (request) =>
+      change(shop, request, async (tx) => {
+        const { method } = request.params;
+        await lockNames(tx, `payment account ${method}`);
+        const [before] = await accountFor(tx).execute({ method });
+        const {
+          holder,
+          accountNumber,
+          active,
+          instructions = before?.instructions ?? null,
+        } = request.body;
+        const moved = holder !== before?.holder || accountNumber !== before.accountNumber;
+        const qrImageKey = qrAfter(before, moved, request.body.qrImageKey);
+        await publishPictures(tx, request.viewer, qrImageKey ? [qrImageKey] : [], 'qrImageKey');
+        const account = { method, holder, accountNumber, instructions, qrImageKey, active };
+        await tx
+          .insert(paymentAccounts)
+          .values(account)
+          .onConflictDoUpdate({ target: paymentAccounts.method, set: account });
+        if (moved || (before.active && !active)) await warnThoseWhoOwe(tx, method);
+        return account;
+      }),
+  );
+};

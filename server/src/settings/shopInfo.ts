@@ -1,0 +1,48 @@
+import { SETUP_STEPS, shopInfo, shopPatch, type ShopInfo } from '@showroom/domain/api/shop';
+import { PAYMENT_METHODS } from '@showroom/domain/orderSteps';
+import { eq } from 'drizzle-orm';
+import { only, type Sql } from '../database';
+import { change, type Routes } from '../http';
+import { governorates, paymentAccounts, shopSettings, showrooms } from './tables';
+
+export const shopInfoRoutes: Routes = (api, shop) => {
+  async function infoOf(db: Sql): Promise<ShopInfo> {
+    const { managementPhone, pickups, deliveries } = only(
+      await db
+        .select({
+          managementPhone: shopSettings.managementPhone,
+          pickups: db.$count(showrooms, eq(showrooms.active, true)),
+          deliveries: db.$count(governorates, eq(governorates.active, true)),
+        })
+        .from(shopSettings),
+    );
+    const accounts = await db
+      .select()
+      .from(paymentAccounts)
+      .where(eq(paymentAccounts.active, true));
+    const ready = {
+      products: shop.catalogue.hasProducts(),
+      paymentAccount: accounts.length > 0,
+      fulfilment: pickups + deliveries > 0,
+      managementLine: managementPhone !== null,
+    };
+    return {
+      demo: shop.mode.kind === 'demo',
+      managementPhone,
+      paymentMethods: PAYMENT_METHODS.filter((method) =>
+        accounts.some((one) => one.method === method),
+      ),
+      missing: SETUP_STEPS.filter((step) => !ready[step]),
+    };
+  }
+
+  const response = { 200: shopInfo };
+  api.get('/shop', { schema: { response } }, () => infoOf(shop.db.sql));
+
+  api.patch('/staff/shop', { schema: { body: shopPatch, response } }, (request) =>
+    change(shop, request, async (tx) => {
+      await tx.update(shopSettings).set(request.body);
+      return infoOf(tx);
+    }),
+  );
+};

@@ -1,0 +1,3 @@
+export { kannelGateway, type SmsGateway } from './kannel';
+export { sendOrderMessages } from './outbox';
+export { goesBySms, signInText } from './texts';
