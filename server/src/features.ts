@@ -39,6 +39,7 @@ export const JOBS: Job[] = [
   renewDemoSales,
   announceStartedSales,
   repairCatalogue,
+  repairCatalogue,
   sendOrderMessages,
   discardUnusedUploads,
   forgetOldKeys,
