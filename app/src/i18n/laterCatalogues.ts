@@ -5,6 +5,7 @@ import checkoutAr from './ar/checkout';
 import manageAr from './ar/manage';
 import ordersAr from './ar/orders';
 import paymentAr from './ar/payment';
+import photosAr from './ar/photos';
 import productAr from './ar/product';
 import staffAr from './ar/staff';
 import accountEn from './en/account';
@@ -13,6 +14,7 @@ import checkoutEn from './en/checkout';
 import manageEn from './en/manage';
 import ordersEn from './en/orders';
 import paymentEn from './en/payment';
+import photosEn from './en/photos';
 import productEn from './en/product';
 import staffEn from './en/staff';
 
@@ -25,6 +27,7 @@ export const laterCatalogues = {
     manage: manageAr,
     orders: ordersAr,
     payment: paymentAr,
+    photos: photosAr,
     product: productAr,
     staff: staffAr,
   },
@@ -35,6 +38,7 @@ export const laterCatalogues = {
     manage: manageEn,
     orders: ordersEn,
     payment: paymentEn,
+    photos: photosEn,
     product: productEn,
     staff: staffEn,
   },
