@@ -10,6 +10,7 @@ import { keepSession } from './device';
 export { expect } from '@playwright/test';
 export * from './api';
 export * from './device';
+export * from './product';
 
 interface Fixtures {
   /**

@@ -60,3 +60,6 @@ export const linking: LinkingOptions<RootStackParamList> = {
 };
 
 export const inviteLink = (code: string) => `${shopUrl}/${buyerPaths.SignIn}?inviteCode=${code}`;
+
+export const productLink = (productId: string, variantId: string) =>
+  `${shopUrl}/${buyerPaths.Product.replace(':productId', productId)}?variantId=${variantId}`;

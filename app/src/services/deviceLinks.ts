@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 
 import { isAppleDevice, openExternal } from './openExternal';
 
-async function copyInstead(text: string, what: 'phone' | 'address' | 'invite') {
+async function copyInstead(text: string, what: 'phone' | 'address' | 'invite' | 'link') {
   const copied = await setStringAsync(text).catch(() => false);
   if (copied) showToast(i18n.t(`account:copiedInstead.${what}`), { tone: 'info' });
   else showToast(i18n.t('copyFailed'), { tone: 'error' });
@@ -22,12 +22,12 @@ export async function openDirections(place: { lat: number; lng: number; address:
   if (!(await openExternal(url))) await copyInstead(place.address, 'address');
 }
 
-export async function shareInvite(message: string): Promise<void> {
+export async function shareText(message: string, what: 'invite' | 'link'): Promise<void> {
   try {
     await Share.share({ message });
   } catch (error) {
     // A browser reports a closed share sheet as an abort, and one without any as a failure.
     const dismissed = error instanceof Error && error.name === 'AbortError';
-    if (!dismissed) await copyInstead(message, 'invite');
+    if (!dismissed) await copyInstead(message, what);
   }
 }

@@ -14,7 +14,13 @@ import { colors, layout, space } from '@/theme';
 const MAX_DENSITY = 2;
 const ROOM_FOR_WORDS = 120;
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'priority' | 'testID'> {
+/** The address of the stored size that suits a picture shown `width` points wide. */
+export const pictureUrl = (imageKey: string, width: number) =>
+  mediaUrl(imageKey, width * Math.min(PixelRatio.get(), MAX_DENSITY));
+
+type Passed = 'contentFit' | 'priority' | 'transition' | 'draggable' | 'testID';
+
+interface Props extends Pick<ImageProps, Passed> {
   imageKey: string | null | undefined;
   blurhash?: string | null;
   /** As shown, in points. It also decides which stored size is fetched. */
@@ -39,13 +45,12 @@ export function Picture({
   // A failure holds for one picture in one state of the line, so it is retried on reconnection.
   const attempt = `${imageKey} ${useOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
-  const pixels = Math.round(width * Math.min(PixelRatio.get(), MAX_DENSITY));
 
   return (
     <View style={[styles.frame, { width, height }, style]}>
       {imageKey && failedAttempt !== attempt ? (
         <Image
-          source={mediaUrl(imageKey, pixels)}
+          source={pictureUrl(imageKey, width)}
           placeholder={blurhash ? { blurhash, width: 16, height: 12 } : undefined}
           placeholderContentFit="cover"
           recyclingKey={imageKey}

@@ -19,7 +19,7 @@ import { useDates } from '@/hooks/useDates';
 import { inviteLink } from '@/navigation/linking';
 import type { ScreenProps } from '@/navigation/routes';
 import { usePoints } from '@/services/account';
-import { shareInvite } from '@/services/deviceLinks';
+import { shareText } from '@/services/deviceLinks';
 import { allItems } from '@/services/paging';
 import { useUser } from '@/stores/session';
 import { space } from '@/theme';
@@ -49,7 +49,8 @@ function Balance({ points }: { points: number }) {
 
 function Invite({ code }: { code: string }) {
   const { t } = useTranslation('account');
-  const share = () => shareInvite(t('rewards.inviteMessage', { code, link: inviteLink(code) }));
+  const share = () =>
+    shareText(t('rewards.inviteMessage', { code, link: inviteLink(code) }), 'invite');
   return (
     <Card>
       <AppText color="quiet">

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Variant } from '@showroom/domain/api/catalogue';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row, Stack } from '@/components/ui/Stack';
+import { useOptionsText } from '@/i18n/language';
+import type { Navigation } from '@/navigation/routes';
+import { money } from '@/utils/format';
+import { TellMeButton } from './TellMeButton';
+import type { SideEffect } from './useChoice';
+import { useOptionWords } from './useOptionWords';
+
+interface Props {
+  variant: Variant;
+  sideEffects: SideEffect[];
+  /** How many a press adds; 0 when no more can be. */
+  qty: number;
+  inCart: number;
+  onAdd: () => void;
+}
+
+/** Always in view: what is chosen, what a tap changed, the price, and the way to buy. */
+export function BuyBar({ variant, sideEffects, qty, inCart, onAdd }: Props) {
+  const { t } = useTranslation(['product', 'common']);
+  const navigation = useNavigation<Navigation>();
+  const { nameOf } = useOptionWords();
+  const options = useOptionsText()(variant);
+  const soldOut = variant.stock === 0;
+  const ready = inCart > 0 && !soldOut;
+
+  const changes = sideEffects.map(({ trait }) =>
+    t(`changedTo.${trait}`, { value: nameOf(trait, variant[trait]) }),
+  );
+  const notes = [
+    { color: 'warning', text: changes.join(t('comma')) },
+    { color: 'error', text: soldOut && `${t('common:soldOut')} · ${options}` },
+    { color: 'good', text: ready && t('inCart', { items: t('common:items', { count: inCart }) }) },
+  ] as const;
+  const { color, text } = notes.find((note) => note.text) ?? { color: 'quiet', text: options };
+  const price = money(variant.priceCents * Math.max(1, qty));
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${text}, ${price}`);
+  }, [text, price]);
+
+  return (
+    <>
+      <Row role="status" aria-live="polite" style={styles.summary}>
+        <Stack grow>
+          <AppText
+            variant="caption"
+            color={color}
+            numberOfLines={2}
+            style={styles.note}
+            testID="choice-note"
+          >
+            {text}
+          </AppText>
+        </Stack>
+        <AppText variant="price" testID="bar-price">
+          {price}
+        </AppText>
+      </Row>
+      <Row>
+        <Button
+          small={ready || soldOut}
+          variant={ready || soldOut ? 'secondary' : 'primary'}
+          label={t('addToCart')}
+          disabled={qty === 0}
+          onPress={onAdd}
+          style={styles.button}
+          testID="add-to-cart"
+        />
+        {soldOut && <TellMeButton variantId={variant.id} style={styles.button} />}
+        {ready && (
+          <>
+            <Button
+              small
+              label={t('checkout')}
+              onPress={() => navigation.navigate('Checkout')}
+              style={styles.button}
+              testID="go-to-checkout"
+            />
+            <IconButton
+              icon={ShoppingBag}
+              label={t('viewCart')}
+              ground="raised"
+              onPress={() => navigation.navigate('Cart')}
+              testID="view-cart"
+            />
+          </>
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two lines of the note are as tall as the price, so the bar keeps its height.
+  summary: { minHeight: 36, marginTop: -6, marginBottom: -4 },
+  note: { lineHeight: 18 },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: 52 },
+});

@@ -1,0 +1,151 @@
+import type { Product, Variant } from '@showroom/domain/api/catalogue';
+import { PICTURE_WIDTHS } from '@showroom/domain/pictures';
+import clamp from 'lodash/clamp';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import { useCallback, useState, type KeyboardEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DiscountBadge } from '@/components/catalogue/DiscountBadge';
+import { Picture, pictureUrl } from '@/components/catalogue/Picture';
+import { FavouriteHeart } from '@/components/favourites/FavouriteHeart';
+import { Pager, useForwardSign } from '@/components/photos/Pager';
+import { PhotoViewer } from '@/components/photos/PhotoViewer';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Stack';
+import { useSettled } from '@/hooks/useSettled';
+import { useLocalName, useOptionsText } from '@/i18n/language';
+import { mediaUrl } from '@/services/api';
+import { colors, radius, space } from '@/theme';
+import { PhotoFrame, usePhotoWidth } from './PhotoFrame';
+import { SaleClock } from './SaleClock';
+import { usePrefetchedPhotos } from './usePrefetchedPhotos';
+import { photosOf } from './variantFacts';
+
+const SHARPEST = Math.max(...PICTURE_WIDTHS);
+const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+interface Props {
+  product: Product;
+  variant: Variant;
+  /** The variants one tap away, whose first photos are fetched ahead. */
+  neighbours: Variant[];
+}
+
+export function Gallery({ product, variant, neighbours }: Props) {
+  const { t } = useTranslation('product');
+  const width = usePhotoWidth();
+  const forward = useForwardSign();
+  const names = { name: useLocalName()(product), options: useOptionsText()(variant) };
+  const keys = photosOf(variant);
+  const firstPhotos = [variant, ...neighbours].flatMap((other) => photosOf(other).slice(0, 1));
+  const isOnDevice = usePrefetchedPhotos(firstPhotos, width);
+  const lingering = useSettled(variant.id) === variant.id;
+
+  const [viewing, setViewing] = useState(false);
+  const [turned, setTurned] = useState(0);
+  const [shownId, setShownId] = useState(variant.id);
+  if (shownId !== variant.id) {
+    setShownId(variant.id);
+    setTurned(0);
+  }
+  const index = clamp(turned, 0, Math.max(0, keys.length - 1));
+  const view = useCallback(() => setViewing(true), []);
+
+  const labelOf = (page: number) =>
+    t(page < variant.imageKeys.length ? 'photos.studio' : 'photos.room', names);
+
+  function renderPage(page: number) {
+    const key = keys[page];
+    // The other photos wait until the buyer stays on this variant.
+    if (!key || (page !== index && !lingering)) return null;
+    return (
+      <Picture
+        imageKey={key}
+        width={width}
+        label={labelOf(page)}
+        draggable={false}
+        {...(isOnDevice(key) ? { transition: 0 } : { blurhash: product.blurhashes[key] })}
+        {...(page === index && { priority: 'high', testID: 'product-photo' })}
+      />
+    );
+  }
+
+  const onKeyDown = ({ key }: KeyboardEvent) => setTurned(index + (ARROWS[key] ?? 0) * forward);
+
+  return (
+    <>
+      <PhotoFrame role="group" aria-label={t('photos.title')} testID="gallery" {...{ onKeyDown }}>
+        {keys.length === 0 ? (
+          <Picture imageKey={null} width={width} />
+        ) : (
+          <GestureHandlerRootView>
+            <Pager
+              count={keys.length}
+              index={index}
+              onIndexChange={setTurned}
+              width={width}
+              renderPage={renderPage}
+              onTap={view}
+            />
+          </GestureHandlerRootView>
+        )}
+        <Row wrap gap="xs" style={styles.offer}>
+          <DiscountBadge priceCents={variant.priceCents} compareAtCents={variant.compareAtCents} />
+          {variant.saleEndsAt && <SaleClock endsAt={variant.saleEndsAt} />}
+        </Row>
+        {keys.length > 1 && (
+          <Row
+            gap="xs"
+            accessible
+            role="img"
+            aria-label={t('photos.position', { number: index + 1, total: keys.length })}
+            style={styles.dots}
+          >
+            {keys.map((_, page) => (
+              <View key={page} style={[styles.dot, page === index && styles.litDot]} />
+            ))}
+          </Row>
+        )}
+        <View style={[styles.corner, { top: space.sm }]}>
+          <FavouriteHeart variantId={variant.id} />
+        </View>
+        {keys.length > 0 && (
+          <View style={[styles.corner, { bottom: space.sm }]}>
+            <IconButton icon={Maximize} label={t('photos.enlarge')} ground="scrim" onPress={view} />
+          </View>
+        )}
+      </PhotoFrame>
+      {viewing && (
+        <PhotoViewer
+          photos={keys.map((key, page) => ({
+            source: mediaUrl(key, SHARPEST),
+            placeholder: pictureUrl(key, width),
+            label: labelOf(page),
+          }))}
+          startAt={index}
+          onClose={(page) => {
+            setTurned(page);
+            setViewing(false);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { position: 'absolute', top: space.md, start: space.ms, end: 56, pointerEvents: 'none' },
+  corner: { position: 'absolute', end: space.sm },
+  dots: {
+    position: 'absolute',
+    bottom: space.ms,
+    alignSelf: 'center',
+    padding: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+  dot: { width: 6, height: 6, borderRadius: radius.round, backgroundColor: colors.quiet },
+  litDot: { width: space.md, backgroundColor: colors.text },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Price } from '@/components/ui/Price';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Stars } from '@/components/ui/Stars';
+
+interface Props {
+  name: string;
+  rating?: { ratingAvg: number; ratingCount: number };
+  price: { priceCents: number; compareAtCents: number | null };
+  /** Stands beside the price. */
+  children?: ReactNode;
+}
+
+export function Headline({ name, rating, price, children }: Props) {
+  return (
+    <Stack gap="none">
+      <Row spread>
+        <AppText variant="title" level={2} style={styles.shrink} testID="product-name">
+          {name}
+        </AppText>
+        {!!rating?.ratingCount && <Stars value={rating.ratingAvg} count={rating.ratingCount} />}
+      </Row>
+      <Row spread wrap>
+        <Price
+          cents={price.priceCents}
+          compareAtCents={price.compareAtCents}
+          testID="product-price"
+        />
+        {children}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

@@ -1,0 +1,132 @@
+import { swatchOf } from '@showroom/domain/labels';
+import type { Axis } from '@showroom/domain/variantChoice';
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { colors, layout, radius, space } from '@/theme';
+
+interface Props {
+  axis: Axis;
+  value: string | null;
+  name: string;
+  /** In centimetres; empty when the name says it. */
+  size: string;
+  /** What it does to the price, or that it is sold out. */
+  effect: string;
+  spoken: string;
+  selected: boolean;
+  soldOut: boolean;
+  changesOthers: boolean;
+  /** Fixed, so that no option moves when the words under it change. */
+  width: number;
+  onPick: (axis: Axis, value: string | null) => void;
+}
+
+/** A round swatch for a colour, a tile for anything else. Dashed: it changes another choice. */
+export const OptionButton = memo(function OptionButton(props: Props) {
+  const { axis, value, name, size, effect, selected, soldOut, changesOthers, width } = props;
+  const round = axis === 'colour';
+  const inverted = selected && !round;
+  const faint = inverted ? 'onAction' : 'quiet';
+  const edge = [changesOthers && styles.dashed, selected && styles.selected];
+
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={selected}
+      aria-label={props.spoken}
+      onPress={() => props.onPick(axis, value)}
+      style={[
+        styles.option,
+        { width },
+        !round && [styles.tile, soldOut && styles.emptyTile, edge, inverted && styles.inverted],
+      ]}
+    >
+      {round && (
+        <View style={[styles.ring, edge]}>
+          <View style={[styles.dot, { backgroundColor: swatchOf(value ?? '') ?? colors.raised }]} />
+          {soldOut && <View style={styles.slash} />}
+          {selected && (
+            <View style={styles.tick}>
+              <Icon icon={Check} size={12} color="onAction" />
+            </View>
+          )}
+        </View>
+      )}
+      <AppText
+        variant={round ? 'caption' : 'body'}
+        strong
+        align="center"
+        color={soldOut || inverted ? faint : 'text'}
+        style={soldOut && styles.struck}
+      >
+        {name}
+      </AppText>
+      {!!size && (
+        <AppText variant="caption" align="center" color={faint} {...oneLine}>
+          {size}
+        </AppText>
+      )}
+      <AppText
+        variant="caption"
+        align="center"
+        color={soldOut && !inverted ? 'error' : faint}
+        {...oneLine}
+      >
+        {effect}
+      </AppText>
+    </Tappable>
+  );
+});
+
+const oneLine = { numberOfLines: 1, adjustsFontSizeToFit: true };
+const RING = layout.touch + space.xs;
+const EDGE = 2;
+
+const styles = StyleSheet.create({
+  option: { alignItems: 'center', minHeight: layout.touch },
+  tile: {
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.card,
+    borderWidth: EDGE,
+    borderColor: colors.raised,
+    backgroundColor: colors.raised,
+  },
+  emptyTile: { backgroundColor: colors.clear },
+  inverted: { backgroundColor: colors.text },
+  dashed: { borderStyle: 'dashed', borderColor: colors.quiet },
+  selected: { borderColor: colors.text },
+  struck: { textDecorationLine: 'line-through' },
+  ring: {
+    width: RING,
+    height: RING,
+    padding: 3,
+    borderRadius: radius.round,
+    borderWidth: EDGE,
+    borderColor: colors.clear,
+  },
+  dot: { flex: 1, borderRadius: radius.round, borderWidth: 1, borderColor: colors.outline },
+  slash: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    alignSelf: 'center',
+    width: 6,
+    borderWidth: EDGE,
+    borderColor: colors.page,
+    backgroundColor: colors.text,
+    transform: [{ rotate: '45deg' }],
+  },
+  tick: {
+    position: 'absolute',
+    bottom: -EDGE,
+    end: -EDGE,
+    padding: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,97 @@
+import type { Product, Variant } from '@showroom/domain/api/catalogue';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/ui/AppText';
+import { Card, Divider } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Row, Stack } from '@/components/ui/Stack';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useLabel } from '@/i18n/language';
+import { space } from '@/theme';
+import { isolate, ltr } from '@/utils/ltr';
+import { PERSON, ScaleDrawing, SOFA } from './ScaleDrawing';
+
+interface Props {
+  product: Product;
+  variant: Variant;
+}
+
+function Dimensions({ product, variant }: Props) {
+  const { t } = useTranslation('product');
+  const width = useColumnWidth() - 2 * space.md;
+  const { widthCm, lengthCm, heightCm } = variant;
+  const rug = product.department === 'rugs';
+  const cm = (size: number) => t('cm', { size });
+  const caption = rug
+    ? t('size.bySofa', { size: cm(SOFA.width) })
+    : t('size.byPerson', { size: cm(PERSON.height) });
+  const measures = [
+    ['width', widthCm],
+    [heightCm && lengthCm <= widthCm ? 'depth' : 'length', lengthCm],
+    ['height', heightCm],
+  ] as const;
+
+  return (
+    <Card>
+      <Row testID="dimensions">
+        {measures.map(
+          ([name, size]) =>
+            !!size && (
+              <Stack key={name} gap="none" grow accessible>
+                <AppText variant="caption" color="quiet" align="center">
+                  {t(`size.${name}`)}
+                </AppText>
+                <AppText variant="lead" strong align="center">
+                  {cm(size)}
+                </AppText>
+              </Stack>
+            ),
+        )}
+      </Row>
+      <Divider />
+      <ScaleDrawing variants={product.variants} label={caption} {...{ variant, rug, width }} />
+      <AppText aria-hidden variant="caption" color="quiet" align="center">
+        {caption}
+      </AppText>
+    </Card>
+  );
+}
+
+function Facts({ product, variant }: Props) {
+  const { t } = useTranslation('product');
+  const label = useLabel();
+  const facts = [
+    ['axes.colour', variant.colour],
+    ['axes.fabric', variant.fabric],
+    ['facts.material', product.material],
+    ['facts.origin', product.origin],
+    ['facts.weave', product.weave],
+    ['facts.pile', product.pile],
+    ['facts.collection', product.collection],
+  ] as const;
+  return (
+    <Card gap="sm" testID="facts">
+      {facts.map(
+        ([name, value]) => !!value && <ValueRow key={name} label={t(name)} value={label(value)} />,
+      )}
+      <ValueRow label={t('axes.sku')} value={ltr(variant.sku)} testID="sku" />
+    </Card>
+  );
+}
+
+export const Specifications = memo(function Specifications(props: Props) {
+  const { t } = useTranslation('product');
+  const { descriptionAr } = props.product;
+  return (
+    <>
+      <Section title={t('size.title')}>
+        <Dimensions {...props} />
+      </Section>
+      <Section title={t('facts.title')}>
+        {!!descriptionAr && <AppText variant="lead">{isolate(descriptionAr)}</AppText>}
+        <Facts {...props} />
+      </Section>
+    </>
+  );
+});

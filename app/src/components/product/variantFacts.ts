@@ -1,0 +1,20 @@
+import type { Product, Variant, VariantSummary } from '@showroom/domain/api/catalogue';
+
+/** Studio photos first, then the room scenes. */
+export const photosOf = ({ imageKeys, roomImageKeys }: Variant) => [...imageKeys, ...roomImageKeys];
+
+/** The variant as the cart keeps it, so that adding needs no request. */
+export function summaryOf(product: Product, variant: Variant): VariantSummary {
+  const { sku, colour, sizeLabel, fabric, priceCents, compareAtCents, saleEndsAt, stock } = variant;
+  const [imageKey = null] = photosOf(variant);
+  return {
+    variantId: variant.id,
+    productId: product.id,
+    nameAr: product.nameAr,
+    nameEn: product.nameEn,
+    ...{ sku, colour, sizeLabel, fabric, priceCents, compareAtCents, saleEndsAt, stock },
+    archived: false,
+    imageKey,
+    blurhash: (imageKey && product.blurhashes[imageKey]) ?? null,
+  };
+}

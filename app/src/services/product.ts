@@ -1,0 +1,46 @@
+import type { Card, Product, VariantSummary } from '@showroom/domain/api/catalogue';
+import { DAY, SECOND } from '@showroom/domain/time';
+import { useQuery } from '@tanstack/react-query';
+import clamp from 'lodash/clamp';
+import { useCart } from '@/stores/cart';
+import { api } from './api';
+import { queryClient } from './queryClient';
+import { serverNow } from './serverClock';
+
+const RETRY_MS = 10 * SECOND;
+
+/** Asks again when a sale starts or ends, and goes on asking until the answer is the new one. */
+export const useProduct = (productId: string) =>
+  useQuery({
+    queryKey: ['catalogue', 'product', productId],
+    queryFn: ({ signal }) =>
+      api.get<Product>(`/products/${encodeURIComponent(productId)}`, { signal }),
+    refetchInterval: ({ state: { data, error } }) =>
+      !!data?.pricesChangeAt &&
+      clamp(Date.parse(data.pricesChangeAt) - serverNow(), error ? RETRY_MS : SECOND / 2, DAY),
+  });
+
+export type Glimpse = Card | VariantSummary;
+
+function findIn(data: unknown, variantId: string): Glimpse | undefined {
+  if (typeof data !== 'object' || data === null) return undefined;
+  if ('variantId' in data) {
+    return data.variantId === variantId && 'blurhash' in data ? (data as Glimpse) : undefined;
+  }
+  for (const part of Object.values(data)) {
+    const found = findIn(part, variantId);
+    if (found) return found;
+  }
+  return undefined;
+}
+
+/** The freshest card, offer, favourite or cart line of a variant that the device holds. */
+export function glimpseOf(variantId: string): Glimpse | undefined {
+  const answers = queryClient
+    .getQueryCache()
+    .getAll()
+    .map(({ state }) => state)
+    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)
+    .map(({ data }) => data);
+  return findIn([answers, useCart.getState().lines], variantId);
+}

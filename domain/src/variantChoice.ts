@@ -1,0 +1,94 @@
+/** In the order a buyer would rather keep them. */
+export const TRAITS = ['colour', 'sizeLabel', 'fabric'] as const;
+export type Trait = (typeof TRAITS)[number];
+
+/** The SKU is a choice only between variants that share every trait. */
+export type Axis = Trait | 'sku';
+
+export interface Choosable extends Record<Axis, string | null> {
+  stock: number;
+  priceCents: number;
+}
+
+export interface Option<V> {
+  value: string | null;
+  /** Where a tap on the option lands. */
+  target: V;
+  /** The other choices that the tap would change. */
+  alsoChanges: Trait[];
+}
+
+export interface Picker<V> {
+  axis: Axis;
+  options: Option<V>[];
+}
+
+export const differences = (a: Choosable, b: Choosable) =>
+  TRAITS.filter((trait) => a[trait] !== b[trait]);
+
+/** The first item with the lowest costs, an earlier cost outranking all later ones. */
+function cheapest<V>(items: readonly V[], costsOf: (item: V) => (number | boolean)[]) {
+  let best: { item: V; costs: number[] } | undefined;
+  for (const item of items) {
+    const costs = costsOf(item).map(Number);
+    const margin = best?.costs.map((cost, at) => cost - (costs[at] ?? 0)).find(Boolean) ?? 0;
+    if (!best || margin > 0) best = { item, costs };
+  }
+  return best?.item;
+}
+
+function nearest<V extends Choosable>(candidates: readonly V[], from: V, held?: Axis) {
+  return cheapest(candidates, (variant) => [
+    variant !== from,
+    differences(variant, from).length,
+    held !== undefined && variant[held] !== from[held],
+    variant.stock === 0,
+    ...TRAITS.map((trait) => variant[trait] !== from[trait]),
+    Math.abs(variant.priceCents - from.priceCents),
+  ]);
+}
+
+function pickerOf<V extends Choosable>(axis: Axis, variants: readonly V[], from: V, held?: Axis) {
+  const byValue = new Map<string | null, V[]>();
+  for (const variant of variants) {
+    const sharing = byValue.get(variant[axis]);
+    if (sharing) sharing.push(variant);
+    else byValue.set(variant[axis], [variant]);
+  }
+  const options = [...byValue].map(([value, sharing]) => {
+    const target = nearest(sharing, from, held) ?? from;
+    const alsoChanges = differences(target, from).filter((trait) => trait !== axis);
+    return { value, target, alsoChanges };
+  });
+  return { axis, options };
+}
+
+/**
+ * The choices open to a buyer looking at `current`. Every option leads to a variant that exists,
+ * changing as few other choices as possible and preferring stock.
+ *
+ * `held` is the choice the buyer made last, which a tie keeps even ahead of stock. Without that,
+ * two taps could undo each other for ever and leave a variant out of reach.
+ */
+export function pickersFor<V extends Choosable>(
+  variants: readonly V[],
+  current: V,
+  held?: Axis,
+): Picker<V>[] {
+  const twins = variants.filter((variant) => differences(variant, current).length === 0);
+  return [
+    ...TRAITS.map((trait) => pickerOf(trait, variants, current, held)),
+    pickerOf('sku', twins, current),
+  ].filter(({ options }) => options.length > 1);
+}
+
+/** What to offer in place of a sold-out variant. */
+export const nearestInStock = <V extends Choosable>(variants: readonly V[], current: V) =>
+  nearest(
+    variants.filter(({ stock }) => stock > 0),
+    current,
+  );
+
+/** Where a link without a variant opens: as on a card, the cheapest, in stock if any is. */
+export const openingVariant = <V extends Choosable>(variants: readonly V[]) =>
+  cheapest(variants, ({ stock, priceCents }) => [stock === 0, priceCents]);
