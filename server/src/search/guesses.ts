@@ -1,12 +1,26 @@
 import type { Postings } from './postings';
 import { swapsOf, typoBudget, typoCost } from './typos';
-import { literalTerm, type Vocabulary } from './vocabulary';
+import { isProduct, literalTerm, type Vocabulary } from './vocabulary';
 import { baseForms, withoutArticle, withoutParticle } from './words';
 
 export interface Guess {
   word: string;
   cost: number;
 }
+
+/**
+ * People mostly look for a kind of product that the shop has, and by the shop's name for it. The
+ * less likely a word, the more is added to its cost, and the smaller its share of the typo budget:
+ * with thousands of synonyms, almost any everyday word is one letter from one of them.
+ */
+const STANDING = {
+  product: { handicap: 0, patience: 1 },
+  named: { handicap: 0.15, patience: 1 },
+  productSynonym: { handicap: 0.2, patience: 0.75 },
+  synonym: { handicap: 0.3, patience: 0.6 },
+  described: { handicap: 0.4, patience: 0.6 },
+  absent: { handicap: 0.45, patience: 1 },
+};
 
 const COMPLETION_COST = 0.35;
 const AFFIX_COST = 0.1;
@@ -28,7 +42,7 @@ export class Guesser {
     if (typed.length > LONGEST_WORD) return [];
     const costs = new Map<string, number>();
     const consider = (word: string, slip: number) => {
-      const cost = slip + this.unlikeliness(word);
+      const cost = slip + STANDING[this.standingOf(word)].handicap;
       if (cost < (costs.get(word) ?? Infinity)) costs.set(word, cost);
     };
 
@@ -62,7 +76,7 @@ export class Guesser {
     const priced = (words: string[]) =>
       words
         .map((word) => ({ word, cost: typoCost(typed, word) }))
-        .filter(({ word, cost }) => cost <= (this.isObscure(word) ? budget * 0.7 : budget));
+        .filter(({ word, cost }) => cost <= budget * STANDING[this.standingOf(word)].patience);
 
     const swapped = swapsOf(typed).filter((word) => dictionary.has(word));
     const near = priced([...swapped, ...dictionary.fuzzyGet(typed, 1).keys()]);
@@ -70,21 +84,15 @@ export class Guesser {
     return priced([...dictionary.fuzzyGet(typed, 2).keys()]);
   }
 
-  /** Found only in descriptions, where almost any word has a near neighbour. */
-  private isObscure(word: string): boolean {
-    return !this.vocabulary.words.has(word) && !this.postings.get(literalTerm(word))?.prominent;
-  }
-
-  /** People mostly look for a kind of product that the shop has, and by its own name for it. */
-  private unlikeliness(word: string): number {
+  private standingOf(word: string): keyof typeof STANDING {
     const meaning = this.vocabulary.meaningOf(word);
-    const literal = this.postings.get(literalTerm(word));
-    const stocked = [meaning ?? [], meaning?.alsoShows ?? []]
-      .flat()
-      .some(({ term }) => this.postings.get(term)?.prominent);
-    if (meaning?.role === 'product' && stocked) return literal?.prominent ? 0 : 0.08;
-    if (literal?.prominent) return 0.12;
-    if (stocked) return 0.2;
-    return meaning ? 0.28 : 0.35;
+    const used = this.postings.get(literalTerm(word))?.prominent;
+    const stocked =
+      meaning &&
+      [meaning, ...meaning.alsoShows].some(({ term }) => this.postings.get(term)?.prominent);
+    if (stocked && isProduct(meaning)) return used ? 'product' : 'productSynonym';
+    if (used) return 'named';
+    if (stocked) return 'synonym';
+    return meaning ? 'absent' : 'described';
   }
 }

@@ -1,8 +1,8 @@
 import { type Guess, Guesser } from './guesses';
 import type { Posting, Postings } from './postings';
 import { headOf } from './productTerms';
-import { type Concept, literalTerm, stemTerm, type Vocabulary } from './vocabulary';
-import { isNumeric, withoutArticle, withoutParticle, wordsOf } from './words';
+import { type Concept, isProduct, literalTerm, stemTerm, type Vocabulary } from './vocabulary';
+import { isNumeric, SHORTEST_WORD, withoutArticle, withoutParticle, wordsOf } from './words';
 
 /** One word of a query: a product satisfies it by holding any of its terms. */
 export interface Clause {
@@ -23,6 +23,7 @@ export interface Query {
 const TRUST = { phrase: 1.1, literal: 1, synonym: 0.92, related: 0.5, guess: 0.55 };
 /** A guess that costs more than this gives way to reading the word as two. */
 const DOUBTFUL_GUESS = 0.7;
+const LONGEST_TYPICAL_WORD = 6;
 const MOST_WORDS = 12;
 
 export class QueryReader {
@@ -95,7 +96,9 @@ export class QueryReader {
     const clause = this.asTyped(word);
     const { meaning } = clause;
     const found = [...clause.trust.keys()];
-    const settled = meaning && (meaning.role !== 'product' || found.length > 0);
+    // An ending can make half a word look whole: ستا is on its way to ستارة, and not ستة.
+    const listed = this.vocabulary.words.has(word) ? meaning : undefined;
+    const settled = listed && (!isProduct(listed) || this.postings.get(listed.term));
     if (settled || isNumeric(word)) return [clause];
 
     const exact = meaning || this.postings.get(literalTerm(word)) || found.some((p) => p.prominent);
@@ -104,7 +107,7 @@ export class QueryReader {
       correct: !exact,
     });
     const [best] = guesses;
-    if (!exact && (!best || best.cost > DOUBTFUL_GUESS)) {
+    if (!exact && (!best || (best.cost > DOUBTFUL_GUESS && word.length > LONGEST_TYPICAL_WORD))) {
       const halves = this.split(word);
       if (halves) return halves.map((half) => this.asTyped(half));
     }
@@ -128,8 +131,9 @@ export class QueryReader {
     const meaning = this.vocabulary.meaningOf(word);
     this.trust(clause, literalTerm(word), share * TRUST.literal);
     this.trust(clause, this.vocabulary.termOf(word), share * TRUST.synonym);
-    for (const { term } of meaning?.alsoShows ?? [])
-      this.trust(clause, term, share * TRUST.related);
+    // A guess at a shade, widened to its whole colour, would be two guesses.
+    const related = share === 1 || isProduct(meaning) ? meaning?.alsoShows : [];
+    for (const { term } of related ?? []) this.trust(clause, term, share * TRUST.related);
     if (meaning || clause.trust.size > 0) return;
     this.trust(clause, stemTerm(withoutParticle(word) ?? word), share * TRUST.synonym);
   }
@@ -145,10 +149,9 @@ export class QueryReader {
 
   /** Two words typed without the space. */
   private split(word: string): string[] | undefined {
-    for (let at = word.length - 2; at >= 2; at--) {
+    for (let at = word.length - SHORTEST_WORD; at >= SHORTEST_WORD; at--) {
       const halves = [word.slice(0, at), withoutArticle(word.slice(at))];
-      const telling = (half: string) => half.length > 2 || this.vocabulary.words.has(half);
-      if (halves.every((half) => telling(half) && this.isKnown(half))) return halves;
+      if (halves.every((half) => this.isKnown(half))) return halves;
     }
     return undefined;
   }

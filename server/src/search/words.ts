@@ -22,7 +22,7 @@ const LETTER_FORMS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 const UNSPOKEN = /[\p{M}\p{Cf}ـء'’]/gu;
 const TOKEN = /\d+(?:\.\d+)?(?:\s*(?:[x×*]|في|ب|by)\s*\d+(?:\.\d+)?)?|[a-z]+|[^\P{L}a-z]+/gu;
 const ARTICLE = /^(?:[وف]?(?:[بكعه]?ال|لل))/;
-const SHORTEST_STEM = 3;
+export const SHORTEST_WORD = 3;
 const LONGEST_SIDE_IN_METRES = 12;
 
 /** Lower case, Western digits, one form of each letter and no diacritics. */
@@ -44,7 +44,7 @@ export function sizeWord(width: number, length: number): string {
     .join('x');
 }
 
-export function withoutArticle(word: string, shortest = SHORTEST_STEM): string {
+export function withoutArticle(word: string, shortest = SHORTEST_WORD): string {
   const rest = word.replace(ARTICLE, '');
   // Again, since a word may itself start with the article's letters: الألماني and ألماني.
   return rest === word || rest.length < shortest ? word : withoutArticle(rest);
@@ -88,7 +88,7 @@ export function baseForms(word: string): string[] {
     const stem = word.slice(0, -ending.length);
     forms.push(...replacements.map((replacement) => stem + replacement));
   }
-  return forms.filter((form) => form.length >= SHORTEST_STEM);
+  return forms.filter((form) => form.length >= SHORTEST_WORD);
 }
 
 /** What a word outside the vocabulary shares with its inflections. */
@@ -98,5 +98,5 @@ export function stemOf(word: string): string {
 
 /** The word without a leading "and", "with" or "for", if it may have one. */
 export function withoutParticle(word: string): string | undefined {
-  return word.length > SHORTEST_STEM && /^[وبل]/.test(word) ? word.slice(1) : undefined;
+  return word.length > SHORTEST_WORD && /^[وبل]/.test(word) ? word.slice(1) : undefined;
 }
