@@ -43,6 +43,16 @@ const KEYED = new Map(
   } satisfies Record<Department | Pile, Record<Language, string>>),
 );
 
+const CATEGORIES = {
+  'غرف معيشة': 'Living room',
+  'غرف نوم': 'Bedroom',
+  'غرف طعام': 'Dining room',
+  ستائر: 'Curtains',
+  إضاءة: 'Lighting',
+  إكسسوارات: 'Accessories',
+  سجاد: 'Rugs',
+};
+
 const ENGLISH = new Map(
   Object.entries({
     // Collections
@@ -51,14 +61,7 @@ const ENGLISH = new Map(
     الساحل: 'The Coast',
     تراث: 'Heritage',
     عصري: 'Modern',
-    // Categories
-    'غرف معيشة': 'Living room',
-    'غرف نوم': 'Bedroom',
-    'غرف طعام': 'Dining room',
-    ستائر: 'Curtains',
-    إضاءة: 'Lighting',
-    إكسسوارات: 'Accessories',
-    سجاد: 'Rugs',
+    ...CATEGORIES,
     // Materials and fabrics
     خشب: 'Wood',
     'خشب زان': 'Beech',
@@ -119,3 +122,4 @@ export function swatchOf(colour: string): string | undefined {
 }
 
 export const KNOWN_COLOURS = [...COLOURS.keys()];
+export const KNOWN_CATEGORIES = Object.keys(CATEGORIES);

@@ -15,7 +15,13 @@ export { ApiFailure, failedWith, type FailureCode, isTransient } from './apiFail
 
 export interface RequestOptions extends Pick<
   AxiosRequestConfig,
-  'params' | 'signal' | 'timeout' | 'headers' | 'responseType' | 'onUploadProgress'
+  | 'params'
+  | 'signal'
+  | 'timeout'
+  | 'headers'
+  | 'responseType'
+  | 'onUploadProgress'
+  | 'onDownloadProgress'
 > {
   /** Sends the guest's token for this order, when the device holds one. */
   orderId?: string;

@@ -1,7 +1,7 @@
 import { type OpeningHours, type Weekday, WEEKDAYS } from '@showroom/domain/hours';
 
 /** The Syrian week begins on Saturday. */
-const WEEK: Weekday[] = ['sat', ...WEEKDAYS.filter((day) => day !== 'sat')];
+export const WEEK: Weekday[] = ['sat', ...WEEKDAYS.filter((day) => day !== 'sat')];
 
 export interface DaysAlike {
   first: Weekday;

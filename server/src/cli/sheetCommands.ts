@@ -16,7 +16,7 @@ import {
 import { dataOption, withStorage } from './storage';
 
 interface ImportOptions {
-  data: string;
+  data?: string;
   images?: string;
   setStock?: boolean;
   dryRun?: boolean;
@@ -44,7 +44,7 @@ async function importCommand(file: string, options: ImportOptions): Promise<void
   throw new CommandRefusal(describeProblems(outcome.problems, outcome.problemCount));
 }
 
-async function exportCommand(file: string, options: { data: string }): Promise<void> {
+async function exportCommand(file: string, options: { data?: string }): Promise<void> {
   const format = SHEET_FORMATS.find((known) => extname(file).toLowerCase() === `.${known}`);
   if (!format) throw new CommandRefusal('The name of the file must end in .csv or .xlsx');
   // Written aside and renamed, so that a failure leaves an earlier export whole.

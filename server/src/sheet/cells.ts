@@ -19,6 +19,8 @@ export interface Row {
   /** As the spreadsheet numbers it. */
   number: number;
   cells: (Cell | undefined)[];
+  /** Its cells are placed by counting delimiters, so one stray comma moves all that follow. */
+  delimited?: boolean;
 }
 
 export type Reader<Value> = (cell: string | number) => Value | Fault;

@@ -37,7 +37,7 @@ export async function readCsv(bytes: Buffer, take: (row: Row) => void, progress:
   let number = 0;
   try {
     await pipeline(inParts(bytes, progress, CHUNK_BYTES), parser, async (records) => {
-      for await (const cells of records) take({ number: ++number, cells });
+      for await (const cells of records) take({ number: ++number, cells, delimited: true });
     });
   } catch (error) {
     if (error instanceof CsvError) refuse({ kind: 'openQuote', row: parser.info.records + 1 });

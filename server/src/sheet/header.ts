@@ -6,6 +6,8 @@ import { Problems, shortened } from './problems';
 /** How far down the header is looked for, past titles and empty rows. */
 export const HEADER_DEPTH = 50;
 
+const NUMBERS = ['priceCents', 'compareAtCents', 'stock'] as const;
+
 const comparable = (header: string) =>
   stripMarks(header)
     .toLowerCase()
@@ -46,4 +48,10 @@ export function readHeader({ number: row, cells }: Row): Header {
   }
   problems.refuseIfAny();
   return header;
+}
+
+/** Some programs drop a row's last empty cells, but a row that stops before its numbers is cut. */
+export function linesUp({ width, positions }: Header, cells: Row['cells']): boolean {
+  const reaches = (name: Field) => (positions.get(name) ?? 0) < cells.length;
+  return cells.length <= width && NUMBERS.every(reaches);
 }

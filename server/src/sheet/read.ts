@@ -3,7 +3,7 @@ import { comparableCode, Fault, isBlank, type Cell, type Row } from './cells';
 import { COLUMNS, spelled, type Cells, type Field } from './columns';
 import type { ProductCells, VariantCells } from './columns';
 import { readCsv } from './csv';
-import { HEADER_DEPTH, isHeader, readHeader, type Header } from './header';
+import { HEADER_DEPTH, isHeader, linesUp, readHeader, type Header } from './header';
 import type { Progress } from './pace';
 import { Problems, refuse } from './problems';
 
@@ -32,12 +32,12 @@ export class Sheet {
 
   constructor(readonly header: Header) {}
 
-  take({ number: row, cells }: Row): void {
+  take({ number: row, cells, delimited }: Row): void {
     if (cells.every(isBlank)) return;
     if (++this.rows > SHEET_LIMITS.rows) refuse({ kind: 'tooManyRows' });
     const cellOf = (name: Field) => cells[this.header.positions.get(name) ?? -1];
     if (/^\s*sku\s*$/i.test(String(cellOf('sku'))) && isHeader(cells)) return;
-    if (!cells.slice(this.header.width).every(isBlank)) {
+    if (delimited && !linesUp(this.header, cells)) {
       return this.problems.add({ kind: 'wrongCellCount', row });
     }
 

@@ -1,1 +1,124 @@
-export const SheetScreen = () => null;
+import { SHEET_FORMATS } from '@showroom/domain/api/sheet';
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ChangeList,
+  ProblemList,
+  SHEET_LIMIT_TEXTS,
+  SummaryCard,
+} from '@/components/manage/SheetReport';
+import { SideBySide } from '@/components/manage/SideBySide';
+import { useSheetImport } from '@/components/manage/useSheetImport';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { InlineError } from '@/components/ui/ErrorState';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { saveExport } from '@/services/manage/sheet';
+import { isolate } from '@/utils/ltr';
+
+const NAMES_SHOWN = 10;
+
+function ExportSection() {
+  const { t } = useTranslation('manage');
+  const download = useMutation({ mutationFn: saveExport });
+  return (
+    <Section title={t('sheet.export')}>
+      <AppText color="quiet">{t('sheet.exportHint')}</AppText>
+      <SideBySide>
+        {SHEET_FORMATS.map((format) => (
+          <Button
+            key={format}
+            variant="secondary"
+            icon={Download}
+            label={format.toUpperCase()}
+            busy={download.isPending && download.variables === format}
+            onPress={() => download.mutate(format)}
+          />
+        ))}
+      </SideBySide>
+      <InlineError error={download.error} />
+    </Section>
+  );
+}
+
+export function SheetScreen() {
+  const { t } = useTranslation('manage');
+  const sheet = useSheetImport();
+  const { choice, outcome, busy, applied, missingPictures } = sheet;
+  const summary = outcome && 'summary' in outcome ? outcome.summary : undefined;
+  const doing = t(sheet.applying ? 'sheet.importing' : 'sheet.checking');
+
+  const footer = busy ? (
+    <>
+      <AppText>{doing}</AppText>
+      <ProgressBar value={sheet.progress} label={doing} />
+    </>
+  ) : (
+    summary &&
+    !applied && (
+      <Button
+        label={t('sheet.apply')}
+        disabled={missingPictures.length > 0}
+        onPress={sheet.apply}
+      />
+    )
+  );
+
+  return (
+    <Screen title={t('sheet.title')} footer={footer}>
+      {!choice && <ExportSection />}
+      <Section title={t('sheet.import')}>
+        <AppText color="quiet">
+          {choice ? isolate(choice.file.name) : t('sheet.importHint', SHEET_LIMIT_TEXTS)}
+        </AppText>
+        <Button
+          variant={choice ? 'secondary' : 'primary'}
+          icon={FileSpreadsheet}
+          label={t(choice ? 'sheet.chooseAnother' : 'sheet.choose')}
+          disabled={busy}
+          onPress={() => void sheet.chooseFile()}
+        />
+        {choice && !applied && (
+          <SwitchRow
+            title={t('sheet.setStock')}
+            detail={t(choice.setStock ? 'sheet.setStockOn' : 'sheet.setStockOff')}
+            value={choice.setStock}
+            disabled={busy}
+            onChange={sheet.countStock}
+          />
+        )}
+        <InlineError error={sheet.error} onRetry={sheet.retry} />
+        {outcome && 'problems' in outcome && <ProblemList {...outcome} />}
+        {summary && (
+          <>
+            <Notice
+              tone={applied ? 'good' : 'info'}
+              text={t(applied ? 'sheet.applied' : 'sheet.preview')}
+            />
+            {missingPictures.length > 0 && (
+              <Notice
+                tone="warning"
+                title={t('sheet.picturesMissing', { pictures: missingPictures.length })}
+                text={missingPictures.slice(0, NAMES_SHOWN).map(isolate).join(' · ')}
+                action={{
+                  label: t('sheet.choosePictures'),
+                  onPress: () => void sheet.addPictures(),
+                }}
+              />
+            )}
+            <SummaryCard summary={summary} />
+            <ChangeList changes={summary.changes} />
+          </>
+        )}
+      </Section>
+      {choice && <ExportSection />}
+    </Screen>
+  );
+}

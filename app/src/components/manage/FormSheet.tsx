@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from 'react';
+import {
+  type FieldPath,
+  type FieldValues,
+  useFormState,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { InlineError } from '@/components/ui/ErrorState';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/Toast';
+import { failedWith } from '@/services/api';
+import { useWrite, type Writer } from '@/services/manage/writes';
+
+interface Props<Values extends FieldValues, Output, Answer> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  save: (send: Writer, values: Output) => Promise<Answer>;
+  /** Takes the place of `onClose` after a save. */
+  onSaved?: (answer: Answer) => void;
+  onClose: () => void;
+  /** Something that the save needs, such as a photo, is still on its way. */
+  waiting?: boolean;
+  children: ReactNode;
+}
+
+/** A form in a sheet. The server's objections land on their fields, and typing is never lost. */
+export function FormSheet<Values extends FieldValues, Output, Answer>({
+  title,
+  form,
+  save,
+  onClose,
+  onSaved = onClose,
+  waiting = false,
+  children,
+}: Props<Values, Output, Answer>) {
+  const { t } = useTranslation(['common', 'account']);
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [askedToClose, setAskedToClose] = useState(false);
+  const write = useWrite(save);
+
+  function markFields(error: unknown) {
+    if (!failedWith(error, 'invalid')) return;
+    for (const [name, message] of Object.entries(error.details.fields ?? {})) {
+      if (!(name in form.getValues())) continue;
+      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
+      write.reset();
+    }
+  }
+
+  function finish(answer: Answer) {
+    showToast(t('saved'), { tone: 'good' });
+    onSaved(answer);
+  }
+
+  const submit = form.handleSubmit((values) =>
+    write.mutate(values, { onSuccess: finish, onError: markFields }),
+  );
+
+  const footer = (
+    <>
+      {askedToClose && (
+        <Notice
+          tone="warning"
+          text={t('account:unsaved.text')}
+          action={{ label: t('account:unsaved.discard'), onPress: onClose }}
+        />
+      )}
+      <InlineError error={Object.keys(errors).length > 0 ? 'invalid' : write.error} />
+      <Button label={t('save')} busy={waiting || write.isPending} onPress={() => void submit()} />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={isDirty || waiting ? () => setAskedToClose(true) : onClose}
+      footer={footer}
+    >
+      {children}
+    </Sheet>
+  );
+}

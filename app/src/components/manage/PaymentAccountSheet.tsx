@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { mediaKey } from '@showroom/domain/api/fields';
+import { type PaymentAccount, paymentAccountInput } from '@showroom/domain/api/shop';
+import type { PaymentMethod } from '@showroom/domain/orderSteps';
+import { useIsMutating } from '@tanstack/react-query';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
+
+import { CodeField, FormSwitch } from './fields';
+import { FormSheet } from './FormSheet';
+import { PHOTO_UPLOADS, PhotosField } from './PhotosField';
+
+interface Props {
+  title: string;
+  method: PaymentMethod;
+  account?: PaymentAccount;
+  onClose: () => void;
+}
+
+const schema = paymentAccountInput.omit({ qrImageKey: true }).extend({ qr: z.array(mediaKey) });
+
+export function PaymentAccountSheet({ method, account, ...sheet }: Props) {
+  const { t } = useTranslation('manage');
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      holder: account?.holder ?? '',
+      accountNumber: account?.accountNumber ?? '',
+      instructions: account?.instructions ?? '',
+      qr: account?.qrImageKey ? [account.qrImageKey] : [],
+      active: account?.active ?? true,
+    },
+  });
+  const { control } = form;
+  const { dirtyFields } = useFormState({ control });
+  const uploading = useIsMutating({ mutationKey: PHOTO_UPLOADS }) > 0;
+
+  return (
+    <FormSheet
+      {...sheet}
+      form={form}
+      waiting={uploading}
+      save={(send, { qr: [key = null], ...values }) => {
+        // An untouched QR is left out, so that the server drops it along with its old account.
+        const qrImageKey = key === account?.qrImageKey ? undefined : key;
+        return send.put(`/staff/payment-accounts/${method}`, { ...values, qrImageKey });
+      }}
+    >
+      <FormField control={control} name="holder" label={t('accounts.holder')} />
+      <CodeField control={control} name="accountNumber" label={t('accounts.number')} />
+      {account && (dirtyFields.holder || dirtyFields.accountNumber) && (
+        <Notice tone="warning" text={t('accounts.changeWarning')} />
+      )}
+      <FormField
+        control={control}
+        name="instructions"
+        label={t('accounts.instructions')}
+        hint={t('accounts.instructionsHint')}
+        optional
+        multiline
+      />
+      <PhotosField control={control} name="qr" label={t('accounts.qr')} most={1} />
+      <FormSwitch control={control} name="active" title={t('accounts.active')} />
+    </FormSheet>
+  );
+}

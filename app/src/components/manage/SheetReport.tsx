@@ -1,0 +1,97 @@
+import { SHEET_LIMITS, type SheetProblem, type SheetSummary } from '@showroom/domain/api/sheet';
+import { LIMITS } from '@showroom/domain/limits';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Row, Stack } from '@/components/ui/Stack';
+import { isolate, ltr } from '@/utils/ltr';
+
+export const SHEET_LIMIT_TEXTS = {
+  rows: ltr(SHEET_LIMITS.rows.toLocaleString('en')),
+  megabytes: SHEET_LIMITS.fileBytes / 1024 / 1024,
+  items: LIMITS.variantPhotos,
+};
+
+export function ProblemList({
+  problems,
+  problemCount,
+}: {
+  problems: SheetProblem[];
+  problemCount: number;
+}) {
+  const { t } = useTranslation('manage');
+  const placeOf = ({ row, column, value }: SheetProblem) =>
+    [row && t('sheet.row', { row }), column && ltr(column), value && `«${isolate(value)}»`]
+      .filter(Boolean)
+      .join(' · ');
+  return (
+    <>
+      <Notice
+        tone="error"
+        title={t('sheet.problemCount', { count: problemCount })}
+        text={t('sheet.nothingChanged')}
+      />
+      <Card>
+        {problems.map((problem, position) => (
+          <Stack key={position} gap="none">
+            {!!problem.row && <AppText strong>{placeOf(problem)}</AppText>}
+            <AppText>
+              {t(`sheet.problems.${problem.kind}`, {
+                ...SHEET_LIMIT_TEXTS,
+                other: ltr(problem.other ?? ''),
+              })}
+            </AppText>
+          </Stack>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function SummaryCard({ summary }: { summary: SheetSummary }) {
+  const { t } = useTranslation('manage');
+  const { stockKept, oversold, ignoredColumns } = summary;
+  const warnings = [
+    stockKept > 0 && t('sheet.stockKept', { variants: stockKept }),
+    oversold > 0 && t('sheet.oversold', { variants: oversold }),
+    ignoredColumns.length > 0 &&
+      t('sheet.ignoredColumns', { columns: ignoredColumns.map(isolate).join(' · ') }),
+  ];
+  return (
+    <>
+      <Card testID="sheet-summary">
+        {(['products', 'variants'] as const).map((kind) => (
+          <Stack key={kind} gap="none">
+            <AppText strong>{t(`sheet.${kind}`)}</AppText>
+            <AppText>{t('sheet.tally', summary[kind])}</AppText>
+          </Stack>
+        ))}
+      </Card>
+      {warnings.map((text) => text && <Notice key={text} tone="warning" text={text} />)}
+    </>
+  );
+}
+
+export function ChangeList({ changes }: Pick<SheetSummary, 'changes'>) {
+  const { t } = useTranslation('manage');
+  if (changes.length === 0) return null;
+  const shown = (value: string) => isolate(value || '—');
+  return (
+    <Card>
+      <AppText strong>
+        {t(changes.length < SHEET_LIMITS.listedChanges ? 'sheet.changes' : 'sheet.firstChanges')}
+      </AppText>
+      {changes.map(({ code, column, from, to }) => (
+        <Row key={`${code} ${column}`}>
+          <Caption
+            title={t('sheet.change', { from: shown(from), to: shown(to) })}
+            detail={`${ltr(code)} · ${ltr(column)}`}
+          />
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,85 @@
+import { SHEET_LIMITS, type SheetOutcome } from '@showroom/domain/api/sheet';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+
+import { uploadFile } from '@/services/manage/pictures';
+import {
+  choosePictures,
+  chooseSheet,
+  type ChosenFile,
+  pairPictures,
+  sendSheet,
+} from '@/services/manage/sheet';
+import { refreshAfterWrite } from '@/services/manage/writes';
+
+interface Choice {
+  file: ChosenFile;
+  setStock: boolean;
+}
+
+const TOO_LARGE: SheetOutcome = { problems: [{ kind: 'fileTooLarge' }], problemCount: 1 };
+
+/** The steps of an import: choose a sheet, preview it, add its pictures, apply it. */
+export function useSheetImport() {
+  const [progress, setProgress] = useState(0);
+  const [pictureFiles, setPictureFiles] = useState<ChosenFile[]>([]);
+  // Kept across attempts, so that a dropped line does not send every picture again.
+  const uploadedKeys = useRef(new Map<string, string>());
+
+  const preview = useMutation({
+    onMutate: () => setProgress(0),
+    mutationFn: async ({ file, setStock }: Choice) =>
+      (file.size ?? 0) > SHEET_LIMITS.fileBytes
+        ? TOO_LARGE
+        : sendSheet('preview', file, { setStock }, setProgress),
+  });
+  const choice = preview.variables;
+  const summary = preview.data && 'summary' in preview.data ? preview.data.summary : undefined;
+  const pairs = pairPictures(summary?.pictureNames ?? [], pictureFiles);
+
+  const apply = useMutation({
+    onMutate: () => setProgress(0),
+    mutationFn: async ({ file, setStock }: Choice) => {
+      const steps = pairs.length + 1;
+      const pictures: Record<string, string> = {};
+      for (const [done, { name, file: picture }] of pairs.entries()) {
+        if (!picture) continue;
+        const key = uploadedKeys.current.get(picture.uri) ?? (await uploadFile(picture));
+        uploadedKeys.current.set(picture.uri, key);
+        pictures[name] = key;
+        setProgress((done + 1) / steps);
+      }
+      return sendSheet('import', file, { setStock, pictures }, (done) =>
+        setProgress((pairs.length + done) / steps),
+      );
+    },
+    onSuccess: () => void refreshAfterWrite(),
+  });
+
+  function check(next: Choice) {
+    apply.reset();
+    preview.mutate(next);
+  }
+
+  return {
+    choice,
+    progress,
+    busy: preview.isPending || apply.isPending,
+    applying: apply.isPending,
+    applied: !!apply.data && 'summary' in apply.data,
+    outcome: apply.data ?? preview.data,
+    error: apply.error ?? preview.error,
+    missingPictures: pairs.filter(({ file }) => !file).map(({ name }) => name),
+    async chooseFile() {
+      const file = await chooseSheet();
+      if (file) check({ file, setStock: false });
+    },
+    async addPictures() {
+      const chosen = await choosePictures();
+      setPictureFiles((earlier) => [...earlier, ...chosen]);
+    },
+    countStock: (setStock: boolean) => choice && check({ ...choice, setStock }),
+    apply: () => choice && apply.mutate(choice),
+    retry: () => choice && (apply.isError ? apply.mutate(choice) : check(choice)),
+  };
+}

@@ -1,0 +1,37 @@
+import type { Upload } from '@showroom/domain/api/shop';
+import { LIMITS } from '@showroom/domain/limits';
+import { MINUTE } from '@showroom/domain/time';
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
+import type { ImagePickerAsset } from 'expo-image-picker';
+
+import { api, ApiFailure } from '../api';
+import { formPart } from '../photos/files';
+import { mimeTypeOf, shrink } from '../photos/shrink';
+
+async function upload(uri: string, type: string): Promise<string> {
+  const form = new FormData();
+  form.append('file', await formPart(uri, type), 'photo');
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return (await api.post<Upload>('/media', form, { headers, timeout: 5 * MINUTE })).key;
+}
+
+function unreadable(): never {
+  throw new ApiFailure('unsupported_media');
+}
+
+/** Resolves to the key. A PNG is encoded as a QR is, which keeps a transparent ground. */
+export async function uploadPicked(asset: ImagePickerAsset): Promise<string> {
+  const kind = asset.mimeType === 'image/png' ? 'qr' : 'catalogue';
+  return upload(await shrink(asset, kind).catch(unreadable), mimeTypeOf(kind));
+}
+
+/** A sheet's picture goes as it is when it can, so that the shop knows it on the next import. */
+export async function uploadFile({ uri, mimeType = '', size }: DocumentPickerAsset) {
+  const fits = size !== undefined && size <= LIMITS.uploadBytes;
+  if (fits && ['image/jpeg', 'image/png'].includes(mimeType)) return upload(uri, mimeType);
+  const image = await ImageManipulator.manipulate(uri).renderAsync().catch(unreadable);
+  const { width, height } = image;
+  image.release();
+  return uploadPicked({ uri, mimeType, width, height });
+}

@@ -1,0 +1,42 @@
+import type { Page } from '@showroom/domain/api/fields';
+import type { Collection, FlashSale, StaffProduct } from '@showroom/domain/api/manage-catalogue';
+import type { PaymentAccount, Showroom, StaffGovernorate } from '@showroom/domain/api/shop';
+import type { Cashbook } from '@showroom/domain/api/staff';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { api } from '../api';
+import { allItems, byCursor } from '../paging';
+
+const PAGE_SIZE = 20;
+
+const useRecord = <Answer>(path: string, params?: object) =>
+  useQuery({
+    queryKey: ['staff', 'manage', path, params],
+    queryFn: ({ signal }) => api.get<Answer>(path, { params, signal }),
+  });
+
+const useList = <Item>(path: string) =>
+  useQuery({
+    queryKey: ['staff', 'manage', path],
+    queryFn: async ({ signal }) => (await api.get<Page<Item>>(path, { signal })).items,
+  });
+
+const usePages = <Item>(path: string, q?: string) =>
+  useInfiniteQuery({
+    ...byCursor,
+    queryKey: ['staff', 'manage', path, q],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get<Page<Item>>(path, { params: { q, cursor, limit: PAGE_SIZE }, signal }),
+    select: allItems,
+    placeholderData: keepPreviousData,
+  });
+
+export const useStaffProducts = (search: string) =>
+  usePages<StaffProduct>('/staff/products', search.trim() || undefined);
+export const useStaffProduct = (id: string) => useRecord<StaffProduct>(`/staff/products/${id}`);
+export const useFlashSales = () => usePages<FlashSale>('/staff/flash-sales');
+export const useCollections = () => useList<Collection>('/staff/collections');
+export const useAllGovernorates = () => useList<StaffGovernorate>('/staff/governorates');
+export const useAllShowrooms = () => useList<Showroom>('/staff/showrooms');
+export const usePaymentAccounts = () => useList<PaymentAccount>('/staff/payment-accounts');
+export const useCashbook = (day: string) => useRecord<Cashbook>('/staff/cashbook', { day });

@@ -1,0 +1,76 @@
+import {
+  comparableFileName,
+  type SheetFormat,
+  type SheetLine,
+  type SheetOptions,
+  type SheetOutcome,
+} from '@showroom/domain/api/sheet';
+import { MINUTE } from '@showroom/domain/time';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+
+import { api, ApiFailure } from '../api';
+import { formPart } from '../photos/files';
+import { saveFile } from '../saveFile';
+
+export type ChosenFile = DocumentPickerAsset;
+
+// Phones label CSV in too many ways to filter by type.
+export const chooseSheet = async () => (await getDocumentAsync({ base64: false })).assets?.[0];
+
+export const choosePictures = async () =>
+  (await getDocumentAsync({ type: 'image/*', multiple: true, base64: false })).assets ?? [];
+
+/** Pairs the names in a sheet with chosen files, which come without their folders. */
+export function pairPictures(names: string[], files: ChosenFile[]) {
+  const byName = new Map(files.map((file) => [comparableFileName(file.name), file]));
+  const plainName = (name: string) => comparableFileName(name).replace(/^.*\//, '');
+  const paths = new Map<string, Set<string>>();
+  for (const name of names) {
+    const sharing = paths.get(plainName(name)) ?? new Set();
+    paths.set(plainName(name), sharing.add(comparableFileName(name)));
+  }
+  // Two folders with the same file name cannot be told apart, so neither is guessed.
+  return names.map((name) => ({
+    name,
+    file: paths.get(plainName(name))?.size === 1 ? byName.get(plainName(name)) : undefined,
+  }));
+}
+
+/** The last line that has arrived whole. */
+export function lastLine(text: string): SheetLine | undefined {
+  const line = text.split('\n').at(-2);
+  return line ? (JSON.parse(line) as SheetLine) : undefined;
+}
+
+const PATIENCE = 10 * MINUTE;
+const UPLOAD_SHARE = 0.3;
+
+export async function sendSheet(
+  action: 'preview' | 'import',
+  file: ChosenFile,
+  options: SheetOptions,
+  onProgress: (done: number) => void,
+): Promise<SheetOutcome> {
+  const form = new FormData();
+  form.append('options', JSON.stringify(options));
+  form.append('file', await formPart(file.uri, 'application/octet-stream'), 'sheet');
+  const answer = await api.post<string>(`/staff/sheet/${action}`, form, {
+    timeout: PATIENCE,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress * UPLOAD_SHARE),
+    onDownloadProgress: ({ event }) => {
+      const request: XMLHttpRequest | null | undefined = event?.target;
+      const line = request?.status === 200 ? lastLine(request.responseText) : undefined;
+      if (line && 'progress' in line) onProgress(UPLOAD_SHARE + line.progress * (1 - UPLOAD_SHARE));
+    },
+  });
+  const line = lastLine(answer);
+  if (!line || 'progress' in line) throw new ApiFailure('offline');
+  if ('error' in line) throw new ApiFailure(line.error.code, line.error.details);
+  return line;
+}
+
+export async function saveExport(format: SheetFormat): Promise<void> {
+  const options = { params: { format }, responseType: 'arraybuffer', timeout: PATIENCE } as const;
+  await saveFile(`catalogue.${format}`, await api.get<ArrayBuffer>('/staff/sheet', options));
+}

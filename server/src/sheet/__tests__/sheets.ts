@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import { stringify } from 'csv-stringify/sync';
+import ExcelJS from 'exceljs';
+import { shippedPath } from '../../paths';
+
+export const DEMO_CSV = readFileSync(shippedPath('demo/catalogue.csv'), 'utf8');
+export const rowsOf = (csv) => parse(csv, { columns: true, bom: true });
+export const csvOf = (rows, options = {}) => stringify(rows, { header: true, ...options });
+export const demoRow = (sku) => rowsOf(DEMO_CSV).find((row) => row.sku === sku);
+
+export const newRow = (sku, more = {}) => ({
+  ...demoRow('SOF-01-01'),
+  product_code: sku.replace(/-\d+$/, ''),
+  sku,
+  related: '',
+  ...more,
+});
+
+/** A workbook from another writer than ours. `edit` gets the tab, then the workbook. */
+export async function xlsxOf(rows, edit?) {
+  const workbook = new ExcelJS.Workbook();
+  workbook.addWorksheet('Notes').addRow(['اقرأ قبل التعديل']);
+  const tab = workbook.addWorksheet('Catalogue');
+  tab.addRows([Object.keys(rows[0]), ...rows.map(Object.values)]);
+  edit?.(tab, workbook);
+  return Buffer.from(await workbook.xlsx.writeBuffer());
+}
+
+export const placesOf = (problems) => problems.map(({ row, column, kind }) => [row, column, kind]);
