@@ -88,7 +88,7 @@ export const RANGE: Record<string, readonly [Build, Pose, Staging]> = {
   'RUG-04': [fringed(bukhara), OVERHEAD, living.rugRoom],
   'RUG-05': [fringed(hamaKilim), OVERHEAD, living.rugRoom],
   'RUG-06': [fringed(anatolianKilim), OVERHEAD, living.rugRoom],
-  'RUG-07': [shaggyRug, { angle: [0, 62], share: 0.93 }, living.rugRoom],
+  'RUG-07': [shaggyRug, { angle: [0, 62], share: 0.93, backdrop: '#cdb99f' }, living.rugRoom],
   'RUG-08': [bound(trellisRunner), { angle: [32, 58], share: 0.92 }, halls.hallway],
   'RUG-09': [fringed(prayerNiche), { angle: [-90, 80], share: 0.92 }, living.prayerCorner],
   'RUG-10': [bound(playTown), { ...OVERHEAD, share: 0.88 }, bedrooms.playRugRoom],

@@ -39,8 +39,11 @@ function overEdge(distance: number, edge: number, radius: number): Point {
   return [Math.sign(distance) * across, radius * (1 - Math.cos(bend)) + beyond - bend * radius];
 }
 
-/** A cover that lies at y = 0 from z = 0 forwards, and hangs down both sides and maybe the foot. */
-export function drape([width, length]: Point, sideDrop: number, footDrop = 0) {
+/**
+ * A cover that lies at y = 0 from z = 0 forwards, and hangs down both sides and maybe the foot.
+ * One laid partway down another gives that distance as `rumpleOffset`, to follow its creases.
+ */
+export function drape([width, length]: Point, sideDrop: number, footDrop = 0, rumpleOffset = 0) {
   const [clothWidth, clothLength] = [width + sideDrop * 2, length + footDrop];
   return sheet(
     [56, 36],
@@ -48,10 +51,11 @@ export function drape([width, length]: Point, sideDrop: number, footDrop = 0) {
       const [flatX, flatZ] = [(u - 0.5) * clothWidth, (1 - v) * clothLength];
       const [x, sideFall] = overEdge(flatX, width / 2, 0.07);
       const [z, footFall] = footDrop ? overEdge(flatZ, length, 0.07) : [flatZ, 0];
+      const along = flatZ + rumpleOffset;
       const rumple =
-        0.014 * noise(flatX * 3 + flatZ * 2, flatZ * 6) + 0.006 * noise(flatX * 9, flatZ * 7);
+        0.014 * noise(flatX * 3 + along * 2, along * 6) + 0.006 * noise(flatX * 9, along * 7);
       return [
-        x + Math.sign(x) * sideFall * (0.07 + 0.12 * noise(flatZ * 7, 1.5)),
+        x + Math.sign(x) * sideFall * (0.07 + 0.12 * noise(along * 7, 1.5)),
         rumple - Math.hypot(sideFall, footFall),
         z + footFall * (0.07 + 0.12 * noise(flatX * 7, 2.5)),
       ];

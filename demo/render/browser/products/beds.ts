@@ -44,7 +44,11 @@ export function upholsteredBed(spec: Spec): Model {
       [0, 0.22, 0],
     )
     .place(bedding(width, length, '#f3eee3', 0.19), [0, 0.52, 0])
-    .part(drape([width + 0.07, 0.5], 0.24), runner, [0, 0.571, length / 2 - 0.68]);
+    .part(drape([width + 0.07, 0.5], 0.24, 0, length - 1.28), runner, [
+      0,
+      0.566,
+      length / 2 - 0.68,
+    ]);
   for (const x of centres(channels, width + 0.2)) {
     const channel = padded([(width + 0.2) / channels, height - 0.08, 0.11], cover, {
       puff: [0, 0, 0.02],

@@ -42,7 +42,9 @@ function curtainPair({ width, length: drop }: Spec, { fabric, metal, tiedBack }:
         // Pleats are even at the heading and wander as they fall.
         const wander = (1 - v) * 3.4 * noise(u * folds * 0.7 + side * 9, v * 1.2);
         const pleat = Math.sin(u * folds * TURN + wander) * (0.052 - 0.02 * v);
-        return [side * (reach - u * gathered * spreadAt(v)), 0.015 + v * drop, pleat];
+        // Both panels run left to right, so that both face the room.
+        const inwards = side < 0 ? u : 1 - u;
+        return [side * (reach - inwards * gathered * spreadAt(v)), 0.015 + v * drop, pleat];
       },
       [width, drop],
     );
@@ -74,8 +76,8 @@ export const sheerCurtains = (spec: Spec) =>
       colour: spec.colour === 'white' ? '#ffffff' : '#f5e5c3',
       map: linenWeave(),
       mapScale: 2,
-      opacity: 0.56,
-      glow: 0.2,
+      opacity: 0.66,
+      glow: 0.26,
       twoSided: true,
       shadowless: true,
     }),

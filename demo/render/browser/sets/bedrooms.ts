@@ -18,7 +18,7 @@ export const bedroom: Staging = (bed, { colour, width, length, height }) => {
   const room = new Room(colour === 'grey' ? WALLS.chalk : width > 1.3 ? WALLS.sage : WALLS.clay)
     .place(companions.rug(isfahan, 'ivory'), [0, 0, 1.75])
     .place(bed, [0, 0.015, length / 2 + 0.16])
-    .place(printPair().resized(0.75), [0, Math.max(height, 0.9) + 0.4, 0.02]);
+    .place(printPair().resized(0.75), [0, Math.max(height, 0.9) + 0.35, 0.02]);
   for (const side of SIDES)
     room.place(companions.litNightstand(), [side * (width / 2 + 0.42), 0, 0.25]);
   return room.seenFrom({ target: [0.05, 0.68, 1.1], span: 2.2 + width * 0.75, angle: [22, 14] });

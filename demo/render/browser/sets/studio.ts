@@ -12,7 +12,7 @@ export interface Pose {
   share?: number;
   /** Hangs the product this far in front of a wall, instead of standing it on the floor. */
   wallGap?: number;
-  /** A deeper wall colour, for products that would fade into the usual one. */
+  /** A deeper colour, for products that would fade into the usual one. */
   backdrop?: string;
 }
 
@@ -26,13 +26,13 @@ function sweep() {
 
 /** The product alone on a warm sweep. The camera is fitted to `framed`. */
 export function studio(product: Object3D, framed: Object3D, pose: Pose): Setup {
-  const { angle, share = 0.86, wallGap, backdrop = '#e9e2d9' } = pose;
+  const { angle, share = 0.86, wallGap, backdrop } = pose;
   const model = new Model().place(product);
   if (wallGap === undefined) {
-    const floor = surface({ colour: '#eee7dd', shadowless: true });
+    const floor = surface({ colour: backdrop ?? '#eee7dd', shadowless: true });
     model.part(sweep(), floor);
   } else {
-    const wall = surface({ colour: backdrop, shadowless: true });
+    const wall = surface({ colour: backdrop ?? '#e9e2d9', shadowless: true });
     model.part(panel(30, 30), wall, [0, 0, new Box3().setFromObject(product).min.z - wallGap]);
   }
   return { model, camera: cameraFitting(framed, angle, share), lighting: { sky: 1, key: 0.56 } };
