@@ -81,7 +81,7 @@ test('Home needs one script, comes from the cache on a second visit, and a lost 
 }) => {
   const rugs = page.getByRole('main').getByText('السجاد').first();
   await page.route('**/laterScreens-*', (route) => route.abort());
-  await page.goto('/');
+  await Promise.all([page.waitForEvent('requestfailed'), page.goto('/')]);
   await expect(rugs).toBeVisible();
   await shown(page, 'tab-Account').click();
   await expect(shown(page, 'error-state')).toBeVisible();

@@ -1,13 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-/** The system's Chromium; with none, Playwright uses the one it downloaded. */
-const chromiumOnPath = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => path.join(folder, name)))
-  .find((file) => existsSync(file));
+import { executablePath } from './support/chromium';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
@@ -18,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: process.env.CHROMIUM ?? chromiumOnPath },
+    launchOptions: { executablePath },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     // An English phone far from Damascus: the app must still open in Arabic, on Damascus time.

@@ -40,10 +40,12 @@ function useLaterScreens(wanted: boolean, delayMs = 0) {
 
 function Waiting() {
   const { t } = useTranslation('frame');
+  // If the shop answers, it may have been updated since this page loaded, under a new chunk name.
+  const retry = useOnline() ? () => window.location.reload() : load;
   if (!useChunk((chunk) => chunk.failed)) return <ScreenSkeleton />;
   return (
     <Screen title={t('shopName')}>
-      <ErrorState error="offline" onRetry={load} />
+      <ErrorState error="offline" onRetry={retry} />
     </Screen>
   );
 }

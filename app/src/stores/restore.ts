@@ -1,6 +1,9 @@
 import { useCart } from './cart';
+import { useCheckoutDraft } from './checkoutDraft';
+import { useOrderAttempt } from './orderAttempt';
 import { usePhotoDrafts } from './photoDrafts';
 import { usePreferences } from './preferences';
+import { useProofDrafts } from './proofDrafts';
 import { useSeenNotices } from './seenNotices';
 import { useOrderTokens, useSession } from './session';
 
@@ -11,6 +14,9 @@ const stores = [
   usePreferences,
   useSeenNotices,
   usePhotoDrafts,
+  useCheckoutDraft,
+  useOrderAttempt,
+  useProofDrafts,
 ];
 
 /** Resolves once the device has been read, whether or not reading succeeded. */

@@ -1,6 +1,8 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
@@ -28,5 +30,11 @@ export function LanguageChoice() {
       ))}
     </Row>
   );
-  return <ListRow icon={Languages} title={t('language')} trailing={choices} />;
+  return (
+    <Card style={styles.card}>
+      <ListRow icon={Languages} title={t('language')} trailing={choices} />
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

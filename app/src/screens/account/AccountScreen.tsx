@@ -68,6 +68,7 @@ export function AccountScreen() {
           />
         </Card>
       )}
+      <LanguageChoice />
       <Card gap="none">
         <ListRow icon={Package} {...linkTo('Orders')} />
         <ListRow icon={PackageSearch} {...linkTo('Track')} />
@@ -87,7 +88,6 @@ export function AccountScreen() {
         {user && <ListRow icon={IdCard} {...linkTo('Profile')} />}
         {user && <ListRow icon={MapPin} {...linkTo('Addresses')} />}
         <ListRow icon={Settings2} {...linkTo('NotificationSettings')} />
-        <LanguageChoice />
       </Card>
       <CallShopButton />
       {user && <SignOutButton />}
