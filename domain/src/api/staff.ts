@@ -81,7 +81,7 @@ export const refundSending = z.object({
 });
 
 /** GET /staff/cashbook: one Damascus day, today by default. */
-export const cashbookQuery = z.object({ day: z.iso.date().optional() });
+export const cashbookQuery = z.object({ day: z.iso.date().startsWith('2').optional() });
 
 export const cashbook = z.object({
   day: z.iso.date(),

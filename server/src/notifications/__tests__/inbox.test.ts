@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+import { placeOrder } from '../../__tests__/buying';
+import { POSTGRES, startShop, useShop } from '../../__tests__/harness';
+
+const shop = useShop();
+
+async function awaitNews(reader) {
+  const { version } = await reader.get('/notifications');
+  return { news: reader.get(`/notifications?wait=25&version=${version}`) };
+}
+
+test('a guest hears of their own orders only', async () => {
+  const [first, second] = [await placeOrder(shop), await placeOrder(shop), await placeOrder(shop)];
+  const both = shop.anyone.with({ 'x-order-token': `${first.accessToken}, ${second.accessToken}` });
+  expect((await both.get('/notifications')).items.map(({ orderId }) => orderId)).toEqual([
+    second.id,
+    first.id,
+  ]);
+  expect(
+    (await shop.anyone.with({ 'x-order-token': 'guess' }).call('GET', '/notifications')).status,
+  ).toBe(401);
+});
+
+test('a held request is answered with the next step', async () => {
+  const order = await placeOrder(shop);
+  const proof = await order.prove();
+  const { news } = await awaitNews(order.buyer);
+  await shop.staff.post(`${proof}/approve`);
+  expect((await news).items[0]).toMatchObject({
+    kind: 'order',
+    status: 'confirmed',
+    orderNumber: order.number,
+  });
+});
+
+test.runIf(POSTGRES)('a step on one server wakes a request held by another', async () => {
+  const second = await startShop({ beside: shop });
+  const order = await placeOrder(shop);
+  const { news } = await awaitNews(second.anyone.with(order.buyer.headers));
+  await order.prove();
+  expect((await news).items[0].status).toBe('payment_review');
+  await second.close();
+});
