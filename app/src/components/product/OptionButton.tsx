@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   slash: {
     position: 'absolute',
     top: 0,
-    bottom: 0,
+    height: '100%',
     alignSelf: 'center',
     width: 6,
     borderWidth: EDGE,
