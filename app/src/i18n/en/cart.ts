@@ -1,1 +1,20 @@
-export default {} as const;
+export default {
+  title: 'Cart',
+  empty: {
+    title: 'Your cart is empty',
+    text: 'Choose the pieces you like, and they will wait for you here.',
+    action: 'Browse the collection',
+  },
+  quantityOf: 'Quantity of {{name}}',
+  allInCart: 'That is all we have in stock',
+  soldOut: 'Quantity no longer available: this item has sold out.',
+  short: 'Quantity no longer available: only {{stock}} left.',
+  takeWhatIsLeft: 'Make it {{stock}}',
+  removeIt: 'Remove from cart',
+  removed: 'Removed from your cart',
+  undo: 'Undo',
+  subtotal: 'Subtotal',
+  deliveryNote: 'Showroom pickup is free. Delivery is priced by governorate at the next step.',
+  blocked: 'Adjust the items marked in red to continue.',
+  checkout: 'Checkout · {{amount}}',
+} as const;

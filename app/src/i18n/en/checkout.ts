@@ -9,12 +9,13 @@ export default {
   addresses: 'Delivery address',
   newAddress: 'A new address',
   saveAddress: 'Save this address to my account',
+  addressNotSaved: 'Your order is placed, but the address was not added to your account.',
   notServed: 'We do not deliver to this governorate for now',
   contact: 'Your details',
   name: 'Full name',
   phone: 'Mobile number',
   phoneHint: 'We reach you on it, and you track the order with it.',
-  signIn: 'Have an account? Sign in',
+  signIn: 'Sign in',
   method: 'Payment method',
   methodHint: 'You transfer after confirming. We hold your items for 48 hours.',
   summary: 'Your order',
@@ -49,7 +50,7 @@ export default {
   },
   unanswered: {
     title: 'We have not heard back about your order',
-    text: 'It may have reached us. Confirm again to open it: you will never get two orders.',
+    text: 'It may have reached us. Confirm again to open it: you will never get two orders, and you can still cancel it.',
     open: 'Finish the order',
   },
   refused: {

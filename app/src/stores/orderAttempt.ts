@@ -1,0 +1,40 @@
+import type { Checkout } from '@showroom/domain/api/orders';
+import type { Totals } from '@showroom/domain/totals';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { secureStorage } from '@/services/secureStorage';
+
+import { onSignOut } from './session';
+
+export interface OrderWish {
+  request: Checkout;
+  /** As the buyer saw them. */
+  totals: Totals;
+  saveAddress: boolean;
+}
+
+export interface OrderAttempt extends OrderWish {
+  idempotencyKey: string;
+  /** Keys are scoped to the account, so a guest's attempt is repeated as a guest's. */
+  asGuest: boolean;
+  at: number;
+}
+
+/**
+ * An order that was sent and has had no verdict. It is in secure storage because repeating it
+ * yields a guest's order token.
+ */
+export const useOrderAttempt = create(
+  persist<{ attempt: OrderAttempt | null }>(() => ({ attempt: null }), {
+    name: 'order-attempt',
+    storage: createJSONStorage(() => secureStorage),
+  }),
+);
+
+/** Applies at once, and resolves when it is on disk. */
+export async function setOrderAttempt(attempt: OrderAttempt | null): Promise<void> {
+  await useOrderAttempt.setState({ attempt });
+}
+
+onSignOut(() => void setOrderAttempt(null));

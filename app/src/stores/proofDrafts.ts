@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { PaymentMethod } from '@showroom/domain/orderSteps';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { onSignOut } from './session';
+
+export interface ProofDraft {
+  reference?: string;
+  senderName?: string;
+  /** The account that each method first showed, to tell the buyer when it is replaced. */
+  accountsSeen?: Partial<Record<PaymentMethod, string>>;
+}
+
+const MOST_DRAFTS = 20;
+
+export const useProofDrafts = create(
+  persist<{ byOrderId: Record<string, ProofDraft> }>(() => ({ byOrderId: {} }), {
+    name: 'proof-drafts',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export const proofDraftOf = (orderId: string): ProofDraft =>
+  useProofDrafts.getState().byOrderId[orderId] ?? {};
+
+/** Null forgets the draft. */
+export function changeProofDraft(orderId: string, change: ProofDraft | null): void {
+  const drafts = Object.entries(useProofDrafts.getState().byOrderId).filter(
+    ([id]) => id !== orderId,
+  );
+  if (change) drafts.push([orderId, { ...proofDraftOf(orderId), ...change }]);
+  useProofDrafts.setState({ byOrderId: Object.fromEntries(drafts.slice(-MOST_DRAFTS)) });
+}
+
+onSignOut(() => void useProofDrafts.setState({ byOrderId: {} }));
