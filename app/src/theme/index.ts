@@ -56,6 +56,7 @@ export const typeScale = {
   display: { face: 'heading', fontSize: 34, lineHeight: 50 },
   title: { face: 'heading', fontSize: 26, lineHeight: 40 },
   heading: { face: 'heading', fontSize: 21, lineHeight: 34 },
+  subheading: { face: 'heading', fontSize: 17, lineHeight: 26 },
   amount: { face: 'strong', fontSize: 40, lineHeight: 58 },
   price: { face: 'strong', fontSize: 20, lineHeight: 32 },
   lead: { face: 'body', fontSize: 17, lineHeight: 28 },

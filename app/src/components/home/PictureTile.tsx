@@ -14,35 +14,29 @@ interface Props {
   testID?: string;
 }
 
-/** A door into part of the catalogue: a room scene with its name on a dark band. */
+/** A door into part of the catalogue: a room scene over its name. */
 export function PictureTile({ picture, title, detail, width, height, ...props }: Props) {
   return (
-    <Tappable {...props} role="link" style={[styles.tile, { width, minHeight: height }]}>
+    <Tappable {...props} role="link" style={[styles.tile, { width }]}>
       <Picture
         imageKey={picture.imageKey}
         blurhash={picture.blurhash}
         width={width}
         height={height}
-        style={styles.picture}
       />
       <View style={styles.band}>
-        <AppText variant="heading" style={styles.title}>
+        <AppText variant="subheading" align="center">
           {title}
         </AppText>
-        <AppText variant="caption">{detail}</AppText>
+        <AppText variant="caption" color="quiet" align="center">
+          {detail}
+        </AppText>
       </View>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  picture: { position: 'absolute', top: 0 },
-  band: { paddingHorizontal: space.ms, paddingVertical: space.xs, backgroundColor: colors.scrim },
-  title: { fontSize: 18, lineHeight: 28 },
+  tile: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.card },
+  band: { paddingHorizontal: space.sm, paddingVertical: space.sm },
 });

@@ -16,15 +16,15 @@ import type { ListingParams } from '@/navigation/routes';
 import { space } from '@/theme';
 import { PictureTile } from './PictureTile';
 
-const COLLECTION = { width: 208, height: 176 };
+const COLLECTION = { width: 208, height: 156 };
 const WIDEST_OFFER = 400;
-const TALLEST_TILE = 320;
+const TALLEST_TILE = 280;
 
 function useSizes() {
   const column = useColumnWidth('wideColumn');
-  const width = (column - GRID_GAP) / 2;
+  const width = useProductGrid().columns > 1 ? Math.floor((column - GRID_GAP) / 2) : column;
   return {
-    tile: { width, height: Math.min(TALLEST_TILE, Math.round(width * 1.1)) },
+    tile: { width, height: Math.min(TALLEST_TILE, Math.round(width * 0.85)) },
     // The next card shows its edge, which says that the row scrolls.
     offerWidth: Math.min(WIDEST_OFFER, column - space.lg),
   };
@@ -43,7 +43,7 @@ export function ShopWindow({ home }: { home: Home }) {
 
   return (
     <>
-      <Row style={styles.grid}>
+      <Row wrap style={styles.grid}>
         {home.departments.map((department) => (
           <PictureTile
             key={department.key}
@@ -99,7 +99,7 @@ export function ShopWindowSkeleton() {
   const { tile } = useSizes();
   return (
     <Loading>
-      <Row style={styles.grid}>
+      <Row wrap style={styles.grid}>
         <Skeleton {...tile} />
         <Skeleton {...tile} />
       </Row>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row, Stack } from '@/components/ui/Stack';
-import { TextBox } from '@/components/ui/TextBox';
+import { TextField } from '@/components/ui/TextField';
 import { FilterGroup } from './FilterGroup';
 import type { Range } from './filters';
 import type { BoundProblems, TypedBounds } from './typedRanges';
@@ -29,23 +29,19 @@ export function RangeFields({ range, typed, problems, onChange }: Props) {
           const bound = `${end}${range}` as const;
           const problem = problems[bound];
           return (
-            <Stack key={end} gap="xs" grow>
-              <TextBox
+            <Stack key={end} grow>
+              <TextField
+                label={t(word)}
                 aria-label={`${name}: ${t(word)}`}
-                placeholder={t(word)}
+
                 ltr
                 inputMode={range === 'PriceCents' ? 'decimal' : 'numeric'}
                 maxLength={10}
                 value={typed[bound] ?? ''}
                 onChangeText={(text) => onChange({ ...typed, [bound]: text })}
-                invalid={!!problem}
+                error={problem && t(problem)}
                 trailing={<AppText color="quiet">{t(`units.${range}`)}</AppText>}
               />
-              {problem && (
-                <AppText role="alert" variant="caption" color="error">
-                  {t(problem)}
-                </AppText>
-              )}
             </Stack>
           );
         })}

@@ -1,6 +1,6 @@
 import type { Offer } from '@showroom/domain/api/catalogue';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CornerBadge } from '@/components/catalogue/CornerBadge';
 import { Picture } from '@/components/catalogue/Picture';
 import { AppText } from '@/components/ui/AppText';
@@ -14,24 +14,27 @@ import { colors, radius, space } from '@/theme';
 
 export const OFFER_HEIGHT = 128;
 const PICTURE_SHARE = 0.44;
+/** Any narrower, for the size of its text, and the picture goes above the words. */
+const ROOM_FOR_BOTH = 240;
 
 export function OfferCard({ offer, width }: { offer: Offer; width: number }) {
   const { t } = useTranslation('browse');
   const nameOf = useLocalName();
   const optionsText = useOptionsText();
   const openProduct = useOpenProduct();
+  const sideBySide = width / useWindowDimensions().fontScale >= ROOM_FOR_BOTH;
   return (
     <Tappable
       role="link"
       onPress={() => openProduct(offer.productId, offer.variantId)}
-      style={[styles.card, { width }]}
+      style={[styles.card, sideBySide && styles.sideBySide, { width }]}
       testID={`offer-${offer.sku}`}
     >
       <Picture
         imageKey={offer.imageKey}
         blurhash={offer.blurhash}
-        width={Math.round(width * PICTURE_SHARE)}
-        style={styles.picture}
+        width={sideBySide ? Math.round(width * PICTURE_SHARE) : width}
+        style={sideBySide && styles.picture}
       />
       <View style={styles.details}>
         <AppText strong numberOfLines={2}>
@@ -57,15 +60,16 @@ export function OfferCard({ offer, width }: { offer: Offer; width: number }) {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
     minHeight: OFFER_HEIGHT,
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  sideBySide: { flexDirection: 'row' },
   picture: { height: 'auto' },
   details: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: space.ms,
     paddingVertical: space.sm,

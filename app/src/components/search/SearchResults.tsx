@@ -69,7 +69,7 @@ export function SearchResults({ q, onSeeAll }: { q: string; onSeeAll: () => void
                   {...THUMBNAIL}
                   style={styles.picture}
                 />
-                <Stack gap="none" grow>
+                <Stack gap="none" style={styles.words}>
                   <AppText strong numberOfLines={2}>
                     {nameOf(card)}
                   </AppText>
@@ -92,6 +92,7 @@ export function SearchResults({ q, onSeeAll }: { q: string; onSeeAll: () => void
 }
 
 const styles = StyleSheet.create({
-  result: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  words: { flexGrow: 1, flexBasis: 120 },
+  result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.ms },
   picture: { borderRadius: radius.button },
 });

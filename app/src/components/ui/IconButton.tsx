@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { colors, layout, radius, type ColorName } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, radius, space, type ColorName } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -26,11 +26,8 @@ export function IconButton({
   ...props
 }: Props) {
   return (
-    <Tappable
-      {...props}
-      aria-label={label}
-      style={[styles.button, { backgroundColor: colors[ground] }, style]}
-    >
+    <Tappable {...props} aria-label={label} style={[styles.button, style]}>
+      <View style={[styles.ground, { backgroundColor: colors[ground] }]} />
       <Icon icon={icon} color={color} filled={filled} mirror={mirror} />
       {children}
     </Tappable>
@@ -45,4 +42,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
+  // Smaller than the target, so it hides less of a picture.
+  ground: { position: 'absolute', inset: space.xs, borderRadius: radius.round },
 });

@@ -33,7 +33,7 @@ export function HomeScreen() {
     >
       <PayNowStrip />
       <Stack gap="none">
-        <AppText variant="display" align="center">
+        <AppText variant="display" level={2} align="center">
           {t('home.headline')}
         </AppText>
         <AppText color="quiet" align="center">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import chunk from 'lodash/chunk';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { OFFER_HEIGHT, OfferCard } from '@/components/offers/OfferCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { endlessProps } from '@/components/ui/endlessProps';
@@ -16,6 +16,7 @@ import { useLiveOffers } from '@/hooks/useLiveOffers';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useOffers } from '@/services/offers';
+import { space } from '@/theme';
 
 const CARD_WIDTH = 330;
 
@@ -25,7 +26,7 @@ export function OffersScreen() {
   const query = useOffers();
   const offers = useLiveOffers(query.data ?? []);
   const refresh = usePullToRefresh(query.refetch);
-  const { columns, width } = useGrid(CARD_WIDTH, 1);
+  const { columns, width } = useGrid(CARD_WIDTH);
   useRefetchOnReturn(query.refetch);
 
   const sections = [
@@ -64,6 +65,7 @@ export function OffersScreen() {
             stickySectionHeadersEnabled={false}
             keyExtractor={(row) => row.map((offer) => offer.variantId).join()}
             renderSectionHeader={({ section }) => <SectionHeading title={section.title} />}
+            renderSectionFooter={() => <View style={styles.sectionEnd} />}
             renderItem={({ item: row }) => (
               <Row style={styles.row}>
                 {row.map((offer) => (
@@ -92,5 +94,6 @@ export function OffersScreen() {
 
 const styles = StyleSheet.create({
   content: { ...pageContent, gap: 0 },
+  sectionEnd: { height: space.md },
   row: { alignItems: 'stretch', gap: GRID_GAP, marginVertical: GRID_GAP / 2 },
 });
