@@ -9,9 +9,9 @@ const SEED = Number(process.env.MODEL_SEED ?? 1);
 const STEPS_A_SHOP = 400;
 
 const WEIGHTS = {
-  ...{ place: 6, prove: 8, switchMethod: 1, approve: 8, reject: 2, takeBack: 2, advance: 12 },
-  ...{ cancel: 2, cancelAsStaff: 1, askReturn: 5, withdrawReturn: 1, approveReturn: 4 },
-  ...{ rejectReturn: 1, receiveReturn: 4, sendRefund: 3, attach: 1, restock: 3, wait: 2 },
+  ...{ place: 5, prove: 8, switchMethod: 1, approve: 12, reject: 2, takeBack: 3, advance: 24 },
+  ...{ cancel: 1, cancelAsStaff: 1, askReturn: 10, withdrawReturn: 2, approveReturn: 10 },
+  ...{ rejectReturn: 3, receiveReturn: 10, sendRefund: 3, attach: 1, restock: 3, wait: 1 },
 };
 const MOVES = Object.entries(WEIGHTS).flatMap(([move, weight]) => Array(weight).fill(move));
 
@@ -35,7 +35,7 @@ test(
       const play = new Play(shop, dice, tally);
       try {
         await play.start();
-        for (let step = 0; step < STEPS_A_SHOP; step++) await play.step(dice.pick(MOVES));
+        for (let step = 0; step < STEPS_A_SHOP;) if (await play.step(dice.pick(MOVES))) step++;
       } finally {
         await shop.close();
       }

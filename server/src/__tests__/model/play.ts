@@ -33,10 +33,13 @@ export class Play {
     for (const phone of this.regulars) await this.signIn(phone);
   }
 
+  /** Plays the move, or answers false if there is nothing to play it on. */
   async step(move) {
     const outcome = await (move in ORDER_MOVES ? this.onOrder(move) : this[move]());
+    if (!outcome) return false;
     this.tally[`${move} ${outcome}`] = (this.tally[`${move} ${outcome}`] ?? 0) + 1;
     await this.checkBooks();
+    return true;
   }
 
   async signIn(phone) {
@@ -51,12 +54,12 @@ export class Play {
   async attach() {
     const order = this.dice.pick(this.ledger.orders.filter(({ attached }) => !attached));
     if (order) await this.signIn(order.phone);
-    return order ? 'done' : 'skipped';
+    return order && 'done';
   }
 
   async restock() {
     const { id } = this.dice.pick(this.variants);
-    const delta = this.dice.below(16) - 3;
+    const delta = this.dice.below(24) - 5;
     const allowed = this.ledger.stock.get(id) + delta >= 0;
     expect(await this.shop.staff.refusal(`/staff/variants/${id}/stock`, { delta })).toBe(
       allowed ? undefined : 'quantity_unavailable',
@@ -154,15 +157,14 @@ export class Play {
       .slice(-25)
       .map((order) => ({ order, ...ORDER_MOVES[name](ledger, order, dice) }));
     // Mostly a move that can succeed, so that orders get far; the rest try the refusals.
-    const likely = dice.below(5) > 0 ? moves.filter(({ allowed }) => allowed) : [];
-    const move = dice.pick(likely.length > 0 ? likely : moves);
-    if (!move) return 'skipped';
+    const move = dice.pick(dice.below(8) > 0 ? moves.filter(({ allowed }) => allowed) : moves);
+    if (!move) return undefined;
     const { order } = move;
     const seen = await shop.staff.get(order.path);
     expect(observedOf(seen)).toEqual(expectedOf(order));
     const [pathOf, body] = move.request;
     const path = typeof pathOf === 'function' ? pathOf(seen) : pathOf;
-    if (!path) return 'skipped';
+    if (!path) return undefined;
 
     const buyer = order.attached
       ? this.accounts.get(order.phone)
