@@ -6,7 +6,7 @@ import { useRef } from 'react';
 import { currentUser, saveOrderToken, useOrderTokens } from '@/stores/session';
 
 import { api, failedWith, newIdempotencyKey } from './api';
-import { allItems, byCursor } from './paging';
+import { allItems, byCursor, uniqueItems } from './paging';
 import { queryClient, refreshQueries } from './queryClient';
 
 const PAGE_SIZE = 20;
@@ -22,7 +22,7 @@ type OrderPages = InfiniteData<Page<Order>, unknown>;
 const fetchOrder = (orderId: string, signal: AbortSignal) =>
   api.get<Order>(`/orders/${orderId}`, { orderId, signal });
 
-export function useOrder(orderId: string) {
+export function useOrder(orderId: string, refetchInterval: number | false = false) {
   const list = () => queryClient.getQueryState<OrderPages>(orderKeys.list);
   return useQuery<Order>({
     queryKey: orderKeys.detail(orderId),
@@ -32,6 +32,7 @@ export function useOrder(orderId: string) {
       return pages && allItems(pages).find((order) => order.id === orderId);
     },
     initialDataUpdatedAt: () => list()?.dataUpdatedAt,
+    refetchInterval,
   });
 }
 
@@ -50,10 +51,8 @@ async function fetchGuestOrders(listed: Order[], signal: AbortSignal): Promise<O
   return orders.flat();
 }
 
-function newestFirst(pages: OrderPages): Order[] {
-  const byId = new Map(allItems(pages).map((order) => [order.id, order]));
-  return [...byId.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-}
+const newestFirst = (pages: OrderPages) =>
+  uniqueItems(pages, 'id').sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
 /** The account's orders and those placed on this device as a guest. `data` is one flat list. */
 export function useOrderList() {

@@ -4,10 +4,12 @@ import { useOrderAttempt } from './orderAttempt';
 import { usePhotoDrafts } from './photoDrafts';
 import { usePreferences } from './preferences';
 import { useProofDrafts } from './proofDrafts';
+import { useReturnDrafts } from './returnDrafts';
 import { useSeenNotices } from './seenNotices';
 import { useOrderTokens, useSession } from './session';
 
 const stores = [
+  useReturnDrafts,
   useSession,
   useOrderTokens,
   useCart,

@@ -1,1 +1,15 @@
-export const TrackScreen = () => null;
+import { useState } from 'react';
+
+import { TrackedView } from '@/components/orders/TrackedView';
+import { TrackForm } from '@/components/orders/TrackForm';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Tracked } from '@/services/tracking';
+
+export function TrackScreen({ route }: ScreenProps<'Track'>) {
+  const [found, setFound] = useState<Tracked>();
+  return found ? (
+    <TrackedView found={found} onLeave={() => setFound(undefined)} />
+  ) : (
+    <TrackForm number={route.params?.number} onFound={setFound} />
+  );
+}

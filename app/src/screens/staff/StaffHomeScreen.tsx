@@ -1,1 +1,84 @@
-export const StaffHomeScreen = () => null;
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Layers from 'lucide-react-native/icons/layers';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Sofa from 'lucide-react-native/icons/sofa';
+import Store from 'lucide-react-native/icons/store';
+import Truck from 'lucide-react-native/icons/truck';
+import Zap from 'lucide-react-native/icons/zap';
+import { useTranslation } from 'react-i18next';
+
+import { QueueTiles } from '@/components/staff/QueueTiles';
+import { SetupList } from '@/components/staff/SetupList';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import type { ScreenProps } from '@/navigation/routes';
+import { refreshQueries } from '@/services/queryClient';
+
+const MANAGEMENT = [
+  {
+    group: 'catalogue',
+    links: [
+      { screen: 'Products', icon: Sofa },
+      { screen: 'FlashSales', icon: Zap },
+      { screen: 'Collections', icon: Layers },
+      { screen: 'Sheet', icon: FileSpreadsheet },
+    ],
+  },
+  {
+    group: 'shop',
+    links: [
+      { screen: 'Cashbook', icon: BookOpen },
+      { screen: 'PaymentAccounts', icon: Landmark },
+      { screen: 'Governorates', icon: Truck },
+      { screen: 'ManageShowrooms', icon: Store },
+      { screen: 'ShopSettings', icon: Settings },
+    ],
+  },
+] as const;
+
+export function StaffHomeScreen({ navigation }: ScreenProps<'StaffHome'>) {
+  const { t } = useTranslation('staff');
+  return (
+    <Screen title={t('home.title')} onRefresh={() => refreshQueries('staff', 'shop')}>
+      <SetupList />
+      <Section title={t('home.waiting')}>
+        <QueueTiles />
+      </Section>
+      <Section title={t('home.orders')}>
+        <Card gap="none">
+          <ListRow
+            icon={PackageOpen}
+            title={t('home.toPrepare')}
+            onPress={() => navigation.navigate('StaffOrders', { status: 'confirmed' })}
+          />
+          <ListRow
+            icon={Search}
+            title={t('home.allOrders')}
+            detail={t('home.allOrdersDetail')}
+            onPress={() => navigation.navigate('StaffOrders')}
+          />
+        </Card>
+      </Section>
+      {MANAGEMENT.map(({ group, links }) => (
+        <Section key={group} title={t(`home.${group}`)}>
+          <Card gap="none">
+            {links.map(({ screen, icon }) => (
+              <ListRow
+                key={screen}
+                icon={icon}
+                title={t(`home.links.${screen}`)}
+                onPress={() => navigation.navigate(screen)}
+              />
+            ))}
+          </Card>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

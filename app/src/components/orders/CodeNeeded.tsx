@@ -1,0 +1,14 @@
+import type { Order } from '@showroom/domain/api/orders';
+import { useTranslation } from 'react-i18next';
+
+import { useUser } from '@/stores/session';
+import { phoneText } from '@/utils/format';
+
+import { Hint } from './Hint';
+
+/** Warns a guest that the next tap leads to the sign-in code. */
+export function CodeNeeded({ order }: { order: Order }) {
+  const { t } = useTranslation('orders');
+  if (useUser()) return null;
+  return <Hint>{t('codeNeeded', { phone: phoneText(order.contactPhone) })}</Hint>;
+}

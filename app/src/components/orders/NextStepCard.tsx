@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Order } from '@showroom/domain/api/orders';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Countdown } from '@/components/ui/Countdown';
+import { Row, Stack } from '@/components/ui/Stack';
+import { useDates } from '@/hooks/useDates';
+import { money } from '@/utils/format';
+
+import { CancelOrder } from './CancelOrder';
+import { Hint } from './Hint';
+import { OrderAgain } from './OrderAgain';
+import { situationOf } from './progress';
+import { Quoted } from './Quoted';
+import { StatusLine } from './StatusLine';
+import { useAllowed } from './useAllowed';
+import { WithdrawReturn } from './WithdrawReturn';
+
+/** Where the order stands, what happens next, and all that the buyer can do about it. */
+export function NextStepCard({ order }: { order: Order }) {
+  const { t } = useTranslation('orders');
+  const { dateTime } = useDates();
+  const navigation = useNavigation();
+  const allowed = useAllowed(order);
+  const { sentence, note } = situationOf(order);
+  const { id: orderId, status, returnDeadline, lateProofDeadline } = order;
+  const openPayment = () => navigation.navigate('Payment', { orderId });
+
+  return (
+    <Card testID="next-step">
+      <StatusLine order={order} />
+      <AppText variant="lead" strong aria-live="polite">
+        {t(`now.${sentence}`, { amount: money(order.dueCents) })}
+      </AppText>
+      {note && <Quoted label={t(note.label)} text={note.text} />}
+
+      {allowed('pay') && (
+        <>
+          <Row spread wrap>
+            <AppText color="quiet">{t('timeToPay')}</AppText>
+            <Countdown endsAt={order.paymentDeadline} variant="lead" color="warning" />
+          </Row>
+          <Button label={t('payNow')} onPress={openPayment} />
+        </>
+      )}
+      <CancelOrder order={order} />
+
+      {status === 'delivered' && returnDeadline && (
+        <Stack gap="xs">
+          {allowed('return') && (
+            <Button
+              small
+              variant="secondary"
+              icon={Undo2}
+              label={t('return.button')}
+              onPress={() => navigation.navigate('Return', { orderId })}
+            />
+          )}
+          <Hint>
+            {t(allowed('return') ? 'return.until' : 'return.closed', {
+              date: dateTime(returnDeadline),
+            })}
+          </Hint>
+        </Stack>
+      )}
+      {allowed('withdraw_return') && <WithdrawReturn order={order} />}
+
+      {allowed('late_proof') && lateProofDeadline && (
+        <Stack gap="xs">
+          <Button small variant="secondary" label={t('lateProof')} onPress={openPayment} />
+          <Hint>{t('lateProofUntil', { date: dateTime(lateProofDeadline) })}</Hint>
+        </Stack>
+      )}
+      {status === 'cancelled' && <OrderAgain lines={order.lines} />}
+    </Card>
+  );
+}

@@ -1,0 +1,124 @@
+import type { Order, TimelineEntry, TrackedOrder } from '@showroom/domain/api/orders';
+import type { OrderStep } from '@showroom/domain/orderSteps';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Row, Stack } from '@/components/ui/Stack';
+import { useDates } from '@/hooks/useDates';
+import { colors, radius, space, tints, type Tone } from '@/theme';
+import { money } from '@/utils/format';
+import { isolate } from '@/utils/ltr';
+
+import { roadAhead, stepsAhead } from './progress';
+
+interface Stop {
+  title: string;
+  /** Absent while the stop is still to come. */
+  at?: string;
+  note?: string | null;
+  setback?: boolean;
+}
+
+const SETBACKS = new Set<OrderStep>([
+  'proof_rejected',
+  'approval_taken_back',
+  'expired',
+  'cancelled_by_buyer',
+  'cancelled_by_staff',
+  'late_proof_rejected',
+  'return_rejected',
+]);
+
+function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
+  const { t } = useTranslation('orders');
+  const { dateTime } = useDates();
+  const { title, at, note, setback } = stop;
+  const current = !!at && !next?.at;
+  const tone: Tone = setback ? 'error' : current && next ? 'action' : 'good';
+  return (
+    <Row
+      gap="ms"
+      role="listitem"
+      aria-label={at ? undefined : `${t('stillToCome')}: ${title}`}
+      style={styles.stop}
+      testID={at ? 'step-done' : 'step-ahead'}
+    >
+      <View style={styles.rail}>
+        <View style={[styles.halo, current && { backgroundColor: tints[tone] }]}>
+          <View style={[styles.dot, at ? { backgroundColor: colors[tone] } : styles.hollow]} />
+        </View>
+        {next && <View style={[styles.line, !!next.at && styles.travelled]} />}
+      </View>
+      <Stack gap="none" grow style={next && styles.spaced}>
+        <AppText strong={current} color={at ? 'text' : 'quiet'}>
+          {title}
+        </AppText>
+        {!!note && <AppText variant="caption">{isolate(note)}</AppText>}
+        {!!at && (
+          <AppText variant="caption" color="quiet">
+            {dateTime(at)}
+          </AppText>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+function Timeline({ done, ahead }: { done: Stop[]; ahead: ReturnType<typeof roadAhead> }) {
+  const { t } = useTranslation('orders');
+  const stops = [...done, ...ahead.map((step) => ({ title: t(`ahead.${step}`) }))];
+  return (
+    <Section title={t('timeline')}>
+      <Card gap="none" role="list" testID="timeline">
+        {stops.map((stop, index) => (
+          <StopRow key={index} stop={stop} next={stops[index + 1]} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function OrderTimeline({ order }: { order: Order }) {
+  const { t } = useTranslation('orders');
+  const toStop = ({ step, amountCents, at, note }: TimelineEntry): Stop => ({
+    title: t(`steps.${step}`, { amount: money(amountCents ?? 0) }),
+    setback: SETBACKS.has(step),
+    at,
+    note,
+  });
+  return <Timeline done={order.timeline.map(toStop)} ahead={stepsAhead(order)} />;
+}
+
+/** Tracking is told statuses and times, and nothing of why. */
+export function TrackedTimeline({ order }: { order: TrackedOrder }) {
+  const { t } = useTranslation('orders');
+  const done = order.events.map(({ status, at }) => ({
+    title: t(`status.${status}`),
+    setback: status === 'cancelled',
+    at,
+  }));
+  return <Timeline done={done} ahead={roadAhead(order)} />;
+}
+
+const HALO = 26;
+const DOT = 12;
+
+const styles = StyleSheet.create({
+  stop: { alignItems: 'stretch' },
+  rail: { alignItems: 'center' },
+  halo: {
+    width: HALO,
+    height: HALO,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  dot: { width: DOT, height: DOT, borderRadius: radius.round },
+  hollow: { borderWidth: 1.5, borderColor: colors.outline },
+  line: { flex: 1, width: 2, backgroundColor: colors.line },
+  travelled: { backgroundColor: colors.good },
+  spaced: { paddingBottom: space.ms },
+});

@@ -1,0 +1,84 @@
+import type { Order, TimelineEntry, TrackedOrder } from '@showroom/domain/api/orders';
+import { isUnpaid, nextFulfilmentStep, STEP_RULES } from '@showroom/domain/orderSteps';
+
+import type english from '@/i18n/en/orders';
+
+type StepAhead = keyof typeof english.ahead;
+type Placed = Pick<TrackedOrder, 'status' | 'fulfilment'>;
+
+/** The usual road from here to the handover. */
+export function roadAhead({ status, fulfilment }: Placed): StepAhead[] {
+  if (isUnpaid(status)) {
+    const fromReview: StepAhead[] = [
+      'confirmed',
+      ...roadAhead({ status: 'confirmed', fulfilment }),
+    ];
+    return status === 'pending_payment' ? ['proof', ...fromReview] : fromReview;
+  }
+  const next = nextFulfilmentStep({ status, fulfilment });
+  return next ? [next, ...roadAhead({ status: next, fulfilment })] : [];
+}
+
+/** The road ahead, with what an open return or an unsent refund still needs. */
+export function stepsAhead(order: Placed & Pick<Order, 'returns' | 'refunds'>): StepAhead[] {
+  const latest = order.returns.at(-1)?.status;
+  if (latest === 'requested') return ['returnAnswer', 'returnReceipt', 'refund'];
+  if (latest === 'approved') return ['returnReceipt', 'refund'];
+  const owed = order.refunds.some(({ status }) => status === 'due');
+  return owed ? [...roadAhead(order), 'refund'] : roadAhead(order);
+}
+
+export interface Situation {
+  sentence: keyof typeof english.now;
+  note?: { label: 'reason' | 'instructions'; text: string | null };
+}
+
+const decides = ({ step }: TimelineEntry) => STEP_RULES[step].to || step === 'return_approved';
+
+/** What to tell the buyer now. The status alone cannot say: four steps lead to `delivered`. */
+export function situationOf(order: Pick<Order, 'timeline' | 'fulfilment'>): Situation {
+  const { step, note: text = null } = order.timeline.filter(decides).at(-1) ?? {};
+  const reason = { label: 'reason', text } as const;
+  const instructions = { label: 'instructions', text } as const;
+  switch (step) {
+    case 'proof_rejected':
+    case 'approval_taken_back':
+      return { sentence: 'rejected', note: reason };
+    case 'payment_short':
+      return { sentence: 'short' };
+    case 'proof_sent':
+      return { sentence: 'payment_review' };
+    case 'payment_confirmed':
+      return { sentence: 'confirmed' };
+    case 'preparing':
+      return {
+        sentence: order.fulfilment === 'pickup' ? 'preparingPickup' : 'preparingDelivery',
+        note: instructions,
+      };
+    case 'out_for_delivery':
+    case 'ready_for_pickup':
+    case 'delivered':
+      return { sentence: step, note: instructions };
+    case 'expired':
+    case 'cancelled_by_buyer':
+    case 'cancelled_by_staff':
+      return { sentence: step, note: reason };
+    case 'return_requested':
+      return { sentence: 'returnRequested' };
+    case 'return_approved':
+      return { sentence: 'returnApproved', note: instructions };
+    case 'return_rejected':
+      return { sentence: 'returnRejected', note: reason };
+    case 'return_withdrawn':
+      return { sentence: 'delivered' };
+    case 'part_returned':
+      return { sentence: 'partReturned' };
+    case 'all_returned':
+      return { sentence: 'returned' };
+    default:
+      return { sentence: 'pay' };
+  }
+}
+
+export const hasPendingProof = ({ proofs }: Pick<Order, 'proofs'>) =>
+  proofs.some(({ result }) => result === 'pending');

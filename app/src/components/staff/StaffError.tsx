@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { InlineError } from '@/components/ui/ErrorState';
+import { Notice } from '@/components/ui/Notice';
+import { failedWith } from '@/services/api';
+
+/** `wrong_status` is no fault: two people were working on one order. */
+export function StaffError({ error }: { error: unknown }) {
+  const { t } = useTranslation('staff');
+  if (!failedWith(error, 'wrong_status')) return <InlineError error={error} />;
+  return (
+    <Notice tone="warning" title={t('overtaken')} text={t('overtakenText')} testID="overtaken" />
+  );
+}

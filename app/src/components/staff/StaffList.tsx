@@ -1,0 +1,39 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { endlessProps } from '@/components/ui/endlessProps';
+import { QueryView } from '@/components/ui/QueryView';
+import { pageContent } from '@/components/ui/Screen';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+import { StaleNotice } from './StaleNotice';
+
+export function EmptyQueue({ title }: { title: string }) {
+  const { t } = useTranslation('staff');
+  return <EmptyState icon={CircleCheck} title={title} text={t('refreshes')} />;
+}
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  empty: ReactElement;
+  children: (item: Item) => ReactElement;
+}
+
+export function StaffList<Item extends { id: string }>({ query, empty, children }: Props<Item>) {
+  return (
+    <FlatList
+      {...usePullToRefresh(query.refetch)}
+      {...endlessProps(query)}
+      data={query.data}
+      renderItem={({ item }) => children(item)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={pageContent}
+      ListHeaderComponent={query.isRefetchError ? <StaleNotice query={query} /> : null}
+      ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+    />
+  );
+}
