@@ -22,6 +22,7 @@ export interface RequestOptions extends Pick<
   | 'responseType'
   | 'onUploadProgress'
   | 'onDownloadProgress'
+  | 'transformResponse'
 > {
   /** Sends the guest's token for this order, when the device holds one. */
   orderId?: string;

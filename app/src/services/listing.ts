@@ -1,14 +1,12 @@
 import type { Listing } from '@showroom/domain/api/catalogue';
 import { SECOND } from '@showroom/domain/time';
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy';
 import type { ListingParams } from '@/navigation/routes';
 import { api } from './api';
-import { allItems, byCursor } from './paging';
+import { byCursor, uniqueItems } from './paging';
 
 const flatten = (data: InfiniteData<Listing, unknown>) => ({
-  // A product added between two pages pushes one card onto both.
-  cards: uniqBy(allItems(data), 'id'),
+  cards: uniqueItems(data, 'id'),
   total: data.pages[0]?.total ?? 0,
   facets: data.pages[0]?.facets,
 });

@@ -1,8 +1,7 @@
 import type { Offers } from '@showroom/domain/api/catalogue';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy';
 import { api } from './api';
-import { allItems, byCursor } from './paging';
+import { byCursor, uniqueItems } from './paging';
 
 export const useOffers = () =>
   useInfiniteQuery({
@@ -10,5 +9,5 @@ export const useOffers = () =>
     queryKey: ['catalogue', 'offers'],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.get<Offers>('/offers', { params: { cursor }, signal }),
-    select: (pages) => uniqBy(allItems(pages), 'variantId'),
+    select: (pages) => uniqueItems(pages, 'variantId'),
   });

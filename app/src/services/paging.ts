@@ -9,3 +9,8 @@ export const byCursor = {
 
 export const allItems = <Item>({ pages }: InfiniteData<Page<Item>, unknown>) =>
   pages.flatMap((page) => page.items);
+
+/** An item added between two requests pushes another onto both pages; it is listed once. */
+export const uniqueItems = <Item>(pages: InfiniteData<Page<Item>, unknown>, key: keyof Item) => [
+  ...new Map(allItems(pages).map((item) => [item[key], item])).values(),
+];
