@@ -2,14 +2,14 @@ import type * as api from '@showroom/domain/api/catalogue';
 import type { PageQuery } from '@showroom/domain/api/fields';
 import { now } from '../clock';
 import { SearchIndex, type Vocabulary } from '../search';
-import { rankOf } from './filter';
 import { FilterTable } from './filterTable';
-import { homeTiles } from './home';
+import { homeTiles, tilesTheSame } from './home';
 import { listProducts } from './listing';
 import { OfferList } from './offers';
 import { readsTheSame, searchable } from './searchable';
 import { ShownProduct } from './shown';
 import type { StoredProduct } from './stored';
+import { rankOf } from './variantFilter';
 
 const ON_HOME = 12;
 
@@ -27,16 +27,18 @@ export class CatalogueCopy {
   /** Products with a sale running or to come. */
   private readonly timed = new Map<string, ShownProduct>();
   private pricesChangeAt = Infinity;
+  private tiles?: ReturnType<typeof homeTiles>;
 
   constructor(vocabulary: Vocabulary) {
     this.index = new SearchIndex(vocabulary);
   }
 
   put(stored: StoredProduct): void {
-    const before = this.table.productOf(stored.id)?.stored;
+    const before = this.table.productOf(stored.id);
     const product = new ShownProduct(stored, now());
     const slot = this.show(product);
-    if (before && readsTheSame(before, stored)) return;
+    if (!before || !tilesTheSame(before, product)) this.tiles = undefined;
+    if (before && readsTheSame(before.stored, stored)) return;
     for (const { id } of stored.variants) this.productIdOfVariant.set(id, stored.id);
     if (product.isListed) this.index.put(slot, searchable(stored));
     else this.index.remove(slot);
@@ -89,7 +91,7 @@ export class CatalogueCopy {
     return {
       newest: this.list({ limit: ON_HOME }).items,
       flashSales: this.offerList.slice(0, ON_HOME).filter(({ endsAt }) => endsAt),
-      ...homeTiles(this.table.products),
+      ...(this.tiles ??= homeTiles(this.table.products)),
     };
   }
 

@@ -1,34 +1,47 @@
 import { type Facet, FACETS } from '@showroom/domain/api/catalogue';
 import type { ShownProduct } from './shown';
+import { addSlot, removeSlot, type SlotSet, wordsFor } from './slotSet';
 
-/** Facets with one value for a whole product. Colour belongs to each variant. */
-export const PRODUCT_FACETS = FACETS.filter((facet) => facet !== 'colour');
-
-/** A row is the product's facet values, two cells more, and then each variant's cells. */
-export const SEQ = PRODUCT_FACETS.length;
-export const VARIANT_COUNT = SEQ + 1;
-export const FIRST_VARIANT = SEQ + 2;
+/** A product's row is these cells, followed by those of each variant. */
+export const [SEQ, LOWEST_PRICE, HIGHEST_PRICE, VARIANT_COUNT, FIRST_VARIANT] = [0, 1, 2, 3, 4];
 export const [COLOUR, PRICE, STOCK, WIDTH, LENGTH, VARIANT_CELLS] = [0, 1, 2, 3, 4, 5];
 
-/** The number of a facet value that is not set. */
-export const NONE = 0;
+export interface FacetValue {
+  value: string;
+  /** Its place among its facet's values. */
+  number: number;
+  /** The listed products that have it. For a colour, on any variant. */
+  slots: SlotSet;
+}
+
+function valuesOf({ stored, variants }: ShownProduct, facet: Facet) {
+  if (facet === 'colour') return variants.map(({ colour }) => colour);
+  const value = facet === 'collection' ? stored.collection?.nameAr : stored[facet];
+  return value ? [value] : [];
+}
+
+function enlarged(array: Int32Array, length: number): Int32Array {
+  const larger = new Int32Array(length);
+  larger.set(array);
+  return larger;
+}
 
 /**
- * All that filters look at, packed as integers. A listing reads every row, and one array is
- * several times faster to walk than objects scattered over the heap.
+ * All that filters and sorting look at, packed into bits and integers. A product is known by its
+ * slot, which is the order that it was first seen in.
  */
 export class FilterTable {
-  cells = new Int32Array(1024);
-  /** By slot, which is the order that products were first seen in. */
   readonly products: ShownProduct[] = [];
+  listed: SlotSet = new Int32Array(1);
+  /** Each facet's values, in the order first seen. */
+  readonly facets = Object.fromEntries(FACETS.map((facet) => [facet, new Map()])) as Record<
+    Facet,
+    Map<string, FacetValue>
+  >;
+  cells: Int32Array = new Int32Array(0);
+  /** By slot, where its row is in `cells`. */
   readonly starts: number[] = [];
   private readonly sizes: number[] = [];
-  /** Each facet's values in the order first seen, with the numbers that stand for them. */
-  readonly values = Object.fromEntries(FACETS.map((facet) => [facet, new Map()])) as Record<
-    Facet,
-    Map<string, number>
-  >;
-  valueCount = NONE + 1;
   private readonly slots = new Map<string, number>();
   private used = 0;
 
@@ -39,41 +52,60 @@ export class FilterTable {
 
   /** Gives the product's slot. */
   put(product: ShownProduct): number {
-    const { stored, variants } = product;
-    const cells = PRODUCT_FACETS.map((facet) =>
-      this.numberOf(facet, facet === 'collection' ? stored.collection?.nameAr : stored[facet]),
-    );
-    cells.push(stored.seq, variants.length);
-    for (const { colour, priceCents, stock, widthCm, lengthCm } of variants) {
-      cells.push(this.numberOf('colour', colour), priceCents, stock, widthCm, lengthCm);
-    }
-
-    const slot = this.slots.get(stored.id) ?? this.products.length;
-    this.slots.set(stored.id, slot);
+    const slot = this.slots.get(product.stored.id) ?? this.newSlot(product.stored.id);
+    const before = this.products[slot];
+    if (before) for (const set of this.setsOf(before)) removeSlot(set, slot);
+    for (const set of this.setsOf(product)) addSlot(set, slot);
     this.products[slot] = product;
-    const size = this.sizes[slot] ?? 0;
-    if (cells.length > size) {
-      this.starts[slot] = this.reserve((this.sizes[slot] = Math.max(cells.length, 2 * size)));
-    }
-    this.cells.set(cells, this.starts[slot]);
+    this.writeRow(slot, product);
     return slot;
   }
 
-  private numberOf(facet: Facet, value: string | null | undefined): number {
-    if (!value) return NONE;
-    const number = this.values[facet].get(value) ?? this.valueCount++;
-    this.values[facet].set(value, number);
-    return number;
+  private newSlot(id: string): number {
+    const slot = this.slots.size;
+    this.slots.set(id, slot);
+    if (wordsFor(slot + 1) > this.listed.length) {
+      const words = 2 * this.listed.length;
+      this.listed = enlarged(this.listed, words);
+      for (const facet of FACETS) {
+        for (const value of this.facets[facet].values()) value.slots = enlarged(value.slots, words);
+      }
+    }
+    return slot;
   }
 
-  private reserve(size: number): number {
-    const start = this.used;
-    this.used += size;
-    if (this.used > this.cells.length) {
-      const larger = new Int32Array(2 * this.used);
-      larger.set(this.cells);
-      this.cells = larger;
+  private setsOf(product: ShownProduct): SlotSet[] {
+    if (!product.isListed) return [];
+    const sets = [this.listed];
+    for (const facet of FACETS) {
+      for (const value of valuesOf(product, facet)) sets.push(this.facetValue(facet, value).slots);
     }
-    return start;
+    return sets;
+  }
+
+  private facetValue(facet: Facet, value: string): FacetValue {
+    const values = this.facets[facet];
+    let known = values.get(value);
+    if (!known) {
+      known = { value, number: values.size, slots: new Int32Array(this.listed.length) };
+      values.set(value, known);
+    }
+    return known;
+  }
+
+  private writeRow(slot: number, { stored, variants }: ShownProduct): void {
+    const prices = variants.map(({ priceCents }) => priceCents);
+    const row = [stored.seq, Math.min(...prices), Math.max(...prices), variants.length];
+    for (const { colour, priceCents, stock, widthCm, lengthCm } of variants) {
+      row.push(this.facetValue('colour', colour).number, priceCents, stock, widthCm, lengthCm);
+    }
+
+    const room = this.sizes[slot] ?? 0;
+    if (row.length > room) {
+      this.starts[slot] = this.used;
+      this.used += this.sizes[slot] = Math.max(row.length, 2 * room);
+      if (this.used > this.cells.length) this.cells = enlarged(this.cells, 2 * this.used);
+    }
+    this.cells.set(row, this.starts[slot]);
   }
 }

@@ -29,3 +29,12 @@ export function homeTiles(products: ShownProduct[]): Pick<Home, 'departments' | 
   }
   return { departments, collections: [...collections.values()] };
 }
+
+/** Whether a product's change leaves the tiles as they are, as an order does. */
+export function tilesTheSame(before: ShownProduct, after: ShownProduct): boolean {
+  const facts = (product: ShownProduct) => {
+    const { department, collection } = product.stored;
+    return JSON.stringify([product.isListed, department, collection, product.cover()]);
+  };
+  return facts(before) === facts(after);
+}

@@ -1,8 +1,12 @@
 import type { Listing, ListingQuery } from '@showroom/domain/api/catalogue';
 import { LIMITS } from '@showroom/domain/limits';
 import type { Hit } from '../search';
-import { Filter, NO_MATCH } from './filter';
-import { FIRST_VARIANT, type FilterTable, PRICE, SEQ, STOCK, VARIANT_CELLS } from './filterTable';
+import { filterProducts } from './filter';
+import * as layout from './filterTable';
+import { countShared, forEachSlot, hasSlot } from './slotSet';
+import { VariantFilter } from './variantFilter';
+
+const { FIRST_VARIANT, HIGHEST_PRICE, LOWEST_PRICE, PRICE, SEQ, STOCK, VARIANT_CELLS } = layout;
 
 /**
  * Each match gets one number that orders it, with the newer product first among equals. The last
@@ -12,7 +16,6 @@ import { FIRST_VARIANT, type FilterTable, PRICE, SEQ, STOCK, VARIANT_CELLS } fro
 const TIES = 1e7;
 const sortKey = (rank: number, seq: number) => rank * TIES + (TIES - 1 - (seq % TIES));
 
-const PRICE_DIRECTION = { newest: 0, price_asc: 1, price_desc: -1 };
 const SCORE_STEPS = 100;
 
 function relevanceRank(score: number, inStock: boolean): number {
@@ -22,15 +25,15 @@ function relevanceRank(score: number, inStock: boolean): number {
 
 /** The matches with the lowest keys, in order. */
 class Leaders {
-  readonly entries: { key: number; slot: number; position: number }[] = [];
+  readonly entries: { key: number; slot: number; hit?: Hit }[] = [];
   /** A key must be below this to get in. */
   worst = Infinity;
 
   constructor(private readonly size: number) {}
 
-  add(key: number, slot: number, position: number): void {
+  add(key: number, slot: number, hit?: Hit): void {
     const { entries } = this;
-    const entry = { key, slot, position };
+    const entry = { key, slot, hit };
     let at = Math.min(entries.length, this.size - 1);
     for (let before; at > 0 && (before = entries[at - 1]) && before.key > key; at--) {
       entries[at] = before;
@@ -40,39 +43,75 @@ class Leaders {
   }
 }
 
-/** A page of the products that pass the filters, among a search's hits if there are any. */
-export function listProducts(table: FilterTable, query: ListingQuery, hits?: Hit[]): Listing {
-  const { cells, starts, products } = table;
-  const { limit, cursor = -1, sort } = query;
-  const byPrice = PRICE_DIRECTION[sort ?? 'newest'];
-  const firstPriceRank = byPrice > 0 ? -1 : LIMITS.priceCents;
-  const filter = new Filter(table, query);
-  const leaders = new Leaders(limit + 1);
-  let total = 0;
+interface Order {
+  rank(slot: number, hit?: Hit): number;
+  /** The lowest that the rank can be, known without choosing a variant. */
+  atBest(slot: number, hit?: Hit): number;
+}
 
-  // Backwards, since later slots are newer and so fill the page at once.
-  for (let at = (hits ?? starts).length - 1; at >= 0; at--) {
-    const hit = hits?.[at];
-    const slot = hit ? hit.slot : at;
-    const start = starts[slot] ?? 0;
-    const position = filter.match(start, hit?.variants);
-    if (position === NO_MATCH) continue;
-    total++;
+function orderOf(
+  table: layout.FilterTable,
+  variants: VariantFilter,
+  sort?: ListingQuery['sort'],
+): Order {
+  const cell = (slot: number, column: number) =>
+    table.cells[(table.starts[slot] ?? 0) + column] ?? 0;
+  const onCard = (slot: number, column: number, hit?: Hit) =>
+    cell(slot, FIRST_VARIANT + VARIANT_CELLS * variants.cardVariant(slot, hit?.variants) + column);
+  const age = (slot: number) => LIMITS.priceCents - 1 - Math.floor(cell(slot, SEQ) / TIES);
 
-    const variant = start + FIRST_VARIANT + position * VARIANT_CELLS;
-    const seq = cells[start + SEQ] ?? 0;
-    let rank = LIMITS.priceCents - 1 - Math.floor(seq / TIES);
-    if (byPrice) rank = firstPriceRank + byPrice * (cells[variant + PRICE] ?? 0);
-    else if (hit && !sort) rank = relevanceRank(hit.score, cells[variant + STOCK] !== 0);
-    const key = sortKey(rank, seq);
-    if (key > cursor && key < leaders.worst) leaders.add(key, slot, position);
+  switch (sort) {
+    case 'newest':
+      return { rank: age, atBest: age };
+    case 'price_asc':
+      return {
+        rank: (slot, hit) => onCard(slot, PRICE, hit) - 1,
+        atBest: (slot) => cell(slot, LOWEST_PRICE) - 1,
+      };
+    case 'price_desc':
+      return {
+        rank: (slot, hit) => LIMITS.priceCents - onCard(slot, PRICE, hit),
+        atBest: (slot) => LIMITS.priceCents - cell(slot, HIGHEST_PRICE),
+      };
+    default:
+      return {
+        rank: (slot, hit) => relevanceRank(hit?.score ?? 0, onCard(slot, STOCK, hit) > 0),
+        atBest: (_slot, hit) => relevanceRank(hit?.score ?? 0, true),
+      };
   }
+}
+
+/** A page of the products that pass the filters, among a search's hits if there are any. */
+export function listProducts(
+  table: layout.FilterTable,
+  query: ListingQuery,
+  hits?: Hit[],
+): Listing {
+  const { cells, starts, products } = table;
+  const { limit, cursor = -1, sort = hits ? undefined : 'newest' } = query;
+  const variants = new VariantFilter(table, query);
+  const { matches, facets } = filterProducts(table, query, variants, hits);
+
+  const order = orderOf(table, variants, sort);
+  const leaders = new Leaders(limit + 1);
+  const consider = (slot: number, hit?: Hit) => {
+    const seq = cells[(starts[slot] ?? 0) + SEQ] ?? 0;
+    if (sortKey(order.atBest(slot, hit), seq) >= leaders.worst) return;
+    const key = sortKey(order.rank(slot, hit), seq);
+    if (key > cursor && key < leaders.worst) leaders.add(key, slot, hit);
+  };
+  // Backwards, since later slots are newer and so fill the page at once.
+  if (!hits) forEachSlot(matches, consider);
+  for (const hit of hits?.toReversed() ?? [])
+    if (hasSlot(matches, hit.slot)) consider(hit.slot, hit);
 
   const page = leaders.entries.slice(0, limit);
   return {
-    items: page.flatMap(({ slot, position }) => products[slot]?.card(position) ?? []),
-    total,
+    items: page
+      .map(({ slot, hit }) => products[slot]?.card(variants.cardVariant(slot, hit?.variants)))
+      .filter((card) => card !== undefined),
+    total: countShared(matches, matches),
     nextCursor: leaders.entries.length > limit ? String(page.at(-1)?.key) : undefined,
-    facets: filter.facets(),
+    facets,
   };
 }

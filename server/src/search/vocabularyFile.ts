@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { CommandRefusal } from '../refusal';
 import builtIn from './vocabulary.json';
 
-const SHOP_FILE = 'search-vocabulary.json';
+export const SHOP_VOCABULARY_FILE = 'search-vocabulary.json';
 
 const list = z
   .string()
@@ -46,7 +46,7 @@ function readShopFile(path: string, base: VocabularyFile): VocabularyFile {
 /** The built-in vocabulary, then the shop's additions if its data folder has any. */
 export function readVocabularyFiles(dataDir?: string): VocabularyFile[] {
   const base = vocabularyFile.parse(builtIn);
-  const path = dataDir && join(dataDir, SHOP_FILE);
+  const path = dataDir && join(dataDir, SHOP_VOCABULARY_FILE);
   if (!path || !existsSync(path)) return [base];
   try {
     return [base, readShopFile(path, base)];

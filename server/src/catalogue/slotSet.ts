@@ -1,0 +1,63 @@
+/** A set of product slots, one bit each, so that sets are met and counted 32 products at a time. */
+export type SlotSet = Int32Array;
+
+export const wordsFor = (slots: number) => (slots + 31) >> 5;
+
+export function addSlot(set: SlotSet, slot: number): void {
+  set[slot >> 5] = (set[slot >> 5] ?? 0) | (1 << slot);
+}
+
+export function removeSlot(set: SlotSet, slot: number): void {
+  set[slot >> 5] = (set[slot >> 5] ?? 0) & ~(1 << slot);
+}
+
+export const hasSlot = (set: SlotSet, slot: number) => ((set[slot >> 5] ?? 0) & (1 << slot)) !== 0;
+
+export function addAll(set: SlotSet, other: SlotSet): void {
+  for (let at = 0; at < set.length; at++) set[at] = (set[at] ?? 0) | (other[at] ?? 0);
+}
+
+export function keepShared(set: SlotSet, other: SlotSet): void {
+  for (let at = 0; at < set.length; at++) set[at] = (set[at] ?? 0) & (other[at] ?? 0);
+}
+
+export function countShared(set: SlotSet, other: SlotSet): number {
+  let count = 0;
+  for (let at = 0; at < set.length; at++) {
+    // The bits of a word are summed in pairs, then in fours, then across its bytes.
+    let bits = (set[at] ?? 0) & (other[at] ?? 0);
+    bits -= (bits >>> 1) & 0x55555555;
+    bits = (bits & 0x33333333) + ((bits >>> 2) & 0x33333333);
+    count += Math.imul((bits + (bits >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+  }
+  return count;
+}
+
+/** From the highest slot down. */
+export function forEachSlot(set: SlotSet, visit: (slot: number) => void): void {
+  for (let at = set.length - 1; at >= 0; at--) {
+    for (let bits = set[at] ?? 0; bits !== 0;) {
+      const highest = 31 - Math.clz32(bits);
+      bits ^= 1 << highest;
+      visit((at << 5) + highest);
+    }
+  }
+}
+
+/** Lends empty sets for the length of one request: allocating one costs more than filling it. */
+export class SlotSetPool {
+  private sets: SlotSet[] = [];
+  private lent = 0;
+  private words = 0;
+
+  /** Takes back every set. */
+  reset(words: number): void {
+    if (words !== this.words) this.sets = [];
+    this.words = words;
+    this.lent = 0;
+  }
+
+  empty(): SlotSet {
+    return (this.sets[this.lent++] ??= new Int32Array(this.words)).fill(0);
+  }
+}

@@ -1,0 +1,93 @@
+import type { ListingQuery } from '@showroom/domain/api/catalogue';
+import { LIMITS } from '@showroom/domain/limits';
+import * as layout from './filterTable';
+import { addSlot, forEachSlot, type SlotSet } from './slotSet';
+
+const { COLOUR, FIRST_VARIANT, LENGTH, PRICE, STOCK, VARIANT_CELLS, VARIANT_COUNT, WIDTH } = layout;
+
+const SOLD_OUT = LIMITS.priceCents + 1;
+const NOT_ASKED_FOR = 2 * SOLD_OUT;
+const UNBOUNDED = 2 ** 30 - 1;
+
+/** A card shows the variant of the lowest rank: the cheapest, and one in stock if there is any. */
+export const rankOf = (priceCents: number, stock: number) =>
+  stock > 0 ? priceCents : priceCents + SOLD_OUT;
+
+/** The filters that one and the same variant must pass: stock, price, size and colour. */
+export class VariantFilter {
+  /** Whether any filter but colour is set. */
+  readonly isBounded: boolean;
+  private readonly bounds;
+  private readonly colours?: (number | undefined)[];
+
+  constructor(
+    private readonly table: layout.FilterTable,
+    query: ListingQuery,
+  ) {
+    const least = (bound = 0) => Math.min(bound, UNBOUNDED);
+    const most = (bound = UNBOUNDED) => least(bound);
+    this.bounds = {
+      minStock: query.inStock ? 1 : 0,
+      minPrice: least(query.minPriceCents),
+      minWidth: least(query.minWidthCm),
+      minLength: least(query.minLengthCm),
+      maxPrice: most(query.maxPriceCents),
+      maxWidth: most(query.maxWidthCm),
+      maxLength: most(query.maxLengthCm),
+    };
+    const { maxPrice, maxWidth, maxLength, ...lower } = this.bounds;
+    this.isBounded =
+      Math.min(maxPrice, maxWidth, maxLength) < UNBOUNDED || Object.values(lower).some(Boolean);
+    this.colours = query.colour?.map((colour) => table.facets.colour.get(colour)?.number);
+  }
+
+  /** Adds each product to the set of every colour in which it has a variant within the bounds. */
+  sortByColour(products: SlotSet, byColour: SlotSet[]): void {
+    const { cells, starts } = this.table;
+    forEachSlot(products, (slot) => {
+      const start = starts[slot] ?? 0;
+      const end = start + FIRST_VARIANT + VARIANT_CELLS * (cells[start + VARIANT_COUNT] ?? 0);
+      for (let at = start + FIRST_VARIANT; at < end; at += VARIANT_CELLS) {
+        const set = byColour[cells[at + COLOUR] ?? 0];
+        if (set && this.isWithinBounds(at)) addSlot(set, slot);
+      }
+    });
+  }
+
+  /** The position of the variant on a matching product's card. Those a search asked for go first. */
+  cardVariant(slot: number, askedFor?: number[]): number {
+    const { cells, starts } = this.table;
+    const start = starts[slot] ?? 0;
+    let best = 0;
+    let bestRank = UNBOUNDED;
+    for (let position = 0; position < (cells[start + VARIANT_COUNT] ?? 0); position++) {
+      const at = start + FIRST_VARIANT + position * VARIANT_CELLS;
+      if (!this.isWithinBounds(at) || this.colours?.includes(cells[at + COLOUR]) === false)
+        continue;
+      let rank = rankOf(cells[at + PRICE] ?? 0, cells[at + STOCK] ?? 0);
+      if (askedFor && !askedFor.includes(position)) rank += NOT_ASKED_FOR;
+      if (rank >= bestRank) continue;
+      best = position;
+      bestRank = rank;
+    }
+    return best;
+  }
+
+  private isWithinBounds(at: number): boolean {
+    const { bounds } = this;
+    const { cells } = this.table;
+    const price = cells[at + PRICE] ?? 0;
+    const width = cells[at + WIDTH] ?? 0;
+    const length = cells[at + LENGTH] ?? 0;
+    // Any bound that is broken gives a negative margin, whose sign survives the "or".
+    const margins =
+      ((cells[at + STOCK] ?? 0) - bounds.minStock) |
+      (price - bounds.minPrice) |
+      (bounds.maxPrice - price) |
+      (width - bounds.minWidth) |
+      (bounds.maxWidth - width) |
+      (length - bounds.minLength) |
+      (bounds.maxLength - length);
+    return margins >= 0;
+  }
+}
