@@ -75,7 +75,11 @@ export function CheckoutForm({ offered, placing }: { offered: Offered; placing: 
     <>
       {short && <Notice tone="error" text={t('refused.quantity')} />}
       {!short &&
-        (quote.error ? <InlineError error={quote.error} /> : <Refusal placing={placing} />)}
+        (quote.error ? (
+          <InlineError error={quote.error} />
+        ) : (
+          <Refusal placing={placing} totalCents={totals?.totalCents} />
+        ))}
       <Button
         label={
           totals && !feeUnknown && !repricing

@@ -11,8 +11,14 @@ import { useUser } from '@/stores/session';
 import { requireSignIn } from '@/stores/signInRequest';
 import { money } from '@/utils/format';
 
+interface Props {
+  placing: Placing;
+  /** As the screen shows it now. */
+  totalCents: number | undefined;
+}
+
 /** Why the shop did not take the order, and the way forward. */
-export function Refusal({ placing: { error, variables } }: { placing: Placing }) {
+export function Refusal({ placing: { error, variables }, totalCents }: Props) {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation<Navigation>();
   const isGuest = !useUser();
@@ -25,6 +31,8 @@ export function Refusal({ placing: { error, variables } }: { placing: Placing })
     case 'price_changed': {
       const before = variables.totals.totalCents;
       const now = error.details.totalCents ?? before;
+      // The buyer has since changed the order, and this would name a total that is gone.
+      if (now !== totalCents) return null;
       return warn(t('refused.price', { before: money(before), now: money(now) }));
     }
     case 'quantity_unavailable':

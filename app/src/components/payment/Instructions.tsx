@@ -7,6 +7,7 @@ import { CopyRow } from '@/components/ui/CopyRow';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { money } from '@/utils/format';
+import { isolate } from '@/utils/ltr';
 
 import { MethodSwitch } from './MethodSwitch';
 import { QrCode } from './QrCode';
@@ -33,13 +34,21 @@ export function Instructions({ order }: { order: Order }) {
           <MethodSwitch order={order} />
           <Divider />
           <CopyRow label={t('accountNumber')} value={accountNumber} testID="account-number" />
-          <CopyRow label={t('holder')} value={holder} words testID="account-holder" />
+          <CopyRow
+            label={t('holder')}
+            value={isolate(holder)}
+            copyValue={holder}
+            words
+            testID="account-holder"
+          />
           <CopyRow label={t('note')} value={order.number} testID="order-number" />
         </Card>
       </Step>
       <Step number={2} title={t('transferStep')}>
         <AppText>{t('transferText', { amount: money(order.dueCents), method })}</AppText>
-        {!!instructions && <Notice text={instructions} testID="method-instructions" />}
+        {!!instructions && (
+          <Notice text={instructions.replace(/.+/g, isolate)} testID="method-instructions" />
+        )}
         {!!qrImageKey && (
           <QrCode imageKey={qrImageKey} methodName={method} fileName={order.number} />
         )}

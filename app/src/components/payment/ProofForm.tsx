@@ -13,14 +13,20 @@ import { FormField } from '@/components/ui/FormField';
 import { Stack } from '@/components/ui/Stack';
 import { failedWith } from '@/services/api';
 import { useOrderAction } from '@/services/orders';
+import { photosOf } from '@/stores/photoDrafts';
 import { changeProofDraft, proofDraftOf } from '@/stores/proofDrafts';
 
 const refusedFields = (error: unknown) =>
   (failedWith(error, 'invalid') && error.details.fields) || {};
 
+const receiptDraftOf = (orderId: string) => `receipt:${orderId}`;
+
+export const hasStartedProof = (orderId: string) =>
+  !!proofDraftOf(orderId).reference || photosOf(receiptDraftOf(orderId)).length > 0;
+
 export function ProofForm({ orderId }: { orderId: string }) {
   const { t } = useTranslation('payment');
-  const photos = usePhotos(`receipt:${orderId}`, { orderId });
+  const photos = usePhotos(receiptDraftOf(orderId), { orderId });
   const send = useOrderAction<ProofInput>(orderId, `/orders/${orderId}/proof`);
   const { reference = '', senderName = '' } = proofDraftOf(orderId);
   const { control, handleSubmit, setValue, setError, clearErrors } = useForm({

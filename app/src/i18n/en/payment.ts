@@ -21,7 +21,7 @@ export default {
   chooseMethod: 'Choose another method',
   holder: 'Account holder',
   accountNumber: 'Account number',
-  note: 'Order number, for the transfer note',
+  note: 'Order number (transfer note)',
   transferText: 'Transfer exactly {{amount}} through {{method}}, then come back here.',
   qr: 'QR code of the {{method}} account',
   qrHint: 'Scan it from another phone, or save it and open it in your payment app.',

@@ -1,11 +1,13 @@
 import type { Order } from '@showroom/domain/api/orders';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { AmountDue } from '@/components/payment/AmountDue';
 import { Instructions } from '@/components/payment/Instructions';
 import { Outcome } from '@/components/payment/Outcome';
 import { PaymentNews, Rejection } from '@/components/payment/PaymentNews';
-import { ProofForm } from '@/components/payment/ProofForm';
+import { hasStartedProof, ProofForm } from '@/components/payment/ProofForm';
 import { type PaymentStage, stageOf } from '@/components/payment/stage';
 import { Step } from '@/components/payment/Step';
 import { Button } from '@/components/ui/Button';
@@ -62,6 +64,12 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
   const stage = query.data && stageOf(query.data, deadlinePassed);
   const hasForm = stage === 'pay' || stage === 'late';
 
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (stage === 'pay' && hasStartedProof(orderId))
+      scroll.current?.scrollToEnd({ animated: false });
+  }, [stage, orderId]);
+
   const orderButton = (
     <Button
       variant={hasForm ? 'link' : 'primary'}
@@ -78,6 +86,7 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
       title={t(stage === 'late' ? 'lateTitle' : 'title')}
       actions={stage === 'pay' && orderButton}
       footer={stage && !hasForm && orderButton}
+      scrollRef={scroll}
       onRefresh={query.refetch}
       testID="payment-screen"
     >
