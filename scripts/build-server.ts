@@ -1,3 +1,5 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import { PGlite } from '@electric-sql/pglite';
 import { build } from 'esbuild';
 import root from '../package.json' with { type: 'json' };
 
@@ -14,7 +16,16 @@ await build({
   external: Object.keys(root.dependencies),
   // Bundled CommonJS packages still call require() for Node's own modules.
   banner: {
-    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url); const __filename = import.meta.filename;",
   },
   logLevel: 'warning',
 });
+
+// Making an empty PGlite takes 3 seconds and 800 MB, so it is made here and copied at first start.
+const EMPTY_DATABASE = 'dist/server/empty-database.tgz';
+if (!existsSync(EMPTY_DATABASE)) {
+  const client = await PGlite.create({ initDbStartParams: ['-c', 'shared_buffers=16MB'] });
+  const dump = await client.dumpDataDir('gzip');
+  await client.close();
+  writeFileSync(EMPTY_DATABASE, Buffer.from(await dump.arrayBuffer()));
+}
