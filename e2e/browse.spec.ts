@@ -71,6 +71,11 @@ test('rugs filter by origin and pile, stay filtered on a reload, and clear', asy
   await button(page, 'مسح التصفية').click();
   await expect.poll(listed(page)).toHaveLength(10);
   await expect(page).toHaveURL(/\/products\?department=rugs$/);
+
+  // As narrow as a phone zoomed to 200%: one card fills the row.
+  await page.setViewportSize({ width: 195, height: 422 });
+  const card = shown(page, 'product-grid').getByRole('link').first();
+  await expect.poll(async () => (await card.boundingBox())?.width).toBe(163);
 });
 
 test('one variant must match every filter, and the card shows that variant', async ({

@@ -1,4 +1,5 @@
 import type { Card } from '@showroom/domain/api/catalogue';
+import chunk from 'lodash/chunk';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { ProductCard } from '@/components/catalogue/ProductCard';
 import { pageContent } from '@/components/ui/Screen';
@@ -10,20 +11,27 @@ const FIRST_ROWS = 4;
 /** Screens of cards kept mounted, which bounds memory however long the list grows. */
 const WINDOW = 7;
 
-export function ProductGrid(props: Omit<FlatListProps<Card>, 'renderItem'>) {
+interface Props extends Omit<FlatListProps<Card[]>, 'data' | 'renderItem'> {
+  cards: Card[];
+}
+
+export function ProductGrid({ cards, ...props }: Props) {
   const { columns, width } = useProductGrid();
   return (
     <FlatList
-      // A list cannot change its number of columns while mounted.
-      key={columns}
       {...props}
-      numColumns={columns}
-      keyExtractor={(card) => card.id}
-      renderItem={({ item }) => <ProductCard card={item} width={width} />}
+      data={chunk(cards, columns)}
+      keyExtractor={(row) => row.map((card) => card.id).join()}
+      renderItem={({ item: row }) => (
+        <Row style={styles.row}>
+          {row.map((card) => (
+            <ProductCard key={card.id} card={card} width={width} />
+          ))}
+        </Row>
+      )}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={FIRST_ROWS}
       windowSize={WINDOW}
-      columnWrapperStyle={styles.row}
       contentContainerStyle={styles.content}
       testID="product-grid"
     />
@@ -48,5 +56,5 @@ export function ProductGridSkeleton() {
 const styles = StyleSheet.create({
   // Rows carry their own spacing: a list cannot measure a gap between its cells.
   content: { ...pageContent, gap: 0 },
-  row: { gap: GRID_GAP, paddingBottom: GRID_GAP },
+  row: { alignItems: 'stretch', gap: GRID_GAP, paddingBottom: GRID_GAP },
 });

@@ -48,7 +48,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
             key={JSON.stringify(filters)}
             {...refresh}
             {...endlessProps(query)}
-            data={cards}
+            cards={cards}
             ListEmptyComponent={
               <EmptyState
                 icon={SearchX}
