@@ -37,6 +37,7 @@ export const SHEET_PROBLEMS = [
   'notAPile',
   'tooManyItems',
   'dateCell',
+  'roundedCode',
   'brokenFormula',
   // A row beside the others, or beside the catalogue
   'disagrees',

@@ -34,6 +34,8 @@ const FORMULA = /^'*[=+\-@＝＋－＠]/;
 
 export const guardFormula = (text: string) => (FORMULA.test(text) ? `'${text}` : text);
 
+const DIRECTION_MARKS = /[\p{Bidi_Control}\u200b]/gu;
+
 function textOf(cell: string | number): string {
   const text = String(cell).trim().replace(/\r\n?/g, '\n');
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
@@ -51,6 +53,18 @@ export const text =
   (rule: ZodType<string>): Reader<string> =>
   (cell) =>
     obeying(rule, textOf(cell));
+
+/** A pasted name carries odd spaces and direction marks, which would make one colour two. */
+export const singleLine =
+  (rule: ZodType<string>): Reader<string> =>
+  (cell) =>
+    obeying(rule, textOf(cell).replace(DIRECTION_MARKS, '').replace(/\s+/g, ' '));
+
+/** A spreadsheet saves a long barcode as `6.21123E+12`, with its last digits lost. */
+export const unrounded =
+  (read: Reader<string>): Reader<string> =>
+  (cell) =>
+    /^\d(?:[.,]\d+)?E\+\d+$/i.test(String(cell)) ? new Fault('roundedCode') : read(cell);
 
 /** Codes match whatever their case or digits. */
 export const comparableCode = (code: string) => cleanDigits(code).toUpperCase();

@@ -3,7 +3,17 @@ import { variantInput } from '@showroom/domain/api/manage-catalogue';
 import { DEPARTMENTS, PILES, type Department, type Pile } from '@showroom/domain/labels';
 import { LIMITS } from '@showroom/domain/limits';
 import { plainAmount } from '@showroom/domain/money';
-import { amount, list, LIST_MARK, oneOf, text, whole, type Reader } from './cells';
+import {
+  amount,
+  list,
+  LIST_MARK,
+  oneOf,
+  singleLine,
+  text,
+  unrounded,
+  whole,
+  type Reader,
+} from './cells';
 
 export interface ProductCells {
   code: string;
@@ -46,7 +56,8 @@ export interface Column<Value> {
   blank?: Value;
 }
 
-const name = text(field.name);
+const name = singleLine(field.name);
+const code = unrounded(name);
 const prose = text(field.text());
 const centimetres = whole(variantInput.shape.widthCm, /(?:cm|سم)\s*$/i);
 const dollars = amount(field.priceCents);
@@ -54,7 +65,7 @@ const pictures = list(LIMITS.variantPhotos);
 
 /** The sheet's columns, in the order of an export. */
 export const COLUMNS: { [Name in Field]: Column<Cells[Name]> } = {
-  code: { header: 'product_code', of: 'product', read: name },
+  code: { header: 'product_code', of: 'product', read: code },
   department: { header: 'department', of: 'product', read: oneOf(DEPARTMENTS, 'notADepartment') },
   collection: { header: 'collection', of: 'product', read: name, blank: null },
   category: { header: 'category', of: 'product', read: name },
@@ -65,7 +76,7 @@ export const COLUMNS: { [Name in Field]: Column<Cells[Name]> } = {
   origin: { header: 'rug_origin', of: 'product', read: name, blank: null },
   weave: { header: 'rug_weave', of: 'product', read: name, blank: null },
   pile: { header: 'rug_pile', of: 'product', read: oneOf(PILES, 'notAPile'), blank: null },
-  sku: { header: 'sku', of: 'variant', read: name },
+  sku: { header: 'sku', of: 'variant', read: code },
   colour: { header: 'colour', of: 'variant', read: name },
   sizeLabel: { header: 'size_label', of: 'variant', read: name },
   widthCm: { header: 'width_cm', of: 'variant', read: centimetres },

@@ -21,7 +21,7 @@ const unwatched: Progress = () => undefined;
 /** All of the sheet or, by throwing, none of it. */
 export async function saveSheet(tx: Sql, sheet: Sheet, pictures: Pictures, options: LoadOptions) {
   const { setStock = false, progress = unwatched } = options;
-  await lockNames(tx, 'catalogue sheet');
+  lockNames(tx, 'catalogue sheet');
   const plan = await Plan.make(tx, sheet, pictures, setStock, stretch(progress, 0.5, 0.6));
   await options.pictures.keep(tx);
   await writePlan(tx, plan, stretch(progress, 0.6, 0.95));

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SHEET_LIMITS, type SheetSummary } from '@showroom/domain/api/sheet';
 import { variants } from '../catalogue/tables';
 import { isAnyOf, type Sql } from '../database';
-import { comparableCode, Fault, LIST_MARK } from './cells';
+import { comparableCode, Fault, guardFormula, LIST_MARK } from './cells';
 import { COLUMNS, spelled, type Cells, type Field } from './columns';
 import { inParts, stretch, type Progress } from './pace';
 import type { Picture, Pictures } from './pictures';
@@ -171,10 +171,12 @@ export class Plan {
 
   private differences(code: string, stored: Partial<Cells>, cells: Partial<Cells>): Field[] {
     return (Object.keys(cells) as Field[]).filter((name) => {
-      const from = spelled(name, stored[name]).replace(/\r\n?/g, '\n');
+      const from = spelled(name, stored[name]);
       const to = spelled(name, cells[name]);
-      if (from !== to) this.note(code, name, from, to);
-      return from !== to;
+      // Reading tidies text, so a stored value that reads as this one is no change.
+      if (from === to || COLUMNS[name].read(guardFormula(from)) === to) return false;
+      this.note(code, name, from, to);
+      return true;
     });
   }
 

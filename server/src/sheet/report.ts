@@ -30,6 +30,8 @@ const WORDING: Record<SheetProblemKind, string> = {
   notAPile: 'is not low, medium or high',
   tooManyItems: `lists more than ${LIMITS.variantPhotos} items`,
   dateCell: 'the spreadsheet turned this cell into a date; format it as text and type it again',
+  roundedCode:
+    'is a code that the spreadsheet rounded; format the column as text and type it again',
   brokenFormula: 'the formula has no result; mend it, recalculate and save',
   disagrees: 'differs from the same product in row {other}',
   repeatedSku: 'is also in row {other}',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { labelOf } from '@showroom/domain/labels';
-import { asc } from 'drizzle-orm';
+import { asc, sql } from 'drizzle-orm';
 import { moveLockedStock } from '../catalogue/stock';
 import { collections, products, related, variants } from '../catalogue/tables';
 import { nowDate } from '../clock';
@@ -82,6 +82,14 @@ async function changeVariants(tx: Sql, plan: Plan, batch: Plan['changedVariants'
   );
 }
 
+const MANY_ROWS = 1000;
+
+/** Until it hears that the tables have grown, the planner scans them whole for every row. */
+async function noteGrowth(tx: Sql, added: unknown[]): Promise<void> {
+  if (added.length < MANY_ROWS) return;
+  await tx.execute(sql`analyze products (id, code), variants (id, product_id, sku), related`);
+}
+
 export async function writePlan(tx: Sql, plan: Plan, progress: Progress): Promise<void> {
   const { newProducts, changedProducts, relinked, newVariants, changedVariants } = plan;
   const steps = [newProducts, changedProducts, relinked, newVariants, changedVariants];
@@ -112,9 +120,11 @@ export async function writePlan(tx: Sql, plan: Plan, progress: Progress): Promis
   });
 
   await inBatches(newProducts, (batch) => insertAll(tx, products, batch.map(newProduct)));
+  await noteGrowth(tx, newProducts);
   await inBatches(changedProducts, (batch) => patchAll(tx, products, batch.map(productPatch)));
   await inBatches(relinked, (batch) => relink(tx, plan, batch));
   await inBatches(newVariants, (batch) => insertAll(tx, variants, batch.map(newVariant)));
+  await noteGrowth(tx, newVariants);
   // Orders wait for these rows, so they come last, and in the order in which orders lock them.
   const inIdOrder = changedVariants.toSorted((a, b) => (a.id < b.id ? -1 : 1));
   await inBatches(inIdOrder, (batch) => changeVariants(tx, plan, batch));

@@ -25,7 +25,7 @@ export function VariantRow({ variant, onPress }: { variant: StaffVariant; onPres
     <ListRow
       leading={<Picture imageKey={imageKeys[0] ?? roomImageKeys[0]} {...THUMBNAIL} />}
       title={optionsText(variant)}
-      detail={`${money(priceCents)} · ${ltr(sku)}`}
+      detail={`${money(priceCents)}\n${ltr(sku)}`}
       trailing={archived ? <Badge tone="quiet" label={t('archived')} /> : stockBadge}
       onPress={onPress}
       testID={`variant-${sku}`}

@@ -51,7 +51,8 @@ export const flashSaleForm = z
   .transform(({ salePriceCents, startsNow, startDay, startsAt, endDay, endsAt }) => ({
     salePriceCents,
     startsAt: startsNow ? undefined : damascusTime(startDay, startsAt),
-    endsAt: damascusTime(endDay, endsAt),
+    // Midnight on the last day is the end of that day.
+    endsAt: damascusTime(endDay, endsAt === '00:00' ? '24:00' : endsAt),
   }));
 
 export const governorateForm = z.object({

@@ -130,13 +130,14 @@ export default {
       'Buyers who still have to pay will be told. The old QR is removed unless you add a new one.',
   },
   line: {
+    screen: 'Shop settings',
     title: 'Management line',
     hint: 'The number that buyers call with one tap.',
     add: 'Add the number',
     phone: 'Phone number',
   },
   cashbook: {
-    title: 'The day’s money',
+    title: 'Cashbook',
     hint: 'Approved transfers and sent refunds show here, to check against the statements.',
     empty: 'No money moved on this day',
     in: 'In',
@@ -198,6 +199,7 @@ export default {
       notAPile: 'Write low, medium or high.',
       tooManyItems: 'A cell lists at most {{items}}.',
       dateCell: 'The cell became a date. Format it as text and type it again.',
+      roundedCode: 'The code was rounded as a number. Format the column as text and type it again.',
       brokenFormula: 'The formula has no result. Mend it and save.',
       disagrees: 'It differs from the same product in row {{other}}.',
       repeatedSku: 'This SKU is also in row {{other}}.',

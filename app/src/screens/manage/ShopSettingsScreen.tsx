@@ -6,7 +6,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/manage/FormSheet';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { ListRow } from '@/components/ui/ListRow';
@@ -32,6 +31,7 @@ function LineSheet({ phone, onClose }: { phone: string; onClose: () => void }) {
         control={form.control}
         name="managementPhone"
         label={t('line.phone')}
+        hint={t('line.hint')}
         ltr
         inputMode="tel"
       />
@@ -44,14 +44,14 @@ export function ShopSettingsScreen() {
   const query = useShop();
   const [editing, setEditing] = useState(false);
   return (
-    <Screen title={t('line.title')}>
-      <AppText color="quiet">{t('line.hint')}</AppText>
+    <Screen title={t('line.screen')}>
       <QueryView query={query}>
         {({ managementPhone: phone }) => (
           <Card>
             <ListRow
               icon={Phone}
-              title={phone ? phoneText(phone) : t('line.add')}
+              title={t('line.title')}
+              detail={phone ? phoneText(phone) : t('line.add')}
               onPress={() => setEditing(true)}
             />
             {editing && <LineSheet phone={phone ?? ''} onClose={() => setEditing(false)} />}

@@ -7,6 +7,7 @@ import {
 } from '@showroom/domain/api/sheet';
 import { MINUTE } from '@showroom/domain/time';
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import attempt from 'lodash/attempt';
 
 import { api, ApiFailure } from '../api';
 import { formPart } from '../photos/files';
@@ -37,9 +38,9 @@ export function pairPictures(names: string[], files: ChosenFile[]) {
 }
 
 /** The last line that has arrived whole. */
-export function lastLine(text: string): SheetLine | undefined {
-  const line = text.split('\n').at(-2);
-  return line ? (JSON.parse(line) as SheetLine) : undefined;
+function lastLine(text: string): SheetLine | undefined {
+  const line: SheetLine | Error = attempt(JSON.parse, text.split('\n').at(-2));
+  return line instanceof Error ? undefined : line;
 }
 
 const PATIENCE = 10 * MINUTE;
@@ -54,8 +55,10 @@ export async function sendSheet(
   const form = new FormData();
   form.append('options', JSON.stringify(options));
   form.append('file', await formPart(file.uri, 'application/octet-stream'), 'sheet');
-  const answer = await api.post<string>(`/staff/sheet/${action}`, form, {
+  const line = await api.post<SheetLine>(`/staff/sheet/${action}`, form, {
     timeout: PATIENCE,
+    // A refusal before the work begins is one line of JSON, with no line break.
+    transformResponse: (text) => lastLine(`${text}`.replace(/\n?$/, '\n')),
     headers: { 'Content-Type': 'multipart/form-data' },
     onUploadProgress: ({ progress = 0 }) => onProgress(progress * UPLOAD_SHARE),
     onDownloadProgress: ({ event }) => {
@@ -64,8 +67,7 @@ export async function sendSheet(
       if (line && 'progress' in line) onProgress(UPLOAD_SHARE + line.progress * (1 - UPLOAD_SHARE));
     },
   });
-  const line = lastLine(answer);
-  if (!line || 'progress' in line) throw new ApiFailure('offline');
+  if ('progress' in line) throw new ApiFailure('offline');
   if ('error' in line) throw new ApiFailure(line.error.code, line.error.details);
   return line;
 }
