@@ -34,32 +34,3 @@ export class ChangeFeed {
     );
   }
 }
-
-const gathering = new WeakMap<object, Map<Topic, Set<string>>>();
-
-/** Listeners hear of it if the transaction commits, and before its caller carries on. */
-export function announce(tx: object, topic: Topic, ids: Iterable<string> = []): void {
-  const topics = gathering.get(tx);
-  if (!topics) throw new Error('Changes are announced inside a transaction');
-  const named = topics.get(topic) ?? new Set();
-  for (const id of ids) named.add(id);
-  topics.set(topic, named);
-}
-
-const MOST_NAMED = 3000;
-
-export async function gatherChanges<Tx extends object, Result>(
-  tx: Tx,
-  work: (tx: Tx) => Promise<Result>,
-): Promise<{ result: Result; changes: Changes }> {
-  const topics = new Map<Topic, Set<string>>();
-  gathering.set(tx, topics);
-  try {
-    const result = await work(tx);
-    const changes: Changes = {};
-    for (const [topic, ids] of topics) changes[topic] = ids.size > MOST_NAMED ? 'all' : [...ids];
-    return { result, changes };
-  } finally {
-    gathering.delete(tx);
-  }
-}

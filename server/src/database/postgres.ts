@@ -5,11 +5,12 @@ import pg from 'pg';
 import { logFailure } from '../log';
 import { shippedPath } from '../paths';
 import { CommandRefusal } from '../refusal';
-import { ChangeFeed, gatherChanges } from './changes';
+import { ChangeFeed } from './changes';
 import type { Database, Sql } from './database';
 import { DatabaseDown, DEADLOCK, sqlState } from './failures';
 import { ChangeRelay } from './relay';
 import { drizzleOptions } from './schema';
+import { runWork, sendAhead } from './transaction';
 
 const DEADLOCK_TRIES = 3;
 
@@ -18,6 +19,17 @@ const ignore = () => undefined;
 
 function down(cause: unknown): never {
   throw sqlState(cause) ? cause : new DatabaseDown('The database cannot be reached', { cause });
+}
+
+/** Statements sent in one turn of the event loop leave in one write, the dearest part of each. */
+function batchWrites(client: pg.Client): void {
+  const { stream } = client.connection;
+  const send = client.query.bind(client) as (...statement: unknown[]) => never;
+  client.query = (...statement: unknown[]) => {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return send(...statement);
+  };
 }
 
 async function migrateOnce(connection: pg.ClientConfig): Promise<void> {
@@ -46,8 +58,8 @@ export async function openPostgres(url: string): Promise<Database> {
   };
   await migrateOnce(connection);
 
-  const pool = new pg.Pool({ ...connection, idleTimeoutMillis: 60 * SECOND });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pool = new pg.Pool({ ...connection, idleTimeoutMillis: 60 * SECOND, pipeline: true });
+  pool.on('error', ignore).on('connect', (client) => batchWrites(client.on('error', ignore)));
   const feed = new ChangeFeed(logFailure);
   const relay = new ChangeRelay(connection, feed);
   await relay.listen();
@@ -61,8 +73,10 @@ export async function openPostgres(url: string): Promise<Database> {
     handles.set(client, tx);
     let broken = false;
     try {
-      await client.query('begin').catch(down);
-      const outcome = await gatherChanges(tx, work);
+      const outcome = await runWork(tx, async () => {
+        sendAhead(tx, client.query('begin').catch(down));
+        return work(tx);
+      });
       await client.query(`${relay.statementsFor(outcome.changes)}commit`).catch(down);
       return outcome;
     } catch (error) {

@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
 import { asc, desc, gt, lt, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Sql } from './database';
+import { sendAhead } from './transaction';
 
 /**
  * Builds and prepares a statement once for each connection. Building costs drizzle more than
@@ -41,9 +42,9 @@ const takeLocks = prepared('take_locks', (db) =>
     .from(sql`unnest(${sql.placeholder('names')}::text[]) as name`),
 );
 
-/** Makes transactions that name the same thing take turns, on every server. */
-export async function lockNames(tx: Sql, ...names: string[]): Promise<void> {
-  await takeLocks(tx).execute({ names: names.toSorted() });
+/** From their next statement on, transactions that name the same thing take turns. */
+export function lockNames(tx: Sql, ...names: string[]): void {
+  sendAhead(tx, takeLocks(tx).execute({ names: names.toSorted() }));
 }
 
 /** The parts of a query that pages along a `sequence()` column. */

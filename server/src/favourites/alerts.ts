@@ -31,15 +31,15 @@ async function savedAmong(tx: Sql, variantIds: readonly string[]): Promise<Varia
   );
 }
 
-async function alert(
+function alert(
   tx: Sql,
   kind: 'price_drop' | 'back_in_stock',
   { variantId, productId, name, nameEn, unitPriceCents }: VariantForSale,
   readers: { userId: string }[],
-): Promise<void> {
+): void {
   const facts = { variantId, productId, nameAr: name, nameEn, amountCents: unitPriceCents };
   for (const { userId } of readers) {
-    await notify(tx, { kind, userId, orderId: null, facts, at: nowDate() });
+    notify(tx, { kind, userId, orderId: null, facts, at: nowDate() });
   }
 }
 
@@ -59,7 +59,7 @@ export async function alertPriceDrops(tx: Sql, variantIds: readonly string[]): P
         ),
       )
       .returning();
-    await alert(
+    alert(
       tx,
       'price_drop',
       variant,
@@ -74,6 +74,6 @@ export async function alertBackInStock(tx: Sql, variantIds: readonly string[]): 
       .select({ userId: favourites.userId })
       .from(favourites)
       .where(and(eq(favourites.variantId, variant.variantId), eq(favourites.alertStock, true)));
-    await alert(tx, 'back_in_stock', variant, waiting);
+    alert(tx, 'back_in_stock', variant, waiting);
   }
 }

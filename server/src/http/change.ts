@@ -3,7 +3,7 @@ import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { accountOf } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
-import { lockNames, placeholders, prepared, type Sql } from '../database';
+import { lockNames, placeholders, prepared, sendAhead, type Sql } from '../database';
 import { invalid, Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
 import type { Storage } from '../shop';
@@ -68,7 +68,7 @@ export function change<Answer>(
   const { access } = request.routeOptions.config;
   return db.transaction(async (tx) => {
     if (repeat) {
-      await lockNames(tx, repeat.keyHash);
+      lockNames(tx, repeat.keyHash);
       const [first] = await firstAnswer(tx).execute(repeat);
       if (first?.requestHash === repeat.requestHash) return JSON.parse(first.answer) as Answer;
       if (first) throw new Refusal('idempotency_conflict', 'This key was used for another request');
@@ -77,7 +77,10 @@ export function change<Answer>(
     if (access === 'staff' || access === 'owner') await logStaffAction(tx, request);
     if (repeat) {
       const expiresAt = new Date(now() + KEY_LIFE);
-      await keepAnswer(tx).execute({ ...repeat, answer: JSON.stringify(answer), expiresAt });
+      sendAhead(
+        tx,
+        keepAnswer(tx).execute({ ...repeat, answer: JSON.stringify(answer), expiresAt }),
+      );
     }
     return answer;
   });

@@ -1,7 +1,7 @@
 import { SECOND } from '@showroom/domain/time';
 import { and, count, eq, gt, lte, min, sql } from 'drizzle-orm';
 import { now, nowDate } from '../clock';
-import { isAnyOf, lockNames, placeholders, prepared, type Sql } from '../database';
+import { isAnyOf, lockNames, placeholders, prepared, sendAhead, type Sql } from '../database';
 import { Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
 import type { Storage } from '../shop';
@@ -49,7 +49,7 @@ async function reached(tx: Sql, limits: Limit[]) {
 
 /** Refuses if any limit is used up. Holds them until the transaction ends, so counts are exact. */
 export async function holdWithin(tx: Sql, ...limits: Limit[]): Promise<void> {
-  await lockNames(tx, ...limits.map(({ subject }) => subject));
+  lockNames(tx, ...limits.map(({ subject }) => subject));
   const usedUp = await reached(tx, limits);
   if (usedUp.length === 0) return;
   const wait = Math.max(...usedUp.map(({ freesAt }) => freesAt.getTime())) - now();
@@ -58,20 +58,20 @@ export async function holdWithin(tx: Sql, ...limits: Limit[]): Promise<void> {
   });
 }
 
-async function record(tx: Sql, limits: Limit[]): Promise<void> {
+function record(tx: Sql, limits: Limit[]): void {
   for (const { subject, window } of limits) {
-    await addAttempt(tx).execute({ subject, expiresAt: new Date(now() + window) });
+    sendAhead(tx, addAttempt(tx).execute({ subject, expiresAt: new Date(now() + window) }));
   }
 }
 
 export async function spendAttempt(tx: Sql, ...limits: Limit[]): Promise<void> {
   await holdWithin(tx, ...limits);
-  await record(tx, limits);
+  record(tx, limits);
 }
 
 /** After `holdWithin`. The failure that reaches a limit blocks for a whole window from now. */
 export async function recordFailure(tx: Sql, ...limits: Limit[]): Promise<void> {
-  await record(tx, limits);
+  record(tx, limits);
   for (const { subject, window } of await reached(tx, limits)) {
     await tx
       .update(attempts)

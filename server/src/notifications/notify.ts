@@ -1,6 +1,6 @@
 import type { Notification } from '@showroom/domain/api/notifications';
 import { sql } from 'drizzle-orm';
-import { announce, placeholders, prepared, type Sql } from '../database';
+import { announce, placeholders, prepared, sendAhead, type Sql } from '../database';
 import { notifications, type NotificationFacts } from './tables';
 
 export interface Notice {
@@ -21,8 +21,9 @@ const addNotification = prepared('add_notification', (db) =>
 );
 
 /** Written in the transaction of its cause; open apps are woken when that commits. */
-export async function notify(tx: Sql, notice: Notice): Promise<void> {
-  await addNotification(tx).execute({ ...notice, smsDueAt: notice.alsoBySms ? notice.at : null });
+export function notify(tx: Sql, notice: Notice): void {
+  const smsDueAt = notice.alsoBySms ? notice.at : null;
+  sendAhead(tx, addNotification(tx).execute({ ...notice, smsDueAt }));
   announce(
     tx,
     'inbox',

@@ -4,7 +4,7 @@ import { HOUR } from '@showroom/domain/time';
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import { lockAccount } from '../accounts/users';
 import { nowDate } from '../clock';
-import { lockNames, only, prepared, type Sql } from '../database';
+import { lockNames, only, prepared, together, type Sql } from '../database';
 import { limitOf, spendAttempt } from '../limits';
 import { Refusal } from '../refusal';
 import { orders } from './tables';
@@ -53,12 +53,13 @@ export async function admitGuest(
   tx: Sql,
   networkAddress: string,
   { contactPhone, lines }: { contactPhone: string; lines: { qty: number }[] },
-): Promise<null> {
+): Promise<void> {
   if (sum(lines, (line) => line.qty) > LIMITS.guestUnits) {
     throw new Refusal('sign_in_required', `Sign in to order more than ${LIMITS.guestUnits} units`);
   }
-  await lockNames(tx, `guest ${contactPhone}`);
-  await checkUnpaid(unpaidOfPhone(tx), contactPhone, LIMITS.unpaidGuestOrders);
-  await spendAttempt(tx, guestOrdersFrom(networkAddress));
-  return null;
+  lockNames(tx, `guest ${contactPhone}`);
+  await together(
+    checkUnpaid(unpaidOfPhone(tx), contactPhone, LIMITS.unpaidGuestOrders),
+    spendAttempt(tx, guestOrdersFrom(networkAddress)),
+  );
 }

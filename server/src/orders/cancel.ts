@@ -18,7 +18,7 @@ export async function cancelOrder(
   { note, at, restock = true }: { note?: string | null; at?: Date; restock?: boolean },
 ): Promise<void> {
   const { tx, userId } = order;
-  await takeStep(order, step, { note, at });
+  takeStep(order, step, { note, at });
   if (userId) {
     await addPoints(tx, { userId, delta: order.pointsUsed, kind: 'reversal', refId: order.id });
   }

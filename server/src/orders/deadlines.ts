@@ -38,7 +38,7 @@ async function remindOnce(order: HeldOrder): Promise<void> {
   if (order.reminded || order.status !== 'pending_payment') return;
   if (now() < order.paymentDeadline.getTime() - REMINDER_LEAD) return;
   await updateOrder(order, { reminded: true });
-  await notify(order.tx, {
+  notify(order.tx, {
     kind: 'payment_reminder',
     userId: order.userId,
     orderId: order.id,

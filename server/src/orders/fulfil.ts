@@ -13,7 +13,7 @@ export async function setStatus(
   if (status === 'cancelled') return cancelOrder(order, 'cancelled_by_staff', { note, restock });
   const step = nextFulfilmentStep(order);
   if (step !== status) throw wrongStatus(order);
-  await takeStep(order, step, { note });
+  takeStep(order, step, { note });
   if (step !== 'delivered') return;
   await updateOrder(order, { deliveredAt: order.statusAt });
   if (order.userId) await rewardPurchase(order.tx, order.userId, order);

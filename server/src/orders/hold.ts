@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { isBuyerOf } from '../accounts/viewer';
 import { now } from '../clock';
-import { prepared, type Database, type Sql } from '../database';
+import { prepared, sendAhead, type Database, type Sql } from '../database';
 import { change } from '../http';
 import type { proofs, refunds } from '../payments/tables';
 import { found } from '../refusal';
@@ -26,7 +26,7 @@ const lockOrder = prepared('lock_order', (db) =>
 
 /** Locks an order. One past its deadline is cancelled first, so the deadline is exact. */
 export async function holdOrder(tx: Sql, id: string): Promise<HeldOrder> {
-  await lockOrder(tx).execute({ id });
+  sendAhead(tx, lockOrder(tx).execute({ id }));
   const order = { ...(await readOrder(tx, id)), tx };
   if (isOverdue(order, now())) {
     // A late rejection can put an order back to waiting after its deadline.

@@ -1,4 +1,4 @@
-import { placeholders, prepared, type Sql } from '../database';
+import { placeholders, prepared, sendAhead, type Sql } from '../database';
 import { CLEAR_LETTERS, randomText } from '../secrets';
 import type { WholeOrder } from './read';
 import { orderLines, orders } from './tables';
@@ -29,6 +29,6 @@ export async function insertOrder(tx: Sql, draft: Omit<WholeOrder, 'number'>): P
   const order = { ...draft, number };
   const added = await addOrder(tx).execute(order);
   if (added.length === 0) return insertOrder(tx, draft);
-  for (const line of order.lines) await addLine(tx).execute(line);
+  for (const line of order.lines) sendAhead(tx, addLine(tx).execute(line));
   return order;
 }

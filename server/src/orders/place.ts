@@ -5,7 +5,7 @@ import type * as z from 'zod';
 import { removeFromCart } from '../cart';
 import { moveLockedStock, type Catalogue } from '../catalogue';
 import { nowDate } from '../clock';
-import type { Sql } from '../database';
+import { together, type Sql } from '../database';
 import { quantityUnavailable, Refusal } from '../refusal';
 import { addPoints } from '../rewards';
 import { fingerprint } from '../secrets';
@@ -53,20 +53,20 @@ export async function placeOrder(
   buyer: Buyer,
   request: CheckoutRequest,
 ): Promise<Order> {
-  const user = buyer.userId
-    ? await admitAccount(tx, buyer.userId)
-    : await admitGuest(tx, buyer.networkAddress, request);
-  const account = await activePaymentAccount(tx, request.paymentMethod);
-  const destination = await destinationOf(tx, user, request);
-  const lines = await priceLines(tx, request.lines, 'lock');
+  const user = buyer.userId ? await admitAccount(tx, buyer.userId) : null;
+  const [, account, destination, lines] = await together(
+    user ?? admitGuest(tx, buyer.networkAddress, request),
+    activePaymentAccount(tx, request.paymentMethod),
+    destinationOf(tx, user, request),
+    priceLines(tx, request.lines, 'lock'),
+  );
   const points = { wanted: request.pointsUsed, balance: user?.pointsBalance ?? 0 };
   const quote = quoteOf(lines, destination.deliveryFeeCents, points);
   checkAgainst(quote, request);
-  await moveLockedStock(tx, new Map(lines.map(({ variantId, qty }) => [variantId, -qty])));
 
   const id = randomUUID();
   const at = nowDate();
-  const order = await insertOrder(tx, {
+  const inserting = insertOrder(tx, {
     id,
     userId: user?.id ?? null,
     placedAsGuest: !user,
@@ -95,7 +95,9 @@ export async function placeOrder(
     ...{ paidCents: 0, refundedCents: 0, refundTo: null, reminded: false, deliveredAt: null },
     ...{ events: [], proofs: [], refunds: [], returns: [] },
   });
-  await recordStep({ ...order, tx }, 'placed', { at });
+  const taken = new Map(lines.map(({ variantId, qty }) => [variantId, -qty]));
+  const [order] = await together(inserting, moveLockedStock(tx, taken));
+  recordStep({ ...order, tx }, 'placed', { at });
   if (user) {
     await addPoints(tx, { userId: user.id, delta: -order.pointsUsed, kind: 'redeem', refId: id });
     await removeFromCart(

@@ -14,5 +14,5 @@ export async function oweRefund(
   const owed = { orderId: order.id, amountCents, cause, refundTo, createdAt: nowDate() };
   order.refunds.push(...(await order.tx.insert(refunds).values(owed).returning()));
   await updateOrder(order, { refundedCents: order.refundedCents + amountCents });
-  await takeStep(order, 'refund_due', { amountCents });
+  takeStep(order, 'refund_due', { amountCents });
 }

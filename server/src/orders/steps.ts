@@ -1,7 +1,7 @@
 import { allowsStep, STEP_RULES, type OrderStep } from '@showroom/domain/orderSteps';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { nowDate } from '../clock';
-import { placeholders, prepared, type Sql } from '../database';
+import { placeholders, prepared, sendAhead, type Sql } from '../database';
 import { notify } from '../notifications';
 import { Refusal } from '../refusal';
 import { goesBySms } from '../sms';
@@ -44,6 +44,16 @@ const addEvent = prepared('add_event', (db) =>
     .values(placeholders('orderId', 'step', 'status', 'note', 'amountCents', 'at')),
 );
 
+const setStatus = prepared('set_status', (db) =>
+  db
+    .update(orders)
+    .set({
+      status: sql`${sql.placeholder('status')}`,
+      statusAt: sql`${sql.placeholder('statusAt')}`,
+    })
+    .where(eq(orders.id, sql.placeholder('id'))),
+);
+
 interface StepFacts {
   note?: string | null;
   amountCents?: number;
@@ -51,13 +61,13 @@ interface StepFacts {
 }
 
 /** Writes a step's event and its notification. */
-export async function recordStep(order: HeldOrder, step: OrderStep, facts: StepFacts) {
+export function recordStep(order: HeldOrder, step: OrderStep, facts: StepFacts) {
   const { note = null, amountCents, at = nowDate() } = facts;
   const event = { step, status: order.status, note, amountCents: amountCents ?? null, at };
-  await addEvent(order.tx).execute({ ...event, orderId: order.id });
+  sendAhead(order.tx, addEvent(order.tx).execute({ ...event, orderId: order.id }));
   order.events.push(event);
   const status = STEP_RULES[step].to;
-  await notify(order.tx, {
+  notify(order.tx, {
     kind: status ? 'order' : 'order_update',
     userId: order.userId,
     orderId: order.id,
@@ -68,14 +78,14 @@ export async function recordStep(order: HeldOrder, step: OrderStep, facts: StepF
 }
 
 /** The one way an order's status changes. */
-export async function takeStep(order: HeldOrder, step: OrderStep, facts: StepFacts = {}) {
+export function takeStep(order: HeldOrder, step: OrderStep, facts: StepFacts = {}) {
   requireStep(order, step);
   const { at = nowDate() } = facts;
   const { to } = STEP_RULES[step];
   if (to) {
     const moved = { status: to, statusAt: at };
-    await order.tx.update(orders).set(moved).where(eq(orders.id, order.id));
+    sendAhead(order.tx, setStatus(order.tx).execute({ ...moved, id: order.id }));
     Object.assign(order, moved);
   }
-  await recordStep(order, step, { ...facts, at });
+  recordStep(order, step, { ...facts, at });
 }

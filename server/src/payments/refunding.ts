@@ -21,5 +21,5 @@ export async function markRefundSent(
     .update(refunds)
     .set({ reference, sentVia, sentBy: staffId, sentAt: nowDate() })
     .where(eq(refunds.id, refundId));
-  await takeStep(order, 'refund_sent', { note: reference, amountCents: refund.amountCents });
+  takeStep(order, 'refund_sent', { note: reference, amountCents: refund.amountCents });
 }

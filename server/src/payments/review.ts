@@ -47,13 +47,13 @@ export async function approveProof(order: HeldOrder, review: Review, entered?: n
   await updateOrder(order, { paidCents: order.paidCents + receivedCents });
 
   if (order.status === 'cancelled') {
-    await takeStep(order, 'late_payment_received', { amountCents: receivedCents });
+    takeStep(order, 'late_payment_received', { amountCents: receivedCents });
     await oweRefund(order, receivedCents, 'late_payment');
   } else if (order.paidCents < order.totalCents) {
     await leaveTimeToPay(order);
-    await takeStep(order, 'payment_short', { amountCents: dueCentsOf(order) });
+    takeStep(order, 'payment_short', { amountCents: dueCentsOf(order) });
   } else {
-    await takeStep(order, 'payment_confirmed', { amountCents: receivedCents });
+    takeStep(order, 'payment_confirmed', { amountCents: receivedCents });
     await oweRefund(order, order.paidCents - order.totalCents, 'overpayment');
   }
 }
@@ -62,7 +62,7 @@ export async function approveProof(order: HeldOrder, review: Review, entered?: n
 async function reject(order: HeldOrder, review: Review, reason: string, step: OrderStep) {
   const first = order.proofs.every(({ result }) => result !== 'rejected');
   await decide(order, review, { result: 'rejected', rejectReason: reason, receivedCents: null });
-  await takeStep(order, step, { note: reason });
+  takeStep(order, step, { note: reason });
   if (first && order.status === 'pending_payment') await leaveTimeToPay(order);
 }
 

@@ -42,7 +42,7 @@ export async function submitProof(
     result: 'pending',
     submittedAt: nowDate(),
   });
-  await takeStep(order, late ? 'late_proof_sent' : 'proof_sent');
+  takeStep(order, late ? 'late_proof_sent' : 'proof_sent');
 }
 
 export async function switchMethod(order: HeldOrder, paymentMethod: PaymentMethod): Promise<void> {

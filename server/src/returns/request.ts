@@ -59,5 +59,5 @@ export async function requestReturn(
     status: 'requested',
     requestedAt: nowDate(),
   });
-  await takeStep(order, 'return_requested', { note: reason, amountCents: sums.refundCents });
+  takeStep(order, 'return_requested', { note: reason, amountCents: sums.refundCents });
 }

@@ -36,13 +36,13 @@ async function moveReturn(
 export async function withdrawReturn(order: HeldOrder, viewer: Viewer): Promise<void> {
   requireOwner(viewer, order);
   await moveReturn(order, order.returns.at(-1), OPEN, { status: 'withdrawn' });
-  await takeStep(order, 'return_withdrawn');
+  takeStep(order, 'return_withdrawn');
 }
 
 export async function approveReturn(order: HeldOrder, id: string, note: string | null = null) {
   const approved = { status: 'approved', staffNote: note } as const;
   await moveReturn(order, partOf(order.returns, id), ['requested'], approved);
-  await takeStep(order, 'return_approved', { note });
+  takeStep(order, 'return_approved', { note });
 }
 
 export async function rejectReturn(order: HeldOrder, id: string, reason: string) {
@@ -50,7 +50,7 @@ export async function rejectReturn(order: HeldOrder, id: string, reason: string)
     status: 'rejected',
     staffNote: reason,
   });
-  await takeStep(order, 'return_rejected', { note: reason });
+  takeStep(order, 'return_rejected', { note: reason });
 }
 
 export function refundableFeeCents(order: WholeOrder): number {
@@ -86,6 +86,6 @@ export async function receiveReturn(
     }
   }
   if (restock) await moveStock(tx, units);
-  await takeStep(order, order.lines.some(unitsKept) ? 'part_returned' : 'all_returned');
+  takeStep(order, order.lines.some(unitsKept) ? 'part_returned' : 'all_returned');
   await oweRefund(order, refundCents, 'return', request.refundTo);
 }

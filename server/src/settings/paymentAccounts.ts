@@ -40,7 +40,7 @@ async function warnThoseWhoOwe(tx: Sql, method: PaymentMethod): Promise<void> {
     .from(orders)
     .where(and(inArray(orders.status, UNPAID_STATUSES), eq(orders.paymentMethod, method)));
   for (const { orderNumber, ...reader } of owing) {
-    await notify(tx, {
+    notify(tx, {
       kind: 'payment_account_changed',
       ...reader,
       facts: { orderNumber },
@@ -76,7 +76,7 @@ export const paymentAccountRoutes: Routes = (api, shop) => {
     (request) =>
       change(shop, request, async (tx) => {
         const { method } = request.params;
-        await lockNames(tx, `payment account ${method}`);
+        lockNames(tx, `payment account ${method}`);
         const [before] = await accountFor(tx).execute({ method });
         const {
           holder,

@@ -1,0 +1,64 @@
+import type { Changes, Topic } from './changes';
+
+interface Underway {
+  announced: Map<Topic, Set<string>>;
+  sentAhead: Promise<unknown>[];
+}
+
+const underway = new WeakMap<object, Underway>();
+
+function stateOf(tx: object): Underway {
+  const state = underway.get(tx);
+  if (!state) throw new Error('This needs a transaction');
+  return state;
+}
+
+/** Listeners hear of it if the transaction commits, and before its caller carries on. */
+export function announce(tx: object, topic: Topic, ids: Iterable<string> = []): void {
+  const { announced } = stateOf(tx);
+  const named = announced.get(topic) ?? new Set();
+  for (const id of ids) named.add(id);
+  announced.set(topic, named);
+}
+
+/**
+ * For a prepared statement whose result is not needed: later ones share its round trip, and still
+ * run after it. The transaction commits only if it succeeded.
+ */
+export function sendAhead(tx: object, executing: Promise<unknown>): void {
+  executing.catch(() => undefined);
+  stateOf(tx).sentAhead.push(executing);
+}
+
+/**
+ * Like `Promise.all`, but every part ends before the first failure, in the order given, is thrown.
+ * So no part can send a statement after its transaction has been rolled back.
+ */
+export async function together<const Parts extends unknown[]>(...parts: Parts) {
+  for (const outcome of await Promise.allSettled(parts)) {
+    if (outcome.status === 'rejected') throw outcome.reason;
+  }
+  return Promise.all(parts);
+}
+
+const MOST_NAMED = 3000;
+
+/** Runs a transaction's work, up to the moment that it may be committed. */
+export async function runWork<Tx extends object, Result>(
+  tx: Tx,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<{ result: Result; changes: Changes }> {
+  const state: Underway = { announced: new Map(), sentAhead: [] };
+  underway.set(tx, state);
+  try {
+    // A statement that failed ahead is the cause of whatever failed after it, so it wins.
+    const result = await work(tx).finally(() => together(...state.sentAhead));
+    const changes: Changes = {};
+    for (const [topic, ids] of state.announced) {
+      changes[topic] = ids.size > MOST_NAMED ? 'all' : [...ids];
+    }
+    return { result, changes };
+  } finally {
+    underway.delete(tx);
+  }
+}
