@@ -1,5 +1,5 @@
-import type { Variant } from '@showroom/domain/api/catalogue';
 import { nearestInStock } from '@showroom/domain/variantChoice';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Picture } from '@/components/catalogue/Picture';
@@ -10,6 +10,8 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useOptionsText } from '@/i18n/language';
 import { colors, radius, space, tints } from '@/theme';
 import { money } from '@/utils/format';
+import { useChoice } from './Choice';
+import { usePurchase } from './usePurchase';
 import { photosOf } from './variantFacts';
 
 interface QuantityProps {
@@ -20,7 +22,7 @@ interface QuantityProps {
   onChange: (qty: number) => void;
 }
 
-export function Quantity({ qty, most, inCart, onChange }: QuantityProps) {
+const Quantity = memo(function Quantity({ qty, most, inCart, onChange }: QuantityProps) {
   const { t } = useTranslation(['product', 'common']);
   const items = t('common:items', { count: inCart });
   return (
@@ -38,19 +40,13 @@ export function Quantity({ qty, most, inCart, onChange }: QuantityProps) {
       </Stack>
     </Row>
   );
-}
+});
 
-interface NearestProps {
-  variants: Variant[];
-  soldOut: Variant;
-  onShow: (variantId: string) => void;
-}
-
-/** Takes the quantity's place, at the same height, when the variant is sold out. */
-export function NearestInStock({ variants, soldOut, onShow }: NearestProps) {
+function NearestInStock() {
   const { t } = useTranslation('product');
+  const { product, variant, show } = useChoice();
   const optionsText = useOptionsText();
-  const nearest = nearestInStock(variants, soldOut);
+  const nearest = nearestInStock(product.variants, variant);
   if (!nearest) {
     return (
       <Row style={styles.slot}>
@@ -59,11 +55,7 @@ export function NearestInStock({ variants, soldOut, onShow }: NearestProps) {
     );
   }
   return (
-    <Tappable
-      onPress={() => onShow(nearest.id)}
-      style={[styles.slot, styles.offer]}
-      testID="nearest"
-    >
+    <Tappable onPress={() => show(nearest.id)} style={[styles.slot, styles.offer]} testID="nearest">
       <Picture imageKey={photosOf(nearest)[0]} width={64} style={styles.thumbnail} />
       <Stack gap="none" grow>
         <AppText strong color="good">
@@ -74,6 +66,16 @@ export function NearestInStock({ variants, soldOut, onShow }: NearestProps) {
       <AppText strong>{money(nearest.priceCents)}</AppText>
     </Tappable>
   );
+}
+
+/** The quantity to add or, at the same height, what to buy in place of a sold-out variant. */
+export function Availability() {
+  const { variant, setWantedQty } = useChoice();
+  const { qty, most, inCart } = usePurchase();
+  // The stepper's limit does not show until it is reached, so a tap need not wait for it.
+  const limit = useDeferredValue(most);
+  if (variant.stock === 0) return <NearestInStock />;
+  return <Quantity qty={qty} most={limit} inCart={inCart} onChange={setWantedQty} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Variant } from '@showroom/domain/api/catalogue';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,23 +10,17 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { useOptionsText } from '@/i18n/language';
 import type { Navigation } from '@/navigation/routes';
 import { money } from '@/utils/format';
+import { useChoice } from './Choice';
 import { TellMeButton } from './TellMeButton';
-import type { SideEffect } from './useChoice';
 import { useOptionWords } from './useOptionWords';
-
-interface Props {
-  variant: Variant;
-  sideEffects: SideEffect[];
-  /** How many a press adds; 0 when no more can be. */
-  qty: number;
-  inCart: number;
-  onAdd: () => void;
-}
+import { usePurchase } from './usePurchase';
 
 /** Always in view: what is chosen, what a tap changed, the price, and the way to buy. */
-export function BuyBar({ variant, sideEffects, qty, inCart, onAdd }: Props) {
+export function BuyBar() {
   const { t } = useTranslation(['product', 'common']);
   const navigation = useNavigation<Navigation>();
+  const { variant, sideEffects } = useChoice();
+  const { qty, inCart, add } = usePurchase();
   const { nameOf } = useOptionWords();
   const options = useOptionsText()(variant);
   const soldOut = variant.stock === 0;
@@ -73,11 +66,11 @@ export function BuyBar({ variant, sideEffects, qty, inCart, onAdd }: Props) {
           variant={ready || soldOut ? 'secondary' : 'primary'}
           label={t('addToCart')}
           disabled={qty === 0}
-          onPress={onAdd}
+          onPress={add}
           style={styles.button}
           testID="add-to-cart"
         />
-        {soldOut && <TellMeButton variantId={variant.id} style={styles.button} />}
+        {soldOut && <TellMeButton key={variant.id} variantId={variant.id} style={styles.button} />}
         {ready && (
           <>
             <Button

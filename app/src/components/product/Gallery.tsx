@@ -1,22 +1,20 @@
-import type { Product, Variant } from '@showroom/domain/api/catalogue';
 import { PICTURE_WIDTHS } from '@showroom/domain/pictures';
 import clamp from 'lodash/clamp';
-import Maximize from 'lucide-react-native/icons/maximize-2';
-import { useCallback, useState, type KeyboardEvent } from 'react';
+import { useCallback, useDeferredValue, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DiscountBadge } from '@/components/catalogue/DiscountBadge';
 import { Picture, pictureUrl } from '@/components/catalogue/Picture';
-import { FavouriteHeart } from '@/components/favourites/FavouriteHeart';
 import { Pager, useForwardSign } from '@/components/photos/Pager';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { useSettled } from '@/hooks/useSettled';
 import { useLocalName, useOptionsText } from '@/i18n/language';
 import { mediaUrl } from '@/services/api';
-import { colors, radius, space } from '@/theme';
+import { space } from '@/theme';
+import { useChoice } from './Choice';
+import { GalleryControls } from './GalleryControls';
 import { PhotoFrame, usePhotoWidth } from './PhotoFrame';
 import { SaleClock } from './SaleClock';
 import { usePrefetchedPhotos } from './usePrefetchedPhotos';
@@ -25,22 +23,16 @@ import { photosOf } from './variantFacts';
 const SHARPEST = Math.max(...PICTURE_WIDTHS);
 const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
-interface Props {
-  product: Product;
-  variant: Variant;
-  /** The variants one tap away, whose first photos are fetched ahead. */
-  neighbours: Variant[];
-}
-
-export function Gallery({ product, variant, neighbours }: Props) {
+export function Gallery() {
+  const { product, variant, held } = useChoice();
   const { t } = useTranslation('product');
   const width = usePhotoWidth();
   const forward = useForwardSign();
   const names = { name: useLocalName()(product), options: useOptionsText()(variant) };
   const keys = photosOf(variant);
-  const firstPhotos = [variant, ...neighbours].flatMap((other) => photosOf(other).slice(0, 1));
-  const isOnDevice = usePrefetchedPhotos(firstPhotos, width);
   const lingering = useSettled(variant.id) === variant.id;
+  const isOnDevice = usePrefetchedPhotos(product.variants, variant, held, width);
+  const heartOf = useDeferredValue(variant.id);
 
   const [viewing, setViewing] = useState(false);
   const [turned, setTurned] = useState(0);
@@ -65,6 +57,7 @@ export function Gallery({ product, variant, neighbours }: Props) {
         width={width}
         label={labelOf(page)}
         draggable={false}
+        loading="eager"
         {...(isOnDevice(key) ? { transition: 0 } : { blurhash: product.blurhashes[key] })}
         {...(page === index && { priority: 'high', testID: 'product-photo' })}
       />
@@ -94,27 +87,7 @@ export function Gallery({ product, variant, neighbours }: Props) {
           <DiscountBadge priceCents={variant.priceCents} compareAtCents={variant.compareAtCents} />
           {variant.saleEndsAt && <SaleClock endsAt={variant.saleEndsAt} />}
         </Row>
-        {keys.length > 1 && (
-          <Row
-            gap="xs"
-            accessible
-            role="img"
-            aria-label={t('photos.position', { number: index + 1, total: keys.length })}
-            style={styles.dots}
-          >
-            {keys.map((_, page) => (
-              <View key={page} style={[styles.dot, page === index && styles.litDot]} />
-            ))}
-          </Row>
-        )}
-        <View style={[styles.corner, { top: space.sm }]}>
-          <FavouriteHeart variantId={variant.id} />
-        </View>
-        {keys.length > 0 && (
-          <View style={[styles.corner, { bottom: space.sm }]}>
-            <IconButton icon={Maximize} label={t('photos.enlarge')} ground="scrim" onPress={view} />
-          </View>
-        )}
+        <GalleryControls variantId={heartOf} count={keys.length} index={index} onEnlarge={view} />
       </PhotoFrame>
       {viewing && (
         <PhotoViewer
@@ -136,16 +109,4 @@ export function Gallery({ product, variant, neighbours }: Props) {
 
 const styles = StyleSheet.create({
   offer: { position: 'absolute', top: space.md, start: space.ms, end: 56, pointerEvents: 'none' },
-  corner: { position: 'absolute', end: space.sm },
-  dots: {
-    position: 'absolute',
-    bottom: space.ms,
-    alignSelf: 'center',
-    padding: 6,
-    borderRadius: radius.round,
-    backgroundColor: colors.scrim,
-    pointerEvents: 'none',
-  },
-  dot: { width: 6, height: 6, borderRadius: radius.round, backgroundColor: colors.quiet },
-  litDot: { width: space.md, backgroundColor: colors.text },
 });

@@ -31,7 +31,7 @@ export const OptionButton = memo(function OptionButton(props: Props) {
   const round = axis === 'colour';
   const inverted = selected && !round;
   const faint = inverted ? 'onAction' : 'quiet';
-  const edge = [changesOthers && styles.dashed, selected && styles.selected];
+  const edge = selected ? styles.selected : changesOthers && styles.dashed;
 
   return (
     <Tappable

@@ -1,36 +1,61 @@
 import type { Variant } from '@showroom/domain/api/catalogue';
-import type { Axis } from '@showroom/domain/variantChoice';
+import { pickersFor, TRAITS, type Axis } from '@showroom/domain/variantChoice';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { space } from '@/theme';
+import { useChoice } from './Choice';
 import { OptionButton } from './OptionButton';
-import type { useChoice } from './useChoice';
 import { useOptionWords } from './useOptionWords';
 
 const NARROWEST = { swatch: 74, tile: 100 };
 const WIDEST = { swatch: 80, tile: 180 };
 
-interface Props extends ReturnType<typeof useChoice> {
-  variant: Variant;
-  /** Some combinations of the options do not exist. */
-  sparse: boolean;
-}
+/** Whether some combination of the options does not exist. */
+const isSparse = (variants: Variant[]) =>
+  variants.length <
+  TRAITS.reduce((all, trait) => all * new Set(variants.map((one) => one[trait])).size, 1);
 
-export function Pickers({ variant, pickers, pick, sideEffects, sparse }: Props) {
-  const { t } = useTranslation('product');
-  const { nameOf, describe } = useOptionWords();
+function useOptionWidth() {
   const room = useColumnWidth() + space.sm;
   const { fontScale } = useWindowDimensions();
-
-  function widthOf(axis: Axis, count: number) {
+  return (axis: Axis, count: number) => {
     const kind = axis === 'colour' ? 'swatch' : 'tile';
     const fitting = Math.floor(room / (NARROWEST[kind] * fontScale + space.sm));
     const columns = Math.max(1, Math.min(count, fitting));
     return Math.min(Math.floor(room / columns) - space.sm, WIDEST[kind] * fontScale);
-  }
+  };
+}
+
+export function Pickers() {
+  const { t } = useTranslation('product');
+  const { product, variant, held, pick, sideEffects } = useChoice();
+  const { variants } = product;
+  const { nameOf, describe } = useOptionWords();
+  const widthOf = useOptionWidth();
+
+  // The tick moves with the tap. The words under every other option follow a frame behind.
+  const from = useDeferredValue(variant);
+  const fromHeld = useDeferredValue(held);
+  const among = useDeferredValue(variants);
+  const sparse = useMemo(() => isSparse(variants), [variants]);
+  const pickers = useMemo(
+    () =>
+      pickersFor(among, from, fromHeld).map(({ axis, options }) => ({
+        axis,
+        options: options.map((option) => ({
+          ...describe(axis, option, from),
+          value: option.value,
+          soldOut: option.target.stock === 0,
+          changesOthers: option.alsoChanges.length > 0,
+        })),
+      })),
+    [among, from, fromHeld, describe],
+  );
+  if (pickers.length === 0) return null;
 
   return (
     <Stack gap="ms">
@@ -40,7 +65,7 @@ export function Pickers({ variant, pickers, pick, sideEffects, sparse }: Props) 
           <Stack key={axis} gap="xs">
             <Row>
               <AppText color="quiet">{t(`axes.${axis}`)}</AppText>
-              <AppText strong numberOfLines={1} style={styles.shrink} testID={`chosen-${axis}`}>
+              <AppText strong numberOfLines={1} style={styles.shrink}>
                 {nameOf(axis, variant[axis])}
               </AppText>
               {changed && (
@@ -53,12 +78,9 @@ export function Pickers({ variant, pickers, pick, sideEffects, sparse }: Props) 
               {options.map((option) => (
                 <OptionButton
                   key={option.value ?? ''}
+                  {...option}
                   axis={axis}
-                  value={option.value}
-                  {...describe(axis, option, variant)}
-                  selected={option.target === variant}
-                  soldOut={option.target.stock === 0}
-                  changesOthers={option.alsoChanges.length > 0}
+                  selected={option.value === variant[axis]}
                   width={widthOf(axis, options.length)}
                   onPick={pick}
                 />

@@ -1,5 +1,6 @@
 import type { Variant } from '@showroom/domain/api/catalogue';
 import { swatchOf } from '@showroom/domain/labels';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { DirectionView } from '@/i18n/DirectionView';
@@ -39,7 +40,8 @@ interface Props {
   label: string;
 }
 
-export function ScaleDrawing({ variant, variants, rug, width, label }: Props) {
+export const ScaleDrawing = memo(function ScaleDrawing(props: Props) {
+  const { variant, variants, rug, width, label } = props;
   const { fontFamily } = useFace('strong');
   const outlines = variants.map((other) => outlineOf(other, rug));
   const widest = Math.max(...outlines.map(({ across }) => across));
@@ -92,6 +94,6 @@ export function ScaleDrawing({ variant, variants, rug, width, label }: Props) {
       </Svg>
     </DirectionView>
   );
-}
+});
 
 const styles = StyleSheet.create({ sheet: { alignSelf: 'center' } });

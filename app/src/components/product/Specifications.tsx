@@ -1,5 +1,5 @@
-import type { Product, Variant } from '@showroom/domain/api/catalogue';
-import { memo } from 'react';
+import type { Product } from '@showroom/domain/api/catalogue';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
@@ -10,14 +10,27 @@ import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { useLabel } from '@/i18n/language';
 import { space } from '@/theme';
 import { isolate, ltr } from '@/utils/ltr';
+import { useChoice } from './Choice';
 import { PERSON, ScaleDrawing, SOFA } from './ScaleDrawing';
 
-interface Props {
-  product: Product;
-  variant: Variant;
-}
+const Fact = memo(ValueRow);
 
-function Dimensions({ product, variant }: Props) {
+const Measure = memo(function Measure({ name, size }: { name: string; size: string }) {
+  return (
+    <Stack gap="none" grow accessible>
+      <AppText variant="caption" color="quiet" align="center">
+        {name}
+      </AppText>
+      <AppText variant="lead" strong align="center">
+        {size}
+      </AppText>
+    </Stack>
+  );
+});
+
+function Dimensions() {
+  const { product, variant } = useChoice();
+  const drawn = useDeferredValue(variant);
   const { t } = useTranslation('product');
   const width = useColumnWidth() - 2 * space.md;
   const { widthCm, lengthCm, heightCm } = variant;
@@ -37,20 +50,16 @@ function Dimensions({ product, variant }: Props) {
       <Row testID="dimensions">
         {measures.map(
           ([name, size]) =>
-            !!size && (
-              <Stack key={name} gap="none" grow accessible>
-                <AppText variant="caption" color="quiet" align="center">
-                  {t(`size.${name}`)}
-                </AppText>
-                <AppText variant="lead" strong align="center">
-                  {cm(size)}
-                </AppText>
-              </Stack>
-            ),
+            !!size && <Measure key={name} name={t(`size.${name}`)} size={cm(size)} />,
         )}
       </Row>
       <Divider />
-      <ScaleDrawing variants={product.variants} label={caption} {...{ variant, rug, width }} />
+      <ScaleDrawing
+        variants={product.variants}
+        label={caption}
+        variant={drawn}
+        {...{ rug, width }}
+      />
       <AppText aria-hidden variant="caption" color="quiet" align="center">
         {caption}
       </AppText>
@@ -58,7 +67,8 @@ function Dimensions({ product, variant }: Props) {
   );
 }
 
-function Facts({ product, variant }: Props) {
+function Facts() {
+  const { product, variant } = useChoice();
   const { t } = useTranslation('product');
   const label = useLabel();
   const facts = [
@@ -73,25 +83,25 @@ function Facts({ product, variant }: Props) {
   return (
     <Card gap="sm" testID="facts">
       {facts.map(
-        ([name, value]) => !!value && <ValueRow key={name} label={t(name)} value={label(value)} />,
+        ([name, value]) => !!value && <Fact key={name} label={t(name)} value={label(value)} />,
       )}
-      <ValueRow label={t('axes.sku')} value={ltr(variant.sku)} testID="sku" />
+      <Fact label={t('axes.sku')} value={ltr(variant.sku)} testID="sku" />
     </Card>
   );
 }
 
-export const Specifications = memo(function Specifications(props: Props) {
+export function Specifications({ product }: { product: Product }) {
   const { t } = useTranslation('product');
-  const { descriptionAr } = props.product;
+  const { descriptionAr } = product;
   return (
     <>
       <Section title={t('size.title')}>
-        <Dimensions {...props} />
+        <Dimensions />
       </Section>
       <Section title={t('facts.title')}>
         {!!descriptionAr && <AppText variant="lead">{isolate(descriptionAr)}</AppText>}
-        <Facts {...props} />
+        <Facts />
       </Section>
     </>
   );
-});
+}

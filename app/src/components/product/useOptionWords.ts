@@ -1,17 +1,18 @@
 import type { Variant } from '@showroom/domain/api/catalogue';
+import { labelOf, type Language } from '@showroom/domain/labels';
 import type { Axis, Option } from '@showroom/domain/variantChoice';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLabel } from '@/i18n/language';
+import { useLanguage } from '@/i18n/language';
 import { money } from '@/utils/format';
-import { ltr } from '@/utils/ltr';
+import { keepSizesInOrder, ltr } from '@/utils/ltr';
 
 /** A label such as `200×300` or `180`, which lacks only its unit. */
 const BARE_SIZE = /^\d+( ?[×x] ?\d+)*$/;
 
-/** Words the options of the pickers, for the eye and for a screen reader. */
-export function useOptionWords() {
-  const { t } = useTranslation(['product', 'common']);
-  const label = useLabel();
+function optionWords(t: TFunction<['product', 'common']>, language: Language) {
+  const label = (value: string) => keepSizesInOrder(labelOf(value, language));
 
   function nameOf(axis: Axis, value: string | null) {
     if (!value) return t('standard');
@@ -46,4 +47,11 @@ export function useOptionWords() {
   }
 
   return { nameOf, describe };
+}
+
+/** Words the options of the pickers, for the eye and for a screen reader. */
+export function useOptionWords() {
+  const { t } = useTranslation(['product', 'common']);
+  const language = useLanguage();
+  return useMemo(() => optionWords(t, language), [t, language]);
 }

@@ -1,7 +1,10 @@
+import type { Variant } from '@showroom/domain/api/catalogue';
+import { pickersFor, type Axis } from '@showroom/domain/variantChoice';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { pictureUrl } from '@/components/catalogue/Picture';
 import { useOnline } from '@/hooks/useOnline';
+import { photosOf } from './variantFacts';
 
 /** Lets the photo in view have the line to itself first. */
 const DELAY_MS = 400;
@@ -9,17 +12,26 @@ const MOST_AHEAD = 24;
 
 const fetched = new Set<string>();
 
-/** Fetches photos one by one ahead of a tap. Returns whether a photo is on the device already. */
-export function usePrefetchedPhotos(keys: string[], width: number) {
+/**
+ * Fetches, one by one, the first photos of the variants a tap away from `variant`.
+ * Returns whether a photo is on the device already.
+ */
+export function usePrefetchedPhotos(
+  variants: Variant[],
+  variant: Variant,
+  held: Axis | undefined,
+  width: number,
+) {
   const online = useOnline();
-  const urls = [...new Set(keys)].slice(0, MOST_AHEAD).map((key) => pictureUrl(key, width));
-  const queue = urls.join(' ');
 
   useEffect(() => {
-    if (!online || !queue) return;
+    if (!online) return;
     let wanted = true;
     const timer = setTimeout(async () => {
-      for (const url of queue.split(' ')) {
+      const neighbours = pickersFor(variants, variant, held).flatMap(({ options }) => options);
+      const keys = neighbours.flatMap(({ target }) => photosOf(target).slice(0, 1));
+      for (const key of [...new Set(keys)].slice(0, MOST_AHEAD)) {
+        const url = pictureUrl(key, width);
         if (wanted && !fetched.has(url) && (await Image.prefetch(url))) fetched.add(url);
       }
     }, DELAY_MS);
@@ -27,7 +39,7 @@ export function usePrefetchedPhotos(keys: string[], width: number) {
       wanted = false;
       clearTimeout(timer);
     };
-  }, [queue, online]);
+  }, [variants, variant, held, width, online]);
 
   return (key: string) => fetched.has(pictureUrl(key, width));
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { useDirection } from '@/i18n/language';
 import { colors, typeScale, type ColorName, type TextVariant } from '@/theme';
@@ -15,7 +16,7 @@ export interface AppTextProps extends TextProps {
 // Phones mirror `left` and `right` in a right-to-left layout; browsers do not.
 const mirrorsItself = Platform.OS !== 'web';
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   strong = false,
@@ -38,7 +39,7 @@ export function AppText({
       style={[font, look, styles[direction], styles[align === 'center' ? align : side], style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   rtl: { writingDirection: 'rtl' },

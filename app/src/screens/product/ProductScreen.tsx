@@ -1,7 +1,7 @@
-import { openingVariant } from '@showroom/domain/variantChoice';
 import PackageX from 'lucide-react-native/icons/package-x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChoiceProvider } from '@/components/product/Choice';
 import { ProductPage } from '@/components/product/ProductPage';
 import { ProductPreview } from '@/components/product/ProductPreview';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -23,28 +23,20 @@ export function ProductScreen({ navigation, route }: ScreenProps<'Product'>) {
   // The shop's word that a product is gone outranks the copy on the device.
   const gone = failedWith(error, 'not_found', 'invalid');
   const product = gone ? undefined : data;
-  const linked = product?.variants.find(({ id }) => id === variantId);
-  const variant = linked ?? (product && openingVariant(product.variants));
   const title = product ? nameOf(product) : t('frame:titles.Product');
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  // Once in the link, the variant on screen no longer follows changes of price or stock.
-  const openedOn = variantId ? undefined : variant?.id;
-  useEffect(() => {
-    if (openedOn) navigation.setParams({ variantId: openedOn });
-  }, [navigation, openedOn]);
-
-  if (product && variant) {
+  if (product) {
     return (
-      <ProductPage
+      <ChoiceProvider
         key={product.id}
         product={product}
-        variant={variant}
-        substitute={!!variantId && !linked}
-        onShow={(id) => navigation.setParams({ variantId: id })}
-        onRefresh={refetch}
-      />
+        linkedId={variantId}
+        onLink={(id) => navigation.setParams({ variantId: id })}
+      >
+        <ProductPage product={product} onRefresh={refetch} />
+      </ChoiceProvider>
     );
   }
 

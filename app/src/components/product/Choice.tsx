@@ -1,0 +1,122 @@
+import type { Product, Variant } from '@showroom/domain/api/catalogue';
+import {
+  differences,
+  openingVariant,
+  pickersFor,
+  type Axis,
+  type Trait,
+} from '@showroom/domain/variantChoice';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useSettled } from '@/hooks/useSettled';
+
+interface Selection {
+  variantId?: string;
+  /** The tap that led here, if one did. */
+  tap?: { axis: Axis; from: Variant };
+}
+
+/** A choice that the last tap changed besides the one tapped. */
+interface SideEffect {
+  trait: Trait;
+  was: string | null;
+}
+
+interface Choice {
+  product: Product;
+  variant: Variant;
+  /** The link named a variant that is not sold, and `variant` stands in for it. */
+  substitute: boolean;
+  held?: Axis;
+  sideEffects: SideEffect[];
+  pick: (axis: Axis, value: string | null) => void;
+  show: (variantId: string) => void;
+  wantedQty: number;
+  setWantedQty: (qty: number) => void;
+}
+
+const ChoiceContext = createContext<Choice | null>(null);
+
+export function useChoice(): Choice {
+  const choice = use(ChoiceContext);
+  if (!choice) throw new Error('useChoice needs a ChoiceProvider above it');
+  return choice;
+}
+
+const variantOf = (variants: Variant[], { variantId }: Selection) =>
+  variants.find(({ id }) => id === variantId) ?? openingVariant(variants);
+
+function afterTap(variants: Variant[], before: Selection, axis: Axis, value: string | null) {
+  const from = variantOf(variants, before);
+  if (!from) return before;
+  const picker = pickersFor(variants, from, before.tap?.axis).find((open) => open.axis === axis);
+  const target = picker?.options.find((option) => option.value === value)?.target ?? from;
+  return { variantId: target.id, tap: { axis, from } };
+}
+
+function sideEffectsOf({ tap }: Selection, variant: Variant): SideEffect[] {
+  if (!tap) return [];
+  return differences(tap.from, variant)
+    .filter((trait) => trait !== tap.axis)
+    .map((trait) => ({ trait, was: tap.from[trait] }));
+}
+
+interface Props {
+  product: Product;
+  linkedId: string | undefined;
+  onLink: (variantId: string) => void;
+  children: ReactNode;
+}
+
+/**
+ * Holds the variant on screen. A tap draws again only the parts that read it; the link, whose
+ * change draws the whole navigator again, follows once the buyer pauses.
+ */
+export function ChoiceProvider({ product, linkedId, onLink, children }: Props) {
+  const { variants } = product;
+  const opening = () => ({ variantId: linkedId ?? openingVariant(variants)?.id });
+  const [selection, setSelection] = useState<Selection>(opening);
+  const [wantedQty, setWantedQty] = useState(1);
+
+  const settledId = useSettled(selection.variantId);
+  const link = useEffectEvent((id: string) => id !== linkedId && onLink(id));
+  useEffect(() => {
+    if (settledId) link(settledId);
+  }, [settledId]);
+
+  // A notification or a link may name another variant while the page is open.
+  const [followedId, setFollowedId] = useState(linkedId);
+  if (linkedId !== followedId) {
+    setFollowedId(linkedId);
+    if (linkedId !== settledId) setSelection(opening);
+  }
+
+  const pick = useCallback(
+    (axis: Axis, value: string | null) =>
+      setSelection((before) => afterTap(variants, before, axis, value)),
+    [variants],
+  );
+
+  const choice = useMemo(() => {
+    const variant = variantOf(product.variants, selection);
+    return (
+      variant && {
+        ...{ product, variant, pick, wantedQty, setWantedQty },
+        substitute: variant.id !== selection.variantId,
+        held: selection.tap?.axis,
+        sideEffects: sideEffectsOf(selection, variant),
+        show: (variantId: string) => setSelection({ variantId }),
+      }
+    );
+  }, [product, selection, pick, wantedQty]);
+
+  return choice && <ChoiceContext value={choice}>{children}</ChoiceContext>;
+}
