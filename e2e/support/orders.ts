@@ -1,0 +1,39 @@
+import { expect, type Page } from '@playwright/test';
+import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
+
+import type { Caller, Shop } from './api';
+import { shown } from './device';
+import { button } from './manage';
+
+export { button };
+
+export const sheet = (page: Page) => page.getByRole('dialog');
+
+export const expectStatus = (page: Page, label: string) =>
+  expect(shown(page, 'order-status')).toHaveText(label);
+
+export const sendProof = (shop: Shop, order: PlacedOrder, proof: object, as: Caller = order) =>
+  shop.post<Order>(`/orders/${order.id}/proof`, proof, as);
+
+/** Confirms the staff's open sheet, after choosing one of its presets. */
+export async function confirmAction(page: Page, preset?: string) {
+  if (preset) await sheet(page).getByRole('radio', { name: preset }).click();
+  await shown(page, 'confirm-action').click();
+  await expect(sheet(page)).toBeHidden();
+}
+
+/** Records the first refund in the queue as sent. */
+export async function sendRefund(staffPage: Page, reference: string) {
+  await shown(staffPage, 'queued-refund').first().getByRole('button').last().click();
+  await shown(staffPage, 'refund-reference').fill(reference);
+  await confirmAction(staffPage);
+}
+
+/** A guest's receipt, uploaded without the app. */
+export async function uploadReceipt(shop: Shop, order: PlacedOrder, photo: Buffer) {
+  const body = new FormData();
+  body.set('file', new Blob([new Uint8Array(photo)], { type: 'image/jpeg' }), 'receipt.jpg');
+  const headers = { 'x-order-token': order.accessToken ?? '' };
+  const response = await fetch(`${shop.url}/api/media`, { method: 'POST', headers, body });
+  return ((await response.json()) as { key: string }).key;
+}
