@@ -23,7 +23,7 @@ export async function ordersOfPhone(shop: Shop, phone: string): Promise<Order[]>
   return (await shop.asStaff<List<Order>>('GET', path)).items;
 }
 
-/** A grainy photo, which compresses about as badly as a camera's. */
+/** A grainy JPEG, as heavy as a camera's of that size. */
 export const photoOf = (width: number, height: number) =>
   sharp({
     create: {

@@ -35,7 +35,7 @@ export function UnansweredOrder({ attempt, placing }: { attempt: OrderAttempt; p
         <Stack gap="sm">
           <ValueRow label={t('name')} value={request.contactName} />
           <ValueRow label={t('phone')} value={phoneText(request.contactPhone)} />
-          <ValueRow label={t('receive')} value={t(request.fulfilment)} />
+          <ValueRow label={t('receiveBy')} value={t(request.fulfilment)} />
           <ValueRow label={t('method')} value={t(`payment:methods.${request.paymentMethod}`)} />
         </Stack>
         <TotalsSummary totals={totals} />

@@ -3,6 +3,7 @@ import { ltr } from '@/utils/ltr';
 export default {
   title: 'إتمام الطلب',
   receive: 'كيف تستلم طلبك؟',
+  receiveBy: 'الاستلام',
   pickup: 'من الصالة',
   delivery: 'توصيل',
   free: 'مجاناً',

@@ -1,6 +1,7 @@
 export default {
   title: 'Checkout',
   receive: 'Pickup or delivery',
+  receiveBy: 'Received by',
   pickup: 'Pickup',
   delivery: 'Delivery',
   free: 'Free',

@@ -10,6 +10,7 @@ import { pickPhotos, recoverPick } from '../pick';
 
 // These stand in for the phone's camera, image codec and disk, which a browser test cannot reach.
 jest.mock('expo-image-picker');
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
 jest.mock('../shrink', () => ({ shrink: async ({ uri }) => uri, mimeTypeOf: () => 'image/jpeg' }));
 jest.mock('../files', () => ({
   keepFile: async (_, uri) => uri,
