@@ -26,22 +26,20 @@ export function countShared(set: SlotSet, other: SlotSet): number {
   for (let at = 0; at < set.length; at++) {
     // The bits of a word are summed in pairs, then in fours, then across its bytes.
     let bits = (set[at] ?? 0) & (other[at] ?? 0);
-    bits -= (bits >>> 1) & 0x55555555;
+    bits = (bits - ((bits >>> 1) & 0x55555555)) | 0;
     bits = (bits & 0x33333333) + ((bits >>> 2) & 0x33333333);
     count += Math.imul((bits + (bits >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
   }
   return count;
 }
 
-/** From the highest slot down. */
-export function forEachSlot(set: SlotSet, visit: (slot: number) => void): void {
-  for (let at = set.length - 1; at >= 0; at--) {
-    for (let bits = set[at] ?? 0; bits !== 0;) {
-      const highest = 31 - Math.clz32(bits);
-      bits ^= 1 << highest;
-      visit((at << 5) + highest);
-    }
-  }
+/** The highest slot of the set below the given one, or -1. */
+export function slotBelow(set: SlotSet, slot: number): number {
+  if (slot === 0) return -1;
+  let at = (slot - 1) >> 5;
+  let bits = (set[at] ?? 0) & (-1 >>> (31 - ((slot - 1) & 31)));
+  while (bits === 0 && at > 0) bits = set[--at] ?? 0;
+  return (at << 5) + 31 - Math.clz32(bits);
 }
 
 /** Lends empty sets for the length of one request: allocating one costs more than filling it. */

@@ -1,7 +1,7 @@
 import type { ListingQuery } from '@showroom/domain/api/catalogue';
 import { LIMITS } from '@showroom/domain/limits';
 import * as layout from './filterTable';
-import { addSlot, forEachSlot, type SlotSet } from './slotSet';
+import { addSlot, slotBelow, type SlotSet } from './slotSet';
 
 const { COLOUR, FIRST_VARIANT, LENGTH, PRICE, STOCK, VARIANT_CELLS, VARIANT_COUNT, WIDTH } = layout;
 
@@ -44,14 +44,14 @@ export class VariantFilter {
   /** Adds each product to the set of every colour in which it has a variant within the bounds. */
   sortByColour(products: SlotSet, byColour: SlotSet[]): void {
     const { cells, starts } = this.table;
-    forEachSlot(products, (slot) => {
+    for (let slot = starts.length; (slot = slotBelow(products, slot)) >= 0;) {
       const start = starts[slot] ?? 0;
       const end = start + FIRST_VARIANT + VARIANT_CELLS * (cells[start + VARIANT_COUNT] ?? 0);
       for (let at = start + FIRST_VARIANT; at < end; at += VARIANT_CELLS) {
-        const set = byColour[cells[at + COLOUR] ?? 0];
-        if (set && this.isWithinBounds(at)) addSlot(set, slot);
+        const set = this.isWithinBounds(at) && byColour[cells[at + COLOUR] ?? 0];
+        if (set) addSlot(set, slot);
       }
-    });
+    }
   }
 
   /** The position of the variant on a matching product's card. Those a search asked for go first. */

@@ -82,7 +82,8 @@ export class SearchIndex {
     const wishes = this.chooser.wishesOf(query);
     for (const { slot, score } of this.ranker.bestMatches(query)) {
       if (coded.includes(slot)) continue;
-      const choice = chooseVariants(this.entries[slot]?.variantLabels ?? [], wishes);
+      const entry = wishes.length > 0 ? this.entries[slot] : undefined;
+      const choice = entry && chooseVariants(entry.variantLabels, wishes);
       const penalty = (choice?.scattered ?? 0) * WEIGHT.attribute;
       hits.push({ slot, score: score - penalty, variants: choice?.positions });
     }

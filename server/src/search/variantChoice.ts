@@ -46,23 +46,31 @@ export class VariantChooser {
   }
 }
 
-/** `variants` holds each variant's label ids. */
+function fitOf(labels: number[], wish: Wish): number {
+  let fit = 0;
+  for (const id of labels) if ((wish[id] ?? 0) > fit) fit = wish[id] ?? 0;
+  return fit;
+}
+
+/** `variants` holds each variant's label ids. Gives nothing when no wish is met. */
 export function chooseVariants(variants: number[][], wishes: Wish[]): VariantChoice | undefined {
-  if (wishes.length === 0 || variants.length < 2) return undefined;
-  const closest = wishes.map(() => 0);
+  let possible = 0;
+  for (const wish of wishes) {
+    let closest = 0;
+    for (const labels of variants) closest = Math.max(closest, fitOf(labels, wish));
+    possible += closest;
+  }
+  if (possible === 0) return undefined;
+
   let positions: number[] = [];
   let best = 0;
-  variants.forEach((labels, position) => {
+  for (let position = 0; position < variants.length; position++) {
     let total = 0;
-    wishes.forEach((wish, at) => {
-      let fit = 0;
-      for (const id of labels) fit = Math.max(fit, wish[id] ?? 0);
-      closest[at] = Math.max(closest[at] ?? 0, fit);
-      total += fit;
-    });
+    for (const wish of wishes) total += fitOf(variants[position] ?? [], wish);
+    if (total === 0 || total < best) continue;
     if (total > best) positions = [position];
-    else if (total === best) positions.push(position);
-    best = Math.max(best, total);
-  });
-  return { positions, scattered: closest.reduce((sum, fit) => sum + fit, 0) - best };
+    else positions.push(position);
+    best = total;
+  }
+  return { positions, scattered: possible - best };
 }
