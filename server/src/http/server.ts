@@ -56,7 +56,13 @@ async function registerApi(api: Api, shop: Shop): Promise<void> {
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     next();
   });
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // A stream for each answer costs twice the time of compressing it at once, and far more memory.
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: 64 * 1024,
+    zlibOptions: { level: 1 },
+  });
   await api.register(multipart, {
     limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: LIMITS.textLength },
   });
