@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Cart, User } from '@showroom/domain/api/account';
 
+import { button } from './support/manage';
 import {
   DEMO_CODE,
   expect,
@@ -13,7 +14,6 @@ import {
   test,
 } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const local = (phone: string) => phone.replace('+963', '0');
 

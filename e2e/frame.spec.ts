@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { button } from './support/manage';
 import {
   expect,
   expectAccessible,
@@ -10,8 +11,6 @@ import {
   shown,
   test,
 } from './support/test';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name });
 
 /** Headless Chromium has no tray, so this stands in for it and keeps what it is given. */
 const installTray = (page: Page, permission: NotificationPermission) =>

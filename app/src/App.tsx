@@ -12,6 +12,7 @@ import { AppNavigation } from '@/navigation/AppNavigation';
 import { LaterOverlays } from '@/navigation/later';
 import { useUserRefresh } from '@/services/account';
 import { useCartReplay } from '@/services/cartSync';
+import { homeQuery } from '@/services/home';
 import { queryClient } from '@/services/queryClient';
 import { persistOptions } from '@/services/queryStorage';
 import { restoreStores } from '@/stores/restore';
@@ -34,6 +35,8 @@ export function App() {
   const [storesRestored, setStoresRestored] = useState(false);
 
   useEffect(() => {
+    // Ahead of the fonts and the first layout, which on a slow phone take as long as the answer.
+    void queryClient.prefetchQuery(homeQuery);
     loadFonts();
     void restoreStores().then(() => setStoresRestored(true));
   }, []);
