@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Order } from '@showroom/domain/api/orders';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Countdown } from '@/components/ui/Countdown';
+import { Notice } from '@/components/ui/Notice';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { money } from '@/utils/format';
@@ -18,6 +20,7 @@ import { situationOf } from './progress';
 import { Quoted } from './Quoted';
 import { StatusLine } from './StatusLine';
 import { useAllowed } from './useAllowed';
+import { useRefundRemark } from './useRefundRemark';
 import { WithdrawReturn } from './WithdrawReturn';
 
 /** Where the order stands, what happens next, and all that the buyer can do about it. */
@@ -26,6 +29,8 @@ export function NextStepCard({ order }: { order: Order }) {
   const { dateTime } = useDates();
   const navigation = useNavigation();
   const allowed = useAllowed(order);
+  const refundRemark = useRefundRemark()(order);
+  const paidInFull = order.paidCents >= order.totalCents;
   const { sentence, note } = situationOf(order);
   const { id: orderId, status, returnDeadline, lateProofDeadline } = order;
   const openPayment = () => navigation.navigate('Payment', { orderId });
@@ -37,6 +42,7 @@ export function NextStepCard({ order }: { order: Order }) {
         {t(`now.${sentence}`, { amount: money(order.dueCents) })}
       </AppText>
       {note && <Quoted label={t(note.label)} text={note.text} />}
+      {!!refundRemark && <Notice icon={HandCoins} title={refundRemark} />}
 
       {allowed('pay') && (
         <>
@@ -69,13 +75,16 @@ export function NextStepCard({ order }: { order: Order }) {
       )}
       {allowed('withdraw_return') && <WithdrawReturn order={order} />}
 
-      {allowed('late_proof') && lateProofDeadline && (
+      {allowed('late_proof') && !paidInFull && lateProofDeadline && (
         <Stack gap="xs">
           <Button small variant="secondary" label={t('lateProof')} onPress={openPayment} />
           <Hint>{t('lateProofUntil', { date: dateTime(lateProofDeadline) })}</Hint>
         </Stack>
       )}
       {status === 'cancelled' && <OrderAgain lines={order.lines} />}
+      {allowed('late_proof') && paidInFull && (
+        <Button variant="link" label={t('anotherTransfer')} onPress={openPayment} />
+      )}
     </Card>
   );
 }

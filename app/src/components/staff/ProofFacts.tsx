@@ -12,6 +12,8 @@ import { useDates } from '@/hooks/useDates';
 import { isolate, ltr } from '@/utils/ltr';
 
 const RECEIPT = { width: 108, height: 144 };
+/** Enough to tell the shop's accounts apart; a whole number may have 32 characters. */
+const ENDING = 6;
 
 /** All that the buyer said of a transfer, beside its receipt. `children` lead: the amount. */
 export function ProofFacts({ proof, children }: { proof: Proof; children: ReactNode }) {
@@ -24,7 +26,9 @@ export function ProofFacts({ proof, children }: { proof: Proof; children: ReactN
         <Stack gap="none" grow>
           {children}
           <AppText>{t(`payment:methods.${account.method}`)}</AppText>
-          <Hint>{`${t('proof.into')} ${ltr(account.accountNumber)}`}</Hint>
+          <Hint>
+            {t('proof.into', { ending: ltr(account.accountNumber.slice(-ENDING).trim()) })}
+          </Hint>
           <Hint>{dateTime(proof.submittedAt)}</Hint>
         </Stack>
         {!!receiptKey && (

@@ -11,7 +11,7 @@ import * as z from 'zod';
 import { Hint } from '@/components/orders/Hint';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card, Divider } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Screen } from '@/components/ui/Screen';
 import { Row, Stack } from '@/components/ui/Stack';
@@ -105,8 +105,6 @@ export function ProofReview({ proof, title, top, onDecided }: Props) {
               {money(cancelled ? proof.totalCents : proof.dueCents)}
             </AppText>
           </ProofFacts>
-          <Divider />
-          <OrderLink item={proof} />
         </Card>
         <FormField
           control={control}
@@ -118,6 +116,7 @@ export function ProofReview({ proof, title, top, onDecided }: Props) {
           selectTextOnFocus
           testID="received"
         />
+        <OrderLink item={proof} />
       </Stack>
       {rejecting && (
         <RefusalSheet

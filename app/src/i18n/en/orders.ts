@@ -50,6 +50,7 @@ export default {
   timeToPay: 'Time left to pay',
   payNow: 'Pay now',
   lateProof: 'I already transferred',
+  anotherTransfer: 'I sent another transfer for this order',
   lateProofUntil: 'If you did transfer, tell us by {{date}} and we send the money back.',
   codeNeeded: 'To protect your money, we will ask for a code sent to {{phone}}.',
   notYours: 'We could not find this order here',

@@ -1,6 +1,5 @@
 export default {
   home: {
-    title: 'Staff area',
     waiting: 'Waiting for you',
     orders: 'Orders',
     allOrders: 'All orders',
@@ -18,10 +17,10 @@ export default {
     },
     links: {
       Cashbook: 'Cashbook',
-      Products: 'Products, prices and stock',
+      Products: 'Products and stock',
       FlashSales: 'Flash sales',
       Collections: 'Collections',
-      Sheet: 'Import and export a sheet',
+      Sheet: 'Import and export',
       Governorates: 'Delivery fees',
       ManageShowrooms: 'Showrooms',
       PaymentAccounts: 'Payment accounts',
@@ -50,7 +49,7 @@ export default {
     noReference: 'No reference: see the receipt',
     receipt: 'Receipt',
     sender: 'Sender',
-    into: 'Paid into',
+    into: 'Our account ending {{ending}}',
     result: { pending: 'Waiting', approved: 'Approved', rejected: 'Rejected' },
     reused: 'This reference or receipt is on another order',
     reusedOn: '{{number}}: credited {{amount}}',
@@ -160,6 +159,6 @@ export default {
     sent: 'Recorded, and the buyer is told.',
     gone: 'This refund is no longer due',
     goneText:
-      'A colleague recorded it, or took the approval back. If you have transferred it too, tell the manager.',
+      'It was recorded already, or the approval was taken back. If it may have been transferred twice, tell the manager.',
   },
 } as const;

@@ -1,5 +1,4 @@
 import type { Order } from '@showroom/domain/api/orders';
-import { sum } from '@showroom/domain/money';
 import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -7,7 +6,7 @@ import { FlatList } from 'react-native';
 import { Hint } from '@/components/orders/Hint';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { FindOrderLinks } from '@/components/orders/OrderMissing';
-import { hasPendingProof } from '@/components/orders/progress';
+import { useRefundRemark } from '@/components/orders/useRefundRemark';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { endlessProps } from '@/components/ui/endlessProps';
 import { QueryView } from '@/components/ui/QueryView';
@@ -24,16 +23,11 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   const query = useOrderList();
   const refresh = usePullToRefresh(query.refetch);
   const isGuest = !useUser();
-
-  function moneyRemark(order: Order) {
-    const due = order.refunds.filter(({ status }) => status === 'due');
-    const total = (refunds: Order['refunds']) => money(sum(refunds, (one) => one.amountCents));
-    if (order.actions.includes('pay')) return t('list.due', { amount: money(order.dueCents) });
-    if (due.length > 0) return t('list.refundDue', { amount: total(due) });
-    if (hasPendingProof(order)) return t('list.checking');
-    if (order.refunds.length > 0) return t('list.refundSent', { amount: total(order.refunds) });
-    return undefined;
-  }
+  const refundRemark = useRefundRemark();
+  const moneyRemark = (order: Order) =>
+    order.actions.includes('pay')
+      ? t('list.due', { amount: money(order.dueCents) })
+      : refundRemark(order);
 
   const browse = {
     label: t('list.browse'),

@@ -43,9 +43,9 @@ const MANAGEMENT = [
 ] as const;
 
 export function StaffHomeScreen({ navigation }: ScreenProps<'StaffHome'>) {
-  const { t } = useTranslation('staff');
+  const { t } = useTranslation(['staff', 'frame']);
   return (
-    <Screen title={t('home.title')} onRefresh={() => refreshQueries('staff', 'shop')}>
+    <Screen title={t('frame:titles.Staff')} onRefresh={() => refreshQueries('staff', 'shop')}>
       <SetupList />
       <Section title={t('home.waiting')}>
         <QueueTiles />
