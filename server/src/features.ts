@@ -39,7 +39,6 @@ export const JOBS: Job[] = [
   renewDemoSales,
   announceStartedSales,
   repairCatalogue,
-  repairCatalogue,
   sendOrderMessages,
   discardUnusedUploads,
   forgetOldKeys,

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@showroom/domain/time';
 import { isOutage } from './database';
@@ -8,27 +9,39 @@ import type { Shop } from './shop';
 /** Does whatever is due. It must be safe to run on several servers at once. */
 export type Job = (shop: Shop, stop?: AbortSignal) => Promise<void>;
 
-async function repeat(job: Job, shop: Shop, stop: AbortSignal): Promise<void> {
-  let paused = false;
-  while (!stop.aborted) {
-    try {
-      await job(shop, stop);
-      paused = false;
-    } catch (error) {
-      if (!isOutage(error)) logFailure(error, { job: job.name });
-      else if (!paused) log('error', 'Timed work is waiting for the database', { job: job.name });
-      paused = isOutage(error);
-    }
-    await sleep(SECOND, undefined, { signal: stop }).catch(() => undefined);
-  }
+/** Logs an outage once when the first job meets it, and once when the last is past it. */
+function outageLog() {
+  const waiting = new Set<Job>();
+  return (job: Job, isDown: boolean) => {
+    if (isDown && waiting.size === 0) log('error', 'The database is not answering');
+    if (isDown) waiting.add(job);
+    else if (waiting.delete(job) && waiting.size === 0) log('info', 'The database is back');
+  };
 }
 
 /** Each job has its own loop, so a slow gateway never delays a deadline. Returns how to stop. */
 export function startTimedWork(shop: Shop): () => Promise<void> {
-  const stop = new AbortController();
-  const loops = JOBS.map((job) => repeat(job, shop, stop.signal));
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  setMaxListeners(JOBS.length, signal);
+  const noteOutage = outageLog();
+
+  async function repeat(job: Job): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        await job(shop, signal);
+        noteOutage(job, false);
+      } catch (error) {
+        noteOutage(job, isOutage(error));
+        if (!isOutage(error)) logFailure(error, { job: job.name });
+      }
+      await sleep(SECOND, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  const loops = JOBS.map(repeat);
   return async () => {
-    stop.abort();
+    stopping.abort();
     await Promise.all(loops);
   };
 }

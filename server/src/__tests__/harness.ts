@@ -26,7 +26,7 @@ export function setTime(instant, { running = false } = {}) {
   Date.now = running ? () => realNow() + offset : () => instant;
 }
 
-async function newDatabase() {
+export async function newDatabase() {
   if (POSTGRES) {
     const { url, drop } = await createPostgresDatabase();
     return { db: await openDatabase({ url }), databaseUrl: url, drop };
@@ -38,12 +38,14 @@ async function newDatabase() {
 /**
  * A real server on a database of its own: the demo, or with `sms` a real, empty shop. With
  * `beside`, a second server on that shop's PostgreSQL. Timed work runs only on `sweep()`.
+ * `fill` is given the empty storage first.
  */
-export async function startShop({ sms, beside, proxies = 1 } = {}) {
+export async function startShop({ sms, beside, fill, proxies = 1 } = {}) {
   const { db, databaseUrl, drop } = beside
     ? { db: await openDatabase({ url: beside.databaseUrl }) }
     : await newDatabase();
   const files = beside?.files ?? filesInMemory();
+  await fill?.({ db, files });
   const shop = await openShop({ db, files }, sms ? { kind: 'real', sms } : { kind: 'demo' });
   const server = await buildServer(shop, proxies);
   const url = await server.listen({ host: '127.0.0.1', port: 0 });

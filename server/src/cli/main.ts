@@ -1,24 +1,31 @@
 import { Command } from 'commander';
-import { causeOf } from '../database';
+import { causeOf, isOutage, sqlState } from '../database';
 import { CommandRefusal, Refusal } from '../refusal';
+import { addBackupCommands } from './backupCommands';
 import { addServeCommands } from './serveCommands';
 import { addSheetCommands } from './sheetCommands';
 import { addStaffCommands } from './staffCommands';
+
+/** A sentence for what the operator can mend. Anything else is a fault, shown with its stack. */
+function explain(error: unknown): unknown {
+  const cause = causeOf(error);
+  if (!(cause instanceof Error)) return cause;
+  if (sqlState(error) || isOutage(error)) return `Database error: ${cause.message}`;
+  // A system error, such as a folder that cannot be written, explains itself too.
+  const explained =
+    cause instanceof CommandRefusal || cause instanceof Refusal || 'syscall' in cause;
+  return explained ? cause.message : cause;
+}
 
 const program = new Command('showroom').description('A furniture and rug shop, paid by transfer');
 addServeCommands(program);
 addSheetCommands(program);
 addStaffCommands(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  const cause = causeOf(error);
-  // A system error, such as a folder that cannot be written, explains itself too.
-  const explained =
-    cause instanceof CommandRefusal ||
-    cause instanceof Refusal ||
-    (cause instanceof Error && 'syscall' in cause);
-  console.error(explained ? cause.message : cause);
+  console.error(explain(error));
   process.exitCode = 1;
 }

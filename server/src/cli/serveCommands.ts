@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { InvalidArgumentError, Option, type Command } from 'commander';
@@ -13,7 +12,8 @@ import type { Shop } from '../shop';
 import { kannelGateway } from '../sms';
 import { startTimedWork } from '../timedWork';
 import { databaseUrl, requireShopSettings, trustedProxies } from './settings';
-import { DEMO_FOLDER, SHOP_FOLDER } from './storage';
+import { gentleCloser, stopSignal } from './stopping';
+import { DEMO_FOLDER, folderName, SHOP_FOLDER } from './storage';
 
 const LOOPBACK = '127.0.0.1';
 
@@ -43,14 +43,15 @@ async function serve({ mode, host, port, dataDir, greeting }: Serving): Promise<
     const files = dataDir ? filesInFolder(dataDir) : filesInMemory();
     const shop = await openShop({ db, files }, mode, dataDir);
     const server = await buildServer(shop, proxies);
+    const closeServer = gentleCloser(server);
     await server.listen({ host, port }).catch((error: Error) => {
       throw new CommandRefusal(`Cannot listen on ${host}, port ${port}: ${error.message}`);
     });
     const stopTimedWork = startTimedWork(shop);
-    const stopAsked = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    const stopAsked = stopSignal();
     console.log(greeting((server.server.address() as AddressInfo).port).join('\n'));
     await stopAsked;
-    await Promise.all([server.close(), stopTimedWork()]);
+    await Promise.all([closeServer(), stopTimedWork()]);
   } finally {
     await db.close();
   }
@@ -93,7 +94,7 @@ export function addServeCommands(program: Command): void {
     .command('demo')
     .description('serve the demo shop: the API and the web app')
     .addOption(portOption())
-    .option('--data <dir>', 'where the demo keeps its data', DEMO_FOLDER)
+    .option('--data <dir>', 'where the demo keeps its data', folderName, DEMO_FOLDER)
     .addOption(new Option('--memory', 'keep nothing on disk').conflicts('data'))
     .option('--lan', 'let phones on the same network connect')
     .action(runDemo);
@@ -103,6 +104,6 @@ export function addServeCommands(program: Command): void {
     .description('serve a real shop; needs DATABASE_URL and SMS_URL')
     .addOption(portOption())
     .option('--host <address>', 'the address to listen on', LOOPBACK)
-    .option('--data <dir>', 'the folder that holds media', SHOP_FOLDER)
+    .option('--data <dir>', 'the folder that holds media', folderName, SHOP_FOLDER)
     .action(runShop);
 }

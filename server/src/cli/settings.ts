@@ -12,14 +12,21 @@ const DATABASE_EXAMPLE = 'postgres://USER:PASSWORD@HOST/DATABASE';
 const SMS_EXAMPLE = 'http://HOST:13013/cgi-bin/sendsms?username=USER&password=PASSWORD';
 
 export function databaseUrl(): string | undefined {
-  return urlSetting('DATABASE_URL', ['postgres', 'postgresql'], DATABASE_EXAMPLE);
+  const url = urlSetting('DATABASE_URL', ['postgres', 'postgresql'], DATABASE_EXAMPLE);
+  // An address for a Unix socket may have no host, which the driver allows and URL does not.
+  if (!url || URL.canParse(url.replace('@/', '@socket/'))) return url;
+  throw new CommandRefusal(
+    `DATABASE_URL must look like ${DATABASE_EXAMPLE}, with any / ? or # in the password percent-encoded`,
+  );
 }
 
 /** The SMS address of a real shop, once both of its settings are seen to be there. */
 export function requireShopSettings(): { smsUrl: string } {
   const smsUrl = urlSetting('SMS_URL', ['http', 'https'], SMS_EXAMPLE);
-  if (smsUrl && !URL.canParse(smsUrl))
+  // fetch() takes no user name before the host.
+  if (smsUrl && (!URL.canParse(smsUrl) || new URL(smsUrl).username)) {
     throw new CommandRefusal(`SMS_URL must look like ${SMS_EXAMPLE}`);
+  }
   if (smsUrl && databaseUrl()) return { smsUrl };
   const missing = [
     ...(databaseUrl() ? [] : [`DATABASE_URL (${DATABASE_EXAMPLE})`]),

@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { unlessFromLaterVersion } from './migrations';
 
 export type { Changed } from './changes';
 export { embeddedFolderIn, type Database, type Sql } from './database';
@@ -8,7 +9,10 @@ export { announce, sendAhead, together } from './transaction';
 
 /** PostgreSQL when there is a URL, else the embedded database: in a folder, or in memory. */
 export async function openDatabase(place: { url?: string; dataDir?: string }): Promise<Database> {
-  if (place.url) return (await import('./postgres')).openPostgres(place.url);
+  if (place.url) {
+    const { openPostgres } = await import('./postgres');
+    return unlessFromLaterVersion(await openPostgres(place.url));
+  }
   const { openEmbedded, openInMemory } = await import('./embedded');
-  return place.dataDir ? openEmbedded(place.dataDir) : openInMemory();
+  return place.dataDir ? unlessFromLaterVersion(await openEmbedded(place.dataDir)) : openInMemory();
 }

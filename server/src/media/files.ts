@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
+import { flushFolder } from '../flush';
 import { logFailure } from '../log';
 import { Refusal } from '../refusal';
 
@@ -8,6 +10,8 @@ export interface FileStore {
   read(name: string): Promise<Buffer | undefined>;
   write(name: string, bytes: Buffer): Promise<void>;
   remove(name: string): Promise<void>;
+  /** Makes what was written outlast a power cut. */
+  flush(): Promise<void>;
 }
 
 export function filesInMemory(): FileStore {
@@ -16,6 +20,7 @@ export function filesInMemory(): FileStore {
     read: async (name) => files.get(name),
     write: async (name, bytes) => void files.set(name, bytes),
     remove: async (name) => void files.delete(name),
+    flush: async () => undefined,
   };
 }
 
@@ -36,6 +41,9 @@ export function filesInFolder(dataDir: string): FileStore {
       }
     },
     remove: (name) => rm(join(folder, name), { force: true }),
+    async flush() {
+      if (existsSync(folder)) flushFolder(folder);
+    },
   };
 }
 

@@ -2,6 +2,7 @@ export { filesInFolder, filesInMemory, type FileStore } from './files';
 export { attachPhotos, publishPictures } from './ownership';
 export {
   discardUnusedUploads,
+  fileName as pictureFileName,
   registerPictures,
   storePublicPicture,
   type PublicPicture,

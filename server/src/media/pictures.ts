@@ -13,7 +13,8 @@ import { media } from './tables';
 // sharp is loaded on first use: it would add to every start.
 const encoder = () => import('./encode');
 
-const fileName = (key: string, width?: number) => (width ? `${key}.${width}.webp` : `${key}.webp`);
+export const fileName = (key: string, width?: number) =>
+  width ? `${key}.${width}.webp` : `${key}.webp`;
 const hashOf = (bytes: Buffer) => hash('sha256', bytes).slice(0, 32);
 
 export type PublicPicture = typeof media.$inferInsert;
@@ -59,6 +60,7 @@ export async function storeUpload({ db, files }: Storage, viewer: Viewer, bytes:
     discardAt: new Date(now() + DAY),
   });
   await files.write(fileName(key), webp);
+  await files.flush();
   return key;
 }
 

@@ -1,7 +1,10 @@
 import { SECOND } from '@showroom/domain/time';
 import { log } from '../log';
 
-/** `retry`: the gateway is down, slow or set up wrongly. `refused`: it will never take this one. */
+/**
+ * `retry`: the gateway is down or slow. `refused`: it turned the message away, which its owner
+ * can mend: a wrong password, no sender, or no route to that number.
+ */
 export type SmsOutcome = 'accepted' | 'retry' | 'refused';
 
 export interface SmsGateway {
@@ -11,8 +14,11 @@ export interface SmsGateway {
 /** Well inside the app's 15 seconds, so that a buyer reads our answer and not a timeout. */
 export const SMS_TIMEOUT = 8 * SECOND;
 
-/** Kannel's `sendsms` interface. The address holds a password, so it is never logged. */
-export function kannelGateway(sendsmsUrl: string): SmsGateway {
+/**
+ * Kannel's `sendsms` interface. The address holds a password and a sign-in code, so neither it nor
+ * an answer, which may quote it, is ever logged.
+ */
+export function kannelGateway(sendsmsUrl: string, timeout = SMS_TIMEOUT): SmsGateway {
   return {
     async send(to, text) {
       const url = new URL(sendsmsUrl);
@@ -20,15 +26,22 @@ export function kannelGateway(sendsmsUrl: string): SmsGateway {
         url.searchParams.set(name, value);
       }
       try {
-        const response = await fetch(url, { signal: AbortSignal.timeout(SMS_TIMEOUT) });
-        await response.body?.cancel();
-        if (response.ok) return 'accepted';
-        log('error', 'The SMS gateway did not take a message', { status: response.status });
-        return response.status >= 500 ? 'retry' : 'refused';
+        // A redirect could end on some page that answers 200 and sends nothing.
+        const { ok, status, body } = await fetch(url, {
+          redirect: 'manual',
+          signal: AbortSignal.timeout(timeout),
+        });
+        await body?.cancel();
+        if (ok) return 'accepted';
+        if (status < 500) {
+          log('error', 'The SMS gateway refused a message. Check SMS_URL and its log', { status });
+          return 'refused';
+        }
+        log('error', 'The SMS gateway cannot take messages now', { status });
       } catch {
         log('error', 'The SMS gateway is not answering');
-        return 'retry';
       }
+      return 'retry';
     },
   };
 }

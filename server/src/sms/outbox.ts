@@ -1,22 +1,37 @@
-import { SECOND } from '@showroom/domain/time';
-import { and, asc, eq, inArray, lte } from 'drizzle-orm';
+import { MINUTE, SECOND } from '@showroom/domain/time';
+import { and, asc, eq, isNotNull, lt, lte, notExists, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { now, nowDate } from '../clock';
 import type { Sql } from '../database';
 import { notifications } from '../notifications/tables';
 import { orders } from '../orders/tables';
 import type { Shop } from '../shop';
-import { SMS_TIMEOUT } from './kannel';
+import { SMS_TIMEOUT, type SmsOutcome } from './kannel';
 import { stepText } from './texts';
 
 // No other server takes a claimed message until a send must have ended.
 const CLAIM = SMS_TIMEOUT + 2 * SECOND;
-const RETRY_AFTER = 3 * SECOND;
+const SHORTEST_PAUSE = 3 * SECOND;
+const LONGEST_PAUSE = 10 * MINUTE;
+
+const earlier = alias(notifications, 'earlier');
 
 async function claimNext(db: Sql) {
+  // "Cancelled" must never be followed by a "confirmed" that was held up.
+  const unsentBefore = db
+    .select({ seq: earlier.seq })
+    .from(earlier)
+    .where(
+      and(
+        eq(earlier.orderId, notifications.orderId),
+        lt(earlier.seq, notifications.seq),
+        isNotNull(earlier.smsDueAt),
+      ),
+    );
   const next = db
     .select({ seq: notifications.seq })
     .from(notifications)
-    .where(lte(notifications.smsDueAt, nowDate()))
+    .where(and(lte(notifications.smsDueAt, nowDate()), notExists(unsentBefore)))
     .orderBy(asc(notifications.smsDueAt))
     .limit(1)
     .for('update', { skipLocked: true });
@@ -24,14 +39,23 @@ async function claimNext(db: Sql) {
     .update(notifications)
     .set({ smsDueAt: new Date(now() + CLAIM) })
     .from(orders)
-    .where(and(eq(orders.id, notifications.orderId), inArray(notifications.seq, next)))
+    // Not `in`, which the planner may run again for each row, claiming more than one.
+    .where(and(eq(orders.id, notifications.orderId), eq(notifications.seq, sql`${next}`)))
     .returning({
       seq: notifications.seq,
+      at: notifications.at,
       facts: notifications.facts,
       number: orders.number,
       phone: orders.contactPhone,
     });
   return claimed;
+}
+
+/** No message is given up. One that keeps being refused is tried less often as it ages. */
+function nextTry(outcome: SmsOutcome, writtenAt: Date): Date | null {
+  if (outcome === 'accepted') return null;
+  const slowed = outcome === 'refused' ? (now() - writtenAt.getTime()) / 10 : 0;
+  return new Date(now() + Math.min(Math.max(slowed, SHORTEST_PAUSE), LONGEST_PAUSE));
 }
 
 export async function sendOrderMessages({ db, mode }: Shop, stop?: AbortSignal): Promise<void> {
@@ -43,7 +67,7 @@ export async function sendOrderMessages({ db, mode }: Shop, stop?: AbortSignal):
     const outcome = await mode.sms.send(message.phone, text);
     await db.sql
       .update(notifications)
-      .set({ smsDueAt: outcome === 'retry' ? new Date(now() + RETRY_AFTER) : null })
+      .set({ smsDueAt: nextTry(outcome, message.at) })
       .where(eq(notifications.seq, message.seq));
     if (outcome === 'retry') return;
   }

@@ -1,0 +1,2 @@
+export { checkBackup, restoreBackup } from './restore';
+export { takeBackup } from './take';

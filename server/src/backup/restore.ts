@@ -1,0 +1,86 @@
+import { existsSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Sql } from '../database';
+import type { FileStore } from '../media';
+import { CommandRefusal } from '../refusal';
+import { SHOP_VOCABULARY_FILE } from '../search';
+import type { Storage } from '../shop';
+import { notABackup, readArchive } from './archive';
+import { FORMAT, manifest, MANIFEST_PART, pictureOf, tableOf, type Manifest } from './layout';
+import { shippedMigrations, tablesAfter, type Migration } from '../database/migrations';
+import { dropIfEmpty, insertBatch, resumeSequences, runAll, withoutForeignKeys } from './rows';
+
+export interface Backup extends Manifest {
+  path: string;
+  /** The migrations that its rows have been through, and those still to come. */
+  applied: Migration[];
+  pending: Migration[];
+}
+
+function describe(path: string, content: Buffer, migrations: Migration[]): Backup {
+  const fromLaterVersion = new CommandRefusal(
+    `${path} was made by a later version of showroom. Restore it with that version.`,
+  );
+  let read: Manifest;
+  try {
+    const stated = JSON.parse(content.toString());
+    if (stated.format > FORMAT) throw fromLaterVersion;
+    read = manifest.parse(stated);
+  } catch (error) {
+    throw error === fromLaterVersion ? error : notABackup(path);
+  }
+  if (read.migrations.some((name, at) => name !== migrations[at]?.name)) throw fromLaterVersion;
+  const age = read.migrations.length;
+  return { ...read, path, applied: migrations.slice(0, age), pending: migrations.slice(age) };
+}
+
+/** Reads the whole file and changes nothing, so damage is found before a restore begins. */
+export async function checkBackup(path: string, migrations = shippedMigrations()): Promise<Backup> {
+  let backup: Backup | undefined;
+  for await (const { name, content } of readArchive(path)) {
+    if (!backup && name === MANIFEST_PART) {
+      backup = describe(path, content, migrations);
+      continue;
+    }
+    const isRows = tablesAfter(backup?.applied ?? []).includes(tableOf(name) ?? '');
+    const isFile = pictureOf(name) || name === SHOP_VOCABULARY_FILE;
+    if (!backup || !(isRows || isFile)) throw notABackup(path);
+  }
+  if (!backup) throw notABackup(path);
+  return backup;
+}
+
+async function loadParts(tx: Sql, files: FileStore, dataDir: string, path: string): Promise<void> {
+  for await (const { name, content } of readArchive(path)) {
+    const [table, picture] = [tableOf(name), pictureOf(name)];
+    if (table) await insertBatch(tx, table, content.toString());
+    else if (picture) await files.write(picture, content);
+    else if (name === SHOP_VOCABULARY_FILE && !existsSync(join(dataDir, name))) {
+      await mkdir(dataDir, { recursive: true });
+      await writeFile(join(dataDir, name), content, { flush: true });
+    }
+  }
+  await files.flush();
+}
+
+/**
+ * One transaction builds the tables as they were, fills them, and runs the migrations since. It
+ * commits after the last picture is on the disk, so a restore that is cut short can be run again.
+ */
+export function restoreBackup({ db, files }: Storage, dataDir: string, backup: Backup) {
+  const { path, applied, pending } = backup;
+  const statementsOf = (migrations: Migration[]) => migrations.flatMap((one) => one.statements);
+  return db.transaction(async (tx) => {
+    if (!(await dropIfEmpty(tx, tablesAfter([...applied, ...pending])))) {
+      throw new CommandRefusal(
+        'This database already holds a shop, and nothing was changed. Restore into an empty one.',
+      );
+    }
+    const tables = tablesAfter(applied);
+    await runAll(tx, statementsOf(applied));
+    await withoutForeignKeys(tx, tables, () => loadParts(tx, files, dataDir, path));
+    await resumeSequences(tx, tables);
+    await runAll(tx, statementsOf(pending));
+  });
+}

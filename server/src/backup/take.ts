@@ -1,0 +1,79 @@
+import { existsSync } from 'node:fs';
+import { readFile, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { nowDate } from '../clock';
+import type { Sql } from '../database';
+import { flushFolder } from '../flush';
+import { pictureFileName, type FileStore } from '../media';
+import { media } from '../media/tables';
+import { CommandRefusal } from '../refusal';
+import { SHOP_VOCABULARY_FILE } from '../search';
+import { modeOf } from '../settings';
+import type { Storage } from '../shop';
+import { writeArchive, type AddPart } from './archive';
+import { FORMAT, MANIFEST_PART, picturePart, rowsPart, type Manifest } from './layout';
+import { shippedMigrations, tablesAfter } from '../database/migrations';
+import { batchesOf, runAll } from './rows';
+
+async function addRecords(tx: Sql, add: AddPart): Promise<void> {
+  const migrations = shippedMigrations();
+  const manifest: Manifest = {
+    format: FORMAT,
+    takenAt: nowDate().toISOString(),
+    mode: await modeOf(tx),
+    migrations: migrations.map(({ name }) => name),
+  };
+  await add(MANIFEST_PART, JSON.stringify(manifest));
+  let batches = 0;
+  for (const table of tablesAfter(migrations)) {
+    for await (const batch of batchesOf(tx, table)) await add(rowsPart(table, ++batches), batch);
+  }
+  if (batches === 0)
+    throw new CommandRefusal('This database is empty: there is no shop to back up.');
+}
+
+/** A picture never changes, and one in use is never deleted, so the files agree with the snapshot. */
+async function addPictures(tx: Sql, files: FileStore, add: AddPart) {
+  const counts = { pictures: 0, missing: 0 };
+  const rows = await tx.select({ key: media.key, discardAt: media.discardAt }).from(media);
+  for (const { key, discardAt } of rows) {
+    const name = pictureFileName(key);
+    const picture = await files.read(name);
+    if (picture) {
+      await add(picturePart(name), picture);
+      counts.pictures++;
+    } else if (!discardAt) counts.missing++;
+  }
+  return counts;
+}
+
+/** One instant of the shop, taken without holding it up. Returns how many pictures it holds. */
+export async function takeBackup({ db, files }: Storage, dataDir: string, path: string) {
+  // Written aside and renamed, so that a failure leaves an earlier backup whole.
+  const unfinished = `${path}.${process.pid}.part`;
+  try {
+    const { pictures, missing } = await db.transaction(async (tx) => {
+      await tx.execute(sql`set transaction isolation level repeatable read, read only`);
+      // Whatever this server prefers, dates and numbers are written as any other reads them.
+      await runAll(tx, ['set local datestyle = iso', 'set local extra_float_digits = 3']);
+      return writeArchive(unfinished, async (add) => {
+        await addRecords(tx, add);
+        const counts = await addPictures(tx, files, add);
+        const vocabulary = join(dataDir, SHOP_VOCABULARY_FILE);
+        if (existsSync(vocabulary)) await add(SHOP_VOCABULARY_FILE, await readFile(vocabulary));
+        return counts;
+      });
+    });
+    const written = missing > 0 ? `${path}.incomplete` : path;
+    await rename(unfinished, written);
+    flushFolder(dirname(path));
+    if (missing === 0) return pictures;
+    throw new CommandRefusal(
+      `${dataDir} lacks ${missing} of the shop's ${pictures + missing} pictures. Is --data right? ` +
+        `Everything else is in ${written}, which can be restored.`,
+    );
+  } finally {
+    await rm(unfinished, { force: true });
+  }
+}
