@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import type { Page } from '@playwright/test';
+import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
 import sharp from 'sharp';
 
 import { attachPhoto, copied, photoOf } from './support/buying';
@@ -8,11 +10,12 @@ import {
   expectAccessible,
   keepEnglish,
   keepGuestOrders,
+  type Shop,
   shown,
   test,
 } from './support/test';
 
-async function openPayment(page, shop) {
+async function openPayment(page: Page, shop: Shop) {
   const order = await shop.placeOrder({ items: { 'RUG-01-03': 1 } });
   await keepGuestOrders(page, order);
   await page.goto(`/orders/${order.id}/pay`);
@@ -20,13 +23,13 @@ async function openPayment(page, shop) {
   return order;
 }
 
-async function sendReference(page, reference) {
+async function sendReference(page: Page, reference: string) {
   await shown(page, 'proof-reference').fill(reference);
   await shown(page, 'submit-proof').click();
 }
 
-const lastProof = async (shop, order) =>
-  (await shop.get(`/orders/${order.id}`, order)).proofs.at(-1);
+const lastProof = async (shop: Shop, order: PlacedOrder) =>
+  (await shop.get<Order>(`/orders/${order.id}`, order)).proofs.at(-1);
 
 test('a half-made proof survives a killed app, a failed upload and a dead line', async ({
   page,
@@ -69,8 +72,8 @@ test('a half-made proof survives a killed app, a failed upload and a dead line',
   await expect(shown(page, 'under-review').getByAltText('صورة الإيصال')).toBeVisible();
   const proof = await lastProof(shop, order);
   expect(proof).toMatchObject({ reference: 'TX77881', senderName: 'قريب الزبون' });
-  const receipt = await page.request.get(`/api/media/${proof.receiptKey}?w=1600`, {
-    headers: { 'x-order-token': order.accessToken },
+  const receipt = await page.request.get(`/api/media/${proof?.receiptKey}?w=1600`, {
+    headers: { 'x-order-token': String(order.accessToken) },
   });
   expect(await sharp(await receipt.body()).metadata()).toMatchObject({ width: 1600, height: 1200 });
 });
@@ -87,8 +90,9 @@ test('the QR saves as PNG, and a spaced account number keeps its order', async (
   await page.getByRole('radio', { name: 'بنك الشام' }).click();
   await expect(shown(page, 'account-number')).toContainText('0123 4567 8901');
   expect(await copied(page, 'نسخ: رقم الحساب')).toBe('0123 4567 8901');
-  const lefts = await shown(page, 'account-number').evaluate(({ firstChild: text }) =>
+  const lefts = await shown(page, 'account-number').evaluate((element) =>
     ['0123', '4567', '8901'].map((group) => {
+      const text = element.firstChild as Text;
       const range = document.createRange();
       range.setStart(text, text.textContent.indexOf(group));
       range.setEnd(text, text.textContent.indexOf(group) + group.length);
@@ -107,10 +111,10 @@ test.describe('over two days', () => {
   }) => {
     await keepEnglish(page);
     const order = await openPayment(page, shop);
-    const decide = async (verdict, body) => {
+    const decide = async (verdict: string, body: object) => {
       await expect(shown(page, 'under-review')).toBeVisible();
-      const { id } = await lastProof(shop, order);
-      await shop.asStaff('POST', `/staff/proofs/${id}/${verdict}`, body);
+      const proof = await lastProof(shop, order);
+      await shop.asStaff('POST', `/staff/proofs/${proof?.id}/${verdict}`, body);
     };
 
     await sendReference(page, 'TX1000');
@@ -145,6 +149,6 @@ test.describe('over two days', () => {
     await sendReference(page, 'TX3000');
     await expect(shown(page, 'under-review')).toContainText('we will refund you');
     await expectAccessible(page);
-    expect((await shop.get(`/orders/${order.id}`, order)).status).toBe('cancelled');
+    expect((await shop.get<Order>(`/orders/${order.id}`, order)).status).toBe('cancelled');
   });
 });

@@ -8,7 +8,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/ErrorState';
-import { useOnline } from '@/hooks/useOnline';
 import { saveQr } from '@/services/photos/saveQr';
 import { colors, radius, space } from '@/theme';
 
@@ -22,7 +21,6 @@ interface Props {
 
 export function QrCode({ imageKey, methodName, fileName }: Props) {
   const { t } = useTranslation('payment');
-  const online = useOnline();
   const save = useMutation({ mutationFn: () => saveQr(imageKey, fileName) });
   return (
     <Card>
@@ -49,7 +47,7 @@ export function QrCode({ imageKey, methodName, fileName }: Props) {
         onPress={() => save.mutate()}
         testID="save-qr"
       />
-      <InlineError error={save.error && (online ? save.error : 'offline')} />
+      <InlineError error={save.error} />
     </Card>
   );
 }

@@ -1,23 +1,15 @@
 import { PICTURE_WIDTHS, nearestPictureWidth } from '@showroom/domain/pictures';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { api } from '@/services/api';
+import { fetchPicture } from '@/services/photos/fetchPicture';
 import { colors, radius } from '@/theme';
 
 const DENSITY = 2;
-
-const asDataUri = (blob: Blob) =>
-  new Promise<string>((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
 
 /**
  * A receipt or a return photo as a data URI, by default at its largest. It is held in memory only,
@@ -30,17 +22,7 @@ export function usePrivatePicture(
   const w = nearestPictureWidth(pixels);
   return useQuery({
     queryKey: ['private-picture', imageKey, w],
-    queryFn: ({ signal }) =>
-      api
-        .get<Blob>(`/media/${imageKey}`, {
-          params: { w },
-          responseType: 'blob',
-          timeout: 0,
-          orderId,
-          signal,
-        })
-        .then(asDataUri),
-    enabled: !!imageKey,
+    queryFn: imageKey ? ({ signal }) => fetchPicture(imageKey, w, { orderId, signal }) : skipToken,
     staleTime: Infinity,
   });
 }

@@ -1,5 +1,4 @@
 import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 
 // Not the cache folder, which the system may empty while a form waits.
 const fileOf = (photoId: string) => new File(Paths.document, `photo-${photoId}`);
@@ -23,12 +22,3 @@ export async function deleteFile(photoId: string): Promise<void> {
 /** React Native's FormData streams a file that is named by its address. */
 export const formPart = async (uri: string, type: string) =>
   ({ uri, type, name: 'photo' }) as unknown as Blob;
-
-/** Resolves to an address that the image manipulator can open. */
-export async function fetchFile(url: string): Promise<string> {
-  const file = new File(Paths.cache, 'fetched-picture');
-  return (await File.downloadFileAsync(url, file, { idempotent: true })).uri;
-}
-
-export const offerFile = (uri: string, name: string) =>
-  shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: name });

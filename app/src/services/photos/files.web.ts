@@ -19,9 +19,3 @@ export const deleteFile = (photoId: string) => del(keyOf(photoId));
 
 export const formPart = async (uri: string, type: string) =>
   new Blob([await bytesAt(uri)], { type });
-
-export const fetchFile = async (url: string) => url;
-
-export async function offerFile(uri: string, name: string): Promise<void> {
-  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
-}

@@ -1,13 +1,16 @@
-import { PICTURE_WIDTHS } from '@showroom/domain/pictures';
+import { nearestPictureWidth } from '@showroom/domain/pictures';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { mediaUrl } from '../api';
-import { fetchFile, offerFile } from './files';
+import { saveFile } from '../saveFile';
+import { fetchPicture } from './fetchPicture';
+
+const PIXELS = nearestPictureWidth(800);
 
 /** Hands the code over as PNG: the shop serves WebP, which payment apps may not open. */
 export async function saveQr(imageKey: string, name: string): Promise<void> {
-  const source = await fetchFile(mediaUrl(imageKey, PICTURE_WIDTHS[2]));
+  const source = await fetchPicture(imageKey, PIXELS);
   const image = await ImageManipulator.manipulate(source).renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
-  await offerFile(uri, `${name}.png`);
+  const { base64 = '' } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
+  const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+  await saveFile(`${name}.png`, bytes.buffer);
 }
