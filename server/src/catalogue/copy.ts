@@ -89,7 +89,7 @@ export class CatalogueCopy {
 
   home(): api.Home {
     return {
-      newest: this.list({ limit: ON_HOME }).items,
+      newest: this.list({ limit: ON_HOME, inStock: true }).items,
       flashSales: this.offerList.slice(0, ON_HOME).filter(({ endsAt }) => endsAt),
       ...(this.tiles ??= homeTiles(this.table.products)),
     };
