@@ -18,7 +18,7 @@ const ROOM_FOR_WORDS = 120;
 export const pictureUrl = (imageKey: string, width: number) =>
   mediaUrl(imageKey, width * Math.min(PixelRatio.get(), MAX_DENSITY));
 
-type Passed = 'contentFit' | 'priority' | 'transition' | 'draggable' | 'loading' | 'testID';
+type Passed = 'contentFit' | 'priority' | 'draggable' | 'loading' | 'testID';
 
 interface Props extends Pick<ImageProps, Passed> {
   imageKey: string | null | undefined;

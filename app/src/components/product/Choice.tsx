@@ -38,6 +38,7 @@ interface Choice {
   held?: Axis;
   sideEffects: SideEffect[];
   pick: (axis: Axis, value: string | null) => void;
+  /** Settles on a variant: the link follows at once, and the last tap is forgotten. */
   show: (variantId: string) => void;
   wantedQty: number;
   setWantedQty: (qty: number) => void;
@@ -113,10 +114,13 @@ export function ChoiceProvider({ product, linkedId, onLink, children }: Props) {
         substitute: variant.id !== selection.variantId,
         held: selection.tap?.axis,
         sideEffects: sideEffectsOf(selection, variant),
-        show: (variantId: string) => setSelection({ variantId }),
+        show(variantId: string) {
+          setSelection({ variantId });
+          onLink(variantId);
+        },
       }
     );
-  }, [product, selection, pick, wantedQty]);
+  }, [product, selection, pick, wantedQty, onLink]);
 
   return choice && <ChoiceContext value={choice}>{children}</ChoiceContext>;
 }

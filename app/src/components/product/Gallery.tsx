@@ -2,7 +2,7 @@ import { PICTURE_WIDTHS } from '@showroom/domain/pictures';
 import clamp from 'lodash/clamp';
 import { useCallback, useDeferredValue, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DiscountBadge } from '@/components/catalogue/DiscountBadge';
 import { Picture, pictureUrl } from '@/components/catalogue/Picture';
@@ -14,6 +14,7 @@ import { useLocalName, useOptionsText } from '@/i18n/language';
 import { mediaUrl } from '@/services/api';
 import { space } from '@/theme';
 import { useChoice } from './Choice';
+import { FetchedPhoto } from './FetchedPhoto';
 import { GalleryControls } from './GalleryControls';
 import { PhotoFrame, usePhotoWidth } from './PhotoFrame';
 import { SaleClock } from './SaleClock';
@@ -52,15 +53,21 @@ export function Gallery() {
     // The other photos wait until the buyer stays on this variant.
     if (!key || (page !== index && !lingering)) return null;
     return (
-      <Picture
-        imageKey={key}
-        width={width}
-        label={labelOf(page)}
-        draggable={false}
-        loading="eager"
-        {...(isOnDevice(key) ? { transition: 0 } : { blurhash: product.blurhashes[key] })}
-        {...(page === index && { priority: 'high', testID: 'product-photo' })}
-      />
+      <View style={StyleSheet.absoluteFill} testID={page === index ? 'product-photo' : undefined}>
+        {isOnDevice(key) ? (
+          <FetchedPhoto url={pictureUrl(key, width)} label={labelOf(page)} />
+        ) : (
+          <Picture
+            imageKey={key}
+            blurhash={product.blurhashes[key]}
+            width={width}
+            label={labelOf(page)}
+            priority={page === index ? 'high' : 'low'}
+            loading="eager"
+            draggable={false}
+          />
+        )}
+      </View>
     );
   }
 

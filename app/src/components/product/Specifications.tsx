@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
-import { useLabel } from '@/i18n/language';
+import { useDirection, useLabel } from '@/i18n/language';
 import { space } from '@/theme';
 import { isolate, ltr } from '@/utils/ltr';
 import { useChoice } from './Choice';
@@ -93,13 +93,19 @@ function Facts() {
 export function Specifications({ product }: { product: Product }) {
   const { t } = useTranslation('product');
   const { descriptionAr } = product;
+  // The description is Arabic in either language.
+  const fromRight = useDirection() === 'rtl' ? 'start' : 'end';
   return (
     <>
       <Section title={t('size.title')}>
         <Dimensions />
       </Section>
       <Section title={t('facts.title')}>
-        {!!descriptionAr && <AppText variant="lead">{isolate(descriptionAr)}</AppText>}
+        {!!descriptionAr && (
+          <AppText variant="lead" align={fromRight}>
+            {isolate(descriptionAr)}
+          </AppText>
+        )}
         <Facts />
       </Section>
     </>

@@ -17,7 +17,6 @@ export function usePurchase() {
       return showToast(t('cartFull'), { tone: 'warning' });
     }
     setWantedQty(1);
-    // The buyer has taken the variant as it is, so what changed needs no more telling.
     show(variant.id);
   }
 

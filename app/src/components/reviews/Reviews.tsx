@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/ErrorState';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { allItems } from '@/services/paging';
 import { useReviews } from '@/services/reviews';
@@ -30,14 +30,7 @@ export const Reviews = memo(function Reviews({ productId }: { productId: string 
       {data && allItems(data).map((review) => <ReviewCard key={review.id} review={review} />)}
       {!data && <InlineError error={error} onRetry={() => void query.refetch()} />}
       {query.isFetchNextPageError && <InlineError error={error} />}
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label={t('common:showMore')}
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} />
     </Section>
   );
 });

@@ -1,5 +1,5 @@
 import PackageX from 'lucide-react-native/icons/package-x';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceProvider } from '@/components/product/Choice';
 import { ProductPage } from '@/components/product/ProductPage';
@@ -27,14 +27,11 @@ export function ProductScreen({ navigation, route }: ScreenProps<'Product'>) {
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  const link = useCallback((id: string) => navigation.setParams({ variantId: id }), [navigation]);
+
   if (product) {
     return (
-      <ChoiceProvider
-        key={product.id}
-        product={product}
-        linkedId={variantId}
-        onLink={(id) => navigation.setParams({ variantId: id })}
-      >
+      <ChoiceProvider key={product.id} product={product} linkedId={variantId} onLink={link}>
         <ProductPage product={product} onRefresh={refetch} />
       </ChoiceProvider>
     );
