@@ -86,12 +86,12 @@ test('staff export the catalogue, mend it, and import it with a picture', async 
   });
 
   await chooseFiles(page, button(page, 'اختر ملفاً'), priced('1.250,,9,,'));
-  await expect(page.getByText(/السطر 2 · .price_usd/)).toBeVisible();
+  await expect(page.getByText(/السطر 2 – .price_usd/)).toBeVisible();
   await expect(button(page, 'استورد الآن')).toHaveCount(0);
 
   const before = await shop.variant('SOF-01-01');
   await chooseFiles(page, button(page, 'اختر ملفاً آخر'), priced('510,,4,RUG-01-01-room.webp,'));
-  await expect(shown(page, 'sheet-summary')).toContainText('معدَّل: 1 · كما هو: 98');
+  await expect(shown(page, 'sheet-summary')).toContainText('معدَّل: 1، كما هو: 98');
   await page.getByRole('switch').click();
   await expect(page.getByText(/من .9. إلى .4/)).toBeVisible();
   await expect(button(page, 'استورد الآن')).toBeDisabled();

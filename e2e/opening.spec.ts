@@ -18,7 +18,6 @@ const BUYER = '+963933123456';
 
 const test = base.extend({
   /** Stands in for Kannel's `sendsms`: it accepts every message and keeps it. */
-  // eslint-disable-next-line no-empty-pattern
   gateway: async ({}, use) => {
     const sent = [];
     const server = createServer((request, response) => {

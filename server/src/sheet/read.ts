@@ -1,6 +1,6 @@
 import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
 import { comparableCode, Fault, isBlank, type Cell, type Row } from './cells';
-import { COLUMNS, spelled, type Cells, type Field } from './columns';
+import { COLUMNS, FIELDS, spelled, type Cells, type Field } from './columns';
 import type { ProductCells, VariantCells } from './columns';
 import { readCsv } from './csv';
 import { HEADER_DEPTH, isHeader, linesUp, readHeader, type Header } from './header';
@@ -33,9 +33,9 @@ export class Sheet {
   constructor(readonly header: Header) {}
 
   take({ number: row, cells, delimited }: Row): void {
-    if (cells.every(isBlank)) return;
-    if (++this.rows > SHEET_LIMITS.rows) refuse({ kind: 'tooManyRows' });
     const cellOf = (name: Field) => cells[this.header.positions.get(name) ?? -1];
+    if (FIELDS.every((name) => isBlank(cellOf(name)))) return;
+    if (++this.rows > SHEET_LIMITS.rows) refuse({ kind: 'tooManyRows' });
     if (/^\s*sku\s*$/i.test(String(cellOf('sku'))) && isHeader(cells)) return;
     if (delimited && !linesUp(this.header, cells)) {
       return this.problems.add({ kind: 'wrongCellCount', row });

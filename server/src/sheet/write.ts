@@ -7,6 +7,7 @@ import { nowDate } from '../clock';
 import { announce, isAnyOf, type Sql } from '../database';
 import { alertPriceDrops } from '../favourites/alerts';
 import { insertAll, patchAll } from './bulk';
+import type { VariantCells } from './columns';
 import { inParts, type Progress } from './pace';
 import type { Plan } from './plan';
 import type { SheetProduct, SheetVariant } from './read';
@@ -42,7 +43,7 @@ async function relink(tx: Sql, plan: Plan, batch: SheetProduct[]): Promise<void>
   await insertAll(tx, related, links);
 }
 
-function variantValues(plan: Plan, { cells }: SheetVariant) {
+function variantValues(plan: Plan, cells: Partial<VariantCells>) {
   const keysOf = (names: string[] | null | undefined) =>
     names?.length ? plan.picturesOf(names).map(({ key }) => key) : undefined;
   return { ...cells, imageKeys: keysOf(cells.images), roomImageKeys: keysOf(cells.roomImages) };
@@ -59,14 +60,10 @@ async function changeVariants(tx: Sql, plan: Plan, batch: Plan['changedVariants'
   const patches = batch
     .filter(({ fields }) => fields.length > 0)
     .map(({ id, variant, fields }) => {
-      const cells = Object.fromEntries(
-        fields.map((name) => [name, Reflect.get(variant.cells, name)]),
+      const changed = Object.entries(variant.cells).filter(([name]) =>
+        fields.some((one) => one === name),
       );
-      return {
-        ...variantValues(plan, { ...variant, cells: { ...cells, sku: '' } }),
-        id,
-        sku: undefined,
-      };
+      return { id, ...variantValues(plan, Object.fromEntries(changed)) };
     });
   await patchAll(tx, variants, patches);
   // An order placed since the plan was made may have taken units that the count writes off.
@@ -114,7 +111,7 @@ export async function writePlan(tx: Sql, plan: Plan, progress: Progress): Promis
   const newProduct = (product: SheetProduct) => ({ ...productValues(product), createdAt });
   const productPatch = (product: SheetProduct) => ({ ...productValues(product), code: undefined });
   const newVariant = (variant: SheetVariant) => ({
-    ...variantValues(plan, variant),
+    ...variantValues(plan, variant.cells),
     id: randomUUID(),
     productId: idOf(variant.product),
   });

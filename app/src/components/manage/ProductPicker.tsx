@@ -3,9 +3,9 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { useSettled } from '@/hooks/useSettled';
 import { useStaffProducts } from '@/services/manage/queries';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function ProductPicker({ children, ...sheet }: Props) {
-  const { t } = useTranslation(['manage', 'common']);
+  const { t } = useTranslation('manage');
   const [search, setSearch] = useState('');
   const query = useStaffProducts(useSettled(search));
   return (
@@ -32,14 +32,7 @@ export function ProductPicker({ children, ...sheet }: Props) {
           return live.map((product) => <Fragment key={product.id}>{children(product)}</Fragment>);
         }}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label={t('common:showMore')}
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} />
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ export function ProblemList({
   const placeOf = ({ row, column, value }: SheetProblem) =>
     [row && t('sheet.row', { row }), column && ltr(column), value && `«${isolate(value)}»`]
       .filter(Boolean)
-      .join(' · ');
+      .join(' – ');
   return (
     <>
       <Notice

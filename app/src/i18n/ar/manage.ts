@@ -164,7 +164,7 @@ export default {
     applied: 'تم استيراد الجدول.',
     products: 'المنتجات',
     variants: 'الأصناف',
-    tally: 'جديد: {{added}} · معدَّل: {{changed}} · كما هو: {{unchanged}}',
+    tally: 'جديد: {{added}}، معدَّل: {{changed}}، كما هو: {{unchanged}}',
     changes: 'التعديلات',
     firstChanges: 'أولى التعديلات',
     change: 'من {{from}} إلى {{to}}',

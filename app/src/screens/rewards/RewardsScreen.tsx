@@ -14,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { StarBand } from '@/components/ui/StarBand';
 import { useDates } from '@/hooks/useDates';
 import { inviteLink } from '@/navigation/linking';
@@ -115,14 +116,7 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
       </Section>
       <Section title={t('rewards.history')}>
         <QueryView query={points}>{(pages) => <History entries={allItems(pages)} />}</QueryView>
-        {points.hasNextPage && (
-          <Button
-            variant="secondary"
-            label={t('common:showMore')}
-            busy={points.isFetchingNextPage}
-            onPress={() => void points.fetchNextPage()}
-          />
-        )}
+        <ShowMore query={points} />
       </Section>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { LIMITS } from '@showroom/domain/limits';
 import { Fault, type Cell, type Row } from '../cells';
 import type { Progress } from '../pace';
 import { refuse, SheetRefusal } from '../problems';
@@ -33,14 +34,16 @@ class CellText {
   }
 }
 
-function stringOf(raw: string): string {
+function stringOf(raw: string): string | Fault {
+  // Refused here, since one shared string can fill every cell of a sheet.
+  if (raw.length > LIMITS.textLength * 2) return new Fault('tooLong');
   const text = raw.replace(/_x([\da-f]{4})_/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
   // A copy, since a slice of the XML would keep all of its chunk in memory.
   return text.length < 13 ? text : Buffer.from(text).toString();
 }
 
-async function readStrings(archive: Archive, path: string): Promise<string[]> {
-  const strings: string[] = [];
+async function readStrings(archive: Archive, path: string): Promise<Cell[]> {
+  const strings: Cell[] = [];
   const content = new CellText();
   await archive.visit(path, {
     open: (element) => content.open(element),
@@ -85,7 +88,7 @@ function positionOf(reference: string): number {
   return position - 1;
 }
 
-function rowVisitor(strings: string[], dateStyles: boolean[], take: (row: Row) => void): Visitor {
+function rowVisitor(strings: Cell[], dateStyles: boolean[], take: (row: Row) => void): Visitor {
   const content = new CellText();
   let row: Row = { number: 0, cells: [] };
   let cell = { position: -1, type: 'n', style: 0, hasFormula: false };
