@@ -29,7 +29,6 @@ export const test = base.extend<Fixtures, { sharedShop: Shop }>({
   server: ['shared', { option: true }],
 
   sharedShop: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
     async ({}, use) => {
       const shop = new Shop();
       await use(shop);
@@ -53,7 +52,6 @@ export const test = base.extend<Fixtures, { sharedShop: Shop }>({
 
   baseURL: ({ shop }, use) => use(shop.url),
 
-  // eslint-disable-next-line no-empty-pattern
   extraHTTPHeaders: ({}, use) => use({ 'x-forwarded-for': newNetworkAddress() }),
 
   newBrowser: async ({ browser }, use) => {

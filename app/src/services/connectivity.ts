@@ -8,7 +8,8 @@ import { shopUrl } from './shopUrl';
 NetInfo.configure({
   reachabilityUrl: `${shopUrl}/api/health`,
   reachabilityMethod: 'GET',
-  reachabilityTest: async (response) => response.ok,
+  // Parsed, so that a Wi-Fi login page does not pass for the shop.
+  reachabilityTest: (response) => response.json().then(() => response.ok),
   useNativeReachability: false,
 });
 
