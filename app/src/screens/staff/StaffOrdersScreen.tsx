@@ -74,7 +74,11 @@ export function StaffOrdersScreen({ route, navigation }: ScreenProps<'StaffOrder
     );
 
   return (
-    <Screen title={t('orders.title')} scroll={false} top={filters}>
+    <Screen
+      title={status ? t(`orders:status.${status}`) : t('orders.title')}
+      scroll={false}
+      top={filters}
+    >
       <StaffList query={query} empty={empty}>
         {(order) => (
           <OrderCard
