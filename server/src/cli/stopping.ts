@@ -1,13 +1,22 @@
 import type { Socket } from 'node:net';
 import { SECOND } from '@showroom/domain/time';
 import type { FastifyInstance } from 'fastify';
+import { log } from '../log';
 
 /** Inside the 30 seconds that service managers commonly allow before they kill. */
 const PATIENCE = 20 * SECOND;
 
-/** The handlers stay: under npm, one Ctrl-C arrives twice, and the second must not kill. */
-export function stopSignal(): Promise<void> {
-  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+/** Waits for SIGINT or SIGTERM. From then on the process ends, even if the database has hung. */
+export async function stopSignal(): Promise<void> {
+  // The handlers stay: under npm, one Ctrl-C arrives twice, and the second must not kill.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  setTimeout(
+    () => {
+      log('error', 'Stopped with work unfinished');
+      process.exit(1);
+    },
+    PATIENCE + 5 * SECOND,
+  ).unref();
 }
 
 /**

@@ -55,6 +55,8 @@ export async function openPostgres(url: string): Promise<Database> {
     connectionString: url,
     connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
+    // The system's own two hours would leave a query waiting on a machine that has lost power.
+    keepAliveInitialDelayMillis: 10 * SECOND,
   };
   await migrateOnce(connection);
 
