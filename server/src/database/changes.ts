@@ -1,5 +1,5 @@
-/** `product`: product ids. `inbox`: user and order ids. `settings`: no ids. */
-export type Topic = 'product' | 'inbox' | 'settings';
+/** `product`: product ids. `inbox`: user and order ids. */
+export type Topic = 'product' | 'inbox';
 
 /** `all` when too much changed to name, or when news may have been missed. */
 export type Changed = readonly string[] | 'all';
@@ -8,7 +8,7 @@ export type Changes = Partial<Record<Topic, Changed>>;
 
 type Listener = (changed: Changed) => void | Promise<void>;
 
-export const EVERYTHING: Changes = { product: 'all', inbox: 'all', settings: 'all' };
+export const EVERYTHING: Changes = { product: 'all', inbox: 'all' };
 
 /** Tells this process what committed transactions changed, here or on another server. */
 export class ChangeFeed {

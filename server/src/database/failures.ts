@@ -16,6 +16,8 @@ export function sqlState(error: unknown): string | undefined {
 
 export const UNIQUE_VIOLATION = '23505';
 export const DEADLOCK = '40P01';
+/** Given to every statement that follows a failed one in its transaction. */
+export const AFTER_FAILURE = '25P02';
 
 // Connection faults, exhausted resources, and a server that is stopping or starting.
 const OUTAGE_CLASSES = /^(08|53|57)/;

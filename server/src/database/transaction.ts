@@ -1,4 +1,5 @@
 import type { Changes, Topic } from './changes';
+import { AFTER_FAILURE, sqlState } from './failures';
 
 interface Underway {
   announced: Map<Topic, Set<string>>;
@@ -32,12 +33,13 @@ export function sendAhead(tx: object, executing: Promise<unknown>): void {
 
 /**
  * Like `Promise.all`, but every part ends before the first failure, in the order given, is thrown.
- * So no part can send a statement after its transaction has been rolled back.
+ * So no part can send a statement after its transaction has been rolled back. A part that failed
+ * only for following a failed statement never hides that statement's own error.
  */
 export async function together<const Parts extends unknown[]>(...parts: Parts) {
-  for (const outcome of await Promise.allSettled(parts)) {
-    if (outcome.status === 'rejected') throw outcome.reason;
-  }
+  const failures = (await Promise.allSettled(parts)).filter((part) => part.status === 'rejected');
+  const cause = failures.find(({ reason }) => sqlState(reason) !== AFTER_FAILURE) ?? failures[0];
+  if (cause) throw cause.reason;
   return Promise.all(parts);
 }
 
@@ -52,7 +54,9 @@ export async function runWork<Tx extends object, Result>(
   underway.set(tx, state);
   try {
     // A statement that failed ahead is the cause of whatever failed after it, so it wins.
-    const result = await work(tx).finally(() => together(...state.sentAhead));
+    const working = work(tx);
+    const sending = working.catch(() => undefined).then(() => together(...state.sentAhead));
+    const [, result] = await together(sending, working);
     const changes: Changes = {};
     for (const [topic, ids] of state.announced) {
       changes[topic] = ids.size > MOST_NAMED ? 'all' : [...ids];
