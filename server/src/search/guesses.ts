@@ -22,6 +22,10 @@ const STANDING = {
   absent: { handicap: 0.45, patience: 1 },
 };
 
+/** A word typed alone is seldom a colour's synonym or a word from a description, misspelt. */
+const PATIENCE_ALONE = { ...STANDING, synonym: { patience: 0.45 }, described: { patience: 0.45 } };
+/** One missing letter, or any likelier slip. */
+const SMALL_SLIP = 0.75;
 const COMPLETION_COST = 0.35;
 const AFFIX_COST = 0.1;
 /** Guesses this close to the best one are all searched for; the other words choose among them. */
@@ -38,7 +42,7 @@ export class Guesser {
   ) {}
 
   /** Best first. */
-  guess(typed: string, may: { complete: boolean; correct: boolean }): Guess[] {
+  guess(typed: string, may: { complete: boolean; correct: boolean; alone?: boolean }): Guess[] {
     if (typed.length > LONGEST_WORD) return [];
     const costs = new Map<string, number>();
     const consider = (word: string, slip: number) => {
@@ -56,7 +60,7 @@ export class Guesser {
     }
     if (may.correct) {
       for (const form of new Set([...starts, ...baseForms(typed)])) {
-        for (const { word, cost } of this.corrections(form, form === typed)) {
+        for (const { word, cost } of this.corrections(form, form === typed, may.alone)) {
           consider(word, cost + (form === typed ? 0 : AFFIX_COST));
         }
       }
@@ -68,15 +72,26 @@ export class Guesser {
     return guesses.slice(0, MOST_GUESSES).filter(({ cost }) => cost < limit);
   }
 
-  private corrections(typed: string, whole: boolean): Guess[] {
+  /** Whether a small slip in the shop's own name for a kind of product gives this word. */
+  isNearProduct(typed: string): boolean {
+    return (
+      typed.length <= LONGEST_WORD &&
+      this.corrections(typed, true).some(
+        ({ word, cost }) => cost <= SMALL_SLIP && this.standingOf(word) === 'product',
+      )
+    );
+  }
+
+  private corrections(typed: string, whole: boolean, alone = false): Guess[] {
     const { dictionary } = this.postings;
     // A stem is already a guess, so it gets the allowance of a shorter word.
     const budget = typoBudget(typed.length - (whole ? 0 : 2));
     if (budget === 0) return [];
+    const standings = alone ? PATIENCE_ALONE : STANDING;
     const priced = (words: string[]) =>
       words
         .map((word) => ({ word, cost: typoCost(typed, word) }))
-        .filter(({ word, cost }) => cost <= budget * STANDING[this.standingOf(word)].patience);
+        .filter(({ word, cost }) => cost <= budget * standings[this.standingOf(word)].patience);
 
     const swapped = swapsOf(typed).filter((word) => dictionary.has(word));
     const near = priced([...swapped, ...dictionary.fuzzyGet(typed, 1).keys()]);

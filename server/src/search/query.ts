@@ -73,7 +73,7 @@ export class QueryReader {
     const all = words.flatMap((word, at) =>
       phrases.some(({ start, end }) => start <= at && at < end)
         ? this.asTyped(word)
-        : this.withGuesses(word, at === words.length - 1),
+        : this.withGuesses(word, at === words.length - 1, words.length === 1),
     );
     const telling = all.filter(({ meaning }) => meaning?.role !== 'ignored');
     if (telling.length > 0) return telling;
@@ -92,8 +92,18 @@ export class QueryReader {
     return clause;
   }
 
-  private withGuesses(word: string, last: boolean): Clause[] {
-    const clause = this.asTyped(word);
+  /** كتبة can be read as كتب with an ending, but it is far more likely كنبة. */
+  private isMisread({ word, meaning }: Clause): boolean {
+    if (!meaning || meaning.role === 'notSold' || this.postings.dictionary.has(word)) return false;
+    if (isProduct(meaning) && this.postings.get(meaning.term)) return false;
+    return this.guesser.isNearProduct(word);
+  }
+
+  private withGuesses(word: string, last: boolean, alone: boolean): Clause[] {
+    const typed = this.asTyped(word);
+    const clause: Clause = this.isMisread(typed)
+      ? { trust: new Map(), word, guessed: false }
+      : typed;
     const { meaning } = clause;
     const found = [...clause.trust.keys()];
     // An ending can make half a word look whole: ستا is on its way to ستارة, and not ستة.
@@ -105,6 +115,7 @@ export class QueryReader {
     const guesses = this.guesser.guess(word, {
       complete: last || word.length > 2,
       correct: !exact,
+      alone,
     });
     const [best] = guesses;
     if (!exact && (!best || (best.cost > DOUBTFUL_GUESS && word.length > LONGEST_TYPICAL_WORD))) {

@@ -20,8 +20,14 @@ const PLAIN_LETTERS: Record<string, string> = {
 const LETTER_FORMS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 // Decomposing turns every hamza on a seat into a mark, so one pattern drops them all.
 const UNSPOKEN = /[\p{M}\p{Cf}ـء'’]/gu;
-const TOKEN = /\d+(?:\.\d+)?(?:\s*(?:[x×*]|في|ب|by)\s*\d+(?:\.\d+)?)?|[a-z]+|[^\P{L}a-z]+/gu;
+const TOKEN =
+  /\d+(?:\.\d+)?(?:\s*(?:سم|متر|م|c?m)?\s*(?:[x×*]|في|ب|by)\s*\d+(?:\.\d+)?)?|[a-z]+|[^\P{L}a-z]+/gu;
 const ARTICLE = /^(?:[وف]?(?:[بكعه]?ال|لل))/;
+/** A rug's size is said aloud in metres: مترين بتلاتة. */
+const SPOKEN_SIDES = ['متر', 'مترين|ا?[تث]نين', '[تث]لا[تث]ه?', 'اربعه?', 'خمسه?', 'سته?'];
+const SIDE = SPOKEN_SIDES.map((side) => `(${side})`).join('|');
+const SPOKEN_SIZE = new RegExp(`(?<!\\S)(?:${SIDE}) (?:ب|في) ?(?:${SIDE})(?!\\S)`, 'g');
+
 export const SHORTEST_WORD = 3;
 const LONGEST_SIDE_IN_METRES = 12;
 
@@ -50,9 +56,18 @@ export function withoutArticle(word: string, shortest = SHORTEST_WORD): string {
   return rest === word || rest.length < shortest ? word : withoutArticle(rest);
 }
 
+function withSizesInDigits(text: string): string {
+  return text.replace(SPOKEN_SIZE, (_size, ...groups: unknown[]) =>
+    groups
+      .slice(0, 2 * SPOKEN_SIDES.length)
+      .flatMap((said, at) => (said ? (at % SPOKEN_SIDES.length) + 1 : []))
+      .join('x'),
+  );
+}
+
 /** The words of a product's text or of a query, in the form that both are compared in. */
 export function wordsOf(text: string): string[] {
-  return (plainText(text).match(TOKEN) ?? []).map((word) => {
+  return (withSizesInDigits(plainText(text)).match(TOKEN) ?? []).map((word) => {
     if (!isNumeric(word)) return withoutArticle(word.replace(/(.)\1{2,}/g, '$1$1'));
     const [width, length] = word.split(/[^\d.]+/);
     return length ? sizeWord(Number(width), Number(length)) : word;
@@ -64,7 +79,7 @@ export const codeOf = (text: string) => plainText(text).replace(/[^\p{L}\d]/gu, 
 
 export const isNumeric = (word: string) => /^\d/.test(word);
 
-/** Plural, dual, feminine and adjective endings, each with what the base word has in its place. */
+/** Endings of number, gender and possession, each with what the base word has in its place. */
 const ENDINGS: [ending: string, replacements: string[]][] = [
   ['يات', ['يه', 'ي', '']],
   ['ات', ['ه', '', 'ا']],
@@ -75,6 +90,9 @@ const ENDINGS: [ending: string, replacements: string[]][] = [
   ['ه', ['', 'ا']],
   ['ي', ['']],
   ['ا', ['ه']],
+  ['تي', ['ه']],
+  ['تك', ['ه']],
+  ['تنا', ['ه']],
   ['ies', ['y']],
   ['s', ['']],
   ['es', ['']],

@@ -57,6 +57,28 @@ describe('ranking', () => {
     async (query) => expect(await codesFor(query)).toEqual([]),
   );
 
+  it.each([
+    ['جنبة', 'كنبة'],
+    ['وساجة', 'وسادة'],
+    ['مكتبى', 'مكتبة'],
+    ['سجادتنا', 'سجادة'],
+    ['طاولتك', 'طاولة'],
+    ['سجادة صوفية', 'سجادة صوف'],
+    ['سجادة مترين بتلاتة', 'سجادة 200x300'],
+    ['سجادة ثلاثة في اثنين', 'سجادة 200x300'],
+    ['سجادة ٢ متر في ٣ متر', 'سجادة 200x300'],
+    ['rug 200cm x 300cm', 'سجادة 200x300'],
+  ])('reads %s as %s', async (typed, meant) => {
+    const codes = (await codesFor(meant)).sort();
+    expect(codes).not.toEqual([]);
+    expect((await codesFor(typed)).sort()).toEqual(codes);
+  });
+
+  it.each(['عقال', 'بذور', 'مسبح'])(
+    'does not bend %s, typed alone, into a quality',
+    async (query) => expect(await codesFor(query)).toEqual([]),
+  );
+
   it('reads keys typed with the keyboard left in English', async () => {
     expect(await codesFor(';kfm')).toEqual(await codesFor('كنبة'));
   });
