@@ -12,6 +12,8 @@ export const LIMITS = {
   searchLength: 100,
   pageSize: 100,
   returnPhotos: 5,
+  withdrawalsPerOrderDay: 20,
+  otherUses: 20,
   variantPhotos: 12,
   relatedProducts: 12,
   priceCents: 100_000_000,

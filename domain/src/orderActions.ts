@@ -4,8 +4,8 @@ import { DAY, HOUR } from './time';
 export const PAYMENT_WINDOW = 48 * HOUR;
 export const PAYMENT_GRACE = 12 * HOUR;
 export const REMINDER_LEAD = 6 * HOUR;
-export const LATE_PROOF_WINDOW = 7 * DAY;
-export const RETURN_WINDOW = 7 * DAY;
+const LATE_PROOF_WINDOW = 7 * DAY;
+const RETURN_WINDOW = 7 * DAY;
 
 export const ORDER_ACTIONS = ['pay', 'late_proof', 'cancel', 'return', 'withdraw_return'] as const;
 export type OrderAction = (typeof ORDER_ACTIONS)[number];

@@ -74,7 +74,7 @@ export const STEP_RULES: Record<OrderStep, StepRule> = RULES;
 export const ORDER_STEPS = Object.keys(RULES) as OrderStep[];
 
 /** The steps of the staff's status control. Each is named for the status it leads to. */
-export const FULFILMENT_STEPS = [
+const FULFILMENT_STEPS = [
   'preparing',
   'out_for_delivery',
   'ready_for_pickup',

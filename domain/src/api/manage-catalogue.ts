@@ -24,7 +24,6 @@ export const variantInput = z.object({
   imageKeys: photos.optional(),
   roomImageKeys: photos.optional(),
 });
-export type VariantInput = z.input<typeof variantInput>;
 
 /** PATCH /staff/variants/:id answers StaffVariant. Stock moves only by a delta. */
 export const variantPatch = variantInput
@@ -50,7 +49,6 @@ export const productInput = z.object({
   pile: z.enum(PILES).nullish(),
   relatedIds: z.array(id).max(LIMITS.relatedProducts).optional(),
 });
-export type ProductInput = z.input<typeof productInput>;
 
 /** PATCH /staff/products/:id answers StaffProduct. */
 export const productPatch = productInput.extend({ archived: z.boolean() }).partial();
@@ -84,9 +82,20 @@ export type StaffProduct = z.infer<typeof staffProduct>;
 /** GET /staff/products, archived ones included. `q` is a name, a product code or a SKU. */
 export const staffProductsQuery = field.pageQuery.extend({ q: field.searchText });
 
+// The database cannot hold every year that ISO 8601 can spell.
+const saleInstant = instant.refine((at) => {
+  const year = new Date(at).getUTCFullYear();
+  return year >= 1970 && year <= 9999;
+}, 'outOfRange');
+
 /** POST /staff/flash-sales answers FlashSale. DELETE /staff/flash-sales/:id ends one now. */
 export const flashSaleInput = z
-  .object({ variantId: id, salePriceCents: field.priceCents, startsAt: instant, endsAt: instant })
+  .object({
+    variantId: id,
+    salePriceCents: field.priceCents,
+    startsAt: saleInstant,
+    endsAt: saleInstant,
+  })
   .refine((sale) => Date.parse(sale.endsAt) > Date.parse(sale.startsAt), {
     path: ['endsAt'],
     message: 'outOfRange',

@@ -100,7 +100,7 @@ export const returnQuote = z.object({
 });
 export type ReturnQuote = z.infer<typeof returnQuote>;
 
-export const orderLine = z.object({
+const orderLine = z.object({
   id,
   variantId: id,
   productId: id,
@@ -162,7 +162,7 @@ export const refund = z.object({
 });
 export type Refund = z.infer<typeof refund>;
 
-export const timelineEntry = z.object({
+const timelineEntry = z.object({
   step: z.enum(ORDER_STEPS),
   status: orderStatus,
   note: note.describe("A reason, the shop's instructions or a refund's reference"),
@@ -185,7 +185,7 @@ export const trackedOrder = z.object({
 });
 export type TrackedOrder = z.infer<typeof trackedOrder>;
 
-export const addressCopy = z.object({
+const addressCopy = z.object({
   governorateId: id,
   governorateAr: z.string(),
   governorateEn: z.string(),
@@ -196,7 +196,7 @@ export const addressCopy = z.object({
 });
 export type AddressCopy = z.infer<typeof addressCopy>;
 
-export const showroomCopy = z.object({
+const showroomCopy = z.object({
   id,
   nameAr: z.string(),
   nameEn: note,

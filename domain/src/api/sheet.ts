@@ -14,7 +14,7 @@ export const SHEET_LIMITS = {
 export const SHEET_FORMATS = ['csv', 'xlsx'] as const;
 export type SheetFormat = (typeof SHEET_FORMATS)[number];
 
-export const SHEET_PROBLEMS = [
+const SHEET_PROBLEMS = [
   // The file
   'fileTooLarge',
   'unpacksTooLarge',
@@ -50,7 +50,7 @@ export const SHEET_PROBLEMS = [
 ] as const;
 export type SheetProblemKind = (typeof SHEET_PROBLEMS)[number];
 
-export const sheetProblem = z.object({
+const sheetProblem = z.object({
   kind: z.enum(SHEET_PROBLEMS),
   /** As the spreadsheet numbers it. Absent when the whole file is at fault. */
   row: z.int().optional(),
@@ -63,7 +63,7 @@ export type SheetProblem = z.infer<typeof sheetProblem>;
 
 const tally = z.object({ added: z.int(), changed: z.int(), unchanged: z.int() });
 
-export const sheetSummary = z.object({
+const sheetSummary = z.object({
   products: tally,
   variants: tally,
   /** The first few changes to what is already stored. `code` is a product code or a SKU. */

@@ -79,7 +79,6 @@ export const showroomInput = z.object({
   phone: field.diallable,
   active: z.boolean().optional(),
 });
-export type ShowroomInput = z.input<typeof showroomInput>;
 
 /** GET /staff/payment-accounts lists those set; PUT /staff/payment-accounts/:method answers one. */
 export const paymentAccount = z.object({
@@ -101,7 +100,6 @@ export const paymentAccountInput = z.object({
     .describe('Absent keeps the QR, unless the account changes; null removes it'),
   active: z.boolean(),
 });
-export type PaymentAccountInput = z.input<typeof paymentAccountInput>;
 
 /** POST /media: multipart field `file`. GET /media/:key?w= serves it. */
 export const upload = z.object({ key: z.string() });

@@ -19,9 +19,10 @@ function isUnfinished({ status, proofs, refunds }: WholeOrder): boolean {
 
 /** Orders stay, as the shop's books; the account that they point to is left blank. */
 export async function deleteAccount(tx: Sql, userId: string): Promise<void> {
-  await lockAccount(tx, userId);
   // The update also locks the orders, so none can be reopened between the check and the commit.
   await tx.update(orders).set({ accessTokenHash: null }).where(eq(orders.userId, userId));
+  // Second, as in every action on an order: the other way round, the two could deadlock.
+  await lockAccount(tx, userId);
   const unfinished = (await readOrders(tx, eq(orders.userId, userId))).find(isUnfinished);
   if (unfinished) throw wrongStatus(unfinished, `Order ${unfinished.number} is not finished yet`);
 

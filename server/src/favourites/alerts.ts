@@ -70,6 +70,7 @@ export async function alertPriceDrops(tx: Sql, variantIds: readonly string[]): P
 
 export async function alertBackInStock(tx: Sql, variantIds: readonly string[]): Promise<void> {
   for (const variant of await savedAmong(tx, variantIds)) {
+    if (variant.stock === 0) continue;
     const waiting = await tx
       .select({ userId: favourites.userId })
       .from(favourites)

@@ -29,6 +29,11 @@ export function requiredKeyOf(request: FastifyRequest): string {
   throw invalid('Idempotency-Key', problem, 'Idempotency-Key must have 16 to 100 characters');
 }
 
+/** A body that the route has no schema for was never checked, and says nothing. */
+function checkedBodyOf({ routeOptions, body }: FastifyRequest): unknown {
+  return routeOptions.schema?.body ? body : {};
+}
+
 function repeatOf(request: FastifyRequest) {
   if (request.headers['idempotency-key'] === undefined) return undefined;
   const { user, tokenOrderIds } = request.viewer;
@@ -42,7 +47,7 @@ function repeatOf(request: FastifyRequest) {
       caller,
       requiredKeyOf(request),
     ),
-    requestHash: fingerprint(JSON.stringify([request.params, request.body])),
+    requestHash: fingerprint(JSON.stringify([request.params, checkedBodyOf(request)])),
   };
 }
 
@@ -50,7 +55,7 @@ export async function logStaffAction(tx: Sql, request: FastifyRequest): Promise<
   await tx.insert(staffActions).values({
     staffId: accountOf(request).id,
     action: `${request.method} ${request.routeOptions.url}`,
-    input: { params: request.params, body: request.body },
+    input: { params: request.params, body: checkedBodyOf(request) },
     at: nowDate(),
   });
 }

@@ -1,4 +1,4 @@
-import { sum } from '@showroom/domain/money';
+import { LIMITS } from '@showroom/domain/limits';
 import { eq, or } from 'drizzle-orm';
 import { isAnyOf, type Sql } from '../database';
 import { orders } from '../orders/tables';
@@ -10,8 +10,12 @@ type ProofRow = typeof proofs.$inferSelect;
 export async function findReuse(db: Sql, shown: ProofRow[]) {
   const references = shown.flatMap(({ reference }) => reference ?? []);
   const pictures = shown.flatMap(({ receiptHash }) => receiptHash ?? []);
+  const { orderId, reference, receiptHash, receivedCents } = proofs;
   const alike = await db
-    .select({ other: proofs, orderNumber: orders.number })
+    .select({
+      other: { orderId, reference, receiptHash, receivedCents },
+      orderNumber: orders.number,
+    })
     .from(proofs)
     .innerJoin(orders, eq(orders.id, proofs.orderId))
     .where(or(isAnyOf(proofs.reference, references), isAnyOf(proofs.receiptHash, pictures)))
@@ -24,13 +28,14 @@ export async function findReuse(db: Sql, shown: ProofRow[]) {
         ((proof.reference && other.reference === proof.reference) ||
           (proof.receiptHash && other.receiptHash === proof.receiptHash)),
     );
-    return [...new Set(uses.map(({ orderNumber }) => orderNumber))].map((orderNumber) => ({
-      orderNumber,
-      creditedCents: sum(
-        uses.filter((use) => use.orderNumber === orderNumber),
-        ({ other }) => other.receivedCents ?? 0,
-      ),
-    }));
+    const credited = new Map<string, number>();
+    for (const { orderNumber, other } of uses) {
+      credited.set(orderNumber, (credited.get(orderNumber) ?? 0) + (other.receivedCents ?? 0));
+    }
+    // Those that were credited are the ones a cashier must not miss.
+    return Array.from(credited, ([orderNumber, creditedCents]) => ({ orderNumber, creditedCents }))
+      .sort((a, b) => Math.sign(b.creditedCents) - Math.sign(a.creditedCents))
+      .slice(0, LIMITS.otherUses);
   };
 }
 

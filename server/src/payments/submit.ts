@@ -5,7 +5,7 @@ import type * as z from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
 import { attachPhotos } from '../media';
-import { requireStep, takeStep, updateOrder, wrongStatus, type HeldOrder } from '../orders';
+import { requireStep, takeStep, updateOrder, type HeldOrder } from '../orders';
 import { invalid } from '../refusal';
 import { activePaymentAccount } from '../settings';
 import { proofs } from './tables';
@@ -15,8 +15,8 @@ export async function submitProof(
   viewer: Viewer,
   { reference, receiptKey, senderName }: z.output<typeof proofInput>,
 ): Promise<void> {
-  const late = actionsAt(order, now()).includes('late_proof');
-  if (!late && order.status !== 'pending_payment') throw wrongStatus(order);
+  const step = actionsAt(order, now()).includes('late_proof') ? 'late_proof_sent' : 'proof_sent';
+  requireStep(order, step);
   const [receipt] = await attachPhotos(order.tx, viewer, {
     keys: receiptKey ? [receiptKey] : [],
     orderId: order.id,
@@ -42,7 +42,7 @@ export async function submitProof(
     result: 'pending',
     submittedAt: nowDate(),
   });
-  takeStep(order, late ? 'late_proof_sent' : 'proof_sent');
+  takeStep(order, step);
 }
 
 export async function switchMethod(order: HeldOrder, paymentMethod: PaymentMethod): Promise<void> {

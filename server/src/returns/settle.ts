@@ -1,8 +1,11 @@
 import type { returnReceipt } from '@showroom/domain/api/staff';
+import { LIMITS } from '@showroom/domain/limits';
+import { DAY } from '@showroom/domain/time';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import { moveStock } from '../catalogue';
+import { limitOf, spendAttempt } from '../limits';
 import {
   oweRefund,
   partOf,
@@ -15,16 +18,17 @@ import {
 import { orderLines } from '../orders/tables';
 import { addPoints } from '../rewards';
 import { unitsKept } from './request';
-import { returns } from './tables';
+import { OPEN, returns } from './tables';
 
 type ReturnRow = typeof returns.$inferSelect;
 
-const OPEN: ReturnRow['status'][] = ['requested', 'approved'];
+// Asking and withdrawing need no staff, so nothing else bounds how long an order's history grows.
+const withdrawalsOf = limitOf('withdrawn returns', LIMITS.withdrawalsPerOrderDay, DAY);
 
 async function moveReturn(
   order: HeldOrder,
   request: ReturnRow | undefined,
-  from: ReturnRow['status'][],
+  from: readonly ReturnRow['status'][],
   changes: Partial<ReturnRow>,
 ): Promise<void> {
   if (!request || !from.includes(request.status)) {
@@ -36,6 +40,7 @@ async function moveReturn(
 export async function withdrawReturn(order: HeldOrder, viewer: Viewer): Promise<void> {
   requireOwner(viewer, order);
   await moveReturn(order, order.returns.at(-1), OPEN, { status: 'withdrawn' });
+  await spendAttempt(order.tx, withdrawalsOf(order.id));
   takeStep(order, 'return_withdrawn');
 }
 

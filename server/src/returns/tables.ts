@@ -4,7 +4,10 @@ import { boolean, index, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/p
 import { amount, id, instant, sequence } from '../database/columns';
 import { orderId } from '../orders/tables';
 
-export const isOpenReturn = (status: Column) => sql`${status} in ('requested', 'approved')`;
+export const OPEN = ['requested', 'approved'] as const;
+
+// Literals, since an index's condition takes no parameters.
+export const isOpenReturn = (status: Column) => sql`${status} in ('${sql.raw(OPEN.join("', '"))}')`;
 
 export const returns = pgTable(
   'returns',

@@ -92,7 +92,10 @@ export const paymentAccountRoutes: Routes = (api, shop) => {
           .insert(paymentAccounts)
           .values(account)
           .onConflictDoUpdate({ target: paymentAccounts.method, set: account });
-        if (moved || (before.active && !active)) await warnThoseWhoOwe(tx, method);
+        // An agent's branch is in the instructions, and a QR names an account of its own.
+        const paidOtherwise =
+          moved || instructions !== before.instructions || qrImageKey !== before.qrImageKey;
+        if (paidOtherwise || (before.active && !active)) await warnThoseWhoOwe(tx, method);
         return account;
       }),
   );

@@ -82,3 +82,12 @@ it('refuses a sale that saves nothing or is over', async () => {
     expect(await shop.staff.refusal('/staff/flash-sales', saleInput(id, ...terms))).toBe('invalid');
   }
 });
+
+it.each([{ startsAt: '0000-01-01T00:00:00Z' }, { endsAt: '9999-12-31T23:59:59-05:00' }])(
+  'refuses a sale with %o',
+  async (dates) => {
+    const sale = { ...saleInput((await addProduct(shop)).variants[0].id, 7_000), ...dates };
+    const { body } = await shop.staff.call('POST', '/staff/flash-sales', sale);
+    expect(body.error.details.fields).toEqual({ [Object.keys(dates)[0]]: 'outOfRange' });
+  },
+);

@@ -5,7 +5,7 @@ import { and, eq, ilike, inArray, or } from 'drizzle-orm';
 import type * as z from 'zod';
 import { nowDate } from '../../clock';
 import { announce, isAnyOf, only, paging, type Sql } from '../../database';
-import { alertPriceDrops } from '../../favourites/alerts';
+import { alertBackInStock, alertPriceDrops } from '../../favourites/alerts';
 import { change, type Routes } from '../../http';
 import { invalid } from '../../refusal';
 import type { Shop } from '../../shop';
@@ -130,11 +130,11 @@ export const productRoutes: Routes = (api, shop) => {
           .where(itself)
           .catch(refuseIfTaken('code'));
         if (relatedIds) await setRelated(tx, id, relatedIds);
-        if (before.archived)
-          await alertPriceDrops(
-            tx,
-            before.variants.map((variant) => variant.id),
-          );
+        if (before.archived) {
+          const variantIds = before.variants.map((variant) => variant.id);
+          await alertPriceDrops(tx, variantIds);
+          await alertBackInStock(tx, variantIds);
+        }
         announce(tx, 'product', [id]);
         return staffProduct(tx, id);
       }),

@@ -67,3 +67,21 @@ test('an alert that is off stays silent, also about the past once it is turned o
   await saved.setPrice(100);
   expect(await saved.alerts()).toEqual([]);
 });
+
+test.each([
+  ['variants', 'RUG-04-01', 'id'],
+  ['products', 'RUG-07-01', 'productId'],
+])(
+  'one of the archived %s is back in stock when it is on sale again with stock',
+  async (kind, sku, key) => {
+    const saved = await watching(sku);
+    const variant = await shop.variant(sku);
+    const archive = (archived) => shop.staff.patch(`/staff/${kind}/${variant[key]}`, { archived });
+    await setStock(shop, sku, 0);
+    for (const archived of [true, false, true]) await archive(archived);
+    await shop.staff.post(`/staff/variants/${saved.id}/stock`, { delta: 2 });
+    expect(await saved.alerts()).toEqual([]);
+    for (const archived of [true, false, false]) await archive(archived);
+    expect(await saved.alerts()).toEqual([`back_in_stock ${variant.priceCents}`]);
+  },
+);

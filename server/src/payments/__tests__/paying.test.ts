@@ -205,3 +205,30 @@ test("a refund is queued with its proof, sent once, and booked in the day's mone
     shop.staff.phone,
   ]);
 });
+
+test('new instructions or a lost QR are news to those who owe; saving the same is not', async () => {
+  const { payment, buyer } = await placeOrder(shop);
+  const warningsAfter = async (changes) => {
+    await shop.staff.put('/staff/payment-accounts/sham_cash', Object.assign(payment, changes));
+    const { items } = await buyer.get('/notifications');
+    return items.filter(({ kind }) => kind === 'payment_account_changed').length;
+  };
+  expect(await warningsAfter({})).toBe(0);
+  expect(await warningsAfter({ instructions: 'الفرع: حلب' })).toBe(1);
+  expect(await warningsAfter({ qrImageKey: null })).toBe(2);
+});
+
+test('of many orders with one reference, 20 are named, the credited one first', async () => {
+  const placed = [];
+  for (let count = 0; count < 22; count++) {
+    const order = await placeOrder(shop);
+    placed.push({ ...order, proof: await order.prove({ reference: 'SAME1234' }) });
+  }
+  await shop.staff.post(`${placed[21].proof}/approve`, { receivedCents: 3000 });
+  const { otherUses } = await queued(placed[0]);
+  expect(otherUses).toHaveLength(20);
+  expect(otherUses.slice(0, 2)).toEqual([
+    { orderNumber: placed[21].number, creditedCents: 3000 },
+    { orderNumber: placed[1].number, creditedCents: 0 },
+  ]);
+});

@@ -1,6 +1,7 @@
 import { DAY } from '@showroom/domain/time';
 import { expect, test } from 'vitest';
 import { balanceOf, buyerWithPoints, placeOrder, toHoms } from '../../__tests__/buying';
+import { withKey } from '../../__tests__/client';
 import { passTime, setTime, useShop } from '../../__tests__/harness';
 
 const shop = useShop();
@@ -126,4 +127,23 @@ test('the window is seven days from the first delivery; a rejection does not res
   passTime(1);
   await expect(order.askReturn()).rejects.toThrow('return_window_closed');
   expect(await balanceOf(order.buyer)).toBe(30);
+});
+
+test('a return can be withdrawn 20 times a day, whatever body comes with it', async () => {
+  const order = await delivered();
+  const withdraw = () =>
+    fetch(`${shop.url}/api${order.path}/return/withdraw`, {
+      method: 'POST',
+      headers: { ...order.buyer.headers, ...withKey(), 'content-type': 'application/json' },
+      body: '['.repeat(40_000) + ']'.repeat(40_000),
+    });
+  const statuses = [];
+  for (let round = 0; round < 21; round++) {
+    await order.askReturn();
+    statuses.push((await withdraw()).status);
+  }
+  expect(statuses).toEqual([...Array(20).fill(200), 429]);
+  expect((await order.read()).status).toBe('return_requested');
+  passTime(DAY);
+  expect((await withdraw()).status).toBe(200);
 });
