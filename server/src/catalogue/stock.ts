@@ -1,5 +1,5 @@
 import { asc, sql } from 'drizzle-orm';
-import { announce, isAnyOf, prepared, type Sql } from '../database';
+import { announce, isAnyOf, listArgument, prepared, type Sql } from '../database';
 import { alertBackInStock } from '../favourites/alerts';
 import { quantityUnavailable } from '../refusal';
 import { variants } from './tables';
@@ -9,7 +9,8 @@ const addToStock = prepared('add_to_stock', (db) =>
     .update(variants)
     .set({ stock: sql`${variants.stock} + moves.delta` })
     .from(
-      sql`unnest(${sql.placeholder('ids')}::uuid[], ${sql.placeholder('deltas')}::int[]) as moves(id, delta)`,
+      sql`unnest(${listArgument(sql.placeholder('ids'), 'uuid')},
+        ${listArgument(sql.placeholder('deltas'), 'int')}) as moves(id, delta)`,
     )
     .where(sql`${variants.id} = moves.id and ${variants.stock} + moves.delta >= 0`)
     .returning({ id: variants.id, productId: variants.productId, stock: variants.stock }),

@@ -4,7 +4,15 @@ import { unlessFromLaterVersion } from './migrations';
 export type { Changed } from './changes';
 export { embeddedFolderIn, type Database, type Sql } from './database';
 export { causeOf, isOutage, sqlState, UNIQUE_VIOLATION } from './failures';
-export { isAnyOf, lockNames, only, paging, placeholders, prepared } from './statements';
+export {
+  isAnyOf,
+  listArgument,
+  lockNames,
+  only,
+  paging,
+  placeholders,
+  prepared,
+} from './statements';
 export { announce, sendAhead, together } from './transaction';
 
 /** PostgreSQL when there is a URL, else the embedded database: in a folder, or in memory. */

@@ -25,9 +25,19 @@ export function placeholders<Name extends string>(...names: Name[]) {
   return Object.fromEntries(entries) as Record<Name, Placeholder>;
 }
 
+/**
+ * A list argument of a prepared statement. The subquery hides its length from the planner, which
+ * would otherwise plan the statement again on every run.
+ */
+export function listArgument(list: Placeholder, itemType: string): SQL {
+  const type = sql.raw(`${itemType}[]`);
+  return sql`(select ${list}::${type})::${type}`;
+}
+
 /** Like `inArray`, but one parameter however long the list. */
 export function isAnyOf(column: Column, values: readonly string[] | Placeholder): SQL {
-  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
+  const list = 'name' in values ? listArgument(values, column.getSQLType()) : sql.param(values);
+  return sql`${column} = any(${list})`;
 }
 
 /** The row that a statement is certain to give. */

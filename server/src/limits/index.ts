@@ -1,5 +1,5 @@
 import { SECOND } from '@showroom/domain/time';
-import { and, count, eq, gt, lte, min, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { now, nowDate } from '../clock';
 import { isAnyOf, lockNames, placeholders, prepared, sendAhead, type Sql } from '../database';
 import { Refusal } from '../refusal';
@@ -21,16 +21,18 @@ export function limitOf(name: string, most: number, window: number) {
   return (who: string): Limit => ({ subject: fingerprint(name, who), most, window });
 }
 
+// A filter, not a condition, so that the planner never starts from everybody's live attempts.
+const whileLive = sql`filter (where ${attempts.expiresAt} > ${sql.placeholder('at')})`;
+
 const liveAttempts = prepared('live_attempts', (db) =>
   db
-    .select({ subject: attempts.subject, used: count(), freesAt: min(attempts.expiresAt) })
+    .select({
+      subject: attempts.subject,
+      used: sql`count(*) ${whileLive}`.mapWith(Number),
+      freesAt: sql`min(${attempts.expiresAt}) ${whileLive}`.mapWith(attempts.expiresAt),
+    })
     .from(attempts)
-    .where(
-      and(
-        isAnyOf(attempts.subject, sql.placeholder('subjects')),
-        gt(attempts.expiresAt, sql.placeholder('at')),
-      ),
-    )
+    .where(isAnyOf(attempts.subject, sql.placeholder('subjects')))
     .groupBy(attempts.subject),
 );
 
