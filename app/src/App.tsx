@@ -6,13 +6,11 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from '@/components/ui/Toast';
 import { DirectionView } from '@/i18n/DirectionView';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { LaterOverlays } from '@/navigation/later';
 import { useUserRefresh } from '@/services/account';
 import { useCartReplay } from '@/services/cartSync';
-import { homeQuery } from '@/services/home';
 import { queryClient } from '@/services/queryClient';
 import { persistOptions } from '@/services/queryStorage';
 import { restoreStores } from '@/stores/restore';
@@ -26,7 +24,6 @@ function Shop() {
     <>
       <AppNavigation />
       <LaterOverlays />
-      <ToastHost />
     </>
   );
 }
@@ -35,8 +32,6 @@ export function App() {
   const [storesRestored, setStoresRestored] = useState(false);
 
   useEffect(() => {
-    // Ahead of the fonts and the first layout, which on a slow phone take as long as the answer.
-    void queryClient.prefetchQuery(homeQuery);
     loadFonts();
     void restoreStores().then(() => setStoresRestored(true));
   }, []);

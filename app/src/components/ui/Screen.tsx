@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { colors, layout, space } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { Stack } from './Stack';
+import { ScreenToast } from './Toast';
 
 interface Props extends HeaderProps {
   /** Off when the child is a list that scrolls by itself. */
@@ -23,6 +24,10 @@ interface Props extends HeaderProps {
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
   testID?: string;
+}
+
+function ToastIfFocused() {
+  return useIsFocused() && <ScreenToast />;
 }
 
 export function Screen({
@@ -68,6 +73,7 @@ export function Screen({
             {children}
           </View>
         )}
+        <ToastIfFocused />
         {!!footer && (
           <View style={styles.footer}>
             <Stack gap="sm" style={[column, styles.footerContent]}>

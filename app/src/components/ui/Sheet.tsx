@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
 import { Row, Stack } from './Stack';
+import { SheetToast } from './Toast';
 
 export interface SheetProps {
   visible: boolean;
@@ -43,6 +44,7 @@ export function Sheet({ visible, title, onClose, footer, children, testID }: She
           pointerEvents="box-none"
           style={[styles.holder, { paddingTop: insets.top + space.xxl }]}
         >
+          <SheetToast />
           <Rise style={[styles.sheet, { paddingBottom: insets.bottom }]} testID={testID}>
             <Row style={styles.header}>
               <Stack grow>

@@ -1,15 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { colors, layout, radius, space } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { noticeIcons, type NoticeTone } from './Notice';
-import { Rise } from './Rise';
 import type { Action } from './Section';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 
 interface Toast {
   text: string;
@@ -19,10 +17,13 @@ interface Toast {
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 7000;
-/** Clears the tab bar and a screen's sticky footer. */
-const LIFT = 96;
 
-const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useToast = create<{ toast: Toast | null; openSheets: number }>(() => ({
+  toast: null,
+  openSheets: 0,
+}));
+let timer: ReturnType<typeof setTimeout> | undefined;
+
 export const hideToast = () => useToast.setState({ toast: null });
 
 export function showToast(
@@ -30,69 +31,65 @@ export function showToast(
   { tone = 'good', action }: Partial<Omit<Toast, 'text'>> = {},
 ) {
   useToast.setState({ toast: { text, tone, action } });
+  clearTimeout(timer);
+  timer = setTimeout(hideToast, action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-export function ToastHost() {
-  const toast = useToast((state) => state.toast);
-  const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
+/** Takes room of its own instead of floating, so it never lies on a button or a line of text. */
+function ToastBar({ toast }: { toast: Toast | null }) {
+  const action = toast?.action;
   return (
-    <View role="status" style={[styles.host, { bottom: insets.bottom + LIFT }]}>
+    <View role="status" style={styles.host}>
       {toast && (
-        <Rise
-          key={toast.text}
-          style={[styles.toast, !toast.action && styles.passive]}
-          testID="toast"
-        >
-          <Icon icon={noticeIcons[toast.tone]} color={toast.tone} />
+        <Row gap="ms" style={[styles.toast, { borderColor: colors[toast.tone] }]} testID="toast">
+          <Icon icon={noticeIcons[toast.tone]} size={20} color={toast.tone} />
           <Stack grow>
             <AppText>{toast.text}</AppText>
           </Stack>
-          {toast.action && (
+          {action && (
             <Button
               variant="link"
-              label={toast.action.label}
+              label={action.label}
               onPress={() => {
                 hideToast();
-                toast.action?.onPress();
+                action.onPress();
               }}
             />
           )}
-        </Rise>
+        </Row>
       )}
     </View>
   );
 }
 
+export function ScreenToast() {
+  return <ToastBar toast={useToast((state) => (state.openSheets ? null : state.toast))} />;
+}
+
+const countSheets = (change: number) =>
+  useToast.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
+
+/** An open sheet covers its screen, so it shows the toasts that arrive meanwhile. */
+export function SheetToast() {
+  useEffect(() => {
+    hideToast();
+    countSheets(1);
+    return () => countSheets(-1);
+  }, []);
+  return <ToastBar toast={useToast((state) => state.toast)} />;
+}
+
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    start: space.md,
-    end: space.md,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  host: { alignSelf: 'center', width: '100%', maxWidth: layout.column },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.ms,
-    width: '100%',
-    maxWidth: layout.column - 2 * layout.gutter,
-    minHeight: 56,
-    paddingHorizontal: space.md,
+    minHeight: layout.touch,
+    marginHorizontal: layout.gridGutter,
+    marginVertical: space.sm,
+    paddingHorizontal: space.ms,
     paddingVertical: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.outline,
     backgroundColor: colors.raised,
-    boxShadow: `0 8px 24px ${colors.scrim}`,
   },
-  passive: { pointerEvents: 'none' },
 });

@@ -39,6 +39,12 @@ export function isWanted({ orderId }: Notification): boolean {
   return orderId ? orderNotices : favouriteNotices;
 }
 
+/** Whether the page in front belongs to the order that a notice is about. */
+export function isOnScreen({ orderId }: NoticeTarget): boolean {
+  const params = navigationRef.isReady() && navigationRef.getCurrentRoute()?.params;
+  return !!orderId && !!params && 'orderId' in params && params.orderId === orderId;
+}
+
 export function openNotice(target: NoticeTarget): void {
   const { orderId, productId, variantId } = target;
   // A tap on a notice may be what launched the app.

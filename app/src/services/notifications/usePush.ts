@@ -8,7 +8,7 @@ import { useOrderTokens, useSession } from '@/stores/session';
 import { announce } from './announce';
 import { scheduleBackgroundPoll } from './backgroundPoll';
 import { currentPushToken } from './inbox';
-import { openNotice } from './notice';
+import { isOnScreen, openNotice } from './notice';
 import { pushGateway, type PushMessage } from './pushGateway';
 import { onSystemNoticeTap } from './systemNotices';
 
@@ -17,6 +17,7 @@ async function receive({ news }: PushMessage) {
   if (news.some(({ productId }) => productId)) void refreshQueries('catalogue');
   const newest = (await announce(news)).at(-1);
   if (!newest) return;
+  if (isOnScreen(newest.target)) return showToast(newest.body, { tone: 'info' });
   showToast(`${newest.title}: ${newest.body}`, {
     tone: 'info',
     action: { label: i18n.t('account:notices.open'), onPress: () => openNotice(newest.target) },
