@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useDates } from '@/hooks/useDates';
+import { useReasonText } from '@/i18n/presets';
 import { money } from '@/utils/format';
 import { ltr } from '@/utils/ltr';
 
@@ -44,6 +45,7 @@ function RefundRow({ refund, forStaff }: { refund: Refund; forStaff: boolean }) 
 /** The latest transfer, when it is not, or not yet, part of what was received. */
 function UncountedTransfer({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
+  const reasonText = useReasonText();
   const proof = order.proofs.at(-1);
   const cancelled = order.status === 'cancelled';
   if (proof?.result === 'pending') {
@@ -55,7 +57,9 @@ function UncountedTransfer({ order }: { order: Order }) {
   }
   if (!cancelled) return null;
   if (proof?.rejectReason) {
-    return <Notice tone="warning" title={t('money.notFound')} text={proof.rejectReason} />;
+    return (
+      <Notice tone="warning" title={t('money.notFound')} text={reasonText(proof.rejectReason)} />
+    );
   }
   return order.paidCents === 0 && <AppText>{t('money.nothingPaid')}</AppText>;
 }

@@ -1,9 +1,11 @@
 import type { ComponentProps } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
+import { space } from '@/theme';
 
 type Props<Values extends FieldValues, Output> = ComponentProps<
   typeof FormField<Values, Output>
@@ -15,20 +17,20 @@ export function ReasonField<Values extends FieldValues, Output>({
   ...props
 }: Props<Values, Output>) {
   const { field } = useController({ control: props.control, name: props.name });
-  return (
-    <Stack gap="ms">
-      <Row wrap role="radiogroup" aria-label={props.label}>
-        {Object.values(presets).map((preset) => (
-          <Chip
-            key={preset}
-            role="radio"
-            label={preset}
-            selected={field.value === preset}
-            onPress={() => field.onChange(preset)}
-          />
-        ))}
-      </Row>
-      <FormField multiline testID="reason" {...props} />
-    </Stack>
+  const chips = (
+    <Row wrap role="radiogroup" aria-label={props.label} style={styles.chips}>
+      {Object.values(presets).map((preset) => (
+        <Chip
+          key={preset}
+          role="radio"
+          label={preset}
+          selected={field.value === preset}
+          onPress={() => field.onChange(preset)}
+        />
+      ))}
+    </Row>
   );
+  return <FormField multiline testID="reason" lead={chips} {...props} />;
 }
+
+const styles = StyleSheet.create({ chips: { marginBottom: space.xs } });

@@ -12,6 +12,7 @@ import { InlineError } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useDates } from '@/hooks/useDates';
@@ -80,11 +81,11 @@ export function ReturnForm({ order, onSent }: { order: Order; onSent: () => void
       <Section title={t('return.pieces')}>
         <ReturnLinesField lines={returnable} value={chosen} onChange={choose} />
       </Section>
-      <Section title={t('return.why')}>
+      <Stack>
         <ReasonField
           control={form.control}
           name="reason"
-          label={t('reason')}
+          label={t('return.why')}
           presets={t('return.reasons', { returnObjects: true })}
         />
         <PhotoField
@@ -92,7 +93,7 @@ export function ReturnForm({ order, onSent }: { order: Order; onSent: () => void
           label={t('return.photos')}
           hint={t('return.photosHint', { most: LIMITS.returnPhotos })}
         />
-      </Section>
+      </Stack>
       <Section title={t('return.whatComesBack')}>
         <Card gap="sm">
           <ReturnSumRows sums={sums} />

@@ -8,9 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
+import { useReasonText } from '@/i18n/presets';
 import { colors, radius, space, tints, type Tone } from '@/theme';
 import { money } from '@/utils/format';
-import { isolate } from '@/utils/ltr';
 
 import { roadAhead, stepsAhead } from './progress';
 
@@ -35,6 +35,7 @@ const SETBACKS = new Set<OrderStep>([
 function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
   const { t } = useTranslation('orders');
   const { dateTime } = useDates();
+  const reasonText = useReasonText();
   const { title, at, note, setback } = stop;
   const current = !!at && !next?.at;
   const tone: Tone = setback ? 'error' : current && next ? 'action' : 'good';
@@ -56,7 +57,7 @@ function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
         <AppText strong={current} color={at ? 'text' : 'quiet'}>
           {title}
         </AppText>
-        {!!note && <AppText variant="caption">{isolate(note)}</AppText>}
+        {!!note && <AppText variant="caption">{reasonText(note)}</AppText>}
         {!!at && (
           <AppText variant="caption" color="quiet">
             {dateTime(at)}

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import { useReasonText } from '@/i18n/presets';
 import { changeProofDraft, proofDraftOf, useProofDrafts } from '@/stores/proofDrafts';
 import { money } from '@/utils/format';
-import { isolate } from '@/utils/ltr';
 
 /** Whether this method showed another account earlier, which the buyer may have copied. */
 function useAccountChanged({ id, payment: { method, holder, accountNumber } }: Order): boolean {
@@ -20,13 +20,14 @@ function useAccountChanged({ id, payment: { method, holder, accountNumber } }: O
 
 export function Rejection({ order }: { order: Order }) {
   const { t } = useTranslation('payment');
+  const reasonText = useReasonText();
   const last = order.proofs.at(-1);
   if (last?.result !== 'rejected') return null;
   return (
     <Notice
       tone="error"
       title={t('rejected.title')}
-      text={t('rejected.text', { reason: isolate(last.rejectReason ?? '') })}
+      text={t('rejected.text', { reason: reasonText(last.rejectReason ?? '') })}
       testID="proof-rejected"
     />
   );

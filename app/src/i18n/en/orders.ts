@@ -150,7 +150,7 @@ export default {
     tooLate: 'The order was not cancelled',
     tooLateText:
       'We began preparing it a moment ago. Call the management line and we will sort it out with you.',
-    byPhone: 'Preparation has begun. To change or cancel the order, call us.',
+    byPhone: 'To change or cancel the order at this stage, call us.',
   },
   refundTo: {
     toggle: 'Refund to another account',

@@ -35,7 +35,7 @@ export default {
     'A colleague or the buyer changed this order a moment ago. Nothing was done twice. Check where it stands now.',
   openOrder: 'Open order {{number}}',
   call: 'Call the buyer',
-  buyerSeesReason: 'The buyer sees this.',
+  buyerSeesReason: 'The buyer sees this. A preset is translated for them; your own words are not.',
   restock: 'Put the pieces back on sale',
   restockDetail: 'Turn off if they are damaged',
   proof: {
