@@ -1,4 +1,5 @@
 import type { Page } from '@showroom/domain/api/fields';
+import type { Collection } from '@showroom/domain/api/manage-catalogue';
 import type { Governorate, ShopInfo, Showroom } from '@showroom/domain/api/shop';
 import { useQuery } from '@tanstack/react-query';
 
@@ -10,11 +11,15 @@ export const useShop = () =>
     queryFn: ({ signal }) => api.get<ShopInfo>('/shop', { signal }),
   });
 
-const useShopList = <Item>(name: string) =>
+const useShopList = <Item>(name: string, enabled = true) =>
   useQuery({
     queryKey: ['shop', name],
     queryFn: async ({ signal }) => (await api.get<Page<Item>>(`/${name}`, { signal })).items,
+    enabled,
   });
+
+export const useCollectionNames = (enabled?: boolean) =>
+  useShopList<Collection>('collections', enabled);
 
 export const useShowrooms = () => useShopList<Showroom>('showrooms');
 

@@ -1,8 +1,9 @@
-import type { Facet, Listing } from '@showroom/domain/api/catalogue';
+import type { Listing } from '@showroom/domain/api/catalogue';
+import type { Facet } from '@showroom/domain/listing';
 import { useTranslation } from 'react-i18next';
 import { Swatch } from '@/components/catalogue/Swatch';
 import { Chip } from '@/components/ui/Chip';
-import { useLabel } from '@/i18n/language';
+import { useFacetLabel } from '@/hooks/useFacetLabel';
 import type { ListingParams } from '@/navigation/routes';
 import { FilterGroup } from './FilterGroup';
 import { chosen, toggle } from './filters';
@@ -16,7 +17,7 @@ interface Props {
 
 export function FacetChips({ facet, counts = [], filters, onChange }: Props) {
   const { t } = useTranslation('browse');
-  const label = useLabel();
+  const label = useFacetLabel();
   const picked = chosen(filters, facet);
   const countOf = new Map(counts.map(({ value, count }) => [value, count]));
   // A chosen value stays, to be unchosen, even when nothing has it any more.
@@ -28,7 +29,7 @@ export function FacetChips({ facet, counts = [], filters, onChange }: Props) {
       {values.map((value) => (
         <Chip
           key={value}
-          label={label(value)}
+          label={label(facet, value)}
           count={countOf.get(value) ?? 0}
           selected={picked.includes(value)}
           leading={facet === 'colour' && <Swatch colour={value} size={18} />}

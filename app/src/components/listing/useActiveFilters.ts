@@ -1,6 +1,6 @@
-import { FACETS } from '@showroom/domain/api/catalogue';
+import { FACETS } from '@showroom/domain/listing';
 import { useTranslation } from 'react-i18next';
-import { useLabel } from '@/i18n/language';
+import { useFacetLabel } from '@/hooks/useFacetLabel';
 import type { ListingParams } from '@/navigation/routes';
 import { money } from '@/utils/format';
 import { change, chosen, RANGES, toggle, type Range } from './filters';
@@ -14,7 +14,7 @@ export interface ActiveFilter {
 /** Each filter in force, worded for its chip. The department is the screen's title instead. */
 export function useActiveFilters(filters: ListingParams): ActiveFilter[] {
   const { t } = useTranslation('browse', { keyPrefix: 'listing' });
-  const label = useLabel();
+  const label = useFacetLabel();
 
   function rangeFilter(range: Range): ActiveFilter[] {
     const keys = [`min${range}`, `max${range}`] as const;
@@ -34,7 +34,7 @@ export function useActiveFilters(filters: ListingParams): ActiveFilter[] {
   const values = FACETS.filter((facet) => facet !== 'department').flatMap((facet) =>
     chosen(filters, facet).map((value) => ({
       key: `${facet} ${value}`,
-      label: label(value),
+      label: label(facet, value),
       without: toggle(filters, facet, value),
     })),
   );

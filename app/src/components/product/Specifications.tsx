@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useFacetLabel } from '@/hooks/useFacetLabel';
 import { useDirection, useLabel } from '@/i18n/language';
 import { space } from '@/theme';
 import { isolate, ltr } from '@/utils/ltr';
@@ -71,6 +72,7 @@ function Facts() {
   const { product, variant } = useChoice();
   const { t } = useTranslation('product');
   const label = useLabel();
+  const facetLabel = useFacetLabel();
   const facts = [
     ['axes.colour', variant.colour],
     ['axes.fabric', variant.fabric],
@@ -78,7 +80,7 @@ function Facts() {
     ['facts.origin', product.origin],
     ['facts.weave', product.weave],
     ['facts.pile', product.pile],
-    ['facts.collection', product.collection],
+    ['facts.collection', product.collection && facetLabel('collection', product.collection)],
   ] as const;
   return (
     <Card gap="sm" testID="facts">

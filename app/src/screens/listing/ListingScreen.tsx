@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useLabel } from '@/i18n/language';
 import type { ListingParams, ScreenProps } from '@/navigation/routes';
-import { useListing } from '@/services/listing';
+import { restartListing, useListing } from '@/services/listing';
 import { isolate } from '@/utils/ltr';
 
 /** The route's params are the filters, so a link or a reload shows the same list. */
@@ -21,7 +21,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
   const filters = tidy(route.params);
   const setFilters = (next: ListingParams) => navigation.replaceParams(next);
   const query = useListing(filters);
-  const refresh = usePullToRefresh(query.refetch);
+  const refresh = usePullToRefresh(() => restartListing(filters));
   const isNarrowed = useActiveFilters(filters).length > 0;
   const listing = query.isPlaceholderData ? undefined : query.data;
 

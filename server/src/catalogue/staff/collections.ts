@@ -25,16 +25,14 @@ export async function collectionIdFor(
 }
 
 export const collectionRoutes: Routes = (api, shop) => {
-  api.get(
-    '/staff/collections',
-    { schema: { response: { 200: listOf(contract.collection) } } },
-    async () => {
+  for (const path of ['/collections', '/staff/collections']) {
+    api.get(path, { schema: { response: { 200: listOf(contract.collection) } } }, async () => {
       const { sql } = shop.db;
       const members = sql.select().from(products).where(eq(products.collectionId, collections.id));
       const inUse = sql.select(collectionColumns).from(collections).where(exists(members));
       return { items: await inUse.orderBy(collections.seq) };
-    },
-  );
+    });
+  }
 
   api.patch(
     '/staff/collections/:id',
