@@ -53,7 +53,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 color={color}
                 strong={selected}
                 align="center"
-                numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
               >
                 {t(`titles.${name}`)}
@@ -68,8 +67,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
-  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: layout.column },
-  tab: { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
-  pill: { borderRadius: radius.round, paddingHorizontal: space.md, paddingVertical: space.xs },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: layout.column,
+  },
+  // Each tab is as wide as its label needs; when large text leaves no room they take two rows.
+  tab: { flexGrow: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
+  pill: { width: 62, alignItems: 'center', borderRadius: radius.round, paddingVertical: space.xs },
   selected: { backgroundColor: tints.action },
 });

@@ -43,8 +43,8 @@ export function dateFormats(language: Language) {
     moment(at).utcOffset(DAMASCUS_OFFSET_MINUTES).locale(LOCALES[language]).format(pattern);
   return {
     date: inFormat('D MMMM YYYY'),
-    time: inFormat('h:mm A'),
-    dateTime: inFormat(`D MMMM YYYY${language === 'ar' ? '،' : ','} h:mm A`),
+    time: inFormat('h:mm\u00a0A'),
+    dateTime: inFormat(`D MMMM YYYY${language === 'ar' ? '،' : ','} h:mm\u00a0A`),
     /** 0 is Sunday. */
     weekday: (day: number) => moment().locale(LOCALES[language]).day(day).format('dddd'),
   };

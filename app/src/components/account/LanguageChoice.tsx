@@ -2,11 +2,13 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { setLanguage, useLanguage } from '@/i18n/language';
+import { space } from '@/theme';
 
 // Each is named in itself, so that it can be found by someone who cannot read the other.
 const languages = [
@@ -32,9 +34,15 @@ export function LanguageChoice() {
   );
   return (
     <Card style={styles.card}>
-      <ListRow icon={Languages} title={t('language')} trailing={choices} />
+      <Row spread wrap>
+        <Row gap="ms">
+          <Icon icon={Languages} color="action" />
+          <AppText>{t('language')}</AppText>
+        </Row>
+        {choices}
+      </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 0 } });
+const styles = StyleSheet.create({ card: { paddingVertical: space.ms } });

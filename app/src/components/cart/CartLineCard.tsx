@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Price } from '@/components/ui/Price';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { Tappable } from '@/components/ui/Tappable';
 import { showToast } from '@/components/ui/Toast';
@@ -60,11 +61,9 @@ export function CartLineCard({ line }: { line: CartLine }) {
             label={t('common:removeNamed', { name })}
             onPress={remove}
           />
-          <Stack grow>
-            <AppText variant="price" align="end" testID="line-total">
-              {money(line.priceCents * qty)}
-            </AppText>
-          </Stack>
+          <AppText variant="price" align="end" style={styles.total} testID="line-total">
+            {money(line.priceCents * qty)}
+          </AppText>
         </Row>
       )}
       {qty === stock && (
@@ -75,3 +74,5 @@ export function CartLineCard({ line }: { line: CartLine }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ total: { flexGrow: 1 } });

@@ -23,5 +23,6 @@ export function CornerBadge({ item, inStock }: Props) {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: space.sm, start: space.sm },
+  // Leaves the other corner to the heart.
+  corner: { position: 'absolute', maxWidth: '66%', top: space.sm, start: space.sm },
 });

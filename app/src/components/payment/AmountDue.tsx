@@ -21,7 +21,7 @@ export function AmountDue({ order }: { order: Order }) {
       <Stack gap="none">
         <AppText color="quiet">{label}</AppText>
         <Row spread wrap>
-          <AppText variant="amount" selectable testID="amount-due">
+          <AppText variant="amount" maxFontSizeMultiplier={1.3} selectable testID="amount-due">
             {money(order.dueCents)}
           </AppText>
           <CopyButton label={label} value={plainAmount(order.dueCents)} />
@@ -32,7 +32,7 @@ export function AmountDue({ order }: { order: Order }) {
       </Stack>
       <Divider />
       <Stack gap="none">
-        <Row>
+        <Row wrap>
           <Icon icon={Clock} size={18} color="warning" />
           <AppText color="warning">{t('common:timeLeft')}</AppText>
           <Countdown endsAt={order.paymentDeadline} color="warning" testID="time-left" />

@@ -26,7 +26,7 @@ export function QueueTiles() {
   const { data: counts, error, refetch } = useQueueCounts();
   return (
     <>
-      <Row style={styles.tiles}>
+      <Row wrap style={styles.tiles}>
         {QUEUES.map(({ name, screen, icon }) => {
           const tone = counts?.[name] ? 'action' : undefined;
           return (
@@ -54,6 +54,6 @@ export function QueueTiles() {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  share: { flex: 1 },
+  share: { flexGrow: 1, minWidth: '30%' },
   tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs },
 });

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'reac
 import { useDirection } from '@/i18n/language';
 import { colors, typeScale, type ColorName, type TextVariant } from '@/theme';
 import { useFace } from '@/theme/fonts';
+import { keepWhole } from './keepWhole';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,6 +24,7 @@ export const AppText = memo(function AppText({
   align = 'start',
   level,
   style,
+  children,
   ...props
 }: AppTextProps) {
   const direction = useDirection();
@@ -36,12 +38,23 @@ export const AppText = memo(function AppText({
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[font, look, styles[direction], styles[align === 'center' ? align : side], style]}
-    />
+      style={[
+        styles.text,
+        font,
+        look,
+        styles[direction],
+        styles[align === 'center' ? align : side],
+        style,
+      ]}
+    >
+      {keepWhole(children)}
+    </Text>
   );
 });
 
 const styles = StyleSheet.create({
+  // A phone keeps a long word within its row by itself.
+  text: Platform.select({ web: { maxWidth: '100%' }, default: {} }),
   rtl: { writingDirection: 'rtl' },
   ltr: { writingDirection: 'ltr' },
   left: { textAlign: 'left' },

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, layout, radius, space } from '@/theme';
+import { colors, layout, space } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     minHeight: layout.touch,
     maxWidth: '100%',
     paddingHorizontal: space.md,
-    borderRadius: radius.round,
+    // Round on one line, and still clear of the words on two.
+    borderRadius: layout.touch / 2,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.raised,

@@ -21,12 +21,18 @@ export function ListRow({ icon, leading, trailing, onPress, testID, ...caption }
     <Row gap="ms" style={styles.row} testID={testID}>
       {icon && <Icon icon={icon} color="action" />}
       {leading}
-      <Caption {...caption} />
-      {trailing}
+      <Row grow wrap>
+        <Caption {...caption} style={styles.caption} />
+        {trailing}
+      </Row>
       {onPress && <Icon icon={ChevronRight} size={20} color="quiet" mirror />}
     </Row>
   );
   return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 52, paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingVertical: space.xs },
+  // With large text, what trails moves under the caption rather than crush it.
+  caption: { minWidth: '45%' },
+});

@@ -40,7 +40,12 @@ export function ScreenHeader({ title, cart = false, actions, onBack }: HeaderPro
         />
       )}
       <Stack grow>
-        <AppText variant={isTab ? 'title' : 'heading'} level={1} numberOfLines={1}>
+        <AppText
+          variant={isTab ? 'title' : 'heading'}
+          level={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </AppText>
       </Stack>

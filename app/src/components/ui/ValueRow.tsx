@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '@/theme';
+import { space, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { Row } from './Stack';
 
@@ -14,20 +14,15 @@ interface Props {
 
 export function ValueRow({ label, value, total = false, color, testID }: Props) {
   return (
-    <Row gap="md" spread>
-      <AppText
-        variant={total ? 'lead' : 'body'}
-        color={total ? 'text' : 'quiet'}
-        strong={total}
-        style={styles.part}
-      >
+    <Row gap="none" wrap style={styles.row}>
+      <AppText variant={total ? 'lead' : 'body'} color={total ? 'text' : 'quiet'} strong={total}>
         {label}
       </AppText>
       <AppText
         variant={total ? 'price' : 'body'}
         color={color}
         align="end"
-        style={styles.part}
+        style={styles.value}
         testID={testID}
       >
         {value}
@@ -36,4 +31,4 @@ export function ValueRow({ label, value, total = false, color, testID }: Props) 
   );
 }
 
-const styles = StyleSheet.create({ part: { flexShrink: 1 } });
+const styles = StyleSheet.create({ row: { columnGap: space.md }, value: { flexGrow: 1 } });

@@ -47,7 +47,7 @@ function SaleCard({ sale }: { sale: FlashSale }) {
       </Row>
       {!started && <AppText>{t('sales.starts', { at: dateTime(sale.startsAt) })}</AppText>}
       <AppText>{t('sales.ends', { at: dateTime(sale.endsAt) })}</AppText>
-      <Row spread>
+      <Row spread wrap>
         <Price cents={sale.salePriceCents} compareAtCents={sale.priceCents} />
         <Button variant="link" label={t('sales.end')} onPress={() => setAsking(true)} />
       </Row>

@@ -14,8 +14,8 @@ it.each([
 
 it('dates by the clock in Damascus, with Syrian months and Western digits', () => {
   const lateEvening = '2027-01-05T21:30:00Z';
-  expect(dateFormats('ar').dateTime(lateEvening)).toBe('6 كانون الثاني 2027، 12:30 ص');
-  expect(dateFormats('en').dateTime(lateEvening)).toBe('6 January 2027, 12:30 AM');
+  expect(dateFormats('ar').dateTime(lateEvening)).toBe('6 كانون الثاني 2027، 12:30\u00a0ص');
+  expect(dateFormats('en').dateTime(lateEvening)).toBe('6 January 2027, 12:30\u00a0AM');
   expect(dateFormats('ar').weekday(5)).toBe('الجمعة');
 });
 
