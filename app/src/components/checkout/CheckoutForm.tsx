@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -33,6 +33,7 @@ export function CheckoutForm({ offered, placing }: { offered: Offered; placing: 
   const scroll = useRef<ScrollView>(null);
   const choices = choicesOf(useCheckoutDraft(), offered);
   const { control, handleSubmit, setFocus, setError } = useTypedFields(choices.typesAddress);
+  const { isSubmitting } = useFormState({ control });
   const governorateId = useWatch({ control, name: 'address.governorateId' });
   const pricing = usePricing(choices, governorateIn(offered, governorateId)?.id);
   const { quote, lines, totals, feeUnknown } = pricing;
@@ -86,7 +87,7 @@ export function CheckoutForm({ offered, placing }: { offered: Offered; placing: 
             ? t('confirmFor', { amount: money(totals.totalCents) })
             : t('confirm')
         }
-        busy={placing.isPending || repricing}
+        busy={isSubmitting || placing.isPending || repricing}
         disabled={short || repricing}
         onPress={() => void confirm()}
         testID="confirm-order"

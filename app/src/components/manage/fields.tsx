@@ -2,9 +2,9 @@ import { cleanDigits } from '@showroom/domain/typed';
 import type { ComponentProps } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
-import { AppText } from '@/components/ui/AppText';
 import type { CaptionProps } from '@/components/ui/Caption';
 import { Chip } from '@/components/ui/Chip';
+import { ChipChoice } from '@/components/ui/ChipChoice';
 import { FormField } from '@/components/ui/FormField';
 import { Row, Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -39,20 +39,13 @@ export function FormChips<Values extends FieldValues, Output>({
   const { value, onChange } = useController({ control, name }).field;
   const labelOf = useLabel();
   return (
-    <Stack gap="xs">
-      <AppText strong>{label}</AppText>
-      <Row wrap role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={labelOf(option)}
-            selected={option === value}
-            onPress={() => onChange(optional && option === value ? null : option)}
-          />
-        ))}
-      </Row>
-    </Stack>
+    <ChipChoice
+      label={label}
+      options={options}
+      labelOf={labelOf}
+      value={value}
+      onChange={(option) => onChange(optional && option === value ? null : option)}
+    />
   );
 }
 

@@ -29,11 +29,14 @@ export function ProofsScreen({ route, navigation }: ScreenProps<'Proofs'>) {
   const title = waiting ? t('proof.titleWith', { waiting }) : t('proof.title');
 
   if (proof) {
+    // The open proof leads, so it is in view however far down the queue it is.
+    const at = proofs.indexOf(proof);
+    const inTurn = [...proofs.slice(at), ...proofs.slice(0, at)];
     const queue = (
       <TopBar>
         <Strip gap="sm">
           <Row role="radiogroup" aria-label={t('proof.title')}>
-            {proofs.map(({ id, orderNumber, dueCents, totalCents }) => (
+            {inTurn.map(({ id, orderNumber, dueCents, totalCents }) => (
               <Chip
                 key={id}
                 role="radio"
