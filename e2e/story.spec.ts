@@ -37,6 +37,8 @@ test('a guest buys a rug by transfer, staff see it to the door, and a restart lo
   page.on('load', () => reloads++);
   async function expectNews(status: string, notice: string, stepsDone: number) {
     await expect(shown(page, 'toast')).toContainText(notice);
+    // This order is open already, so the notice offers no way to it.
+    expect(await shown(page, 'toast').getByRole('button').count()).toBe(0);
     await expect(shown(page, 'order-status')).toHaveText(status);
     await expect(shown(page, 'step-done')).toHaveCount(stepsDone);
   }

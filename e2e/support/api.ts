@@ -113,6 +113,13 @@ export class Shop extends ShopServer {
     return { ...placed, ...order };
   }
 
+  /** An address in this governorate, by its English name. */
+  async addressIn(governorate: string) {
+    const { items } = await this.get<Page<Governorate>>('/governorates');
+    const governorateId = items.find(({ nameEn }) => nameEn === governorate)?.id;
+    return { governorateId, city: 'المركز', street: 'الشارع الرئيسي' };
+  }
+
   private nextStep(order: Order, buyer: Caller): Promise<Order> {
     if (order.status === 'pending_payment') {
       return this.post(`/orders/${order.id}/proof`, { reference: `TX${randomInt(1e9)}00` }, buyer);
@@ -130,9 +137,6 @@ export class Shop extends ShopServer {
   }
 
   private async delivery(governorate: string) {
-    const { items } = await this.get<Page<Governorate>>('/governorates');
-    const governorateId = items.find(({ nameEn }) => nameEn === governorate)?.id;
-    const address = { governorateId, city: 'المركز', street: 'الشارع الرئيسي' };
-    return { fulfilment: 'delivery', address };
+    return { fulfilment: 'delivery', address: await this.addressIn(governorate) };
   }
 }

@@ -48,6 +48,8 @@ export async function fillSignIn(page: Page, phone?: string, code = DEMO_CODE) {
 
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, which spares each check a second tab.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
   const grave = violations

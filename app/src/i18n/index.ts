@@ -10,6 +10,8 @@ void i18n.use(initReactI18next).init({
   fallbackLng: false,
   defaultNS: 'common',
   initAsync: false,
+  saveMissing: true,
+  missingKeyHandler: (_, feature, key) => console.error(`Missing text ${feature}:${key}`),
   // Texts go into React nodes, never into HTML.
   interpolation: { escapeValue: false },
   react: { useSuspense: false },
