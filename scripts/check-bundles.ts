@@ -16,7 +16,7 @@ async function scriptBeforeHome(): Promise<number> {
   const web = fileURLToPath(new URL('../dist/web', import.meta.url));
   const html = await readFile(path.join(web, 'index.html'), 'utf8');
   let bytes = 0;
-  for (const [, source = ''] of html.matchAll(/<script[^>]* src="([^"]+)"/g)) {
+  for (const [, source = ''] of html.matchAll(/ (?:src|href)="([^"]+\.js)"/g)) {
     bytes += gzipSync(await readFile(path.join(web, source)), { level: 9 }).length;
   }
   if (bytes === 0) throw new Error('dist/web/index.html names no script.');

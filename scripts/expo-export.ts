@@ -6,7 +6,7 @@ const appFolder = fileURLToPath(new URL('../app/', import.meta.url));
 const expo = createRequire(appFolder).resolve('expo/bin/cli');
 
 /** Runs `expo export` for one platform, with no call to Expo's servers. */
-export function expoExport(platform: 'web' | 'android' | 'ios', folder: string): void {
+export function expoExport(platform: 'android' | 'ios', folder: string): void {
   execFileSync(process.execPath, [expo, 'export', '--platform', platform, '--output-dir', folder], {
     cwd: appFolder,
     stdio: 'inherit',

@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { ScreenBoundary } from '@/components/ui/ScreenBoundary';
 import { useDirection } from '@/i18n/language';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { ListingScreen } from '@/screens/listing/ListingScreen';
 import { colors } from '@/theme';
 
 import { Gate } from './Gate';
@@ -26,7 +27,11 @@ const withScreens = <Name extends LaterName>(names: Name[]) =>
 const namesOf = <Name extends string>(paths: Record<Name, string>) => Object.keys(paths) as Name[];
 
 const laterTabs = withScreens(['Search', 'Offers', 'Favourites', 'Account']);
-const buyerScreens = withScreens(namesOf(buyerPaths));
+const buyerScreens = [
+  // Nearly every tap on Home leads here, so it does not wait for a second download.
+  { name: 'Listing', component: ListingScreen as ComponentType } as const,
+  ...withScreens(namesOf(buyerPaths).filter((name) => name !== 'Listing')),
+];
 const staffScreens = withScreens(namesOf(staffPaths));
 const accountScreens = ['Profile', 'Addresses', 'Rewards'];
 

@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
 
 import * as laterScreens from './laterScreens';
+import * as staffScreens from './staffScreens';
 
-export type LaterName = keyof typeof laterScreens;
+const screens = { ...laterScreens, ...staffScreens };
 
-const screens: Record<LaterName, unknown> = laterScreens;
+export type LaterName = keyof typeof screens;
 
 /** A phone has all its code on board. `later.web.tsx` fetches it when Home is on screen. */
 export const later = (name: LaterName) => screens[name] as ComponentType;

@@ -1,66 +1,63 @@
 import { useIsFetching, useIsRestoring } from '@tanstack/react-query';
 import { type ComponentType, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { create } from 'zustand';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenSkeleton } from '@/components/ui/Skeleton';
 import { useOnline } from '@/hooks/useOnline';
+import { keepAppOnDevice } from '@/services/offlineShell.web';
 import { useSignInRequest } from '@/stores/signInRequest';
 
+import { lazyChunk } from './lazyChunk.web';
 import type { LaterName } from './later';
+import { staffPaths } from './linking';
 
 /** Lets Home's pictures start ahead of the download. */
-const PREFETCH_DELAY_MS = 600;
+const PREFETCH_DELAY_MS = 300;
 
-const useChunk = create<{ screens?: typeof import('./laterScreens'); failed: boolean }>(() => ({
-  failed: false,
-}));
+const buyerChunk = lazyChunk(() => import('./laterScreens'));
+const staffChunk = lazyChunk(() => import('./staffScreens'));
 
-function load() {
-  useChunk.setState({ failed: false });
-  import('./laterScreens').then(
-    (screens) => useChunk.setState({ screens }),
-    () => useChunk.setState({ failed: true }),
-  );
-}
+export function later(name: LaterName): ComponentType {
+  const { useChunk, load } = name in staffPaths ? staffChunk : buyerChunk;
+  return function LaterScreen(props) {
+    const { t } = useTranslation('frame');
+    const { module, failed } = useChunk();
+    const online = useOnline();
+    useEffect(() => void load({ awaited: true }), [online]);
 
-/** Loads the chunk while `wanted`, and again on reconnecting if that failed. */
-function useLaterScreens(wanted: boolean, delayMs = 0) {
-  const online = useOnline();
-  const screens = useChunk((chunk) => chunk.screens);
-  useEffect(() => {
-    if (!wanted || screens) return;
-    const timer = setTimeout(load, delayMs);
-    return () => clearTimeout(timer);
-  }, [wanted, screens, online, delayMs]);
-  return screens;
-}
-
-function Waiting() {
-  const { t } = useTranslation('frame');
-  // If the shop answers, it may have been updated since this page loaded, under a new chunk name.
-  const retry = useOnline() ? () => window.location.reload() : load;
-  if (!useChunk((chunk) => chunk.failed)) return <ScreenSkeleton />;
-  return (
-    <Screen title={t('shopName')}>
-      <ErrorState error="offline" onRetry={retry} />
-    </Screen>
-  );
-}
-
-export const later = (name: LaterName): ComponentType =>
-  function LaterScreen(props) {
-    const screens = useLaterScreens(true);
-    const Loaded = screens?.[name] as ComponentType | undefined;
-    return Loaded ? <Loaded {...props} /> : <Waiting />;
+    const Loaded = (module as Record<string, ComponentType> | undefined)?.[name];
+    if (Loaded) return <Loaded {...props} />;
+    if (!failed) return <ScreenSkeleton />;
+    return (
+      <Screen title={t('shopName')}>
+        <ErrorState error="offline" onRetry={() => void load({ awaited: true })} />
+      </Screen>
+    );
   };
+}
 
+/** Fetches the buyer's screens once the line is quiet, and again on reconnecting if that failed. */
 export function LaterOverlays() {
+  const { module } = buyerChunk.useChunk();
+  const online = useOnline();
   const fetching = useIsFetching() > 0;
   const restoring = useIsRestoring();
-  const asked = useSignInRequest() !== null;
-  const screens = useLaterScreens(asked || !(fetching || restoring), asked ? 0 : PREFETCH_DELAY_MS);
-  return screens ? <screens.Overlays /> : null;
+  const awaited = useSignInRequest() !== null;
+  const due = !module && (awaited || !(fetching || restoring));
+
+  useEffect(() => {
+    if (!due) return;
+    const delay = awaited ? 0 : PREFETCH_DELAY_MS;
+    const timer = setTimeout(() => void buyerChunk.load({ awaited }), delay);
+    return () => clearTimeout(timer);
+  }, [due, awaited, online]);
+
+  useEffect(() => {
+    // By now the browser's cache holds all that the worker stores, so nothing is fetched twice.
+    if (module) void keepAppOnDevice();
+  }, [module]);
+
+  return module ? <module.Overlays /> : null;
 }

@@ -1,9 +1,7 @@
-// Everything that Home does not need. The web build loads it as one chunk: Metro would put
-// whatever two chunks share into the first download.
+// What a buyer opens after Home and a listing. The web build loads it as one chunk.
 import '@/i18n/laterCatalogues';
 
 export { Overlays } from './Overlays';
-export { ListingScreen as Listing } from '@/screens/listing/ListingScreen';
 export { SearchScreen as Search } from '@/screens/search/SearchScreen';
 export { OffersScreen as Offers } from '@/screens/offers/OffersScreen';
 export { ProductScreen as Product } from '@/screens/product/ProductScreen';
@@ -15,22 +13,6 @@ export { OrdersScreen as Orders } from '@/screens/orders/OrdersScreen';
 export { OrderScreen as Order } from '@/screens/orders/OrderScreen';
 export { ReturnScreen as Return } from '@/screens/orders/ReturnScreen';
 export { TrackScreen as Track } from '@/screens/orders/TrackScreen';
-export { StaffHomeScreen as StaffHome } from '@/screens/staff/StaffHomeScreen';
-export { ProofsScreen as Proofs } from '@/screens/staff/ProofsScreen';
-export { StaffOrdersScreen as StaffOrders } from '@/screens/staff/StaffOrdersScreen';
-export { StaffOrderScreen as StaffOrder } from '@/screens/staff/StaffOrderScreen';
-export { ReturnsScreen as Returns } from '@/screens/staff/ReturnsScreen';
-export { RefundsScreen as Refunds } from '@/screens/staff/RefundsScreen';
-export { ProductsScreen as Products } from '@/screens/manage/ProductsScreen';
-export { ProductEditScreen as ProductEdit } from '@/screens/manage/ProductEditScreen';
-export { FlashSalesScreen as FlashSales } from '@/screens/manage/FlashSalesScreen';
-export { CollectionsScreen as Collections } from '@/screens/manage/CollectionsScreen';
-export { SheetScreen as Sheet } from '@/screens/manage/SheetScreen';
-export { GovernoratesScreen as Governorates } from '@/screens/manage/GovernoratesScreen';
-export { ManageShowroomsScreen as ManageShowrooms } from '@/screens/manage/ManageShowroomsScreen';
-export { PaymentAccountsScreen as PaymentAccounts } from '@/screens/manage/PaymentAccountsScreen';
-export { ShopSettingsScreen as ShopSettings } from '@/screens/manage/ShopSettingsScreen';
-export { CashbookScreen as Cashbook } from '@/screens/manage/CashbookScreen';
 export { AccountScreen as Account } from '@/screens/account/AccountScreen';
 export { SignInScreen as SignIn } from '@/screens/account/SignInScreen';
 export { ProfileScreen as Profile } from '@/screens/account/ProfileScreen';

@@ -1,6 +1,6 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 import type { Face } from '@/theme';
-import { fetchFontFiles } from './fontFiles';
+import { fontFiles } from './fontFiles';
 
 const faces = StyleSheet.create({
   heading: { fontFamily: 'shop-heading, system-ui, sans-serif' },
@@ -10,8 +10,9 @@ const faces = StyleSheet.create({
 
 /** Declares the fonts. The browser swaps each one in when it arrives, however late. */
 export function loadFonts(): void {
-  // The promise rejects after 12 seconds on a slow line, while the download carries on.
-  fetchFontFiles().catch(() => undefined);
+  for (const [family, address] of Object.entries(fontFiles)) {
+    document.fonts.add(new FontFace(family, `url("${address}")`, { display: 'swap' }));
+  }
 }
 
 export const useFace = (face: Face): TextStyle => faces[face];

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { DEPARTMENTS, PILES } from '../labels';
 import { LIMITS } from '../limits';
+import { FACETS, SORTS } from '../listing';
 import * as field from './fields';
 
 const { id, cents, instant } = field;
@@ -33,20 +34,6 @@ export const card = z.object({
   pricesVary: z.boolean().describe('Dearer variants exist, so the price reads "from"'),
 });
 export type Card = z.infer<typeof card>;
-
-export const FACETS = [
-  'department',
-  'collection',
-  'category',
-  'colour',
-  'material',
-  'origin',
-  'weave',
-  'pile',
-] as const;
-export type Facet = (typeof FACETS)[number];
-
-export const SORTS = ['newest', 'price_asc', 'price_desc'] as const;
 
 const values = field.repeated(field.name).optional();
 const bound = field.queryNumber.optional();

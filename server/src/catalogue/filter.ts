@@ -1,9 +1,5 @@
-import {
-  type Facet,
-  FACETS,
-  type Listing,
-  type ListingQuery,
-} from '@showroom/domain/api/catalogue';
+import type { Listing, ListingQuery } from '@showroom/domain/api/catalogue';
+import { type Facet, FACETS } from '@showroom/domain/listing';
 import type { Hit } from '../search';
 import type { FacetValue, FilterTable } from './filterTable';
 import {

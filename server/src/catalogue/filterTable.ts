@@ -1,4 +1,4 @@
-import { type Facet, FACETS } from '@showroom/domain/api/catalogue';
+import { type Facet, FACETS } from '@showroom/domain/listing';
 import type { ShownProduct } from './shown';
 import { addSlot, removeSlot, type SlotSet, wordsFor } from './slotSet';
 

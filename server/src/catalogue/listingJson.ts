@@ -1,4 +1,5 @@
-import { type Card, FACETS, type Listing } from '@showroom/domain/api/catalogue';
+import type { Card, Listing } from '@showroom/domain/api/catalogue';
+import { FACETS } from '@showroom/domain/listing';
 
 /** JSON as its UTF-8 bytes, one to a character, so that joining and sending only copy memory. */
 const encoded = (value: unknown) => Buffer.from(JSON.stringify(value)).toString('latin1');

@@ -1,11 +1,13 @@
+import { basename, dirname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
 
 export const FOREVER = 'public, max-age=31536000, immutable';
 
-const HASHED_NAME = /[.-][a-f0-9]{32}[.@]/;
-const NOT_A_SCREEN = /^\/(api|_expo|assets)(\/|\?|$)/;
+/** Each file in there has a hash of its content in its name. */
+const ASSETS = 'assets';
+const NOT_A_SCREEN = /^\/(api|assets)(\/|\?|$)/;
 
 /** Serves the web build; any path that is not a file or the API is a screen of the app. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
@@ -15,7 +17,10 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     cacheControl: false,
     logLevel: 'silent',
     setHeaders(response, path) {
-      response.setHeader('cache-control', HASHED_NAME.test(path) ? FOREVER : 'no-cache');
+      response.setHeader(
+        'cache-control',
+        basename(dirname(path)) === ASSETS ? FOREVER : 'no-cache',
+      );
     },
   });
   app.setNotFoundHandler((request, reply) => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Home } from '@showroom/domain/api/catalogue';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ProductCard } from '@/components/catalogue/ProductCard';
@@ -30,16 +31,18 @@ function useSizes() {
   };
 }
 
-export function ShopWindow({ home }: { home: Home }) {
-  const { t } = useTranslation(['browse', 'common']);
+function useListingLink() {
   const navigation = useNavigation();
+  return (params?: ListingParams) => () => navigation.navigate('Listing', params);
+}
+
+export function ShopWindow({ home }: { home: Home }) {
+  const { t } = useTranslation('common');
   const label = useLabel();
-  const nameOf = useLocalName();
-  const { tile, offerWidth } = useSizes();
-  const grid = useProductGrid();
-  const flashSales = useLiveOffers(home.flashSales);
-  const list = (params?: ListingParams) => () => navigation.navigate('Listing', params);
-  const seeAll = (onPress: () => void) => ({ label: t('common:seeAll'), onPress });
+  const { tile } = useSizes();
+  const list = useListingLink();
+  // The shelves take most of the drawing, and on a slow phone the tiles should not wait for them.
+  const shelved = useDeferredValue<Home | null>(home, null);
 
   return (
     <>
@@ -50,12 +53,30 @@ export function ShopWindow({ home }: { home: Home }) {
             {...tile}
             picture={department}
             title={label(department.key)}
-            detail={t('common:items', { count: department.count })}
+            detail={t('items', { count: department.count })}
             onPress={list({ department: department.key })}
             testID={`department-${department.key}`}
           />
         ))}
       </Row>
+      {shelved ? <Shelves home={shelved} /> : <ShelvesSkeleton />}
+    </>
+  );
+}
+
+function Shelves({ home }: { home: Home }) {
+  const { t } = useTranslation(['browse', 'common']);
+  const navigation = useNavigation();
+  const label = useLabel();
+  const nameOf = useLocalName();
+  const { offerWidth } = useSizes();
+  const grid = useProductGrid();
+  const flashSales = useLiveOffers(home.flashSales);
+  const list = useListingLink();
+  const seeAll = (onPress: () => void) => ({ label: t('common:seeAll'), onPress });
+
+  return (
+    <>
       {flashSales.length > 0 && (
         <Section
           title={t('offers.flash')}
@@ -95,6 +116,15 @@ export function ShopWindow({ home }: { home: Home }) {
   );
 }
 
+function ShelvesSkeleton() {
+  return (
+    <>
+      <Skeleton width="45%" height={space.xl} />
+      <Skeleton height={OFFER_HEIGHT} />
+    </>
+  );
+}
+
 export function ShopWindowSkeleton() {
   const { tile } = useSizes();
   return (
@@ -103,8 +133,7 @@ export function ShopWindowSkeleton() {
         <Skeleton {...tile} />
         <Skeleton {...tile} />
       </Row>
-      <Skeleton width="45%" height={space.xl} />
-      <Skeleton height={OFFER_HEIGHT} />
+      <ShelvesSkeleton />
     </Loading>
   );
 }

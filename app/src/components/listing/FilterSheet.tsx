@@ -1,4 +1,4 @@
-import type { Facet } from '@showroom/domain/api/catalogue';
+import type { Facet } from '@showroom/domain/listing';
 import { DEPARTMENTS } from '@showroom/domain/labels';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { SORTS } from '@showroom/domain/api/catalogue';
+import { SORTS } from '@showroom/domain/listing';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';

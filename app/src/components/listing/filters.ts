@@ -1,4 +1,4 @@
-import { FACETS, SORTS, type Facet } from '@showroom/domain/api/catalogue';
+import { FACETS, SORTS, type Facet } from '@showroom/domain/listing';
 import { DEPARTMENTS, PILES } from '@showroom/domain/labels';
 import { LIMITS } from '@showroom/domain/limits';
 import type { ListingParams } from '@/navigation/routes';

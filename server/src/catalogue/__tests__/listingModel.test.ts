@@ -1,4 +1,4 @@
-import { FACETS, SORTS } from '@showroom/domain/api/catalogue';
+import { FACETS, SORTS } from '@showroom/domain/listing';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { useShop } from '../../__tests__/harness';

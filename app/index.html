@@ -4,7 +4,11 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="dark" />
-    <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#1c1410" />
+    <title>المعرض</title>
+    <link rel="icon" href="/favicon.png" vite-ignore />
+    <link rel="preload" as="fetch" href="/api/home" crossorigin vite-ignore />
+    <script type="module" src="./index.ts"></script>
     <style>
       html,
       body,

@@ -1,0 +1,19 @@
+// What only staff open. A buyer's browser never runs it.
+import './laterScreens';
+
+export { StaffHomeScreen as StaffHome } from '@/screens/staff/StaffHomeScreen';
+export { ProofsScreen as Proofs } from '@/screens/staff/ProofsScreen';
+export { StaffOrdersScreen as StaffOrders } from '@/screens/staff/StaffOrdersScreen';
+export { StaffOrderScreen as StaffOrder } from '@/screens/staff/StaffOrderScreen';
+export { ReturnsScreen as Returns } from '@/screens/staff/ReturnsScreen';
+export { RefundsScreen as Refunds } from '@/screens/staff/RefundsScreen';
+export { ProductsScreen as Products } from '@/screens/manage/ProductsScreen';
+export { ProductEditScreen as ProductEdit } from '@/screens/manage/ProductEditScreen';
+export { FlashSalesScreen as FlashSales } from '@/screens/manage/FlashSalesScreen';
+export { CollectionsScreen as Collections } from '@/screens/manage/CollectionsScreen';
+export { SheetScreen as Sheet } from '@/screens/manage/SheetScreen';
+export { GovernoratesScreen as Governorates } from '@/screens/manage/GovernoratesScreen';
+export { ManageShowroomsScreen as ManageShowrooms } from '@/screens/manage/ManageShowroomsScreen';
+export { PaymentAccountsScreen as PaymentAccounts } from '@/screens/manage/PaymentAccountsScreen';
+export { ShopSettingsScreen as ShopSettings } from '@/screens/manage/ShopSettingsScreen';
+export { CashbookScreen as Cashbook } from '@/screens/manage/CashbookScreen';
