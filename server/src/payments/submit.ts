@@ -1,14 +1,24 @@
+import { randomUUID } from 'node:crypto';
 import type { proofInput } from '@showroom/domain/api/orders';
 import { actionsAt } from '@showroom/domain/orderActions';
 import type { PaymentMethod } from '@showroom/domain/orderSteps';
 import type * as z from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
+import { placeholders, prepared, sendAhead } from '../database';
 import { attachPhotos } from '../media';
 import { requireStep, takeStep, updateOrder, type HeldOrder } from '../orders';
 import { invalid } from '../refusal';
 import { activePaymentAccount } from '../settings';
 import { proofs } from './tables';
+
+const addProof = prepared('add_proof', (db) =>
+  db.insert(proofs).values({
+    ...placeholders('id', 'orderId', 'reference', 'receiptKey', 'receiptHash', 'senderName'),
+    ...placeholders('account', 'submittedAt'),
+    result: 'pending',
+  }),
+);
 
 export async function submitProof(
   order: HeldOrder,
@@ -32,16 +42,17 @@ export async function submitProof(
     }
   }
   const { method, holder, accountNumber } = order.account;
-  await order.tx.insert(proofs).values({
+  const adding = addProof(order.tx).execute({
+    id: randomUUID(),
     orderId: order.id,
     reference,
     receiptKey,
     receiptHash: receipt?.contentHash,
     senderName,
     account: { method, holder, accountNumber },
-    result: 'pending',
     submittedAt: nowDate(),
   });
+  sendAhead(order.tx, adding);
   takeStep(order, step);
 }
 
