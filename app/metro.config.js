@@ -14,6 +14,12 @@ const UNUSED = [
     index: /[\\/]libphonenumber-js[\\/](min|core)[\\/]index\.js$/,
     parts: /AsYouType|formatIncomplete|Matcher|InText|(find|search)Numbers/,
   },
+  {
+    // Ready-made drawers, swipeable rows, lists and buttons; the app uses only gestures.
+    index: /[\\/]react-native-gesture-handler[\\/]src[\\/]index\.ts$/,
+    parts:
+      /\/components\/(DrawerLayout|Swipeable|Pressable|touchables|Text|Gesture(Buttons|Components))$/,
+  },
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -1,5 +1,5 @@
 import { useIsFetching, useIsRestoring } from '@tanstack/react-query';
-import { type ComponentType, useEffect } from 'react';
+import { type ComponentType, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -45,7 +45,9 @@ export function LaterOverlays() {
   const fetching = useIsFetching() > 0;
   const restoring = useIsRestoring();
   const awaited = useSignInRequest() !== null;
-  const due = !module && (awaited || !(fetching || restoring));
+  // Deferred, so that Home's shelves are drawn first.
+  const quiet = useDeferredValue(!(fetching || restoring), false);
+  const due = !module && (awaited || quiet);
 
   useEffect(() => {
     if (!due) return;
