@@ -141,7 +141,8 @@ test('a flash price decides the order, and Back returns to the same place in an 
   // Opened again, the long list asks for its first page only.
   const keptPages = async () => {
     const kept = JSON.parse(await page.evaluate(() => localStorage.getItem('queries') ?? '{}'));
-    const isThisList = ({ queryKey }) => JSON.stringify(queryKey[2]) === '{"sort":"price_asc"}';
+    const isThisList = ({ queryKey }: { queryKey: unknown[] }) =>
+      JSON.stringify(queryKey[2]) === '{"sort":"price_asc"}';
     return kept.clientState?.queries.find(isThisList)?.state.data.pages.length;
   };
   await expect.poll(keptPages).toBeGreaterThan(1);
@@ -205,7 +206,9 @@ test('pages seen before stay readable without the shop, and others offer a retry
   await page.goto('/');
   await expect(shown(page, 'offline-banner')).toBeVisible();
   await shown(page, 'department-rugs').click();
-  await expect(shown(page, 'product-card-RUG-01')).toContainText('$400.00');
+  await expect(shown(page, 'product-grid').getByTestId('product-card-RUG-01')).toContainText(
+    '$400.00',
+  );
   await shown(page, 'back').click();
   await shown(page, 'department-furniture').click();
   await expect(shown(page, 'error-state')).toContainText('لا يوجد اتصال — أعد المحاولة');
@@ -215,7 +218,7 @@ test('pages seen before stay readable without the shop, and others offer a retry
   await expect(shown(page, 'result-count')).toHaveText('34 قطعة');
 });
 
-test('in English, Home leads to an unpaid order and every browsing screen is accessible', async ({
+test('in English, Home leads to an unpaid order, the offers and the filters', async ({
   page,
   shop,
 }) => {

@@ -4,6 +4,7 @@ import {
   infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
+  useIsRestoring,
   type InfiniteData,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -43,12 +44,13 @@ const isShort = ({ state }: { state: { data?: Pages } }) => (state.data?.pages.l
  */
 export function useListing(params: ListingParams) {
   const key = JSON.stringify(params);
+  const restoring = useIsRestoring();
   // Before the query subscribes: a long list that nobody has open starts again from its top.
   useEffect(() => {
     const opened = JSON.parse(key) as ListingParams;
     const kept = queryClient.getQueryCache().find<Pages>(listingQuery(opened));
     if (kept && !isShort(kept) && !kept.isActive()) void restartListing(opened);
-  }, [key]);
+  }, [key, restoring]);
 
   return useInfiniteQuery({
     ...listingQuery(params),

@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     overflow: 'hidden',
+    // A browser drops a tap whose target, such as a picture that has just failed, is replaced.
+    pointerEvents: 'box-only',
     backgroundColor: colors.raised,
   },
 });

@@ -32,7 +32,7 @@ export function ProductGrid({ cards, ...props }: Props) {
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={FIRST_ROWS}
       windowSize={WINDOW}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={pageContent}
       testID="product-grid"
     />
   );
@@ -54,7 +54,5 @@ export function ProductGridSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  // Rows carry their own spacing: a list cannot measure a gap between its cells.
-  content: { ...pageContent, gap: 0 },
   row: { alignItems: 'stretch', gap: GRID_GAP, paddingBottom: GRID_GAP },
 });

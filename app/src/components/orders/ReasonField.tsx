@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -16,6 +17,7 @@ export function ReasonField<Values extends FieldValues, Output>({
   presets,
   ...props
 }: Props<Values, Output>) {
+  const { t } = useTranslation('orders');
   const { field } = useController({ control: props.control, name: props.name });
   const chips = (
     <Row wrap role="radiogroup" aria-label={props.label} style={styles.chips}>
@@ -30,7 +32,9 @@ export function ReasonField<Values extends FieldValues, Output>({
       ))}
     </Row>
   );
-  return <FormField multiline testID="reason" lead={chips} {...props} />;
+  return (
+    <FormField multiline testID="reason" lead={chips} placeholder={t('ownWords')} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({ chips: { marginBottom: space.xs } });

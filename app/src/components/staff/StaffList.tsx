@@ -2,12 +2,11 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { endlessProps } from '@/components/ui/endlessProps';
 import { QueryView } from '@/components/ui/QueryView';
-import { pageContent } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { StaleNotice } from './StaleNotice';
@@ -25,13 +24,11 @@ interface Props<Item> {
 
 export function StaffList<Item extends { id: string }>({ query, empty, children }: Props<Item>) {
   return (
-    <FlatList
+    <CardList
       {...usePullToRefresh(query.refetch)}
       {...endlessProps(query)}
       data={query.data}
       renderItem={({ item }) => children(item)}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={pageContent}
       ListHeaderComponent={query.isRefetchError ? <StaleNotice query={query} /> : null}
       ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
     />

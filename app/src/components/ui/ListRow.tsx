@@ -34,5 +34,5 @@ export function ListRow({ icon, leading, trailing, onPress, testID, ...caption }
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: space.xs },
   // With large text, what trails moves under the caption rather than crush it.
-  caption: { minWidth: '45%' },
+  caption: { minWidth: '50%' },
 });

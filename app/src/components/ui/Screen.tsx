@@ -86,10 +86,12 @@ export function Screen({
   );
 }
 
-/** What a padded screen gives its content; a list passes it as `contentContainerStyle`. */
+/**
+ * What a padded screen gives its content; a list passes it as `contentContainerStyle`. It has no
+ * gap: a list cannot measure one between its cells, and would stop short of its end.
+ */
 export const pageContent = {
   flexGrow: 1,
-  gap: space.md,
   paddingHorizontal: layout.gridGutter,
   paddingTop: space.sm,
   paddingBottom: space.xl,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-/** A short `ltr()` value with a dash or a space in it: an order number, a SKU, a phone. */
-const BREAKABLE = /(\u2066[^\u2069]{1,6}[- ][^\u2069]{1,12}\u2069)/;
+/** An order number or a mobile number, as `ltr()` leaves it. */
+const BREAKABLE = /(\u2066(?:[A-Z]-\d{6}|0\d{3} \d{3} \d{3})\u2069)/;
 const whole = { whiteSpace: 'pre' } as const;
 
 /** A browser would end a line at the dash of `A-240517`. */

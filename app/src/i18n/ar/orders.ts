@@ -46,6 +46,7 @@ export default {
     cancelled_by_staff: 'ألغى المعرض هذا الطلب.',
   },
   reason: 'السبب',
+  ownWords: 'أو اكتب بكلماتك',
   instructions: 'من المعرض',
   timeToPay: 'الوقت المتبقي للدفع',
   payNow: 'ادفع الآن',

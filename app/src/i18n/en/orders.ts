@@ -46,6 +46,7 @@ export default {
     cancelled_by_staff: 'The showroom cancelled this order.',
   },
   reason: 'Reason',
+  ownWords: 'Or write in your own words',
   instructions: 'From the showroom',
   timeToPay: 'Time left to pay',
   payNow: 'Pay now',

@@ -5,14 +5,14 @@ import Heart from 'lucide-react-native/icons/heart';
 import Package from 'lucide-react-native/icons/package';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { QueryView } from '@/components/ui/QueryView';
-import { pageContent, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { useDates } from '@/hooks/useDates';
@@ -54,12 +54,11 @@ export function InboxScreen() {
     <Screen title={t('frame:titles.Inbox')} scroll={false} padded={!inbox.data}>
       <QueryView query={inbox}>
         {(notifications) => (
-          <FlatList
+          <CardList
             {...refresh}
             data={notifications}
             renderItem={({ item }) => <InboxItem notification={item} />}
             onEndReached={() => void inbox.fetchNextPage({ cancelRefetch: false })}
-            contentContainerStyle={pageContent}
             ListEmptyComponent={
               <EmptyState icon={Bell} title={t('notices.none')} text={t('notices.noneText')} />
             }

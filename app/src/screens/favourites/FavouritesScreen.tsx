@@ -3,9 +3,9 @@ import type { Favourite } from '@showroom/domain/api/account';
 import Heart from 'lucide-react-native/icons/heart';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { FavouriteCard } from '@/components/favourites/FavouriteCard';
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { pageContent, Screen } from '@/components/ui/Screen';
@@ -64,13 +64,12 @@ function SavedList() {
   return (
     <QueryView query={query} skeleton={skeleton}>
       {(favourites) => (
-        <FlatList
+        <CardList
           {...refresh}
           data={favourites}
           keyExtractor={({ variantId }) => variantId}
           renderItem={({ item }) => <FavouriteCard favourite={item} />}
           ListEmptyComponent={<NothingSaved />}
-          contentContainerStyle={pageContent}
         />
       )}
     </QueryView>

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { FlashSaleSheet } from '@/components/manage/FlashSaleSheet';
 import { ProductPicker } from '@/components/manage/ProductPicker';
@@ -14,11 +13,12 @@ import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { endlessProps } from '@/components/ui/endlessProps';
 import { Price } from '@/components/ui/Price';
 import { QueryView } from '@/components/ui/QueryView';
-import { pageContent, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { useHasPassed } from '@/hooks/useServerTime';
@@ -81,14 +81,13 @@ export function FlashSalesScreen() {
     >
       <QueryView query={query}>
         {(sales) => (
-          <FlatList
+          <CardList
             {...endlessProps(query)}
             data={sales}
             renderItem={({ item }) => <SaleCard sale={item} />}
             ListEmptyComponent={
               <EmptyState icon={Zap} title={t('sales.empty')} text={t('sales.emptyHint')} />
             }
-            contentContainerStyle={pageContent}
           />
         )}
       </QueryView>

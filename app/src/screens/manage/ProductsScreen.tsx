@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sofa from 'lucide-react-native/icons/sofa';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProductSearchBox } from '@/components/manage/ProductSearchBox';
 import { VariantRow } from '@/components/manage/VariantRow';
@@ -12,10 +12,11 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { endlessProps } from '@/components/ui/endlessProps';
 import { QueryView } from '@/components/ui/QueryView';
-import { pageContent, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSettled } from '@/hooks/useSettled';
@@ -86,14 +87,12 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
     >
       <QueryView query={query}>
         {(products) => (
-          <FlatList
+          <CardList
             {...endlessProps(query)}
             {...refresh}
             data={products}
             renderItem={({ item }) => productCard(item)}
             ListEmptyComponent={empty}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={pageContent}
           />
         )}
       </QueryView>

@@ -84,7 +84,7 @@ export function OffersScreen() {
                 }}
               />
             }
-            contentContainerStyle={styles.content}
+            contentContainerStyle={pageContent}
           />
         )}
       </QueryView>
@@ -93,7 +93,6 @@ export function OffersScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { ...pageContent, gap: 0 },
   sectionEnd: { height: space.md },
   row: { alignItems: 'stretch', gap: GRID_GAP, marginVertical: GRID_GAP / 2 },
 });

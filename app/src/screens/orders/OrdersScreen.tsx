@@ -1,16 +1,16 @@
 import type { Order } from '@showroom/domain/api/orders';
 import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { Hint } from '@/components/orders/Hint';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { FindOrderLinks } from '@/components/orders/OrderMissing';
 import { useRefundRemark } from '@/components/orders/useRefundRemark';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { endlessProps } from '@/components/ui/endlessProps';
 import { QueryView } from '@/components/ui/QueryView';
-import { pageContent, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/routes';
@@ -51,12 +51,11 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
 
   return (
     <Screen title={t('list.title')} scroll={false}>
-      <FlatList
+      <CardList
         {...refresh}
         {...endlessProps(query)}
         {...(isGuest && !!query.data?.length && { ListFooterComponent: guestFooter })}
         data={query.data}
-        contentContainerStyle={pageContent}
         ListEmptyComponent={empty}
         renderItem={({ item }) => (
           <OrderCard

@@ -1,0 +1,25 @@
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { pageContent } from './Screen';
+
+const Separator = () => <View style={styles.separator} />;
+
+/** The list that fills a screen with `scroll={false}`. */
+export function CardList<Item>(props: FlatListProps<Item>) {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={pageContent}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { height: space.md },
+  header: { paddingBottom: space.md },
+  footer: { paddingTop: space.md },
+});
