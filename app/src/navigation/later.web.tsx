@@ -1,4 +1,4 @@
-import { useIsFetching, useIsRestoring } from '@tanstack/react-query';
+import { useIsRestoring } from '@tanstack/react-query';
 import { type ComponentType, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,16 +38,14 @@ export function later(name: LaterName): ComponentType {
   };
 }
 
-/** Fetches the buyer's screens once the line is quiet, and again on reconnecting if that failed. */
+/** Fetches the buyer's screens once Home is drawn, and again on reconnecting if that failed. */
 export function LaterOverlays() {
   const { module } = buyerChunk.useChunk();
   const online = useOnline();
-  const fetching = useIsFetching() > 0;
-  const restoring = useIsRestoring();
   const awaited = useSignInRequest() !== null;
   // Deferred, so that Home's shelves are drawn first.
-  const quiet = useDeferredValue(!(fetching || restoring), false);
-  const due = !module && (awaited || quiet);
+  const drawn = useDeferredValue(!useIsRestoring(), false);
+  const due = !module && (awaited || drawn);
 
   useEffect(() => {
     if (!due) return;
