@@ -5,5 +5,6 @@ const useNativeDriver = Platform.OS !== 'web';
 export const motion = {
   press: { damping: 15, stiffness: 320, mass: 0.6, useNativeDriver },
   slide: { duration: 220, useNativeDriver },
-  pulse: { duration: 800, useNativeDriver },
+  // A list draws its next rows only between interactions, and a pulse never ends.
+  pulse: { duration: 800, useNativeDriver, isInteraction: false },
 } as const;

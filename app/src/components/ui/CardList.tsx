@@ -8,6 +8,8 @@ const Separator = () => <View style={styles.separator} />;
 export function CardList<Item>(props: FlatListProps<Item>) {
   return (
     <FlatList
+      // A list that began empty draws past its first rows only when the browser is idle.
+      key={props.data?.length ? 'filled' : 'empty'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={pageContent}
       ItemSeparatorComponent={Separator}
