@@ -40,6 +40,9 @@ test('the page follows the shop: card, cart, sales, no line, and pieces withdraw
     release();
     await expect(option(page, 'Green')).toBeChecked();
     await expectPhoto(page, cheapestGreen.imageKeys[0]);
+    for (const matching of ['TBL-01', 'RUG-01', 'LMP-03']) {
+      await expect(shown(page, `product-card-${matching}`)).toBeVisible();
+    }
   });
 
   await test.step('what the cart holds counts against the stock, which refreshes on return', async () => {

@@ -11,7 +11,7 @@ const within = (value, least = 0, most = Infinity) => least <= value && value <=
 function matchingVariants(product, query) {
   return product.variants.filter(
     (variant) =>
-      FACETS.every((facet) => query[facet]?.includes({ ...product, ...variant }[facet]) ?? true) &&
+      FACETS.every((facet) => query[facet]?.includes(variant[facet] ?? product[facet]) ?? true) &&
       (!query.inStock || variant.stock > 0) &&
       within(variant.priceCents, query.minPriceCents, query.maxPriceCents) &&
       within(variant.widthCm, query.minWidthCm, query.maxWidthCm) &&
