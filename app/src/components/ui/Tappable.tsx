@@ -26,7 +26,12 @@ export function Tappable({ onPress, role = 'button', disabled, style, ...props }
   const [depth] = useState(() => new Animated.Value(0));
   const springTo = (toValue: number) =>
     Animated.spring(depth, { ...motion.press, toValue }).start();
-  const from1To = (end: number) => depth.interpolate({ inputRange: [0, 1], outputRange: [1, end] });
+  // Made once: Animated rebuilds its graph whenever it is handed new nodes.
+  const [pressed] = useState(() => {
+    const from1To = (end: number) =>
+      depth.interpolate({ inputRange: [0, 1], outputRange: [1, end] });
+    return { faded: { opacity: from1To(0.8) }, shrunk: { transform: [{ scale: from1To(0.97) }] } };
+  });
 
   // In a browser, Pressable answers the space bar only on buttons.
   const onKeyDown = (event: KeyboardEvent) => {
@@ -50,11 +55,14 @@ export function Tappable({ onPress, role = 'button', disabled, style, ...props }
       style={[
         styles.focusRing,
         style,
-        { opacity: disabled ? 0.45 : from1To(0.8) },
-        !still && { transform: [{ scale: from1To(0.97) }] },
+        disabled ? styles.disabled : pressed.faded,
+        !still && pressed.shrunk,
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ focusRing: { outlineColor: colors.info, outlineOffset: 2 } });
+const styles = StyleSheet.create({
+  focusRing: { outlineColor: colors.info, outlineOffset: 2 },
+  disabled: { opacity: 0.45 },
+});
