@@ -88,7 +88,7 @@ for (const [language, words] of Object.entries(WORDS)) {
       await expectPhoto(page, beige.roomImageKeys[0]);
       await option(page, words.grey).click();
       await expectPhoto(page, grey.imageKeys[0]);
-      await option(page, words.beige).click();
+      await option(page, words.beige).tap();
       await expectPhoto(page, beige.imageKeys[0]);
     });
 
@@ -104,7 +104,7 @@ for (const [language, words] of Object.entries(WORDS)) {
       page.on('request', (request) => asked.push(request.url()));
 
       await expect(option(page, words.green)).toHaveAccessibleName(words.wouldChange);
-      await option(page, words.green).click();
+      await option(page, words.green).tap();
       await expect(option(page, words.velvet)).toBeChecked();
       await expect(shown(page, 'choice-note')).toHaveText(words.changed);
       await expect(price).toContainText('$580.00');

@@ -82,6 +82,16 @@ export function pickersFor<V extends Choosable>(
   ].filter(({ options }) => options.length > 1);
 }
 
+/** The target of one option of `pickersFor`, without weighing all the others. */
+export function landingOf<V extends Choosable>(
+  variants: readonly V[],
+  current: V,
+  tap: { axis: Axis; value: string | null; held?: Axis },
+): V {
+  const sharing = variants.filter((variant) => variant[tap.axis] === tap.value);
+  return nearest(sharing, current, tap.held) ?? current;
+}
+
 /** What to offer in place of a sold-out variant. */
 export const nearestInStock = <V extends Choosable>(variants: readonly V[], current: V) =>
   nearest(

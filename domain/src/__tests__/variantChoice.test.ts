@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { nearestInStock, openingVariant, pickersFor } from '../variantChoice';
+import { landingOf, nearestInStock, openingVariant, pickersFor } from '../variantChoice';
 
 const AXES = ['colour', 'sizeLabel', 'fabric'];
 
@@ -46,6 +46,18 @@ describe('on any sparse set of variants', () => {
           );
         });
       expect(wrong).toEqual([]);
+    });
+  });
+
+  it('lands a tap where its option said that it would', () => {
+    forEverySet((variants) => {
+      const astray = [undefined, ...AXES].flatMap((held) =>
+        everyTap(variants, held).filter(
+          ({ from, axis, value, target }) =>
+            landingOf(variants, from, { axis, value, held }) !== target,
+        ),
+      );
+      expect(astray).toEqual([]);
     });
   });
 

@@ -1,8 +1,8 @@
 import type { Product, Variant } from '@showroom/domain/api/catalogue';
 import {
   differences,
+  landingOf,
   openingVariant,
-  pickersFor,
   type Axis,
   type Trait,
 } from '@showroom/domain/variantChoice';
@@ -58,8 +58,7 @@ const variantOf = (variants: Variant[], { variantId }: Selection) =>
 function afterTap(variants: Variant[], before: Selection, axis: Axis, value: string | null) {
   const from = variantOf(variants, before);
   if (!from) return before;
-  const picker = pickersFor(variants, from, before.tap?.axis).find((open) => open.axis === axis);
-  const target = picker?.options.find((option) => option.value === value)?.target ?? from;
+  const target = landingOf(variants, from, { axis, value, held: before.tap?.axis });
   return { variantId: target.id, tap: { axis, from } };
 }
 

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, layout, radius, space } from '@/theme';
+import { onFingerLift } from './onFingerLift';
 
 interface Props {
   axis: Axis;
@@ -32,13 +33,15 @@ export const OptionButton = memo(function OptionButton(props: Props) {
   const inverted = selected && !round;
   const faint = inverted ? 'onAction' : 'quiet';
   const edge = selected ? styles.selected : changesOthers && styles.dashed;
+  const pick = () => props.onPick(axis, value);
 
   return (
     <Tappable
       role="radio"
       aria-checked={selected}
       aria-label={props.spoken}
-      onPress={() => props.onPick(axis, value)}
+      onPress={pick}
+      {...onFingerLift(pick)}
       style={[
         styles.option,
         { width },

@@ -69,7 +69,7 @@ export const ProductPage = memo(function ProductPage({ product, onRefresh }: Pro
         <Pickers />
         <Availability />
       </Stack>
-      <Specifications product={product} />
+      <Specifications />
       {product.related.length > 0 && (
         <Section title={t('completeRoom')}>
           <ProductStrip cards={product.related} />

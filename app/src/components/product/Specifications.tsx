@@ -1,4 +1,4 @@
-import type { Product } from '@showroom/domain/api/catalogue';
+import type { Product, Variant } from '@showroom/domain/api/catalogue';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
@@ -29,9 +29,12 @@ const Measure = memo(function Measure({ name, size }: { name: string; size: stri
   );
 });
 
-function Dimensions() {
-  const { product, variant } = useChoice();
-  const drawn = useDeferredValue(variant);
+interface Chosen {
+  product: Product;
+  variant: Variant;
+}
+
+function Dimensions({ product, variant }: Chosen) {
   const { t } = useTranslation('product');
   const width = useColumnWidth() - 2 * space.md;
   const { widthCm, lengthCm, heightCm } = variant;
@@ -58,7 +61,7 @@ function Dimensions() {
       <ScaleDrawing
         variants={product.variants}
         label={caption}
-        variant={drawn}
+        variant={variant}
         {...{ rug, width }}
       />
       <AppText aria-hidden variant="caption" color="quiet" align="center">
@@ -68,8 +71,7 @@ function Dimensions() {
   );
 }
 
-function Facts() {
-  const { product, variant } = useChoice();
+function Facts({ product, variant }: Chosen) {
   const { t } = useTranslation('product');
   const label = useLabel();
   const facetLabel = useFacetLabel();
@@ -92,7 +94,13 @@ function Facts() {
   );
 }
 
-export function Specifications({ product }: { product: Product }) {
+/** They lie below the fold, so they follow a tap one frame after the photo and the price. */
+export function Specifications() {
+  const { product, variant } = useChoice();
+  return <Sections product={product} variant={useDeferredValue(variant)} />;
+}
+
+const Sections = memo(function Sections({ product, variant }: Chosen) {
   const { t } = useTranslation('product');
   const { descriptionAr } = product;
   // The description is Arabic in either language.
@@ -100,7 +108,7 @@ export function Specifications({ product }: { product: Product }) {
   return (
     <>
       <Section title={t('size.title')}>
-        <Dimensions />
+        <Dimensions product={product} variant={variant} />
       </Section>
       <Section title={t('facts.title')}>
         {!!descriptionAr && (
@@ -108,8 +116,8 @@ export function Specifications({ product }: { product: Product }) {
             {isolate(descriptionAr)}
           </AppText>
         )}
-        <Facts />
+        <Facts product={product} variant={variant} />
       </Section>
     </>
   );
-}
+});

@@ -1,9 +1,9 @@
 import type { Variant } from '@showroom/domain/api/catalogue';
 import { pickersFor, type Axis } from '@showroom/domain/variantChoice';
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { pictureUrl } from '@/components/catalogue/Picture';
 import { useOnline } from '@/hooks/useOnline';
+import { prefetchPhoto } from './prefetchPhoto';
 import { photosOf } from './variantFacts';
 
 /** Lets the photo in view have the line to itself first. */
@@ -32,7 +32,7 @@ export function usePrefetchedPhotos(
       const keys = neighbours.flatMap(({ target }) => photosOf(target).slice(0, 1));
       for (const key of [...new Set(keys)].slice(0, MOST_AHEAD)) {
         const url = pictureUrl(key, width);
-        if (wanted && !fetched.has(url) && (await Image.prefetch(url))) fetched.add(url);
+        if (wanted && !fetched.has(url) && (await prefetchPhoto(url))) fetched.add(url);
       }
     }, DELAY_MS);
     return () => {
