@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { LIMITS } from '@showroom/domain/limits';
-import { and, eq, gt, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, gt, getTableColumns, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { nowDate } from '../clock';
 import { isAnyOf, prepared, type Sql } from '../database';
 import { orders } from '../orders/tables';
@@ -77,4 +77,11 @@ export function ownsOrder(viewer: Viewer, order: { userId: string | null }): boo
 
 export function isBuyerOf(viewer: Viewer, order: { id: string; userId: string | null }): boolean {
   return ownsOrder(viewer, order) || viewer.tokenOrderIds.includes(order.id);
+}
+
+/** `isBuyerOf` as a condition, for a table's user and order columns. */
+export function belongsTo({ user, tokenOrderIds }: Viewer, userId: Column, orderId: Column): SQL {
+  const ofAccount = user ? eq(userId, user.id) : undefined;
+  const ofTokens = tokenOrderIds.length > 0 ? isAnyOf(orderId, tokenOrderIds) : undefined;
+  return or(ofAccount, ofTokens) ?? sql`false`;
 }

@@ -1,15 +1,9 @@
-import { priceAt, type Sale } from '@showroom/domain/price';
+import { priceAt } from '@showroom/domain/price';
 import { asc, eq, sql } from 'drizzle-orm';
-import { now } from '../clock';
+import { now, nowDate } from '../clock';
 import { isAnyOf, prepared, type Sql } from '../database';
+import { salesOfVariant } from './sales';
 import { products, variants } from './tables';
-
-const salesToCome = sql<Sale[] | null>`(
-  select json_agg(json_build_object(
-    'salePriceCents', sale_price_cents,
-    'startsAt', extract(epoch from starts_at) * 1000,
-    'endsAt', extract(epoch from ends_at) * 1000))
-  from flash_sales where variant_id = variants.id and ends_at > ${sql.placeholder('at')})`;
 
 function selectForSale(db: Sql) {
   return db
@@ -24,7 +18,7 @@ function selectForSale(db: Sql) {
       fabric: variants.fabric,
       priceCents: variants.priceCents,
       stock: sql<number>`case when ${variants.archived} or ${products.archived} then 0 else ${variants.stock} end`,
-      sales: salesToCome,
+      sales: salesOfVariant,
     })
     .from(variants)
     .innerJoin(products, eq(products.id, variants.productId))
@@ -42,11 +36,11 @@ const lockForSale = prepared('lock_for_sale', (db) =>
  * order, so that two orders never wait for each other.
  */
 export async function variantsForSale(db: Sql, ids: readonly string[], lock?: 'lock') {
-  const rows = await (lock ? lockForSale : readForSale)(db).execute({ ids, at: new Date(now()) });
+  const rows = await (lock ? lockForSale : readForSale)(db).execute({ ids, now: nowDate() });
   const at = now();
   return rows.map(({ sales, priceCents, ...variant }) => ({
     ...variant,
-    unitPriceCents: priceAt({ priceCents, compareAtCents: null }, sales ?? [], at).priceCents,
+    unitPriceCents: priceAt({ priceCents, compareAtCents: null }, sales, at).priceCents,
   }));
 }
 

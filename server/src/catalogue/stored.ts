@@ -4,7 +4,8 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { nowDate } from '../clock';
 import { isAnyOf, prepared, type Sql } from '../database';
 import { media } from '../media/tables';
-import { collections, flashSales, products, related, variants } from './tables';
+import { salesOfVariant } from './sales';
+import { collections, products, related, variants } from './tables';
 
 export type StoredVariant = Omit<typeof variants.$inferSelect, 'seq' | 'productId'> & {
   /** Those running or still to come. */
@@ -21,16 +22,6 @@ export type StoredProduct = Omit<typeof products.$inferSelect, 'collectionId' | 
 const { collectionId, createdAt, ...productColumns } = getTableColumns(products);
 const { seq: collectionOrder, ...collectionColumns } = getTableColumns(collections);
 export { collectionColumns };
-
-const salesOfVariant = sql`(
-  select coalesce(json_agg(json_build_object(
-    'salePriceCents', ${flashSales.salePriceCents},
-    'startsAt', (extract(epoch from ${flashSales.startsAt}) * 1000)::bigint,
-    'endsAt', (extract(epoch from ${flashSales.endsAt}) * 1000)::bigint
-  )), '[]')
-  from ${flashSales}
-  where ${flashSales.variantId} = ${variants.id} and ${flashSales.endsAt} > ${sql.placeholder('now')}
-)`;
 
 const { seq: variantOrder, productId: owner, ...variantColumns } = getTableColumns(variants);
 const variantFields = Object.entries(variantColumns).map(
@@ -70,7 +61,7 @@ const byIds = prepared('products_by_ids', (db) =>
 );
 
 export async function readProducts(db: Sql, ids: readonly string[]): Promise<StoredProduct[]> {
-  const rows = await byIds(db).execute({ ids, now: nowDate().toISOString() });
+  const rows = await byIds(db).execute({ ids, now: nowDate() });
   return rows.sort((a, b) => a.seq - b.seq);
 }
 

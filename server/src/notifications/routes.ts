@@ -1,20 +1,17 @@
 import type { PageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/notifications';
 import { SECOND } from '@showroom/domain/time';
-import { and, eq, or } from 'drizzle-orm';
-import type { Viewer } from '../accounts/viewer';
-import { isAnyOf, paging, type Sql } from '../database';
+import { and } from 'drizzle-orm';
+import { belongsTo, type Viewer } from '../accounts/viewer';
+import { paging, type Sql } from '../database';
 import { forBuyer, type Routes } from '../http';
 import { fingerprint } from '../secrets';
 import { notifications } from './tables';
 import { WaitingRoom } from './waiting';
 
-async function inboxOf(db: Sql, { user, tokenOrderIds }: Viewer, query: PageQuery) {
+async function inboxOf(db: Sql, viewer: Viewer, query: PageQuery) {
   const pages = paging(notifications.seq, query);
-  const mine = or(
-    user ? eq(notifications.userId, user.id) : undefined,
-    tokenOrderIds.length > 0 ? isAnyOf(notifications.orderId, tokenOrderIds) : undefined,
-  );
+  const mine = belongsTo(viewer, notifications.userId, notifications.orderId);
   const rows = await db
     .select()
     .from(notifications)

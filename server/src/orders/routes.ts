@@ -1,9 +1,8 @@
 import { idParams, pageOf, pageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/orders';
 import { staffOrdersQuery, statusChange } from '@showroom/domain/api/staff';
-import { and, eq, or } from 'drizzle-orm';
-import { isBuyerOf, isStaff } from '../accounts/viewer';
-import { isAnyOf } from '../database';
+import { and, eq } from 'drizzle-orm';
+import { belongsTo, isBuyerOf, isStaff } from '../accounts/viewer';
 import { change, forAnyone, forBuyer, requiredKeyOf, type Routes } from '../http';
 import { found } from '../refusal';
 import { cancelAsBuyer } from './cancel';
@@ -62,13 +61,7 @@ export const orderRoutes: Routes = (api, shop) => {
   api.get(
     '/orders',
     { config: forBuyer, schema: { querystring: pageQuery, response: orderPage } },
-    ({ viewer: { user, tokenOrderIds }, query }) => {
-      const mine = or(
-        user ? eq(orders.userId, user.id) : undefined,
-        tokenOrderIds.length > 0 ? isAnyOf(orders.id, tokenOrderIds) : undefined,
-      );
-      return listOrders(db, mine, query);
-    },
+    ({ viewer, query }) => listOrders(db, belongsTo(viewer, orders.userId, orders.id), query),
   );
 
   api.get('/orders/:id', { config: forBuyer, schema: onOrder }, async ({ viewer, params }) => {
