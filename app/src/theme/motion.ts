@@ -8,3 +8,5 @@ export const motion = {
   // A list draws its next rows only between interactions, and a pulse never ends.
   pulse: { duration: 800, useNativeDriver, isInteraction: false },
 } as const;
+
+export const pressedLook = { opacity: 0.8, scale: 0.97 };

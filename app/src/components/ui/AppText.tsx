@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { useDirection } from '@/i18n/language';
 import { colors, typeScale, type ColorName, type TextVariant } from '@/theme';
 import { useFace } from '@/theme/fonts';
+import { stylesOf } from '@/theme/stylesOf';
 import { keepWhole } from './keepWhole';
 
 export interface AppTextProps extends TextProps {
@@ -28,11 +29,10 @@ export const AppText = memo(function AppText({
   ...props
 }: AppTextProps) {
   const direction = useDirection();
-  const { face, fontSize, lineHeight } = typeScale[variant];
+  const { face } = typeScale[variant];
   const font = useFace(strong && face === 'body' ? 'strong' : face);
   const leftToRight = mirrorsItself || direction === 'ltr';
   const side = (align === 'start') === leftToRight ? 'left' : 'right';
-  const look: TextStyle = { fontSize, lineHeight, color: colors[color] };
 
   return (
     <Text
@@ -41,7 +41,8 @@ export const AppText = memo(function AppText({
       style={[
         styles.text,
         font,
-        look,
+        sizes[variant],
+        inks[color],
         styles[direction],
         styles[align === 'center' ? align : side],
         style,
@@ -51,6 +52,9 @@ export const AppText = memo(function AppText({
     </Text>
   );
 });
+
+const sizes = stylesOf(typeScale, ({ fontSize, lineHeight }) => ({ fontSize, lineHeight }));
+const inks = stylesOf(colors, (color) => ({ color }));
 
 const styles = StyleSheet.create({
   // A phone keeps a long word within its row by itself.

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, space, tints, type Tone } from '@/theme';
 import { AppText } from './AppText';
@@ -14,7 +15,8 @@ interface Props {
   testID?: string;
 }
 
-export function Badge({ label, tone = 'quiet', icon, solid = false, style, testID }: Props) {
+export const Badge = memo(function Badge(props: Props) {
+  const { label, tone = 'quiet', icon, solid = false, style, testID } = props;
   const ink = solid ? 'onAction' : tone;
   const backgroundColor = solid ? colors[tone] : tints[tone];
   return (
@@ -28,7 +30,7 @@ export function Badge({ label, tone = 'quiet', icon, solid = false, style, testI
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

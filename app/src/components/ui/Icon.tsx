@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDirection } from '@/i18n/language';
 import { colors, type ColorName } from '@/theme';
@@ -14,7 +15,8 @@ interface Props {
   mirror?: boolean;
 }
 
-export function Icon({ icon: Drawing, size = 22, color = 'text', filled, mirror }: Props) {
+export const Icon = memo(function Icon(props: Props) {
+  const { icon: Drawing, size = 22, color = 'text', filled, mirror } = props;
   const rightToLeft = useDirection() === 'rtl';
   return (
     <View aria-hidden style={mirror && rightToLeft && styles.mirrored}>
@@ -26,6 +28,6 @@ export function Icon({ icon: Drawing, size = 22, color = 'text', filled, mirror 
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
