@@ -27,24 +27,25 @@ export const differences = (a: Choosable, b: Choosable) =>
   TRAITS.filter((trait) => a[trait] !== b[trait]);
 
 /** The first item with the lowest costs, an earlier cost outranking all later ones. */
-function cheapest<V>(items: readonly V[], costsOf: (item: V) => (number | boolean)[]) {
-  let best: { item: V; costs: number[] } | undefined;
-  for (const item of items) {
-    const costs = costsOf(item).map(Number);
-    const margin = best?.costs.map((cost, at) => cost - (costs[at] ?? 0)).find(Boolean) ?? 0;
-    if (!best || margin > 0) best = { item, costs };
+function cheapest<V>(items: readonly V[], costs: ((item: V) => number | boolean)[]): V | undefined {
+  let left = items;
+  // A later cost is worked out only for the items that tie on all earlier ones.
+  for (const costOf of costs) {
+    const amounts = left.map((item) => Number(costOf(item)));
+    const least = amounts.reduce((a, b) => Math.min(a, b), Infinity);
+    left = left.filter((_, at) => amounts[at] === least);
   }
-  return best?.item;
+  return left[0];
 }
 
 function nearest<V extends Choosable>(candidates: readonly V[], from: V, held?: Axis) {
-  return cheapest(candidates, (variant) => [
-    variant !== from,
-    differences(variant, from).length,
-    held !== undefined && variant[held] !== from[held],
-    variant.stock === 0,
-    ...TRAITS.map((trait) => variant[trait] !== from[trait]),
-    Math.abs(variant.priceCents - from.priceCents),
+  return cheapest(candidates, [
+    (variant) => variant !== from,
+    (variant) => differences(variant, from).length,
+    (variant) => held !== undefined && variant[held] !== from[held],
+    (variant) => variant.stock === 0,
+    ...TRAITS.map((trait) => (variant: V) => variant[trait] !== from[trait]),
+    (variant) => Math.abs(variant.priceCents - from.priceCents),
   ]);
 }
 
@@ -101,4 +102,4 @@ export const nearestInStock = <V extends Choosable>(variants: readonly V[], curr
 
 /** Where a link without a variant opens: as on a card, the cheapest, in stock if any is. */
 export const openingVariant = <V extends Choosable>(variants: readonly V[]) =>
-  cheapest(variants, ({ stock, priceCents }) => [stock === 0, priceCents]);
+  cheapest(variants, [({ stock }) => stock === 0, ({ priceCents }) => priceCents]);
