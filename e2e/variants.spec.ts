@@ -127,6 +127,34 @@ for (const [language, words] of Object.entries(WORDS)) {
   });
 }
 
+test('a press on Add straight after an option buys that option', async ({ page, shop }) => {
+  await openVariant(page, shop, 'SOF-01-01');
+  const add = await shown(page, 'add-to-cart').elementHandle();
+  await option(page, WORDS.Arabic.green).evaluate(async (green: HTMLElement, add) => {
+    green.click();
+    // Lets the tap's first render through, but none of what trails it.
+    await Promise.resolve();
+    (add as HTMLElement).click();
+  }, add);
+  await shown(page, 'view-cart').click();
+  await expect(page.getByRole('link', { name: /أخضر.*مخمل/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: /بيج/ })).toHaveCount(0);
+});
+
+test('a held option gives, and only fades for those who want no motion', async ({ page, shop }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openVariant(page, shop, 'SOF-01-01');
+  const grey = option(page, WORDS.Arabic.grey);
+  await grey.hover();
+  await page.mouse.down();
+  await expect(grey).toHaveCSS('transform', 'matrix(0.97, 0, 0, 0.97, 0, 0)');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await expect(grey).toHaveCSS('transform', 'none');
+  await expect(grey).toHaveCSS('opacity', '0.8');
+  await page.mouse.up();
+  await expect(grey).toHaveCSS('opacity', '1');
+});
+
 test('the photo viewer zooms and turns by touch, wheel and keyboard', async ({ page, shop }) => {
   const rug = await openVariant(page, shop, 'RUG-01-03');
   await shown(page, 'gallery').tap();

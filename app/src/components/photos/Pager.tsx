@@ -13,7 +13,7 @@ const FLICK_SECONDS = 0.2;
 /** How far past the first or last page a drag can pull, in pages. */
 const GIVE = 0.12;
 
-interface Props {
+export interface PagerProps {
   count: number;
   index: number;
   onIndexChange: (index: number) => void;
@@ -31,7 +31,7 @@ export const useForwardSign = () => (useDirection() === 'rtl' ? -1 : 1);
  * Pages that follow a finger or a mouse, in reading order. A paging scroll view would not do:
  * browsers report its offsets backwards in Arabic, and a mouse cannot drag it.
  */
-export function Pager(props: Props) {
+export function Pager(props: PagerProps) {
   const { count, index, onIndexChange, width, renderPage, swipeable = true, onTap } = props;
   const stride = useForwardSign() * width;
   const duration = useReducedMotion() ? 0 : motion.slide.duration;

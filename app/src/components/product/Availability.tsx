@@ -1,5 +1,4 @@
 import { nearestInStock } from '@showroom/domain/variantChoice';
-import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Picture } from '@/components/catalogue/Picture';
@@ -11,19 +10,12 @@ import { useOptionsText } from '@/i18n/language';
 import { colors, radius, space, tints } from '@/theme';
 import { money } from '@/utils/format';
 import { useChoice } from './Choice';
-import { usePurchase } from './usePurchase';
+import { usePurchase } from './Purchase';
 import { photosOf } from './variantFacts';
 
-interface QuantityProps {
-  qty: number;
-  /** The stock, less what the cart holds. */
-  most: number;
-  inCart: number;
-  onChange: (qty: number) => void;
-}
-
-const Quantity = memo(function Quantity({ qty, most, inCart, onChange }: QuantityProps) {
+function Quantity() {
   const { t } = useTranslation(['product', 'common']);
+  const { qty, most, inCart, setQty } = usePurchase('trailing');
   const items = t('common:items', { count: inCart });
   return (
     <Row style={styles.slot}>
@@ -36,15 +28,15 @@ const Quantity = memo(function Quantity({ qty, most, inCart, onChange }: Quantit
         )}
       </Stack>
       <Stack>
-        <Stepper label={t('quantity')} value={qty} max={most} onChange={onChange} testID="qty" />
+        <Stepper label={t('quantity')} value={qty} max={most} onChange={setQty} testID="qty" />
       </Stack>
     </Row>
   );
-});
+}
 
 function NearestInStock() {
   const { t } = useTranslation('product');
-  const { product, variant, show } = useChoice();
+  const { product, variant, show } = useChoice('trailing');
   const optionsText = useOptionsText();
   const nearest = nearestInStock(product.variants, variant);
   if (!nearest) {
@@ -70,12 +62,7 @@ function NearestInStock() {
 
 /** The quantity to add or, at the same height, what to buy in place of a sold-out variant. */
 export function Availability() {
-  const { variant, setWantedQty } = useChoice();
-  const { qty, most, inCart } = usePurchase();
-  // The stepper's limit does not show until it is reached, so a tap need not wait for it.
-  const limit = useDeferredValue(most);
-  if (variant.stock === 0) return <NearestInStock />;
-  return <Quantity qty={qty} most={limit} inCart={inCart} onChange={setWantedQty} />;
+  return useChoice('trailing').variant.stock === 0 ? <NearestInStock /> : <Quantity />;
 }
 
 const styles = StyleSheet.create({

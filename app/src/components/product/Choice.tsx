@@ -10,6 +10,7 @@ import {
   createContext,
   use,
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -40,14 +41,21 @@ interface Choice {
   pick: (axis: Axis, value: string | null) => void;
   /** Settles on a variant: the link follows at once, and the last tap is forgotten. */
   show: (variantId: string) => void;
-  wantedQty: number;
-  setWantedQty: (qty: number) => void;
 }
 
-const ChoiceContext = createContext<Choice | null>(null);
+const contexts = {
+  instant: createContext<Choice | null>(null),
+  trailing: createContext<Choice | null>(null),
+};
 
-export function useChoice(): Choice {
-  const choice = use(ChoiceContext);
+/**
+ * What a buyer looks at after a tap is `instant`. What is out of view, or only read later, is
+ * `trailing`: it is drawn straight afterwards, so that a slow phone shows the photo and price first.
+ */
+export type Pace = keyof typeof contexts;
+
+export function useChoice(pace: Pace = 'instant'): Choice {
+  const choice = use(contexts[pace]);
   if (!choice) throw new Error('useChoice needs a ChoiceProvider above it');
   return choice;
 }
@@ -84,7 +92,6 @@ export function ChoiceProvider({ product, linkedId, onLink, children }: Props) {
   const { variants } = product;
   const opening = () => ({ variantId: linkedId ?? openingVariant(variants)?.id });
   const [selection, setSelection] = useState<Selection>(opening);
-  const [wantedQty, setWantedQty] = useState(1);
 
   const settledId = useSettled(selection.variantId);
   const link = useEffectEvent((id: string) => id !== linkedId && onLink(id));
@@ -109,7 +116,7 @@ export function ChoiceProvider({ product, linkedId, onLink, children }: Props) {
     const variant = variantOf(product.variants, selection);
     return (
       variant && {
-        ...{ product, variant, pick, wantedQty, setWantedQty },
+        ...{ product, variant, pick },
         substitute: variant.id !== selection.variantId,
         held: selection.tap?.axis,
         sideEffects: sideEffectsOf(selection, variant),
@@ -119,7 +126,14 @@ export function ChoiceProvider({ product, linkedId, onLink, children }: Props) {
         },
       }
     );
-  }, [product, selection, pick, wantedQty, onLink]);
+  }, [product, selection, pick, onLink]);
+  const trailing = useDeferredValue(choice);
 
-  return choice && <ChoiceContext value={choice}>{children}</ChoiceContext>;
+  return (
+    choice && (
+      <contexts.instant value={choice}>
+        <contexts.trailing value={trailing ?? choice}>{children}</contexts.trailing>
+      </contexts.instant>
+    )
+  );
 }

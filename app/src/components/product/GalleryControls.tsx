@@ -6,17 +6,21 @@ import { FavouriteHeart } from '@/components/favourites/FavouriteHeart';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { colors, radius, space } from '@/theme';
+import { useChoice } from './Choice';
 
 interface Props {
-  variantId: string;
   count: number;
   index: number;
   onEnlarge: () => void;
 }
 
+function Heart() {
+  return <FavouriteHeart variantId={useChoice('trailing').variant.id} />;
+}
+
 /** What lies on the photo: the dots, the heart and the way to full screen. */
 export const GalleryControls = memo(function GalleryControls(props: Props) {
-  const { variantId, count, index, onEnlarge } = props;
+  const { count, index, onEnlarge } = props;
   const { t } = useTranslation('product');
   return (
     <>
@@ -34,7 +38,7 @@ export const GalleryControls = memo(function GalleryControls(props: Props) {
         </Row>
       )}
       <View style={[styles.corner, { top: space.sm }]}>
-        <FavouriteHeart variantId={variantId} />
+        <Heart />
       </View>
       {count > 0 && (
         <View style={[styles.corner, { bottom: space.sm }]}>

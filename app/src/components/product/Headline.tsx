@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Price } from '@/components/ui/Price';
@@ -13,15 +13,21 @@ interface Props {
   children?: ReactNode;
 }
 
+const Title = memo(function Title({ name, rating }: Pick<Props, 'name' | 'rating'>) {
+  return (
+    <Row spread>
+      <AppText variant="title" level={2} style={styles.shrink} testID="product-name">
+        {name}
+      </AppText>
+      {!!rating?.ratingCount && <Stars value={rating.ratingAvg} count={rating.ratingCount} />}
+    </Row>
+  );
+});
+
 export function Headline({ name, rating, price, children }: Props) {
   return (
     <Stack gap="none">
-      <Row spread>
-        <AppText variant="title" level={2} style={styles.shrink} testID="product-name">
-          {name}
-        </AppText>
-        {!!rating?.ratingCount && <Stars value={rating.ratingAvg} count={rating.ratingCount} />}
-      </Row>
+      <Title name={name} rating={rating} />
       <Row spread wrap>
         <Price
           cents={price.priceCents}

@@ -9,8 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { colors, layout, radius, space } from '@/theme';
 import { onFingerLift } from './onFingerLift';
 
-interface Props {
-  axis: Axis;
+export interface WordedOption {
   value: string | null;
   name: string;
   /** In centimetres; empty when the name says it. */
@@ -18,13 +17,35 @@ interface Props {
   /** What it does to the price, or that it is sold out. */
   effect: string;
   spoken: string;
-  selected: boolean;
   soldOut: boolean;
   changesOthers: boolean;
+}
+
+interface Props extends WordedOption {
+  axis: Axis;
+  selected: boolean;
   /** Fixed, so that no option moves when the words under it change. */
   width: number;
   onPick: (axis: Axis, value: string | null) => void;
 }
+
+type Look = Pick<Props, 'selected' | 'soldOut' | 'changesOthers'>;
+
+const edgeOf = ({ selected, changesOthers }: Look) =>
+  selected ? styles.selected : changesOthers && styles.dashed;
+
+const Swatch = memo(function Swatch({ colour, ...look }: Look & { colour: string | null }) {
+  return (
+    <View style={[styles.ring, edgeOf(look)]}>
+      <View style={[styles.dot, { backgroundColor: swatchOf(colour ?? '') ?? colors.raised }]} />
+      {look.soldOut && <View style={styles.slash} />}
+      {/* Hidden rather than left out: building the drawing would delay the tap. */}
+      <View style={look.selected ? styles.tick : styles.hidden}>
+        <Icon icon={Check} size={12} color="onAction" />
+      </View>
+    </View>
+  );
+});
 
 /** A round swatch for a colour, a tile for anything else. Dashed: it changes another choice. */
 export const OptionButton = memo(function OptionButton(props: Props) {
@@ -32,7 +53,6 @@ export const OptionButton = memo(function OptionButton(props: Props) {
   const round = axis === 'colour';
   const inverted = selected && !round;
   const faint = inverted ? 'onAction' : 'quiet';
-  const edge = selected ? styles.selected : changesOthers && styles.dashed;
   const pick = () => props.onPick(axis, value);
 
   return (
@@ -45,20 +65,15 @@ export const OptionButton = memo(function OptionButton(props: Props) {
       style={[
         styles.option,
         { width },
-        !round && [styles.tile, soldOut && styles.emptyTile, edge, inverted && styles.inverted],
+        !round && [
+          styles.tile,
+          soldOut && styles.emptyTile,
+          edgeOf(props),
+          inverted && styles.inverted,
+        ],
       ]}
     >
-      {round && (
-        <View style={[styles.ring, edge]}>
-          <View style={[styles.dot, { backgroundColor: swatchOf(value ?? '') ?? colors.raised }]} />
-          {soldOut && <View style={styles.slash} />}
-          {selected && (
-            <View style={styles.tick}>
-              <Icon icon={Check} size={12} color="onAction" />
-            </View>
-          )}
-        </View>
-      )}
+      {round && <Swatch colour={value} {...{ selected, soldOut, changesOthers }} />}
       <AppText
         variant={round ? 'caption' : 'body'}
         strong
@@ -124,6 +139,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     transform: [{ rotate: '45deg' }],
   },
+  hidden: { display: 'none' },
   tick: {
     position: 'absolute',
     bottom: -EDGE,

@@ -1,6 +1,6 @@
 import type { Product } from '@showroom/domain/api/catalogue';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductStrip } from '@/components/catalogue/ProductStrip';
 import { Reviews } from '@/components/reviews/Reviews';
@@ -18,19 +18,15 @@ import { useChoice } from './Choice';
 import { Gallery } from './Gallery';
 import { Headline } from './Headline';
 import { Pickers } from './Pickers';
+import { PurchaseProvider } from './Purchase';
 import { Specifications } from './Specifications';
 import { StockBadge } from './StockBadge';
 
-const ShareLink = memo(function ShareLink({ link }: { link: string }) {
-  const { t } = useTranslation('product');
-  return (
-    <IconButton icon={Share2} label={t('share')} onPress={() => void shareText(link, 'link')} />
-  );
-});
-
 function ShareButton() {
-  const { product, variant } = useChoice();
-  return <ShareLink link={useDeferredValue(productLink(product.id, variant.id))} />;
+  const { t } = useTranslation('product');
+  const { product, variant } = useChoice('trailing');
+  const share = () => void shareText(productLink(product.id, variant.id), 'link');
+  return <IconButton icon={Share2} label={t('share')} onPress={share} />;
 }
 
 function ChosenHeadline() {
@@ -55,27 +51,29 @@ interface Props {
 export const ProductPage = memo(function ProductPage({ product, onRefresh }: Props) {
   const { t } = useTranslation('product');
   return (
-    <Screen
-      title={useLabel()(product.category)}
-      cart
-      actions={<ShareButton />}
-      footer={<BuyBar />}
-      onRefresh={onRefresh}
-      testID="product-screen"
-    >
-      <Stack gap="ms">
-        <Gallery />
-        <ChosenHeadline />
-        <Pickers />
-        <Availability />
-      </Stack>
-      <Specifications />
-      {product.related.length > 0 && (
-        <Section title={t('completeRoom')}>
-          <ProductStrip cards={product.related} />
-        </Section>
-      )}
-      <Reviews productId={product.id} />
-    </Screen>
+    <PurchaseProvider>
+      <Screen
+        title={useLabel()(product.category)}
+        cart
+        actions={<ShareButton />}
+        footer={<BuyBar />}
+        onRefresh={onRefresh}
+        testID="product-screen"
+      >
+        <Stack gap="ms">
+          <Gallery />
+          <ChosenHeadline />
+          <Pickers />
+          <Availability />
+        </Stack>
+        <Specifications />
+        {product.related.length > 0 && (
+          <Section title={t('completeRoom')}>
+            <ProductStrip cards={product.related} />
+          </Section>
+        )}
+        <Reviews productId={product.id} />
+      </Screen>
+    </PurchaseProvider>
   );
 });

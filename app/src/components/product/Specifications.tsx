@@ -1,5 +1,5 @@
 import type { Product, Variant } from '@showroom/domain/api/catalogue';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
@@ -94,13 +94,8 @@ function Facts({ product, variant }: Chosen) {
   );
 }
 
-/** They lie below the fold, so they follow a tap one frame after the photo and the price. */
 export function Specifications() {
-  const { product, variant } = useChoice();
-  return <Sections product={product} variant={useDeferredValue(variant)} />;
-}
-
-const Sections = memo(function Sections({ product, variant }: Chosen) {
+  const { product, variant } = useChoice('trailing');
   const { t } = useTranslation('product');
   const { descriptionAr } = product;
   // The description is Arabic in either language.
@@ -120,4 +115,4 @@ const Sections = memo(function Sections({ product, variant }: Chosen) {
       </Section>
     </>
   );
-});
+}

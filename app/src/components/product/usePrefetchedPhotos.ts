@@ -12,10 +12,9 @@ const MOST_AHEAD = 24;
 
 const fetched = new Set<string>();
 
-/**
- * Fetches, one by one, the first photos of the variants a tap away from `variant`.
- * Returns whether a photo is on the device already.
- */
+export const isOnDevice = (url: string) => fetched.has(url);
+
+/** Fetches, one by one, the first photos of the variants a tap away from `variant`. */
 export function usePrefetchedPhotos(
   variants: Variant[],
   variant: Variant,
@@ -40,6 +39,4 @@ export function usePrefetchedPhotos(
       clearTimeout(timer);
     };
   }, [variants, variant, held, width, online]);
-
-  return (key: string) => fetched.has(pictureUrl(key, width));
 }

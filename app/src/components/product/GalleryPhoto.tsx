@@ -1,0 +1,51 @@
+import type { Product, Variant } from '@showroom/domain/api/catalogue';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Picture, pictureUrl } from '@/components/catalogue/Picture';
+import { useSettled } from '@/hooks/useSettled';
+import { useLocalName, useOptionsText } from '@/i18n/language';
+import { useChoice } from './Choice';
+import { FetchedPhoto } from './FetchedPhoto';
+import { isOnDevice } from './usePrefetchedPhotos';
+import { photosOf } from './variantFacts';
+
+export function usePhotoLabel(product: Product, variant: Variant) {
+  const { t } = useTranslation('product');
+  const names = { name: useLocalName()(product), options: useOptionsText()(variant) };
+  return (page: number) =>
+    t(page < variant.imageKeys.length ? 'photos.studio' : 'photos.room', names);
+}
+
+interface Props {
+  page: number;
+  inView: boolean;
+  width: number;
+}
+
+export function GalleryPhoto({ page, inView, width }: Props) {
+  const { product, variant } = useChoice(inView ? 'instant' : 'trailing');
+  const labelOf = usePhotoLabel(product, variant);
+  const lingering = useSettled(variant.id) === variant.id;
+  const key = photosOf(variant)[page];
+  // The other photos wait until the buyer stays on this variant.
+  if (!key || !(inView || lingering)) return null;
+
+  const url = pictureUrl(key, width);
+  return (
+    <View style={StyleSheet.absoluteFill} testID={inView ? 'product-photo' : undefined}>
+      {isOnDevice(url) ? (
+        <FetchedPhoto url={url} label={labelOf(page)} />
+      ) : (
+        <Picture
+          imageKey={key}
+          blurhash={product.blurhashes[key]}
+          width={width}
+          label={labelOf(page)}
+          priority={inView ? 'high' : 'low'}
+          loading="eager"
+          draggable={false}
+        />
+      )}
+    </View>
+  );
+}
