@@ -20,7 +20,7 @@ const CODE_LIFE = 5 * MINUTE;
 const SESSION_LIFE = 180 * DAY;
 
 const codesToPhone = limits.limitOf('codes to phone', 5, 10 * MINUTE);
-const codesFrom = limits.limitOf('codes from address', 100, 10 * MINUTE);
+const codesFrom = limits.addressLimitOf('codes from address', 100, 10 * MINUTE);
 const wrongCodes = limits.limitOf('wrong codes', 5, 10 * MINUTE);
 
 export async function sendCode({ db, mode }: Shop, phone: string, networkAddress: string) {

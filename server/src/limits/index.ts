@@ -5,6 +5,7 @@ import { isAnyOf, lockNames, placeholders, prepared, sendAhead, type Sql } from 
 import { Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
 import type { Storage } from '../shop';
+import { networkOf } from './network';
 import { attempts } from './tables';
 
 /**
@@ -19,6 +20,10 @@ export interface Limit {
 
 export function limitOf(name: string, most: number, window: number) {
   return (who: string): Limit => ({ subject: fingerprint(name, who), most, window });
+}
+
+export function addressLimitOf(name: string, most: number, window: number) {
+  return (address: string) => limitOf(name, most, window)(networkOf(address));
 }
 
 // A filter, not a condition, so that the planner never starts from everybody's live attempts.

@@ -5,11 +5,11 @@ import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import { lockAccount } from '../accounts/users';
 import { nowDate } from '../clock';
 import { lockNames, only, prepared, together, type Sql } from '../database';
-import { limitOf, spendAttempt } from '../limits';
+import { addressLimitOf, spendAttempt } from '../limits';
 import { Refusal } from '../refusal';
 import { orders } from './tables';
 
-const guestOrdersFrom = limitOf('guest orders', LIMITS.guestOrdersPerAddressHour, HOUR);
+const guestOrdersFrom = addressLimitOf('guest orders', LIMITS.guestOrdersPerAddressHour, HOUR);
 
 const countUnpaid = (name: string, whose: SQL | undefined) =>
   prepared(name, (db) =>

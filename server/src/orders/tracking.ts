@@ -2,7 +2,7 @@ import type { TrackedOrder } from '@showroom/domain/api/orders';
 import { MINUTE } from '@showroom/domain/time';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../database';
-import { holdWithin, limitOf, recordFailure } from '../limits';
+import { addressLimitOf, holdWithin, limitOf, recordFailure } from '../limits';
 import { found } from '../refusal';
 import { upToDate } from './hold';
 import { readOrder } from './read';
@@ -12,7 +12,7 @@ import { trackedView } from './view';
 const missesOfNumber = limitOf('tracking number', 5, 10 * MINUTE);
 const missesOfPhone = limitOf('tracking phone', 5, 10 * MINUTE);
 // Wide, because many Syrian phones share one network address.
-const missesFrom = limitOf('tracking address', 50, 10 * MINUTE);
+const missesFrom = addressLimitOf('tracking address', 50, 10 * MINUTE);
 
 export async function trackOrder(
   db: Database,

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { MINUTE } from '@showroom/domain/time';
 import { describe, expect, test } from 'vitest';
 import { balanceOf, placeOrder, toHoms } from '../../__tests__/buying';
@@ -111,5 +112,17 @@ describe('tracking', () => {
     };
     expect(await misses(12, (number) => track(number, phone))).toBe(5);
     expect(await misses(55, (number) => track(number, newPhone(), '198.19.0.2'))).toBe(50);
+  });
+
+  test.each([
+    ['an IPv6 network', (n) => `2001:DB8:0:1:${n}::${n}`, '2001:db8:0:2::1'],
+    ['IPv4 in either spelling', (n) => `${n % 2 ? '::ffff:' : ''}198.19.0.3`, '::ffff:198.19.0.4'],
+    ['text that is no address', () => 'unknown', '198.19.0.5'],
+  ])('%s counts as one address, apart from its neighbour', async (_, addressOf, neighbour) => {
+    const guess = async (from) =>
+      (await track(`Z-${randomInt(1e5, 1e6)}`, newPhone(), from)).status;
+    for (let n = 0; n < 50; n++) expect(await guess(addressOf(n))).toBe(404);
+    expect(await guess(addressOf(50))).toBe(429);
+    expect(await guess(neighbour)).toBe(404);
   });
 });
