@@ -1,4 +1,4 @@
-import { HOUR } from '@showroom/domain/time';
+import { HOUR, MINUTE } from '@showroom/domain/time';
 
 import {
   expect,
@@ -87,6 +87,17 @@ test('the page follows the shop: card, cart, sales, no line, and pieces withdraw
     await anHourPasses();
     await expect(price).toContainText('$750.00');
     await expect(shown(page, 'sale-clock')).toBeHidden();
+  });
+
+  await test.step('a sale made while the page is open shows within a minute', async () => {
+    await shop.asStaff('POST', '/staff/flash-sales', {
+      variantId: sofa.id,
+      salePriceCents: 65_000,
+      startsAt: new Date(shop.now()).toISOString(),
+      endsAt: new Date(shop.now() + HOUR).toISOString(),
+    });
+    await page.clock.fastForward(MINUTE);
+    await expect(price).toContainText('$650.00');
   });
 
   await test.step('a page seen before works with no line', async () => {

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Card, Product, VariantSummary } from '@showroom/domain/api/catalogue';
-import { DAY, SECOND } from '@showroom/domain/time';
+import { DAY, MINUTE, SECOND } from '@showroom/domain/time';
 import { useQuery } from '@tanstack/react-query';
 import clamp from 'lodash/clamp';
 import { useCart } from '@/stores/cart';
@@ -9,16 +10,24 @@ import { serverNow } from './serverClock';
 
 const RETRY_MS = 10 * SECOND;
 
-/** Asks again when a sale starts or ends, and goes on asking until the answer is the new one. */
-export const useProduct = (productId: string) =>
-  useQuery({
+/**
+ * Asks again when a sale starts or ends, and goes on asking until the answer is the new one. The
+ * page in front also asks each minute, since staff may start a sale after it opened.
+ */
+export function useProduct(productId: string) {
+  const longestWait = useIsFocused() ? MINUTE : DAY;
+  return useQuery({
     queryKey: ['catalogue', 'product', productId],
     queryFn: ({ signal }) =>
       api.get<Product>(`/products/${encodeURIComponent(productId)}`, { signal }),
-    refetchInterval: ({ state: { data, error } }) =>
-      !!data?.pricesChangeAt &&
-      clamp(Date.parse(data.pricesChangeAt) - serverNow(), error ? RETRY_MS : SECOND / 2, DAY),
+    refetchInterval({ state: { data, error } }) {
+      const untilChange = data?.pricesChangeAt
+        ? Date.parse(data.pricesChangeAt) - serverNow()
+        : DAY;
+      return clamp(untilChange, error ? RETRY_MS : SECOND / 2, longestWait);
+    },
   });
+}
 
 export type Glimpse = Card | VariantSummary;
 
