@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Order } from '@showroom/domain/api/orders';
 
-import { button, expectStatus, sendRefund, sheet } from './support/orders';
+import { button, expectStatus, recordRefund, sheet } from './support/orders';
 import {
   CUSTOMER_PHONE,
   expect,
@@ -45,9 +45,10 @@ test.describe('with money at stake', () => {
     expect(await shop.get('/points', buyer)).toMatchObject({ balance: 900 });
 
     await staffPage.goto('/staff/refunds');
+    await shown(staffPage, 'claim-refund').click();
     await button(staffPage, 'نسخ: رقم الحساب').click();
     expect(await staffPage.evaluate(() => navigator.clipboard.readText())).toBe('0123 4567');
-    await sendRefund(staffPage, 'RF1001');
+    await recordRefund(staffPage, 'RF1001');
     await expect(shown(page, 'refund')).toHaveText(/تمت الإعادة.*RF1001/);
 
     const reviewed = await shop.placeOrder({ as: buyer });

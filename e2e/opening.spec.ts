@@ -4,15 +4,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
 import { createPostgresDatabase, POSTGRES } from '../server/src/__tests__/databases';
 import { confirmOrder, copied, fillContact } from './support/buying';
 import { addPhoto, button, fill, save } from './support/manage';
+import { COMMAND } from './support/server';
 import { test as base, expect, expectAccessible, Shop, shown } from './support/test';
 
-const COMMAND = fileURLToPath(new URL('../bin/showroom.js', import.meta.url));
 const OWNER = '+963944555666';
 const BUYER = '+963933123456';
 

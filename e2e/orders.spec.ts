@@ -147,6 +147,7 @@ test.describe('with the staff’s queues empty', () => {
     await expect(shown(page, 'refund')).toContainText('$500.00');
 
     await button(staffPage, /refunds queue/).click();
+    await button(staffPage, 'I will send it').click();
     await button(staffPage, 'I sent it').click();
     await shown(staffPage, 'refund-reference').fill('MINE1');
     const { items } = await shop.asStaff<{ items: { id: string }[] }>('GET', '/staff/refunds');

@@ -1,13 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 
 import { expect, test } from '@playwright/test';
 import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
 
 import { demoFile } from './support/manage';
-
-const COMMAND = fileURLToPath(new URL('../bin/showroom.js', import.meta.url));
+import { COMMAND } from './support/server';
 
 test('the command line imports, refuses and exports a sheet', () => {
   const path = (name) => test.info().outputPath(name);

@@ -56,10 +56,19 @@ export function guestMayCancel(order: { status: OrderStatus; paidCents: number }
   return order.status === 'pending_payment' && order.paidCents === 0;
 }
 
-/** An approval can be undone while the order is only confirmed and no money has gone back. */
+/** An approval can be undone while the order is only confirmed and no money is on its way back. */
 export function mayTakeBackApproval(order: {
   status: OrderStatus;
-  refunds: readonly { sentAt: unknown }[];
+  refunds: readonly { sentAt: unknown; claimedAt: unknown }[];
 }): boolean {
-  return order.status === 'confirmed' && order.refunds.every(({ sentAt }) => !sentAt);
+  const untouched = order.refunds.every(({ sentAt, claimedAt }) => !sentAt && !claimedAt);
+  return order.status === 'confirmed' && untouched;
+}
+
+/** A claim never runs out by itself: the money may have gone though nobody recorded it. */
+export function mayReleaseRefund(
+  refund: { claimedBy: string | null },
+  staff: { id: string; owner: boolean },
+): boolean {
+  return staff.owner || refund.claimedBy === staff.id;
 }

@@ -22,9 +22,14 @@ export async function confirmAction(page: Page, preset?: string) {
   await expect(sheet(page)).toBeHidden();
 }
 
-/** Records the first refund in the queue as sent. */
+/** Claims the first refund in the queue, and records it as sent. */
 export async function sendRefund(staffPage: Page, reference: string) {
-  await shown(staffPage, 'queued-refund').first().getByRole('button').last().click();
+  await shown(staffPage, 'claim-refund').first().click();
+  await recordRefund(staffPage, reference);
+}
+
+export async function recordRefund(staffPage: Page, reference: string) {
+  await shown(staffPage, 'record-refund').click();
   await shown(staffPage, 'refund-reference').fill(reference);
   await confirmAction(staffPage);
 }

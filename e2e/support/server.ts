@@ -2,7 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const command = fileURLToPath(new URL('../../bin/showroom.js', import.meta.url));
+export const COMMAND = fileURLToPath(new URL('../../bin/showroom.js', import.meta.url));
 const movableClock = new URL('./movable-clock.js', import.meta.url).href;
 
 export interface ServerOptions {
@@ -26,7 +26,7 @@ export class ShopServer {
     const { DATABASE_URL, ...inherited } = process.env;
     const child = spawn(
       process.execPath,
-      ['--import', movableClock, command, ...args, '--port', port],
+      ['--import', movableClock, COMMAND, ...args, '--port', port],
       {
         env: { ...inherited, TRUST_PROXY: '1', CLOCK_AHEAD_MS: String(this.aheadMs), ...env },
         stdio: ['ignore', 'pipe', 'pipe', 'ipc'],

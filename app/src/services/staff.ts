@@ -8,7 +8,12 @@ import type {
   QueuedReturn,
 } from '@showroom/domain/api/staff';
 import { SECOND } from '@showroom/domain/time';
-import { type InfiniteData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  useIsFetching,
+  useQuery,
+} from '@tanstack/react-query';
 
 import { api } from './api';
 import { allItems, byCursor } from './paging';
@@ -53,6 +58,9 @@ export function useStaffList<Name extends keyof Lists>(
     gcTime: 0,
   });
 }
+
+export const useIsReloading = (name: keyof Lists) =>
+  useIsFetching({ queryKey: ['staff', name] }) > 0;
 
 /** Takes finished work off the screen without waiting for the next refresh. */
 export function dropFromQueue(name: keyof QueueCounts, id: string): void {

@@ -2,7 +2,7 @@ import type { Language } from '@showroom/domain/labels';
 import { formatCents } from '@showroom/domain/money';
 import { DAMASCUS_OFFSET_MINUTES, SECOND } from '@showroom/domain/time';
 import moment from 'moment';
-import { ltr } from './ltr';
+import { isolate, ltr } from './ltr';
 
 // moment's own `ar` prints Arabic-Indic digits and Egyptian month names.
 moment.defineLocale('ar-sy', {
@@ -36,6 +36,10 @@ export const money = (cents: number) => ltr(formatCents(cents));
 /** `0933 123 456` for a Syrian mobile; any other number as it is. */
 export const phoneText = (phone: string) =>
   ltr(phone.replace(/^\+963(9\d\d)(\d{3})(\d{3})$/, '0$1 $2 $3'));
+
+/** Staff who gave no name are known by their phone. */
+export const staffNameText = (name: string) =>
+  name.startsWith('+') ? phoneText(name) : isolate(name);
 
 /** Dates and times as a clock in Damascus shows them, in Western digits. */
 export function dateFormats(language: Language) {

@@ -158,6 +158,7 @@ export const refund = z.object({
   refundTo: refundTo.nullable().describe('Null: back to the account that paid'),
   reference: note,
   createdAt: instant,
+  claimedAt: instant.nullable().describe('When a member of staff began the transfer'),
   sentAt: instant.nullable(),
 });
 export type Refund = z.infer<typeof refund>;

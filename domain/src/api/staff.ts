@@ -71,6 +71,8 @@ export const returnReceipt = z.object({
 export const queuedRefund = refund.extend({
   ...ofOrder,
   proofs: z.array(proof).describe('The approved proofs: who paid, and from where'),
+  claimedBy: id.nullable().describe('Who is transferring it; nobody else may'),
+  claimedByName: z.string().nullable(),
 });
 export type QueuedRefund = z.infer<typeof queuedRefund>;
 

@@ -97,6 +97,7 @@ test(
     expect(await twice(`${request}/receive`, { restock: true })).toEqual(once);
     const { refunds, paidCents } = await order.read();
     expect([paidCents, refunds.length]).toEqual([3000, 1]);
+    expect(await twice(`/staff/refunds/${refunds[0].id}/claim`)).toEqual(once);
     expect(await twice(`/staff/refunds/${refunds[0].id}/sent`, { reference: 'BACK1' })).toEqual(
       once,
     );

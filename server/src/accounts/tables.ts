@@ -26,6 +26,9 @@ export const users = pgTable('users', {
   createdAt: instant().notNull(),
 });
 
+/** How colleagues know a member of staff. */
+export const staffName = sql<string | null>`coalesce(${users.name}, ${users.phone})`;
+
 export type UserRow = typeof users.$inferSelect;
 
 export const userId = () =>

@@ -27,6 +27,7 @@ export function refundView(refund: WholeOrder['refunds'][number]): Refund {
     ...{ id, amountCents, cause, refundTo, reference },
     status: refund.sentAt ? 'sent' : 'due',
     createdAt: refund.createdAt.toISOString(),
+    claimedAt: iso(refund.claimedAt),
     sentAt: iso(refund.sentAt),
   };
 }

@@ -3,16 +3,12 @@ import { sum } from '@showroom/domain/money';
 import { PAYMENT_METHODS, type PaymentMethod } from '@showroom/domain/orderSteps';
 import { damascusInstant, DAY } from '@showroom/domain/time';
 import { and, eq, gte, lt, sql, type Column } from 'drizzle-orm';
-import { users } from '../accounts/tables';
+import { staffName, users } from '../accounts/tables';
 import type { Sql } from '../database';
 import { orders } from '../orders/tables';
 import { proofs, refunds } from './tables';
 
-const context = {
-  orderId: orders.id,
-  orderNumber: orders.number,
-  staffName: sql<string | null>`coalesce(${users.name}, ${users.phone})`,
-};
+const context = { orderId: orders.id, orderNumber: orders.number, staffName };
 
 /** The transfers that staff approved or sent on one Damascus day. */
 export async function cashbookOf(db: Sql, day: string): Promise<Cashbook> {

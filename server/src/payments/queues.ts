@@ -1,7 +1,8 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
 import type { QueuedProof, QueuedRefund } from '@showroom/domain/api/staff';
 import { dueCentsOf } from '@showroom/domain/orderActions';
-import { isNull, sql } from 'drizzle-orm';
+import { eq, inArray, isNull, sql } from 'drizzle-orm';
+import { staffName, users } from '../accounts/tables';
 import type { Sql } from '../database';
 import { orderHeading, partOf, proofView, queuePage, refundView, type Queue } from '../orders';
 import { approvedProofs } from './refunding';
@@ -36,6 +37,19 @@ export async function queuedProofs(db: Sql, query: PageQuery): Promise<Page<Queu
 
 export async function queuedRefunds(db: Sql, query: PageQuery): Promise<Page<QueuedRefund>> {
   const page = await queuePage(db, REFUND_QUEUE, query);
+  const claimants = await db
+    .selectDistinct({ id: users.id, staffName })
+    .from(refunds)
+    .innerJoin(users, eq(users.id, refunds.claimedBy))
+    .where(
+      inArray(
+        refunds.id,
+        page.items.map(({ id }) => id),
+      ),
+    );
+  const names = new Map<string | null, string | null>(
+    claimants.map((one) => [one.id, one.staffName]),
+  );
   // A refund can be withdrawn between the two reads, by an approval being taken back.
   const items = page.items.flatMap(({ id, order }) =>
     order.refunds
@@ -44,6 +58,8 @@ export async function queuedRefunds(db: Sql, query: PageQuery): Promise<Page<Que
         ...refundView(refund),
         ...orderHeading(order),
         proofs: approvedProofs(order).map(proofView),
+        claimedBy: refund.claimedBy,
+        claimedByName: names.get(refund.claimedBy) ?? null,
       })),
   );
   return { ...page, items };

@@ -9,13 +9,17 @@ import { buyerAction, onOrder, staffActionVia, type Queue } from '../orders';
 import { RETURN_QUEUE } from '../returns';
 import { cashbookOf } from './cashbook';
 import { PROOF_QUEUE, queuedProofs, queuedRefunds, REFUND_QUEUE } from './queues';
-import { markRefundSent } from './refunding';
+import { claimRefund, markRefundSent, releaseRefund } from './refunding';
 import { approveProof, rejectProof, takeBackApproval } from './review';
 import { submitProof, switchMethod } from './submit';
 import { proofs, refunds } from './tables';
 
 function reviewOf(request: { viewer: Viewer; params: { id: string } }) {
   return { proofId: request.params.id, staffId: accountOf(request).id };
+}
+
+function handlingOf(request: { viewer: Viewer; params: { id: string } }) {
+  return { refundId: request.params.id, staff: accountOf(request) };
 }
 
 export const paymentRoutes: Routes = (api, shop) => {
@@ -70,15 +74,21 @@ export const paymentRoutes: Routes = (api, shop) => {
     ({ query }) => queuedRefunds(sql, query),
   );
 
+  api.post('/staff/refunds/:id/claim', { schema: onOrder }, (request) =>
+    staffActionVia(refunds, shop, request, (order) => claimRefund(order, handlingOf(request))),
+  );
+
+  api.post('/staff/refunds/:id/release', { schema: onOrder }, (request) =>
+    staffActionVia(refunds, shop, request, (order) => releaseRefund(order, handlingOf(request))),
+  );
+
   api.post(
     '/staff/refunds/:id/sent',
     { schema: { ...onOrder, body: staff.refundSending } },
-    (request) => {
-      const sending = { refundId: request.params.id, staffId: accountOf(request).id };
-      return staffActionVia(refunds, shop, request, (order) =>
-        markRefundSent(order, sending, request.body),
-      );
-    },
+    (request) =>
+      staffActionVia(refunds, shop, request, (order) =>
+        markRefundSent(order, handlingOf(request), request.body),
+      ),
   );
 
   api.get('/staff/counts', { schema: { response: { 200: staff.queueCounts } } }, async () => {

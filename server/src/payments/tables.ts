@@ -52,6 +52,8 @@ export const refunds = pgTable(
     sentVia: text({ enum: PAYMENT_METHODS }),
     sentBy: uuid().references(() => users.id),
     sentAt: instant(),
+    claimedBy: uuid().references(() => users.id),
+    claimedAt: instant(),
   },
   (table) => [
     index('refunds_order').on(table.orderId),

@@ -1,5 +1,4 @@
 import type { QueuedRefund } from '@showroom/domain/api/staff';
-import { plainAmount } from '@showroom/domain/money';
 import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@/components/orders/Hint';
@@ -7,18 +6,23 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
-import { CopyRow } from '@/components/ui/CopyRow';
 import { Row } from '@/components/ui/Stack';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { useDates } from '@/hooks/useDates';
+import { useUser } from '@/stores/session';
 import { money } from '@/utils/format';
 
 import { OrderLink } from './OrderLink';
 import { ProofFacts } from './ProofFacts';
+import { ClaimButton, ClaimNotice } from './RefundClaim';
+import { RefundDestination } from './RefundDestination';
 
+/** Where to send the money shows only to the one cashier who has claimed the refund. */
 export function RefundCard({ refund, onSent }: { refund: QueuedRefund; onSent: () => void }) {
-  const { t } = useTranslation(['staff', 'orders', 'payment']);
+  const { t } = useTranslation(['staff', 'orders']);
   const { date } = useDates();
-  const { amountCents, refundTo } = refund;
+  const { claimedAt } = refund;
+  const mine = refund.claimedBy === useUser()?.id;
   return (
     <Card testID="queued-refund">
       <OrderLink item={refund} />
@@ -26,24 +30,11 @@ export function RefundCard({ refund, onSent }: { refund: QueuedRefund; onSent: (
         <Badge tone="warning" label={t(`orders:money.cause.${refund.cause}`)} />
         <Hint>{date(refund.createdAt)}</Hint>
       </Row>
-      <CopyRow
-        label={t('refund.amount')}
-        value={money(amountCents)}
-        copyValue={plainAmount(amountCents)}
-        testID="refund-amount"
-      />
-      {refundTo ? (
-        <>
-          <AppText strong color="info">
-            {`${t('refund.toAccount')}: ${t(`payment:methods.${refundTo.method}`)}`}
-          </AppText>
-          <CopyRow words label={t('orders:refundTo.holder')} value={refundTo.holder} />
-          <CopyRow label={t('orders:refundTo.accountNumber')} value={refundTo.accountNumber} />
-        </>
+      {claimedAt && <ClaimNotice key={claimedAt} refund={refund} since={claimedAt} />}
+      {mine ? (
+        <RefundDestination refund={refund} />
       ) : (
-        <AppText strong color="info">
-          {t('refund.toPayer')}
-        </AppText>
+        <ValueRow label={t('refund.amount')} value={money(refund.amountCents)} />
       )}
       <Divider />
       {refund.proofs.map((proof) => (
@@ -52,7 +43,15 @@ export function RefundCard({ refund, onSent }: { refund: QueuedRefund; onSent: (
           <AppText strong>{money(proof.receivedCents ?? 0)}</AppText>
         </ProofFacts>
       ))}
-      <Button label={t('refund.markSent')} onPress={onSent} />
+      {!claimedAt && <ClaimButton refund={refund} />}
+      {claimedAt && (
+        <Button
+          variant={mine ? 'primary' : 'secondary'}
+          label={t(mine ? 'refund.markSent' : 'refund.markSentForOther')}
+          onPress={onSent}
+          testID="record-refund"
+        />
+      )}
     </Card>
   );
 }

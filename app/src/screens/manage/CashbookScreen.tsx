@@ -20,8 +20,8 @@ import { useDates } from '@/hooks/useDates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCashbook } from '@/services/manage/queries';
 import { serverNow } from '@/services/serverClock';
-import { money } from '@/utils/format';
-import { isolate, ltr } from '@/utils/ltr';
+import { money, staffNameText } from '@/utils/format';
+import { ltr } from '@/utils/ltr';
 
 export function CashbookScreen({ navigation }: ScreenProps<'Cashbook'>) {
   const { t } = useTranslation(['manage', 'payment']);
@@ -34,7 +34,7 @@ export function CashbookScreen({ navigation }: ScreenProps<'Cashbook'>) {
     const facts = [
       dates.time(entry.at),
       reference && ltr(reference),
-      staffName && isolate(staffName),
+      staffName && staffNameText(staffName),
     ];
     return (
       <ListRow
