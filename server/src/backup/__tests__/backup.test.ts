@@ -1,7 +1,7 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { newDatabase, useShop } from '../../__tests__/harness';
 import { filesInMemory } from '../../media';
@@ -63,6 +63,17 @@ async function edited(edit) {
     for (const { name, content } of edit(parts)) await add(name, content);
   });
   return path;
+}
+
+/** A few changed bytes are only another way to pack the same content; then the next is changed. */
+function damagedFrom(good, at) {
+  const changed = good.with(at, good[at] ^ 0x5a);
+  try {
+    if (!gunzipSync(changed).equals(gunzipSync(good))) return changed;
+  } catch {
+    return changed;
+  }
+  return damagedFrom(good, at + 1);
 }
 
 describe('a backup', () => {
@@ -144,7 +155,7 @@ describe('a restore', () => {
     ];
     for (let at = 0; at < good.length; at += 211) bad.push(good.subarray(0, at));
     // The first ten bytes are gzip's own header, parts of which mean nothing.
-    for (let at = 10; at < good.length; at += 211) bad.push(good.with(at, good[at] ^ 0x5a));
+    for (let at = 10; at < good.length; at += 211) bad.push(damagedFrom(good, at));
     bad.push(good.subarray(0, -1));
     for (const bytes of bad) {
       writeFileSync(join(folder, 'bad'), bytes);
