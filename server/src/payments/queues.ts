@@ -1,9 +1,9 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
 import type { QueuedProof, QueuedRefund } from '@showroom/domain/api/staff';
 import { dueCentsOf } from '@showroom/domain/orderActions';
-import { eq, inArray, isNull, sql } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import { staffName, users } from '../accounts/tables';
-import type { Sql } from '../database';
+import { isAnyOf, type Sql } from '../database';
 import { orderHeading, partOf, proofView, queuePage, refundView, type Queue } from '../orders';
 import { approvedProofs } from './refunding';
 import { findReuse, needsAmount } from './reuse';
@@ -35,32 +35,25 @@ export async function queuedProofs(db: Sql, query: PageQuery): Promise<Page<Queu
   return { ...page, items };
 }
 
+async function staffNames(db: Sql, ids: string[]) {
+  if (ids.length === 0) return [];
+  return db.select({ id: users.id, name: staffName }).from(users).where(isAnyOf(users.id, ids));
+}
+
 export async function queuedRefunds(db: Sql, query: PageQuery): Promise<Page<QueuedRefund>> {
   const page = await queuePage(db, REFUND_QUEUE, query);
-  const claimants = await db
-    .selectDistinct({ id: users.id, staffName })
-    .from(refunds)
-    .innerJoin(users, eq(users.id, refunds.claimedBy))
-    .where(
-      inArray(
-        refunds.id,
-        page.items.map(({ id }) => id),
-      ),
-    );
-  const names = new Map<string | null, string | null>(
-    claimants.map((one) => [one.id, one.staffName]),
-  );
   // A refund can be withdrawn between the two reads, by an approval being taken back.
-  const items = page.items.flatMap(({ id, order }) =>
-    order.refunds
-      .filter((refund) => refund.id === id)
-      .map((refund) => ({
-        ...refundView(refund),
-        ...orderHeading(order),
-        proofs: approvedProofs(order).map(proofView),
-        claimedBy: refund.claimedBy,
-        claimedByName: names.get(refund.claimedBy) ?? null,
-      })),
+  const waiting = page.items.flatMap(({ id, order }) =>
+    order.refunds.filter((refund) => refund.id === id).map((refund) => ({ order, refund })),
   );
+  const claimantIds = waiting.flatMap(({ refund }) => refund.claimedBy ?? []);
+  const claimants = await staffNames(db, claimantIds);
+  const items = waiting.map(({ order, refund }) => ({
+    ...refundView(refund),
+    ...orderHeading(order),
+    proofs: approvedProofs(order).map(proofView),
+    claimedBy: refund.claimedBy,
+    claimedByName: claimants.find(({ id }) => id === refund.claimedBy)?.name ?? null,
+  }));
   return { ...page, items };
 }

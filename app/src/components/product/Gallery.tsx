@@ -36,13 +36,24 @@ const Photos = memo(function Photos(props: Omit<PagerProps, 'renderPage'>) {
   );
 });
 
+function FullScreen(props: { width: number; startAt: number; onClose: (page: number) => void }) {
+  const { width, ...viewer } = props;
+  const { product, variant } = useChoice();
+  const labelOf = usePhotoLabel(product, variant);
+  const photos = photosOf(variant).map((key, page) => ({
+    source: mediaUrl(key, SHARPEST),
+    placeholder: pictureUrl(key, width),
+    label: labelOf(page),
+  }));
+  return <PhotoViewer photos={photos} {...viewer} />;
+}
+
 export function Gallery() {
   const { product, variant, held } = useChoice();
   const { t } = useTranslation('product');
   const width = usePhotoWidth();
   const forward = useForwardSign();
-  const labelOf = usePhotoLabel(product, variant);
-  const keys = photosOf(variant);
+  const count = photosOf(variant).length;
   usePrefetchedPhotos(product.variants, variant, held, width);
 
   const [viewing, setViewing] = useState(false);
@@ -52,7 +63,7 @@ export function Gallery() {
     setShownId(variant.id);
     setTurned(0);
   }
-  const index = clamp(turned, 0, Math.max(0, keys.length - 1));
+  const index = clamp(turned, 0, Math.max(0, count - 1));
   const view = useCallback(() => setViewing(true), []);
 
   const onKeyDown = ({ key }: KeyboardEvent) => setTurned(index + (ARROWS[key] ?? 0) * forward);
@@ -60,26 +71,16 @@ export function Gallery() {
   return (
     <>
       <PhotoFrame role="group" aria-label={t('photos.title')} testID="gallery" {...{ onKeyDown }}>
-        <Photos
-          count={keys.length}
-          index={index}
-          onIndexChange={setTurned}
-          width={width}
-          onTap={view}
-        />
+        <Photos count={count} index={index} onIndexChange={setTurned} width={width} onTap={view} />
         <Row wrap gap="xs" style={styles.offer}>
           <DiscountBadge priceCents={variant.priceCents} compareAtCents={variant.compareAtCents} />
           {variant.saleEndsAt && <SaleClock endsAt={variant.saleEndsAt} />}
         </Row>
-        <GalleryControls count={keys.length} index={index} onEnlarge={view} />
+        <GalleryControls count={count} index={index} onEnlarge={view} />
       </PhotoFrame>
       {viewing && (
-        <PhotoViewer
-          photos={keys.map((key, page) => ({
-            source: mediaUrl(key, SHARPEST),
-            placeholder: pictureUrl(key, width),
-            label: labelOf(page),
-          }))}
+        <FullScreen
+          width={width}
           startAt={index}
           onClose={(page) => {
             setTurned(page);
