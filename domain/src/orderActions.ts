@@ -33,13 +33,15 @@ export function lateProofDeadline(order: Pick<OrderFacts, 'status' | 'statusAt'>
   return order.status === 'cancelled' ? order.statusAt.getTime() + LATE_PROOF_WINDOW : null;
 }
 
+export const hasPendingProof = ({ proofs }: Pick<OrderFacts, 'proofs'>) =>
+  proofs.some(({ result }) => result === 'pending');
+
 /** What the order's status and dates let its buyer do at an instant. */
 export function actionsAt(order: OrderFacts, at: number): OrderAction[] {
   const before = (deadline: number | null) => deadline !== null && at < deadline;
   const allowed: Record<OrderAction, boolean> = {
     pay: allowsStep(order, 'proof_sent') && !isOverdue(order, at),
-    late_proof:
-      before(lateProofDeadline(order)) && order.proofs.every(({ result }) => result !== 'pending'),
+    late_proof: before(lateProofDeadline(order)) && !hasPendingProof(order),
     cancel: allowsStep(order, 'cancelled_by_buyer') && !isOverdue(order, at),
     return: allowsStep(order, 'return_requested') && before(returnDeadline(order)),
     withdraw_return: allowsStep(order, 'return_withdrawn'),

@@ -7,6 +7,13 @@ export interface ReturnSums {
   pointsReversed: number;
 }
 
+export const unitsKept = (line: { qty: number; returnedQty: number }) =>
+  line.qty - line.returnedQty;
+
+/** The value of all that has come back so far. */
+export const returnedValue = (lines: readonly { unitPriceCents: number; returnedQty: number }[]) =>
+  sum(lines, (line) => line.unitPriceCents * line.returnedQty);
+
 /**
  * What one return moves: the difference between the running totals before and after it, so that
  * rounding never loses a cent and the parts add up to the whole.

@@ -6,3 +6,6 @@ export function now(): number {
 export function nowDate(): Date {
   return new Date(now());
 }
+
+export const isoOrNull = (at: Date | number | null) =>
+  at === null ? null : new Date(at).toISOString();

@@ -24,8 +24,10 @@ export const useCartLines = () => useCart((state) => state.lines);
 
 export const useCartCount = () => useCart((state) => sum(state.lines, (line) => line.qty));
 
-export const useCartQty = (variantId: string) =>
-  useCart((state) => lineOf(state.lines, variantId)?.qty ?? 0);
+export const cartQty = (variantId: string, { lines } = useCart.getState()) =>
+  lineOf(lines, variantId)?.qty ?? 0;
+
+export const useCartQty = (variantId: string) => useCart((state) => cartQty(variantId, state));
 
 /** False when nothing was added: the cart holds all the stock, or all the lines it may. */
 export function addToCart(variant: VariantSummary, qty = 1): boolean {

@@ -1,3 +1,4 @@
+import { hasPendingProof } from '@showroom/domain/orderActions';
 import { HOLDING_STATUSES } from '@showroom/domain/orderSteps';
 import { and, eq, isNull } from 'drizzle-orm';
 import { cartLines } from '../cart/tables';
@@ -9,11 +10,11 @@ import { orders } from '../orders/tables';
 import { addresses, sessions, users } from './tables';
 import { lockAccount } from './users';
 
-function isUnfinished({ status, proofs, refunds }: WholeOrder): boolean {
+function isUnfinished(order: WholeOrder): boolean {
   return (
-    [...HOLDING_STATUSES, 'return_requested'].includes(status) ||
-    proofs.some(({ result }) => result === 'pending') ||
-    refunds.some(({ sentAt }) => !sentAt)
+    [...HOLDING_STATUSES, 'return_requested'].includes(order.status) ||
+    hasPendingProof(order) ||
+    order.refunds.some(({ sentAt }) => !sentAt)
   );
 }
 

@@ -1,8 +1,7 @@
 import type { Card, Offer, Product, Variant, VariantSummary } from '@showroom/domain/api/catalogue';
 import { priceAt } from '@showroom/domain/price';
+import { isoOrNull } from '../clock';
 import type { StoredProduct, StoredVariant } from './stored';
-
-const isoOrNull = (time: number | null) => (time === null ? null : new Date(time).toISOString());
 
 /** A variant with no photos borrows from one that looks the same, never from another colour. */
 function photosOf(

@@ -16,7 +16,17 @@ const addToStock = prepared('add_to_stock', (db) =>
     .returning({ id: variants.id, productId: variants.productId, stock: variants.stock }),
 );
 
-/** `moveStock` for variants that `variantsForSale` has locked. */
+/** In id order, as orders lock them, so that two transactions never wait for each other. */
+export function lockVariants(tx: Sql, ids: readonly string[]) {
+  return tx
+    .select({ id: variants.id, stock: variants.stock })
+    .from(variants)
+    .where(isAnyOf(variants.id, ids))
+    .orderBy(asc(variants.id))
+    .for('no key update');
+}
+
+/** `moveStock` for variants that are locked already. */
 export async function moveLockedStock(tx: Sql, deltas: ReadonlyMap<string, number>): Promise<void> {
   const moved = await addToStock(tx).execute({
     ids: [...deltas.keys()],
@@ -37,11 +47,6 @@ export async function moveLockedStock(tx: Sql, deltas: ReadonlyMap<string, numbe
 
 /** The one way stock changes: by a delta for each variant id, never below zero, with its alerts. */
 export async function moveStock(tx: Sql, deltas: ReadonlyMap<string, number>): Promise<void> {
-  await tx
-    .select({ id: variants.id })
-    .from(variants)
-    .where(isAnyOf(variants.id, [...deltas.keys()]))
-    .orderBy(asc(variants.id))
-    .for('no key update');
+  await lockVariants(tx, [...deltas.keys()]);
   await moveLockedStock(tx, deltas);
 }

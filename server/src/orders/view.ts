@@ -7,10 +7,8 @@ import {
   returnDeadline,
 } from '@showroom/domain/orderActions';
 import { isUnpaid, STEP_RULES } from '@showroom/domain/orderSteps';
-import { now } from '../clock';
+import { isoOrNull, now } from '../clock';
 import type { WholeOrder } from './read';
-
-const iso = (at: Date | number | null) => (at === null ? null : new Date(at).toISOString());
 
 export function proofView(proof: WholeOrder['proofs'][number]): Proof {
   const { id, result, reference, receiptKey, senderName, rejectReason, receivedCents } = proof;
@@ -27,8 +25,8 @@ export function refundView(refund: WholeOrder['refunds'][number]): Refund {
     ...{ id, amountCents, cause, refundTo, reference },
     status: refund.sentAt ? 'sent' : 'due',
     createdAt: refund.createdAt.toISOString(),
-    claimedAt: iso(refund.claimedAt),
-    sentAt: iso(refund.sentAt),
+    claimedAt: isoOrNull(refund.claimedAt),
+    sentAt: isoOrNull(refund.sentAt),
   };
 }
 
@@ -78,8 +76,8 @@ export function orderView(order: WholeOrder): Order {
     address: order.address,
     showroom: order.showroom,
     paymentDeadline: order.paymentDeadline.toISOString(),
-    returnDeadline: iso(returnDeadline(order)),
-    lateProofDeadline: iso(lateProofDeadline(order)),
+    returnDeadline: isoOrNull(returnDeadline(order)),
+    lateProofDeadline: isoOrNull(lateProofDeadline(order)),
     paidCents: order.paidCents,
     dueCents: dueCentsOf(order),
     paymentMethod: order.paymentMethod,

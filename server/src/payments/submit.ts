@@ -10,6 +10,7 @@ import { attachPhotos } from '../media';
 import { requireStep, takeStep, updateOrder, type HeldOrder } from '../orders';
 import { invalid } from '../refusal';
 import { activePaymentAccount } from '../settings';
+import { approvedProofs } from './refunding';
 import { proofs } from './tables';
 
 const addProof = prepared('add_proof', (db) =>
@@ -32,7 +33,7 @@ export async function submitProof(
     orderId: order.id,
     field: 'receiptKey',
   });
-  for (const counted of order.proofs.filter(({ result }) => result === 'approved')) {
+  for (const counted of approvedProofs(order)) {
     const message = 'This transfer has already been counted on this order';
     if (counted.reference && counted.reference === reference) {
       throw invalid('reference', 'alreadyUsed', message);

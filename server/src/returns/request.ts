@@ -1,7 +1,6 @@
 import type { returnInput, ReturnLine } from '@showroom/domain/api/orders';
-import { sum } from '@showroom/domain/money';
 import { actionsAt } from '@showroom/domain/orderActions';
-import { returnSums } from '@showroom/domain/refunds';
+import { returnedValue, returnSums, unitsKept } from '@showroom/domain/refunds';
 import { sumQuantities, valueOfLines } from '@showroom/domain/totals';
 import type * as z from 'zod';
 import type { Viewer } from '../accounts/viewer';
@@ -18,8 +17,6 @@ import {
 import { invalid, Refusal } from '../refusal';
 import { returns } from './tables';
 
-export const unitsKept = (line: WholeOrder['lines'][number]) => line.qty - line.returnedQty;
-
 export function requireReturnable(order: WholeOrder): void {
   requireStep(order, 'return_requested');
   if (actionsAt(order, now()).includes('return')) return;
@@ -35,10 +32,9 @@ export function planReturn(order: WholeOrder, chosen?: ReturnLine[]) {
     if (qty > unitsKept(line)) throw invalid('lines', 'outOfRange', 'More than is left to return');
     return { lineId, qty, unitPriceCents: line.unitPriceCents };
   });
-  const returnedBefore = sum(order.lines, (line) => line.unitPriceCents * line.returnedQty);
   return {
     lines: picked.filter(({ qty }) => qty > 0).map(({ lineId, qty }) => ({ lineId, qty })),
-    sums: returnSums(order, returnedBefore, valueOfLines(picked)),
+    sums: returnSums(order, returnedValue(order.lines), valueOfLines(picked)),
   };
 }
 

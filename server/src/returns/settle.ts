@@ -1,5 +1,6 @@
 import type { returnReceipt } from '@showroom/domain/api/staff';
 import { LIMITS } from '@showroom/domain/limits';
+import { unitsKept } from '@showroom/domain/refunds';
 import { DAY } from '@showroom/domain/time';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
@@ -17,7 +18,6 @@ import {
 } from '../orders';
 import { orderLines } from '../orders/tables';
 import { addPoints } from '../rewards';
-import { unitsKept } from './request';
 import { OPEN, returns } from './tables';
 
 type ReturnRow = typeof returns.$inferSelect;

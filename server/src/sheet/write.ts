@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { labelOf } from '@showroom/domain/labels';
-import { asc, sql } from 'drizzle-orm';
-import { moveLockedStock } from '../catalogue/stock';
+import { sql } from 'drizzle-orm';
+import { lockVariants, moveLockedStock } from '../catalogue/stock';
 import { collections, products, related, variants } from '../catalogue/tables';
 import { nowDate } from '../clock';
 import { announce, isAnyOf, type Sql } from '../database';
@@ -51,12 +51,7 @@ function variantValues(plan: Plan, cells: Partial<VariantCells>) {
 
 async function changeVariants(tx: Sql, plan: Plan, batch: Plan['changedVariants']): Promise<void> {
   const ids = batch.map(({ id }) => id);
-  const locked = await tx
-    .select({ id: variants.id, stock: variants.stock })
-    .from(variants)
-    .where(isAnyOf(variants.id, ids))
-    .orderBy(asc(variants.id))
-    .for('no key update');
+  const locked = await lockVariants(tx, ids);
   const patches = batch
     .filter(({ fields }) => fields.length > 0)
     .map(({ id, variant, fields }) => {

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type CancelInput, cancelInput, type Order } from '@showroom/domain/api/orders';
-import { guestMayCancel } from '@showroom/domain/orderActions';
+import { guestMayCancel, hasPendingProof } from '@showroom/domain/orderActions';
 import { unrefundedCents } from '@showroom/domain/refunds';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import { showToast } from '@/components/ui/Toast';
 import { money } from '@/utils/format';
 
 import { CodeNeeded } from './CodeNeeded';
-import { hasPendingProof } from './progress';
 import { ReasonField } from './ReasonField';
 import { RefundAccountField } from './RefundAccountField';
 import { useOwnerAction } from './useOwnerAction';

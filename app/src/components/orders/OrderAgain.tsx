@@ -10,10 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/ErrorState';
 import { showToast } from '@/components/ui/Toast';
 import { api } from '@/services/api';
-import { addToCart, useCart } from '@/stores/cart';
-
-const inCart = (variantId: string) =>
-  useCart.getState().lines.find((line) => line.variantId === variantId)?.qty ?? 0;
+import { addToCart, cartQty } from '@/stores/cart';
 
 /** Tops the cart up to the order's quantities, so that a second tap adds nothing more. */
 async function refillCart(lines: OrderLine[]): Promise<'all' | 'some' | 'none'> {
@@ -21,10 +18,10 @@ async function refillCart(lines: OrderLine[]): Promise<'all' | 'some' | 'none'> 
   const { items } = await api.get<Page<VariantSummary>>('/variants', { params });
   for (const { variantId, qty } of lines) {
     const variant = items.find((item) => item.variantId === variantId);
-    if (variant && qty > inCart(variantId)) addToCart(variant, qty - inCart(variantId));
+    if (variant && qty > cartQty(variantId)) addToCart(variant, qty - cartQty(variantId));
   }
-  if (lines.every(({ variantId, qty }) => inCart(variantId) >= qty)) return 'all';
-  return lines.some(({ variantId }) => inCart(variantId) > 0) ? 'some' : 'none';
+  if (lines.every(({ variantId, qty }) => cartQty(variantId) >= qty)) return 'all';
+  return lines.some(({ variantId }) => cartQty(variantId) > 0) ? 'some' : 'none';
 }
 
 export function OrderAgain({ lines }: { lines: OrderLine[] }) {

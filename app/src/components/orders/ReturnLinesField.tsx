@@ -1,4 +1,5 @@
 import type { OrderLine, ReturnLine } from '@showroom/domain/api/orders';
+import { unitsKept } from '@showroom/domain/refunds';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,8 +10,6 @@ import { useOptionsText } from '@/i18n/language';
 import { money } from '@/utils/format';
 
 import { LinePicture, useLineName } from './LineRow';
-
-export const unitsKept = (line: OrderLine) => line.qty - line.returnedQty;
 
 interface Props {
   lines: OrderLine[];

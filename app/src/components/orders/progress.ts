@@ -79,6 +79,3 @@ export function situationOf(order: Pick<Order, 'timeline' | 'fulfilment'>): Situ
       return { sentence: 'pay' };
   }
 }
-
-export const hasPendingProof = ({ proofs }: Pick<Order, 'proofs'>) =>
-  proofs.some(({ result }) => result === 'pending');

@@ -1,10 +1,9 @@
 import type { Order } from '@showroom/domain/api/orders';
 import { sum } from '@showroom/domain/money';
+import { hasPendingProof } from '@showroom/domain/orderActions';
 import { useTranslation } from 'react-i18next';
 
 import { money } from '@/utils/format';
-
-import { hasPendingProof } from './progress';
 
 const totalOf = (refunds: Order['refunds']) => money(sum(refunds, (one) => one.amountCents));
 

@@ -2,14 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Order, type ReturnInput, returnInput } from '@showroom/domain/api/orders';
 import { LIMITS } from '@showroom/domain/limits';
 import { sum } from '@showroom/domain/money';
-import { returnSums } from '@showroom/domain/refunds';
+import { returnedValue, returnSums, unitsKept } from '@showroom/domain/refunds';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { usePhotos } from '@/components/photos/usePhotos';
 import { returnDraftId, savedReturnDraft, saveReturnDraft } from '@/stores/returnDrafts';
-
-import { unitsKept } from './ReturnLinesField';
 
 /** A return being written: kept on the device at every change, and priced as it changes. */
 export function useReturnForm(order: Order) {
@@ -39,7 +37,7 @@ export function useReturnForm(order: Order) {
   const priceOf = (lineId: string) => order.lines.find(({ id }) => id === lineId)?.unitPriceCents;
   const sums = returnSums(
     order,
-    sum(order.lines, (line) => line.unitPriceCents * line.returnedQty),
+    returnedValue(order.lines),
     sum(chosen, ({ lineId, qty }) => (priceOf(lineId) ?? 0) * qty),
   );
 

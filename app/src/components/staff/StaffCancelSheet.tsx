@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Order } from '@showroom/domain/api/orders';
 import { statusChange } from '@showroom/domain/api/staff';
 import { unrefundedCents } from '@showroom/domain/refunds';
+import { hasPendingProof } from '@showroom/domain/orderActions';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { hasPendingProof } from '@/components/orders/progress';
 import { ReasonField } from '@/components/orders/ReasonField';
 import { Notice } from '@/components/ui/Notice';
 import { money } from '@/utils/format';

@@ -1,3 +1,4 @@
+import { hasPendingProof } from '@showroom/domain/orderActions';
 import { useTranslation } from 'react-i18next';
 
 import { CallShopButton } from '@/components/account/CallShopButton';
@@ -8,7 +9,7 @@ import { NextStepCard } from '@/components/orders/NextStepCard';
 import { OrderAgain } from '@/components/orders/OrderAgain';
 import { OrderContents } from '@/components/orders/OrderContents';
 import { OrderQueryView } from '@/components/orders/OrderQueryView';
-import { hasPendingProof, stepsAhead } from '@/components/orders/progress';
+import { stepsAhead } from '@/components/orders/progress';
 import { OrderReturns } from '@/components/orders/ReturnDetails';
 import { OrderTimeline } from '@/components/orders/Timeline';
 import { Screen } from '@/components/ui/Screen';

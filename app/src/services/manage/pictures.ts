@@ -1,20 +1,14 @@
-import type { Upload } from '@showroom/domain/api/shop';
 import { LIMITS } from '@showroom/domain/limits';
 import { MINUTE } from '@showroom/domain/time';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-import { api, ApiFailure } from '../api';
-import { formPart } from '../photos/files';
+import { ApiFailure } from '../api';
+import { postPhoto } from '../photos/postPhoto';
 import { mimeTypeOf, shrink } from '../photos/shrink';
 
-async function upload(uri: string, type: string): Promise<string> {
-  const form = new FormData();
-  form.append('file', await formPart(uri, type), 'photo');
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return (await api.post<Upload>('/media', form, { headers, timeout: 5 * MINUTE })).key;
-}
+const upload = (uri: string, type: string) => postPhoto(uri, type, { timeout: 5 * MINUTE });
 
 function unreadable(): never {
   throw new ApiFailure('unsupported_media');

@@ -1,12 +1,11 @@
-import type { Upload } from '@showroom/domain/api/shop';
 import { MINUTE } from '@showroom/domain/time';
 import debounce from 'lodash/debounce';
 
 import { type DraftPhoto, noteActivity, noteUploaded } from '@/stores/photoDrafts';
 
-import { api, ApiFailure } from '../api';
+import { ApiFailure } from '../api';
 import { serverNow } from '../serverClock';
-import { formPart } from './files';
+import { postPhoto } from './postPhoto';
 import { mimeTypeOf } from './shrink';
 
 /** A slow upload may take as long as it needs; only one that stands still is given up. */
@@ -18,11 +17,8 @@ async function send({ id, target }: DraftPhoto, uri: string, control: AbortContr
   const giveUpLater = debounce(() => control.abort(), STALL_MS);
   try {
     giveUpLater();
-    const form = new FormData();
-    form.append('file', await formPart(uri, mimeTypeOf(target.kind)), 'photo');
-    const { key } = await api.post<Upload>('/media', form, {
+    const key = await postPhoto(uri, mimeTypeOf(target.kind), {
       orderId: target.orderId,
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: 0,
       signal: control.signal,
       onUploadProgress: ({ progress = 0 }) => {
