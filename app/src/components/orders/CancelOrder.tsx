@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 
 import { CancelSheet } from './CancelSheet';
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 import { useAllowed } from './useAllowed';
 
 /** The cancel button while it is allowed, and after that why it is gone. */

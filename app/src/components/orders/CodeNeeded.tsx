@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@/stores/session';
 import { phoneText } from '@/utils/format';
 
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 
 /** Warns a guest that the next tap leads to the sign-in code. */
 export function CodeNeeded({ order }: { order: Order }) {

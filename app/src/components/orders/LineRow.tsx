@@ -10,7 +10,7 @@ import { radius } from '@/theme';
 import { money } from '@/utils/format';
 import { ltr } from '@/utils/ltr';
 
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 
 export function useLineName(): (line: OrderLine) => string {
   const localName = useLocalName();

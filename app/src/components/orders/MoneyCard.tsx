@@ -15,7 +15,7 @@ import { useReasonText } from '@/i18n/presets';
 import { money } from '@/utils/format';
 import { ltr } from '@/utils/ltr';
 
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 import { useAccountText } from './useAccountText';
 
 function RefundRow({ refund, forStaff }: { refund: Refund; forStaff: boolean }) {

@@ -14,7 +14,7 @@ import { useDates } from '@/hooks/useDates';
 import { money } from '@/utils/format';
 
 import { CancelOrder } from './CancelOrder';
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 import { OrderAgain } from './OrderAgain';
 import { situationOf } from './progress';
 import { Quoted } from './Quoted';

@@ -10,7 +10,7 @@ import { useDates } from '@/hooks/useDates';
 import { money } from '@/utils/format';
 import { ltr } from '@/utils/ltr';
 
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 import { LinePicture, useLineName } from './LineRow';
 import { StatusPill } from './StatusPill';
 

@@ -5,7 +5,7 @@ import { Stack } from '@/components/ui/Stack';
 import { useReasonText } from '@/i18n/presets';
 import { colors, space } from '@/theme';
 
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 
 /** Words that a person wrote. Draws nothing when there are none. */
 export function Quoted({ label, text }: { label: string; text: string | null }) {

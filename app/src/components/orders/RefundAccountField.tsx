@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useFieldErrorText } from '@/i18n/errorText';
 import { useHasOrderToken } from '@/stores/session';
 
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 import { MethodChoice } from './MethodChoice';
 
 /** The `refundTo` of the surrounding `FormProvider`: null for the account that paid. */

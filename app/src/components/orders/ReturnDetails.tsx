@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import type { Tone } from '@/theme';
 
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 import { LineRow } from './LineRow';
 import { Quoted } from './Quoted';
 import { ReturnSumRows } from './ReturnSumRows';

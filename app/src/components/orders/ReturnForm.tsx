@@ -20,7 +20,7 @@ import { failedWith } from '@/services/api';
 import { money } from '@/utils/format';
 
 import { CodeNeeded } from './CodeNeeded';
-import { Hint } from './Hint';
+import { Hint } from '@/components/ui/Hint';
 import { ReasonField } from './ReasonField';
 import { RefundAccountField } from './RefundAccountField';
 import { ReturnLinesField } from './ReturnLinesField';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Hint } from '@/components/orders/Hint';
+import { Hint } from '@/components/ui/Hint';
 import { ZoomablePhoto } from '@/components/orders/ZoomablePhoto';
 import { AppText } from '@/components/ui/AppText';
 import { CopyRow } from '@/components/ui/CopyRow';

@@ -1,7 +1,7 @@
 import type { QueuedRefund } from '@showroom/domain/api/staff';
 import { useTranslation } from 'react-i18next';
 
-import { Hint } from '@/components/orders/Hint';
+import { Hint } from '@/components/ui/Hint';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';

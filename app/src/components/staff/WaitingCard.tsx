@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Order } from '@showroom/domain/api/orders';
 import { useTranslation } from 'react-i18next';
 
-import { Hint } from '@/components/orders/Hint';
+import { Hint } from '@/components/ui/Hint';
 import { StatusLine } from '@/components/orders/StatusLine';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

@@ -2,7 +2,7 @@ import type { Order } from '@showroom/domain/api/orders';
 import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 
-import { Hint } from '@/components/orders/Hint';
+import { Hint } from '@/components/ui/Hint';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { FindOrderLinks } from '@/components/orders/OrderMissing';
 import { useRefundRemark } from '@/components/orders/useRefundRemark';

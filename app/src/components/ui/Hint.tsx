@@ -1,3 +1,3 @@
-import { AppText, type AppTextProps } from '@/components/ui/AppText';
+import { AppText, type AppTextProps } from './AppText';
 
 export const Hint = (props: AppTextProps) => <AppText variant="caption" color="quiet" {...props} />;
