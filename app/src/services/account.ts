@@ -16,7 +16,7 @@ import { api } from './api';
 import { byCursor } from './paging';
 import { queryClient, refreshQueries } from './queryClient';
 
-const addressesKey = ['account', 'addresses'];
+const addressesKey = ['account', 'addresses'] as const;
 
 /** Mounted once: keeps the stored user's points and role up to date. */
 export function useUserRefresh(): void {

@@ -1,20 +1,20 @@
 import type { Page } from '@showroom/domain/api/fields';
 import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
 import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
 
 import { currentUser, saveOrderToken, useOrderTokens } from '@/stores/session';
 
-import { api, failedWith, newIdempotencyKey } from './api';
+import { api, failedWith } from './api';
 import { allItems, byCursor, uniqueItems } from './paging';
 import { queryClient, refreshQueries } from './queryClient';
+import { useRetryKeys } from './retryKeys';
 
 const PAGE_SIZE = 20;
 
 export const orderKeys = {
   all: ['orders'],
   list: ['orders', 'list'],
-  detail: (orderId: string) => ['orders', 'detail', orderId],
+  detail: (orderId: string) => ['orders', 'detail', orderId] as const,
 } as const;
 
 type OrderPages = InfiniteData<Page<Order>, unknown>;
@@ -80,22 +80,14 @@ export async function storeOrder({ accessToken, ...order }: PlacedOrder): Promis
   void refreshQueries('account', 'staff');
 }
 
-/**
- * Posts to a route that answers with the order. Sending the same thing again after a failure
- * reuses the idempotency key, so a reply lost on the way cannot make the action count twice.
- */
+/** Posts to a route that answers with the order. */
 export function useOrderAction<Body = void>(orderId: string, path: string) {
-  const attempt = useRef<{ request: string; key: string }>(null);
+  const { keyFor, forgetKeys } = useRetryKeys();
   return useMutation({
-    mutationFn: (body: Body) => {
-      const request = JSON.stringify([path, body]);
-      if (attempt.current?.request !== request) {
-        attempt.current = { request, key: newIdempotencyKey() };
-      }
-      return api.post<Order>(path, body, { orderId, idempotencyKey: attempt.current.key });
-    },
+    mutationFn: (body: Body) =>
+      api.post<Order>(path, body, { orderId, idempotencyKey: keyFor(path, body) }),
     onSuccess: (order) => {
-      attempt.current = null;
+      forgetKeys();
       return storeOrder(order);
     },
     onError: (error) => {

@@ -5,12 +5,9 @@ import { AppState } from 'react-native';
 import { onSignOut, useSession } from '@/stores/session';
 
 import { failedWith } from './apiFailure';
+import { KEPT_ROOTS, PUBLIC_ROOTS, type QueryRoot } from './queryRoots';
 
-/** Queries whose key starts with one of these are kept on the device, in this order of need. */
-export const KEPT_ROOTS = ['orders', 'shop', 'account', 'catalogue'];
-const PUBLIC_ROOTS = ['shop', 'catalogue'];
-
-export const rootOf = ({ queryKey }: Pick<Query, 'queryKey'>) => String(queryKey[0]);
+export const rootOf = ({ queryKey }: Pick<Query, 'queryKey'>) => queryKey[0];
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -28,7 +25,7 @@ for (const root of KEPT_ROOTS) {
   queryClient.setQueryDefaults([root], { gcTime: root === 'catalogue' ? DAY : Infinity });
 }
 
-export const refreshQueries = (...roots: string[]) =>
+export const refreshQueries = (...roots: QueryRoot[]) =>
   queryClient.invalidateQueries({ predicate: (query) => roots.includes(rootOf(query)) });
 
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

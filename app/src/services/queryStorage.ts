@@ -8,7 +8,8 @@ import type {
 
 import { onSignOut } from '@/stores/session';
 
-import { KEPT_ROOTS, rootOf } from './queryClient';
+import { rootOf } from './queryClient';
+import { KEPT_ROOTS } from './queryRoots';
 
 // Android cannot read back a stored value above 2 MB, and an Arabic letter takes two bytes.
 export const STORED_CHARACTERS = 800_000;

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 
-import { api, newIdempotencyKey } from '../api';
+import { api } from '../api';
 import { refreshQueries } from '../queryClient';
+import { useRetryKeys } from '../retryKeys';
 
 /** Resolves when the staff's lists show the change; the buyers' screens follow. */
 export function refreshAfterWrite(): Promise<void> {
@@ -17,22 +17,15 @@ export interface Writer {
   delete: typeof api.delete;
 }
 
-/**
- * A staff change of one or more requests. Until it succeeds, the same POST keeps its idempotency
- * key, so a retry after a lost reply cannot move stock twice.
- */
+/** A staff change of one or more requests. */
 export function useWrite<Input, Answer>(write: (send: Writer, input: Input) => Promise<Answer>) {
-  const keys = useRef(new Map<string, string>());
-  function post<Posted>(path: string, body: object) {
-    const request = JSON.stringify([path, body]);
-    const idempotencyKey = keys.current.get(request) ?? newIdempotencyKey();
-    keys.current.set(request, idempotencyKey);
-    return api.post<Posted>(path, body, { idempotencyKey });
-  }
+  const { keyFor, forgetKeys } = useRetryKeys();
+  const post = <Posted>(path: string, body: object) =>
+    api.post<Posted>(path, body, { idempotencyKey: keyFor(path, body) });
   return useMutation({
     mutationFn: (input: Input) => write({ ...api, post }, input),
     onSuccess: () => {
-      keys.current.clear();
+      forgetKeys();
       return refreshAfterWrite();
     },
   });
