@@ -12,7 +12,7 @@ export { PaymentScreen as Payment } from '@/screens/payment/PaymentScreen';
 export { OrdersScreen as Orders } from '@/screens/orders/OrdersScreen';
 export { OrderScreen as Order } from '@/screens/orders/OrderScreen';
 export { ReturnScreen as Return } from '@/screens/orders/ReturnScreen';
-export { TrackScreen as Track } from '@/screens/orders/TrackScreen';
+export { TrackScreen as Track } from '@/screens/tracking/TrackScreen';
 export { AccountScreen as Account } from '@/screens/account/AccountScreen';
 export { SignInScreen as SignIn } from '@/screens/account/SignInScreen';
 export { ProfileScreen as Profile } from '@/screens/account/ProfileScreen';

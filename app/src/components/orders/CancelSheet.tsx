@@ -12,7 +12,7 @@ import { showToast } from '@/components/ui/Toast';
 import { money } from '@/utils/format';
 
 import { CodeNeeded } from './CodeNeeded';
-import { ReasonField } from './ReasonField';
+import { ReasonField } from '@/components/ui/ReasonField';
 import { RefundAccountField } from './RefundAccountField';
 import { useOwnerAction } from './useOwnerAction';
 

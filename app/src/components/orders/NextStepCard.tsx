@@ -17,11 +17,11 @@ import { CancelOrder } from './CancelOrder';
 import { Hint } from '@/components/ui/Hint';
 import { OrderAgain } from './OrderAgain';
 import { situationOf } from './progress';
-import { Quoted } from './Quoted';
+import { Quoted } from '@/components/ui/Quoted';
 import { StatusLine } from './StatusLine';
 import { useAllowed } from './useAllowed';
 import { useRefundRemark } from './useRefundRemark';
-import { WithdrawReturn } from './WithdrawReturn';
+import { WithdrawReturn } from '@/components/returns/WithdrawReturn';
 
 /** Where the order stands, what happens next, and all that the buyer can do about it. */
 export function NextStepCard({ order }: { order: Order }) {

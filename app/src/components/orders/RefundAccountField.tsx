@@ -9,7 +9,7 @@ import { useFieldErrorText } from '@/i18n/errorText';
 import { useHasOrderToken } from '@/stores/session';
 
 import { Hint } from '@/components/ui/Hint';
-import { MethodChoice } from './MethodChoice';
+import { MethodChoice } from '@/components/payment/MethodChoice';
 
 /** The `refundTo` of the surrounding `FormProvider`: null for the account that paid. */
 export function RefundAccountField({ order }: { order: Order }) {

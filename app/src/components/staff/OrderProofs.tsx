@@ -3,7 +3,7 @@ import { mayTakeBackApproval } from '@showroom/domain/orderActions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Quoted } from '@/components/orders/Quoted';
+import { Quoted } from '@/components/ui/Quoted';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Hint } from '@/components/ui/Hint';
-import { ZoomablePhoto } from '@/components/orders/ZoomablePhoto';
+import { ZoomablePhoto } from '@/components/photos/ZoomablePhoto';
 import { AppText } from '@/components/ui/AppText';
 import { CopyRow } from '@/components/ui/CopyRow';
 import { Row, Stack } from '@/components/ui/Stack';

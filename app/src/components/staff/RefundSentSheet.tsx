@@ -3,7 +3,7 @@ import { type QueuedRefund, refundSending } from '@showroom/domain/api/staff';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MethodChoice } from '@/components/orders/MethodChoice';
+import { MethodChoice } from '@/components/payment/MethodChoice';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { dropFromQueue } from '@/services/staff';

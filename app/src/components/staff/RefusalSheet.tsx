@@ -3,7 +3,7 @@ import { refusal } from '@showroom/domain/api/staff';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ReasonField } from '@/components/orders/ReasonField';
+import { ReasonField } from '@/components/ui/ReasonField';
 
 import { type ActionProps, ActionSheet } from './ActionSheet';
 

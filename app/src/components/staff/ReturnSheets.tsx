@@ -3,7 +3,7 @@ import { type QueuedReturn, returnApproval, returnReceipt } from '@showroom/doma
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ReasonField } from '@/components/orders/ReasonField';
+import { ReasonField } from '@/components/ui/ReasonField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { dropFromQueue } from '@/services/staff';

@@ -6,7 +6,7 @@ import { hasPendingProof } from '@showroom/domain/orderActions';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ReasonField } from '@/components/orders/ReasonField';
+import { ReasonField } from '@/components/ui/ReasonField';
 import { Notice } from '@/components/ui/Notice';
 import { money } from '@/utils/format';
 

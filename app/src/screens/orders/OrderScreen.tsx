@@ -10,7 +10,7 @@ import { OrderAgain } from '@/components/orders/OrderAgain';
 import { OrderContents } from '@/components/orders/OrderContents';
 import { OrderQueryView } from '@/components/orders/OrderQueryView';
 import { stepsAhead } from '@/components/orders/progress';
-import { OrderReturns } from '@/components/orders/ReturnDetails';
+import { OrderReturns } from '@/components/returns/ReturnDetails';
 import { OrderTimeline } from '@/components/orders/Timeline';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CallShopButton } from '@/components/account/CallShopButton';
 import { OrderQueryView } from '@/components/orders/OrderQueryView';
-import { ReturnForm } from '@/components/orders/ReturnForm';
+import { ReturnForm } from '@/components/returns/ReturnForm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useDates } from '@/hooks/useDates';

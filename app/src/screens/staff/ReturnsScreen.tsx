@@ -2,7 +2,7 @@ import type { QueuedReturn } from '@showroom/domain/api/staff';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReturnDetails } from '@/components/orders/ReturnDetails';
+import { ReturnDetails } from '@/components/returns/ReturnDetails';
 import { OrderLink } from '@/components/staff/OrderLink';
 import { RETURN_SHEETS } from '@/components/staff/ReturnSheets';
 import { EmptyQueue, StaffList } from '@/components/staff/StaffList';

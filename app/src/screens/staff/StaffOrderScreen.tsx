@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Destination } from '@/components/orders/Destination';
 import { MoneyCard } from '@/components/orders/MoneyCard';
 import { OrderContents } from '@/components/orders/OrderContents';
-import { OrderReturns } from '@/components/orders/ReturnDetails';
+import { OrderReturns } from '@/components/returns/ReturnDetails';
 import { OrderTimeline } from '@/components/orders/Timeline';
 import { OrderProofs } from '@/components/staff/OrderProofs';
 import { StaffCancelSheet } from '@/components/staff/StaffCancelSheet';

@@ -9,7 +9,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { useOptionsText } from '@/i18n/language';
 import { money } from '@/utils/format';
 
-import { LinePicture, useLineName } from './LineRow';
+import { LinePicture, useLineName } from '@/components/orders/LineRow';
 
 interface Props {
   lines: OrderLine[];

@@ -2,8 +2,8 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { type ComponentProps, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { PrivatePicture, usePrivatePicture } from '@/components/photos/PrivatePicture';
+import { PhotoViewer } from './PhotoViewer';
+import { PrivatePicture, usePrivatePicture } from './PrivatePicture';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, radius, space } from '@/theme';

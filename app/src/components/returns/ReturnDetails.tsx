@@ -9,10 +9,10 @@ import { useDates } from '@/hooks/useDates';
 import type { Tone } from '@/theme';
 
 import { Hint } from '@/components/ui/Hint';
-import { LineRow } from './LineRow';
-import { Quoted } from './Quoted';
+import { LineRow } from '@/components/orders/LineRow';
+import { Quoted } from '@/components/ui/Quoted';
 import { ReturnSumRows } from './ReturnSumRows';
-import { ZoomablePhoto } from './ZoomablePhoto';
+import { ZoomablePhoto } from '@/components/photos/ZoomablePhoto';
 
 const TONES: Record<OrderReturn['status'], Tone> = {
   requested: 'warning',

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Stack } from '@/components/ui/Stack';
+import { AppText } from './AppText';
+import { Stack } from './Stack';
 import { useReasonText } from '@/i18n/presets';
 import { colors, space } from '@/theme';
 
-import { Hint } from '@/components/ui/Hint';
+import { Hint } from './Hint';
 
 /** Words that a person wrote. Draws nothing when there are none. */
 export function Quoted({ label, text }: { label: string; text: string | null }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { TrackedView } from '@/components/orders/TrackedView';
-import { TrackForm } from '@/components/orders/TrackForm';
+import { TrackedView } from '@/components/tracking/TrackedView';
+import { TrackForm } from '@/components/tracking/TrackForm';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Tracked } from '@/services/tracking';
 

@@ -19,13 +19,13 @@ import { useDates } from '@/hooks/useDates';
 import { failedWith } from '@/services/api';
 import { money } from '@/utils/format';
 
-import { CodeNeeded } from './CodeNeeded';
+import { CodeNeeded } from '@/components/orders/CodeNeeded';
 import { Hint } from '@/components/ui/Hint';
-import { ReasonField } from './ReasonField';
-import { RefundAccountField } from './RefundAccountField';
+import { ReasonField } from '@/components/ui/ReasonField';
+import { RefundAccountField } from '@/components/orders/RefundAccountField';
 import { ReturnLinesField } from './ReturnLinesField';
 import { ReturnSumRows } from './ReturnSumRows';
-import { useOwnerAction } from './useOwnerAction';
+import { useOwnerAction } from '@/components/orders/useOwnerAction';
 import { useReturnForm } from './useReturnForm';
 
 export function ReturnForm({ order, onSent }: { order: Order; onSent: () => void }) {

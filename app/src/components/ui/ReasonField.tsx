@@ -3,9 +3,9 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { FormField } from '@/components/ui/FormField';
-import { Row } from '@/components/ui/Stack';
+import { Chip } from './Chip';
+import { FormField } from './FormField';
+import { Row } from './Stack';
 import { space } from '@/theme';
 
 type Props<Values extends FieldValues, Output> = ComponentProps<

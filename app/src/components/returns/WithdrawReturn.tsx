@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showToast } from '@/components/ui/Toast';
 
-import { CodeNeeded } from './CodeNeeded';
-import { useOwnerAction } from './useOwnerAction';
+import { CodeNeeded } from '@/components/orders/CodeNeeded';
+import { useOwnerAction } from '@/components/orders/useOwnerAction';
 
 export function WithdrawReturn({ order }: { order: Order }) {
   const { t } = useTranslation('orders');

@@ -14,9 +14,9 @@ import { currentUser } from '@/stores/session';
 import { requireSignIn } from '@/stores/signInRequest';
 import { ltr } from '@/utils/ltr';
 
-import { OrderContents } from './OrderContents';
-import { StatusLine } from './StatusLine';
-import { TrackedTimeline } from './Timeline';
+import { OrderContents } from '@/components/orders/OrderContents';
+import { StatusLine } from '@/components/orders/StatusLine';
+import { TrackedTimeline } from '@/components/orders/Timeline';
 
 export function TrackedView({ found, onLeave }: { found: Tracked; onLeave: () => void }) {
   const { t } = useTranslation('orders');
