@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
 import { Price } from '@/components/ui/Price';
 import { Row } from '@/components/ui/Stack';
@@ -66,11 +67,7 @@ export function CartLineCard({ line }: { line: CartLine }) {
           </AppText>
         </Row>
       )}
-      {qty === stock && (
-        <AppText variant="caption" color="quiet">
-          {t('allInCart')}
-        </AppText>
-      )}
+      {qty === stock && <Hint>{t('allInCart')}</Hint>}
     </Card>
   );
 }

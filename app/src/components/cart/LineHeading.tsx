@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Picture } from '@/components/catalogue/Picture';
 import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useLocalName, useOptionsText } from '@/i18n/language';
 import type { CartLine } from '@/stores/cart';
@@ -30,9 +31,7 @@ export function LineHeading({ line, pictureWidth, children }: Props) {
         <AppText strong color={line.qty > line.stock ? 'error' : 'text'}>
           {localName(line)}
         </AppText>
-        <AppText variant="caption" color="quiet">
-          {optionsText(line)}
-        </AppText>
+        <Hint>{optionsText(line)}</Hint>
         {children}
       </Stack>
     </Row>

@@ -3,7 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Icon } from '@/components/ui/Icon';
 import { useOnline } from '@/hooks/useOnline';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -65,9 +65,7 @@ export function Picture({
         <>
           <Icon icon={ImageOff} color="quiet" />
           {width >= ROOM_FOR_WORDS && (
-            <AppText variant="caption" color="quiet" align="center">
-              {t(imageKey ? 'photoFailed' : 'noPhoto')}
-            </AppText>
+            <Hint align="center">{t(imageKey ? 'photoFailed' : 'noPhoto')}</Hint>
           )}
         </>
       )}

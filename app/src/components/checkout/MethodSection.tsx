@@ -4,7 +4,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { RadioCard, RadioGroup } from '@/components/ui/RadioCard';
 import { Section } from '@/components/ui/Section';
 import { changeDraft } from '@/stores/checkoutDraft';
@@ -34,9 +34,7 @@ export function MethodSection({
           />
         ))}
       </RadioGroup>
-      <AppText variant="caption" color="quiet">
-        {t('methodHint')}
-      </AppText>
+      <Hint>{t('methodHint')}</Hint>
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { DirectionView } from '@/i18n/DirectionView';
@@ -92,11 +93,11 @@ export function PointsSection({ balance, ...props }: Props & { balance: number }
             </AppText>
           </>
         )}
-        <AppText variant="caption" color="quiet">
+        <Hint>
           {maxPoints > 0
             ? t('points.most', { points: maxPoints, amount: money(maxPoints) })
             : t('points.unusable')}
-        </AppText>
+        </Hint>
       </Card>
     </Section>
   );

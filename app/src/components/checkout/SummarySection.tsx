@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LineHeading } from '@/components/cart/LineHeading';
 import { Shortage } from '@/components/cart/Shortage';
-import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Loading, Skeleton } from '@/components/ui/Skeleton';
@@ -57,9 +57,7 @@ export function SummarySection({ lines, totals, feeUnknown, quote }: Pricing) {
           <Skeleton height={TOTALS_HEIGHT} />
         </Loading>
       )}
-      <AppText variant="caption" color="quiet" align="center">
-        {t('noFees')}
-      </AppText>
+      <Hint align="center">{t('noFees')}</Hint>
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Divider } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/ErrorState';
+import { Hint } from '@/components/ui/Hint';
 import { Price } from '@/components/ui/Price';
 import { Row, Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -56,9 +57,7 @@ export function FavouriteCard({ favourite }: { favourite: Favourite }) {
           <Picture {...{ imageKey, blurhash }} width={PICTURE} style={styles.picture} />
           <Stack gap="none" grow>
             <AppText strong>{nameOf(favourite)}</AppText>
-            <AppText variant="caption" color="quiet">
-              {optionsText(favourite)}
-            </AppText>
+            <Hint>{optionsText(favourite)}</Hint>
             <Price
               cents={favourite.priceCents}
               compareAtCents={favourite.compareAtCents}

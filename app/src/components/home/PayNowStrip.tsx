@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Countdown } from '@/components/ui/Countdown';
+import { Hint } from '@/components/ui/Hint';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useOrderList } from '@/services/orders';
 import { money } from '@/utils/format';
@@ -25,9 +26,7 @@ export function PayNowStrip() {
         <Stack gap="none" grow>
           <AppText strong>{t('home.awaiting', { amount: money(order.dueCents) })}</AppText>
           <Row wrap>
-            <AppText variant="caption" color="quiet">
-              {t('home.order', { number: ltr(order.number) })}
-            </AppText>
+            <Hint>{t('home.order', { number: ltr(order.number) })}</Hint>
             <Countdown
               endsAt={order.paymentDeadline}
               onEnd={() => void refetch()}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Picture } from '@/components/catalogue/Picture';
 import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, radius, space } from '@/theme';
 
@@ -28,9 +29,7 @@ export function PictureTile({ picture, title, detail, width, height, ...props }:
         <AppText variant="subheading" align="center">
           {title}
         </AppText>
-        <AppText variant="caption" color="quiet" align="center">
-          {detail}
-        </AppText>
+        <Hint align="center">{detail}</Hint>
       </View>
     </Tappable>
   );

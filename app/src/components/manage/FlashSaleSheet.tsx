@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Caption } from '@/components/ui/Caption';
 import { FormSelect } from '@/components/ui/FormField';
+import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { useOptionsText } from '@/i18n/language';
@@ -83,9 +83,7 @@ export function FlashSaleSheet({ name, variant, onClose }: Props) {
       )}
       <FormSelect control={control} name="endDay" label={t('sales.endDay')} options={days} />
       <CodeField control={control} name="endsAt" label={t('sales.endTime')} />
-      <AppText variant="caption" color="quiet">
-        {t('sales.damascusTime')}
-      </AppText>
+      <Hint>{t('sales.damascusTime')}</Hint>
     </FormSheet>
   );
 }

@@ -5,6 +5,7 @@ import { CornerBadge } from '@/components/catalogue/CornerBadge';
 import { Picture } from '@/components/catalogue/Picture';
 import { AppText } from '@/components/ui/AppText';
 import { Countdown } from '@/components/ui/Countdown';
+import { Hint } from '@/components/ui/Hint';
 import { Price } from '@/components/ui/Price';
 import { Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
@@ -40,9 +41,7 @@ export function OfferCard({ offer, width }: { offer: Offer; width: number }) {
         <AppText strong numberOfLines={2}>
           {nameOf(offer)}
         </AppText>
-        <AppText variant="caption" color="quiet" numberOfLines={1}>
-          {optionsText(offer)}
-        </AppText>
+        <Hint numberOfLines={1}>{optionsText(offer)}</Hint>
         <Price cents={offer.priceCents} compareAtCents={offer.compareAtCents} variant="lead" />
         {offer.endsAt && (
           <Row wrap gap="xs">

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { CopyButton } from '@/components/ui/CopyRow';
 import { Countdown } from '@/components/ui/Countdown';
+import { Hint } from '@/components/ui/Hint';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
@@ -26,9 +27,7 @@ export function AmountDue({ order }: { order: Order }) {
           </AppText>
           <CopyButton label={label} value={plainAmount(order.dueCents)} />
         </Row>
-        <AppText variant="caption" color="quiet">
-          {t('inDollars')}
-        </AppText>
+        <Hint>{t('inDollars')}</Hint>
       </Stack>
       <Divider />
       <Stack gap="none">
@@ -37,9 +36,7 @@ export function AmountDue({ order }: { order: Order }) {
           <AppText color="warning">{t('common:timeLeft')}</AppText>
           <Countdown endsAt={order.paymentDeadline} color="warning" testID="time-left" />
         </Row>
-        <AppText variant="caption" color="quiet">
-          {t('deadline', { at: dateTime(order.paymentDeadline) })}
-        </AppText>
+        <Hint>{t('deadline', { at: dateTime(order.paymentDeadline) })}</Hint>
       </Stack>
     </Card>
   );

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Picture } from '@/components/catalogue/Picture';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/ErrorState';
+import { Hint } from '@/components/ui/Hint';
 import { saveQr } from '@/services/photos/saveQr';
 import { colors, radius, space } from '@/theme';
 
@@ -35,9 +35,7 @@ export function QrCode({ imageKey, methodName, fileName }: Props) {
           testID="payment-qr"
         />
       </View>
-      <AppText variant="caption" color="quiet" align="center">
-        {t('qrHint')}
-      </AppText>
+      <Hint align="center">{t('qrHint')}</Hint>
       <Button
         small
         variant="secondary"

@@ -5,6 +5,7 @@ import { Linking, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Hint } from '@/components/ui/Hint';
 import { Notice } from '@/components/ui/Notice';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useFailureText } from '@/i18n/errorText';
@@ -34,11 +35,7 @@ export function PhotoField({ photos, label, hint, error }: Props) {
     <Stack gap="sm" role="group" aria-label={label}>
       <Stack gap="none">
         <AppText strong>{label}</AppText>
-        {!!hint && (
-          <AppText variant="caption" color="quiet">
-            {hint}
-          </AppText>
-        )}
+        {!!hint && <Hint>{hint}</Hint>}
       </Stack>
       {items.map((photo, index) => (
         <PhotoRow

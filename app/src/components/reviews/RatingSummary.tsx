@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Stars } from '@/components/ui/Stars';
@@ -20,9 +21,7 @@ export function RatingSummary({ starCounts }: { starCounts: number[] }) {
         <Stack gap="none" style={styles.average}>
           <AppText variant="amount">{average.toFixed(1)}</AppText>
           <Stars value={average} />
-          <AppText variant="caption" color="quiet">
-            {t('reviews.count', { count: total })}
-          </AppText>
+          <Hint>{t('reviews.count', { count: total })}</Hint>
         </Stack>
         <Stack gap="none" grow>
           {bars.map(({ stars, count }) => (
@@ -37,9 +36,9 @@ export function RatingSummary({ starCounts }: { starCounts: number[] }) {
                   label={t('common:rating', { value: stars })}
                 />
               </Stack>
-              <AppText variant="caption" color="quiet" align="center" style={styles.figure}>
+              <Hint align="center" style={styles.figure}>
                 {count}
-              </AppText>
+              </Hint>
             </Row>
           ))}
         </Stack>

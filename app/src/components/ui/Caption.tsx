@@ -1,5 +1,6 @@
 import type { ViewProps } from 'react-native';
 import { AppText } from './AppText';
+import { Hint } from './Hint';
 import { Stack } from './Stack';
 
 type Props = CaptionProps & Pick<ViewProps, 'style'> & { strong?: boolean };
@@ -9,11 +10,7 @@ export function Caption({ title, detail, strong, style }: Props) {
   return (
     <Stack gap="none" grow style={style}>
       <AppText strong={strong}>{title}</AppText>
-      {!!detail && (
-        <AppText variant="caption" color="quiet">
-          {detail}
-        </AppText>
-      )}
+      {!!detail && <Hint>{detail}</Hint>}
     </Stack>
   );
 }

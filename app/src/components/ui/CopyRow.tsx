@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ltr } from '@/utils/ltr';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Hint } from './Hint';
 import { Row, Stack } from './Stack';
 import { showToast } from './Toast';
 
@@ -57,9 +58,7 @@ export function CopyRow({ label, value, copyValue = value, words = false, testID
   return (
     <Row gap="ms">
       <Stack gap="none" grow>
-        <AppText variant="caption" color="quiet">
-          {label}
-        </AppText>
+        <Hint>{label}</Hint>
         <AppText variant="lead" strong selectable testID={testID}>
           {words ? value : ltr(value)}
         </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '@/theme';
 import { AppText } from './AppText';
+import { Hint } from './Hint';
 import { Row, Stack } from './Stack';
 
 export interface FieldLabels {
@@ -28,11 +29,7 @@ export function FieldFrame({ label, hint, error, optional, noteId, children }: P
         <AppText strong style={styles.label}>
           {label}
         </AppText>
-        {optional && (
-          <AppText variant="caption" color="quiet">
-            {t('optional')}
-          </AppText>
-        )}
+        {optional && <Hint>{t('optional')}</Hint>}
       </Row>
       {children}
       {!!note && (

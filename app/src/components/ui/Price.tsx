@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space, type TextVariant } from '@/theme';
 import { money } from '@/utils/format';
 import { AppText } from './AppText';
+import { Hint } from './Hint';
 import { Row } from './Stack';
 
 interface Props {
@@ -19,11 +20,7 @@ export function Price({ cents, compareAtCents, from, variant = 'price', testID }
   const was = compareAtCents && compareAtCents > cents ? money(compareAtCents) : null;
   return (
     <Row gap="none" wrap style={styles.row}>
-      {from && (
-        <AppText variant="caption" color="quiet">
-          {t('priceFrom')}
-        </AppText>
-      )}
+      {from && <Hint>{t('priceFrom')}</Hint>}
       <AppText variant={variant} strong color={was ? 'action' : 'text'} testID={testID}>
         {money(cents)}
       </AppText>

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { ltr } from '@/utils/ltr';
-import { AppText } from './AppText';
+import { Hint } from './Hint';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -31,11 +31,7 @@ export function Stars({ value, count, size = 14 }: Props) {
           />
         ))}
       </Row>
-      {count !== undefined && (
-        <AppText variant="caption" color="quiet">
-          {ltr(`(${count})`)}
-        </AppText>
-      )}
+      {count !== undefined && <Hint>{ltr(`(${count})`)}</Hint>}
     </Row>
   );
 }

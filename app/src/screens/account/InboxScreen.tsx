@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Hint } from '@/components/ui/Hint';
 import { Icon } from '@/components/ui/Icon';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -33,9 +34,7 @@ function InboxItem({ notification }: { notification: Notification }) {
           <Stack gap="none" grow>
             <AppText strong>{title}</AppText>
             <AppText>{body}</AppText>
-            <AppText variant="caption" color="quiet">
-              {dates.dateTime(notification.at)}
-            </AppText>
+            <Hint>{dates.dateTime(notification.at)}</Hint>
           </Stack>
         </Row>
       </Card>

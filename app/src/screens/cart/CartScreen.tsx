@@ -7,6 +7,7 @@ import { isShort } from '@/components/cart/Shortage';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -68,9 +69,7 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
               value={subtotal}
               testID="subtotal"
             />
-            <AppText variant="caption" color="quiet">
-              {t('deliveryNote')}
-            </AppText>
+            <Hint>{t('deliveryNote')}</Hint>
           </Card>
         </Stack>
       )}

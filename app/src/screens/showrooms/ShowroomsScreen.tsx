@@ -12,6 +12,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Hint } from '@/components/ui/Hint';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Row, Stack } from '@/components/ui/Stack';
@@ -102,9 +103,7 @@ export function ShowroomsScreen() {
               {showrooms.map((showroom) => (
                 <ShowroomCard key={showroom.id} showroom={showroom} />
               ))}
-              <AppText variant="caption" color="quiet" align="center">
-                {t('showrooms.damascusTime')}
-              </AppText>
+              <Hint align="center">{t('showrooms.damascusTime')}</Hint>
             </Stack>
           )
         }
