@@ -14,10 +14,11 @@ import { reviewRoutes } from './reviews';
 import { rewardRoutes } from './rewards';
 import { settingsRoutes } from './settings';
 import { sheetRoutes } from './sheet';
+import type { Shop } from './shop';
 import { sendOrderMessages } from './sms';
 import type { Job } from './timedWork';
 
-export const ROUTES: Routes[] = [
+export const ROUTES: Routes<Shop>[] = [
   catalogueRoutes,
   settingsRoutes,
   mediaRoutes,

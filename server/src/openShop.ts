@@ -1,7 +1,8 @@
 import { openCatalogue } from './catalogue';
 import { seedDemo } from './demo';
 import { foundShop } from './settings';
-import type { Shop, Storage } from './shop';
+import type { Shop } from './shop';
+import type { Storage } from './storage';
 
 export async function openShop(
   storage: Storage,

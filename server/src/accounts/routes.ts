@@ -2,13 +2,14 @@ import { codeRequest, profilePatch, session, signIn, user } from '@showroom/doma
 import { done } from '@showroom/domain/api/fields';
 import { eq } from 'drizzle-orm';
 import { forAccount, OK, type Routes } from '../http';
+import type { WithMode } from '../sms';
 import { deleteAccount } from './deletion';
 import { sendCode, verifyCode } from './signIn';
 import { sessions } from './tables';
 import { updateProfile, userView } from './users';
 import { accountOf, sessionHashOf } from './viewer';
 
-export const accountRoutes: Routes = (api, shop) => {
+export const accountRoutes: Routes<WithMode> = (api, shop) => {
   const { db } = shop;
   const answersDone = { response: { 200: done } };
 

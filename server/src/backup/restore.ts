@@ -5,7 +5,7 @@ import type { Sql } from '../database';
 import type { FileStore } from '../media';
 import { CommandRefusal } from '../refusal';
 import { SHOP_VOCABULARY_FILE } from '../search';
-import type { Storage } from '../shop';
+import type { Storage } from '../storage';
 import { notABackup, readArchive } from './archive';
 import { FORMAT, manifest, MANIFEST_PART, pictureOf, tableOf, type Manifest } from './layout';
 import { shippedMigrations, tablesAfter, type Migration } from '../database/migrations';
@@ -71,7 +71,7 @@ async function loadParts(tx: Sql, files: FileStore, dataDir: string, path: strin
 export function restoreBackup({ db, files }: Storage, dataDir: string, backup: Backup) {
   const { path, applied, pending } = backup;
   const statementsOf = (migrations: Migration[]) => migrations.flatMap((one) => one.statements);
-  return db.transaction(async (tx) => {
+  return db.longTransaction(async (tx) => {
     if (!(await dropIfEmpty(tx, tablesAfter([...applied, ...pending])))) {
       throw new CommandRefusal(
         'This database already holds a shop, and nothing was changed. Restore into an empty one.',

@@ -10,7 +10,7 @@ import { media } from '../media/tables';
 import { CommandRefusal } from '../refusal';
 import { SHOP_VOCABULARY_FILE } from '../search';
 import { modeOf } from '../settings';
-import type { Storage } from '../shop';
+import type { Storage } from '../storage';
 import { writeArchive, type AddPart } from './archive';
 import { FORMAT, MANIFEST_PART, picturePart, rowsPart, type Manifest } from './layout';
 import { shippedMigrations, tablesAfter } from '../database/migrations';
@@ -53,7 +53,7 @@ export async function takeBackup({ db, files }: Storage, dataDir: string, path: 
   // Written aside and renamed, so that a failure leaves an earlier backup whole.
   const unfinished = `${path}.${process.pid}.part`;
   try {
-    const { pictures, missing } = await db.transaction(async (tx) => {
+    const { pictures, missing } = await db.longTransaction(async (tx) => {
       await tx.execute(sql`set transaction isolation level repeatable read, read only`);
       // Whatever this server prefers, dates and numbers are written as any other reads them.
       await runAll(tx, ['set local datestyle = iso', 'set local extra_float_digits = 3']);

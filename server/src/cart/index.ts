@@ -5,7 +5,7 @@ import { sumQuantities } from '@showroom/domain/totals';
 import { and, eq } from 'drizzle-orm';
 import { lockAccount } from '../accounts/users';
 import { accountOf } from '../accounts/viewer';
-import { variantsForSale } from '../catalogue';
+import { variantsForSale, type WithCatalogue } from '../catalogue';
 import { isAnyOf, type Sql } from '../database';
 import { change, forAccount, requiredKeyOf, type Routes } from '../http';
 import { found, quantityUnavailable } from '../refusal';
@@ -29,7 +29,7 @@ function linesOf(db: Sql, userId: string) {
   return db.select().from(cartLines).where(eq(cartLines.userId, userId)).orderBy(cartLines.seq);
 }
 
-export const cartRoutes: Routes = (api, shop) => {
+export const cartRoutes: Routes<WithCatalogue> = (api, shop) => {
   const response = { 200: cart };
 
   async function cartOf(db: Sql, userId: string): Promise<Cart> {

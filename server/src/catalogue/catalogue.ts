@@ -61,6 +61,10 @@ export class Catalogue extends CatalogueCopy {
   }
 }
 
+export interface WithCatalogue {
+  catalogue: Catalogue;
+}
+
 export async function openCatalogue(db: Database, dataDir?: string): Promise<Catalogue> {
   const catalogue = new Catalogue(db, new Vocabulary(readVocabularyFiles(dataDir)));
   // Listening comes first, so that nothing committed during the load is missed.

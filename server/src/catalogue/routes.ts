@@ -1,10 +1,11 @@
 import * as contract from '@showroom/domain/api/catalogue';
 import { idParams, listOf, pageQuery } from '@showroom/domain/api/fields';
+import type { WithCatalogue } from './catalogue';
 import type { Routes } from '../http';
 import { found } from '../refusal';
 import { listingJson } from './listingJson';
 
-export const browsingRoutes: Routes = (api, { catalogue }) => {
+export const browsingRoutes: Routes<WithCatalogue> = (api, { catalogue }) => {
   api.get('/home', { schema: { response: { 200: contract.home } } }, () => catalogue.home());
 
   api.get(

@@ -1,7 +1,7 @@
 import { asc, sql } from 'drizzle-orm';
 import { announce, isAnyOf, listArgument, prepared, type Sql } from '../database';
-import { alertBackInStock } from '../favourites/alerts';
 import { quantityUnavailable } from '../refusal';
+import { alertBackInStock } from './alerts';
 import { variants } from './tables';
 
 const addToStock = prepared('add_to_stock', (db) =>

@@ -4,7 +4,7 @@ import { embeddedFolderIn, openDatabase } from '../database';
 import { filesInFolder } from '../media';
 import { CommandRefusal } from '../refusal';
 import { modeOf } from '../settings';
-import type { Storage } from '../shop';
+import type { Storage } from '../storage';
 import { databaseUrl } from './settings';
 
 export const DEMO_FOLDER = './.showroom-demo';

@@ -16,11 +16,12 @@ export function sqlState(error: unknown): string | undefined {
 
 export const UNIQUE_VIOLATION = '23505';
 export const DEADLOCK = '40P01';
+export const LOCK_TIMEOUT = '55P03';
 /** Given to every statement that follows a failed one in its transaction. */
 export const AFTER_FAILURE = '25P02';
 
-// Connection faults, exhausted resources, and a server that is stopping or starting.
-const OUTAGE_CLASSES = /^(08|53|57)/;
+// Connection faults, exhausted resources, a server that is stopping or starting, and timeouts.
+const OUTAGE_CLASSES = /^(08|53|57|55P03|25P03)/;
 
 export function isOutage(error: unknown): boolean {
   const state = sqlState(error);

@@ -12,6 +12,7 @@ export {
   paging,
   placeholders,
   prepared,
+  sweepRows,
 } from './statements';
 export { announce, sendAhead, together } from './transaction';
 

@@ -11,7 +11,7 @@ const HEARTBEAT = 5 * SECOND;
 
 /** Carries changes between the servers of one shop by LISTEN and NOTIFY. */
 export class ChangeRelay {
-  private readonly sender = randomUUID();
+  private sender = randomUUID();
   private client?: pg.Client;
   private timer?: NodeJS.Timeout;
   private closed = false;
@@ -33,6 +33,12 @@ export class ChangeRelay {
     }
     const payloads = messages.map((message) => JSON.stringify([this.sender, message]));
     return payloads.map((payload) => `notify ${CHANNEL}, ${pg.escapeLiteral(payload)};`).join('');
+  }
+
+  /** For a commit that got no answer: it may have happened, or may happen yet. */
+  hearUnconfirmed(changes: Changes): void {
+    this.sender = randomUUID();
+    void this.feed.deliver(changes);
   }
 
   async listen(): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
 import { asc, desc, gt, lt, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Sql } from './database';
-import { sendAhead } from './transaction';
 
 /**
  * Builds and prepares a statement once for each connection. Building costs drizzle more than
@@ -52,9 +52,17 @@ const takeLocks = prepared('take_locks', (db) =>
     .from(sql`unnest(${sql.placeholder('names')}::text[]) as name`),
 );
 
-/** From their next statement on, transactions that name the same thing take turns. */
-export function lockNames(tx: Sql, ...names: string[]): void {
-  sendAhead(tx, takeLocks(tx).execute({ names: names.toSorted() }));
+/** Transactions that name the same thing take turns from here. */
+export async function lockNames(tx: Sql, ...names: string[]): Promise<void> {
+  await takeLocks(tx).execute({ names: names.toSorted() });
+}
+
+const ROWS_A_SWEEP = 5000;
+
+/** For timed work: deletes no more than fits one short statement, and waits for nobody. */
+export async function sweepRows(db: Sql, table: PgTable, stale: SQL | undefined): Promise<void> {
+  await db.delete(table).where(sql`ctid = any(array(
+    select ctid from ${table} where ${stale} limit ${ROWS_A_SWEEP} for update skip locked))`);
 }
 
 /** The parts of a query that pages along a `sequence()` column. */

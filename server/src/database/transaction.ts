@@ -22,11 +22,17 @@ export function announce(tx: object, topic: Topic, ids: Iterable<string> = []): 
   announced.set(topic, named);
 }
 
+/** A drizzle builder runs again each time that it is awaited. Give its `execute()` instead. */
+type Started<Part> = Part extends { execute: unknown } ? never : Part;
+
 /**
  * For a prepared statement whose result is not needed: later ones share its round trip, and still
  * run after it. The transaction commits only if it succeeded.
  */
-export function sendAhead(tx: object, executing: Promise<unknown>): void {
+export function sendAhead<Sent extends Promise<unknown>>(
+  tx: object,
+  executing: Started<Sent>,
+): void {
   executing.catch(() => undefined);
   stateOf(tx).sentAhead.push(executing);
 }
@@ -36,11 +42,15 @@ export function sendAhead(tx: object, executing: Promise<unknown>): void {
  * So no part can send a statement after its transaction has been rolled back. A part that failed
  * only for following a failed statement never hides that statement's own error.
  */
-export async function together<const Parts extends unknown[]>(...parts: Parts) {
-  const failures = (await Promise.allSettled(parts)).filter((part) => part.status === 'rejected');
+export async function together<const Parts extends unknown[]>(
+  ...parts: Parts & { [At in keyof Parts]: Started<Parts[At]> }
+) {
+  const failures = (await Promise.allSettled<unknown[]>(parts)).filter(
+    (part) => part.status === 'rejected',
+  );
   const cause = failures.find(({ reason }) => sqlState(reason) !== AFTER_FAILURE) ?? failures[0];
   if (cause) throw cause.reason;
-  return Promise.all(parts);
+  return Promise.all<Parts>(parts);
 }
 
 const MOST_NAMED = 3000;

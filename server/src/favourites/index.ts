@@ -1,2 +1,1 @@
-export { alertPriceDrops } from './alerts';
 export { favouriteRoutes } from './routes';

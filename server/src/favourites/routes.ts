@@ -2,13 +2,13 @@ import { favourite, favouriteAlerts, type Favourite } from '@showroom/domain/api
 import { done, pageOf, pageQuery, variantParams } from '@showroom/domain/api/fields';
 import { and, eq } from 'drizzle-orm';
 import { accountOf } from '../accounts/viewer';
-import { variantsForSale } from '../catalogue';
+import { variantsForSale, type WithCatalogue } from '../catalogue';
 import { only, paging } from '../database';
 import { forAccount, OK, type Routes } from '../http';
 import { found } from '../refusal';
 import { favourites } from './tables';
 
-export const favouriteRoutes: Routes = (api, { db, catalogue }) => {
+export const favouriteRoutes: Routes<WithCatalogue> = (api, { db, catalogue }) => {
   function favouriteView({ seq, userId, ...saved }: typeof favourites.$inferSelect): Favourite {
     return { ...found(catalogue.summaryOf(saved.variantId), 'Variant'), ...saved };
   }

@@ -7,7 +7,7 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Viewer } from '../accounts/viewer';
-import type { Shop } from '../shop';
+import type { Storage } from '../storage';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -17,7 +17,8 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export type Routes = (api: Api, shop: Shop) => void;
+/** `Needs` is what a feature uses beyond storage, such as `WithCatalogue`. */
+export type Routes<Needs = unknown> = (api: Api, shop: Storage & Needs) => void;
 
 /**
  * `anyone` reads credentials if there are any; `buyer` needs an account or an order token.

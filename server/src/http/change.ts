@@ -3,10 +3,10 @@ import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { accountOf } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
-import { lockNames, placeholders, prepared, sendAhead, type Sql } from '../database';
+import { lockNames, placeholders, prepared, sendAhead, sweepRows, type Sql } from '../database';
 import { invalid, Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
-import type { Storage } from '../shop';
+import type { Storage } from '../storage';
 import { idempotencyKeys, staffActions } from './tables';
 
 const KEY_LIFE = 7 * DAY;
@@ -73,7 +73,7 @@ export function change<Answer>(
   const { access } = request.routeOptions.config;
   return db.transaction(async (tx) => {
     if (repeat) {
-      lockNames(tx, repeat.keyHash);
+      await lockNames(tx, repeat.keyHash);
       const [first] = await firstAnswer(tx).execute(repeat);
       if (first?.requestHash === repeat.requestHash) return JSON.parse(first.answer) as Answer;
       if (first) throw new Refusal('idempotency_conflict', 'This key was used for another request');
@@ -92,5 +92,5 @@ export function change<Answer>(
 }
 
 export async function forgetOldKeys({ db }: Storage): Promise<void> {
-  await db.sql.delete(idempotencyKeys).where(lte(idempotencyKeys.expiresAt, nowDate()));
+  await sweepRows(db.sql, idempotencyKeys, lte(idempotencyKeys.expiresAt, nowDate()));
 }

@@ -1,10 +1,18 @@
 import { SECOND } from '@showroom/domain/time';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { now, nowDate } from '../clock';
-import { isAnyOf, lockNames, placeholders, prepared, sendAhead, type Sql } from '../database';
+import {
+  isAnyOf,
+  lockNames,
+  placeholders,
+  prepared,
+  sendAhead,
+  sweepRows,
+  type Sql,
+} from '../database';
 import { Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
-import type { Storage } from '../shop';
+import type { Storage } from '../storage';
 import { networkOf } from './network';
 import { attempts } from './tables';
 
@@ -56,7 +64,7 @@ async function reached(tx: Sql, limits: Limit[]) {
 
 /** Refuses if any limit is used up. Holds them until the transaction ends, so counts are exact. */
 export async function holdWithin(tx: Sql, ...limits: Limit[]): Promise<void> {
-  lockNames(tx, ...limits.map(({ subject }) => subject));
+  await lockNames(tx, ...limits.map(({ subject }) => subject));
   const usedUp = await reached(tx, limits);
   if (usedUp.length === 0) return;
   const wait = Math.max(...usedUp.map(({ freesAt }) => freesAt.getTime())) - now();
@@ -97,5 +105,5 @@ export async function refundAttempt(db: Sql, { subject }: Limit): Promise<void> 
 }
 
 export async function forgetOldAttempts({ db }: Storage): Promise<void> {
-  await db.sql.delete(attempts).where(lte(attempts.expiresAt, nowDate()));
+  await sweepRows(db.sql, attempts, lte(attempts.expiresAt, nowDate()));
 }

@@ -5,14 +5,7 @@ import writeFileAtomic from 'write-file-atomic';
 import { flushFolder } from '../flush';
 import { logFailure } from '../log';
 import { Refusal } from '../refusal';
-
-export interface FileStore {
-  read(name: string): Promise<Buffer | undefined>;
-  write(name: string, bytes: Buffer): Promise<void>;
-  remove(name: string): Promise<void>;
-  /** Makes what was written outlast a power cut. */
-  flush(): Promise<void>;
-}
+import type { FileStore } from '../storage';
 
 export function filesInMemory(): FileStore {
   const files = new Map<string, Buffer>();

@@ -1,4 +1,5 @@
-export { filesInFolder, filesInMemory, type FileStore } from './files';
+export { filesInFolder, filesInMemory } from './files';
+export type { FileStore } from '../storage';
 export { attachPhotos, publishPictures } from './ownership';
 export {
   discardUnusedUploads,

@@ -5,9 +5,8 @@ import { inArray, lte } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
 import type { Sql } from '../database';
-import type { Storage } from '../shop';
+import type { FileStore, Storage } from '../storage';
 import type { EncodedPicture } from './encode';
-import type { FileStore } from './files';
 import { media } from './tables';
 
 // sharp is loaded on first use: it would add to every start.

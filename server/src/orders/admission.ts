@@ -57,7 +57,7 @@ export async function admitGuest(
   if (sum(lines, (line) => line.qty) > LIMITS.guestUnits) {
     throw new Refusal('sign_in_required', `Sign in to order more than ${LIMITS.guestUnits} units`);
   }
-  lockNames(tx, `guest ${contactPhone}`);
+  await lockNames(tx, `guest ${contactPhone}`);
   await together(
     checkUnpaid(unpaidOfPhone(tx), contactPhone, LIMITS.unpaidGuestOrders),
     spendAttempt(tx, guestOrdersFrom(networkAddress)),

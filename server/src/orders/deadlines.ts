@@ -3,7 +3,7 @@ import { and, asc, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { now, nowDate } from '../clock';
 import { type Database } from '../database';
 import { notify } from '../notifications';
-import type { Storage } from '../shop';
+import type { Storage } from '../storage';
 import { holdOrder } from './hold';
 import { updateOrder, type HeldOrder } from './steps';
 import { orders } from './tables';

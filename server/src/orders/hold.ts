@@ -9,7 +9,7 @@ import { change } from '../http';
 import type { proofs, refunds } from '../payments/tables';
 import { found } from '../refusal';
 import type { returns } from '../returns/tables';
-import type { Storage } from '../shop';
+import type { Storage } from '../storage';
 import { cancelOrder } from './cancel';
 import { readOrder, type WholeOrder } from './read';
 import type { HeldOrder } from './steps';

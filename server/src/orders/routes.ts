@@ -2,6 +2,7 @@ import { idParams, pageOf, pageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/orders';
 import { staffOrdersQuery, statusChange } from '@showroom/domain/api/staff';
 import { and, eq } from 'drizzle-orm';
+import type { WithCatalogue } from '../catalogue';
 import { belongsTo, isBuyerOf, isStaff } from '../accounts/viewer';
 import { change, forAnyone, forBuyer, requiredKeyOf, type Routes } from '../http';
 import { found } from '../refusal';
@@ -22,7 +23,7 @@ export const onOrder = { params: idParams, response: { 200: schemas.order } };
 
 const orderPage = { 200: pageOf(schemas.order) };
 
-export const orderRoutes: Routes = (api, shop) => {
+export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
   const { db } = shop;
 
   api.post(

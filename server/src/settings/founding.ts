@@ -17,8 +17,8 @@ export async function modeOf(db: Sql): Promise<Mode | undefined> {
 
 /** Marks a new database as a demo or a real shop and seeds it, once. Refuses the other kind. */
 export function foundShop(db: Database, mode: Mode, seed?: (tx: Sql) => Promise<void>) {
-  return db.transaction(async (tx) => {
-    lockNames(tx, 'founding');
+  return db.longTransaction(async (tx) => {
+    await lockNames(tx, 'founding');
     const founded = await modeOf(tx);
     if (founded && founded !== mode) throw new CommandRefusal(WRONG_COMMAND[founded]);
     if (founded) return;

@@ -76,7 +76,7 @@ export const paymentAccountRoutes: Routes = (api, shop) => {
     (request) =>
       change(shop, request, async (tx) => {
         const { method } = request.params;
-        lockNames(tx, `payment account ${method}`);
+        await lockNames(tx, `payment account ${method}`);
         const [before] = await accountFor(tx).execute({ method });
         const {
           holder,

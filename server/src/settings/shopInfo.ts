@@ -1,11 +1,13 @@
 import { SETUP_STEPS, shopInfo, shopPatch, type ShopInfo } from '@showroom/domain/api/shop';
 import { PAYMENT_METHODS } from '@showroom/domain/orderSteps';
 import { eq } from 'drizzle-orm';
+import type { WithCatalogue } from '../catalogue';
 import { only, type Sql } from '../database';
 import { change, type Routes } from '../http';
+import type { WithMode } from '../sms';
 import { governorates, paymentAccounts, shopSettings, showrooms } from './tables';
 
-export const shopInfoRoutes: Routes = (api, shop) => {
+export const shopInfoRoutes: Routes<WithCatalogue & WithMode> = (api, shop) => {
   async function infoOf(db: Sql): Promise<ShopInfo> {
     const { managementPhone, pickups, deliveries } = only(
       await db

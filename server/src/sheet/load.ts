@@ -21,7 +21,7 @@ const unwatched: Progress = () => undefined;
 /** All of the sheet or, by throwing, none of it. */
 export async function saveSheet(tx: Sql, sheet: Sheet, pictures: Pictures, options: LoadOptions) {
   const { setStock = false, progress = unwatched } = options;
-  lockNames(tx, 'catalogue sheet');
+  await lockNames(tx, 'catalogue sheet');
   const plan = await Plan.make(tx, sheet, pictures, setStock, stretch(progress, 0.5, 0.6));
   await options.pictures.keep(tx);
   await writePlan(tx, plan, stretch(progress, 0.6, 0.95));
@@ -43,7 +43,7 @@ export async function loadSheet(
     const pictures = await options.pictures.find(sheet.pictureNames(), stretch(progress, 0.4, 0.5));
     const plan = dryRun
       ? await Plan.make(db.sql, sheet, pictures, setStock, stretch(progress, 0.5, 1))
-      : await db.transaction((tx) => saveSheet(tx, sheet, pictures, options));
+      : await db.longTransaction((tx) => saveSheet(tx, sheet, pictures, options));
     return { summary: plan.summary() };
   } catch (error) {
     if (!(error instanceof SheetRefusal)) throw error;

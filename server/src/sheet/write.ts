@@ -5,7 +5,7 @@ import { lockVariants, moveLockedStock } from '../catalogue/stock';
 import { collections, products, related, variants } from '../catalogue/tables';
 import { nowDate } from '../clock';
 import { announce, isAnyOf, type Sql } from '../database';
-import { alertPriceDrops } from '../favourites/alerts';
+import { alertPriceDrops } from '../catalogue';
 import { insertAll, patchAll } from './bulk';
 import type { VariantCells } from './columns';
 import { inParts, type Progress } from './pace';

@@ -11,6 +11,11 @@ export interface SmsGateway {
   send(to: string, text: string): Promise<SmsOutcome>;
 }
 
+export interface WithMode {
+  /** The demo has no gateway, and signs in with a fixed code. */
+  mode: { kind: 'demo' } | { kind: 'real'; sms: SmsGateway };
+}
+
 /** Well inside the app's 15 seconds, so that a buyer reads our answer and not a timeout. */
 export const SMS_TIMEOUT = 8 * SECOND;
 

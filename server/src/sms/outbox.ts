@@ -5,8 +5,8 @@ import { now, nowDate } from '../clock';
 import type { Sql } from '../database';
 import { notifications } from '../notifications/tables';
 import { orders } from '../orders/tables';
-import type { Shop } from '../shop';
-import { SMS_TIMEOUT, type SmsOutcome } from './kannel';
+import type { Storage } from '../storage';
+import { SMS_TIMEOUT, type SmsOutcome, type WithMode } from './kannel';
 import { stepText } from './texts';
 
 // No other server takes a claimed message until a send must have ended.
@@ -58,7 +58,10 @@ function nextTry(outcome: SmsOutcome, writtenAt: Date): Date | null {
   return new Date(now() + Math.min(Math.max(slowed, SHORTEST_PAUSE), LONGEST_PAUSE));
 }
 
-export async function sendOrderMessages({ db, mode }: Shop, stop?: AbortSignal): Promise<void> {
+export async function sendOrderMessages(
+  { db, mode }: Storage & WithMode,
+  stop?: AbortSignal,
+): Promise<void> {
   if (mode.kind !== 'real') return;
   while (!stop?.aborted) {
     const message = await claimNext(db.sql);

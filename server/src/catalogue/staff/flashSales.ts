@@ -3,10 +3,10 @@ import * as contract from '@showroom/domain/api/manage-catalogue';
 import { and, eq, gt, lte, not, type SQL } from 'drizzle-orm';
 import { nowDate } from '../../clock';
 import { announce, only, paging, type Sql } from '../../database';
-import { alertPriceDrops } from '../../favourites/alerts';
+import { alertPriceDrops } from '../alerts';
 import { change, OK, type Routes } from '../../http';
 import { found, invalid } from '../../refusal';
-import type { Storage } from '../../shop';
+import type { Storage } from '../../storage';
 import { flashSales, products, variants } from '../tables';
 import { staffVariant } from './views';
 

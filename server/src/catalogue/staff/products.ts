@@ -5,10 +5,11 @@ import { and, eq, ilike, inArray, or } from 'drizzle-orm';
 import type * as z from 'zod';
 import { nowDate } from '../../clock';
 import { announce, isAnyOf, only, paging, type Sql } from '../../database';
-import { alertBackInStock, alertPriceDrops } from '../../favourites/alerts';
+import { alertBackInStock, alertPriceDrops } from '../alerts';
 import { change, type Routes } from '../../http';
 import { invalid } from '../../refusal';
-import type { Shop } from '../../shop';
+import type { Storage } from '../../storage';
+import type { WithCatalogue } from '../catalogue';
 import { products, related, variants } from '../tables';
 import { collectionIdFor } from './collections';
 import { staffProduct, staffProducts } from './views';
@@ -42,7 +43,7 @@ async function setRelated(tx: Sql, productId: string, relatedIds: string[]): Pro
 }
 
 /** Part of a name, code or SKU finds archived products too; the buyers' search forgives spelling. */
-function matching({ db, catalogue }: Shop, text: string) {
+function matching({ db, catalogue }: Storage & WithCatalogue, text: string) {
   const part = `%${cleanDigits(text).replace(/[\\%_]/g, '\\$&')}%`;
   const withSku = db.sql
     .select({ id: variants.productId })
@@ -56,7 +57,7 @@ function matching({ db, catalogue }: Shop, text: string) {
   );
 }
 
-export const productRoutes: Routes = (api, shop) => {
+export const productRoutes: Routes<WithCatalogue> = (api, shop) => {
   api.get(
     '/staff/products',
     {

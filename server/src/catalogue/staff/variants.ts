@@ -4,7 +4,7 @@ import { LIMITS } from '@showroom/domain/limits';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import { announce, type Sql } from '../../database';
-import { alertBackInStock, alertPriceDrops } from '../../favourites/alerts';
+import { alertBackInStock, alertPriceDrops } from '../alerts';
 import { change, type Routes } from '../../http';
 import { publishPictures } from '../../media';
 import { invalid } from '../../refusal';

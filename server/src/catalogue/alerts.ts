@@ -1,10 +1,10 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import { variantsForSale, type VariantForSale } from '../catalogue/forSale';
-import { products, variants } from '../catalogue/tables';
 import { nowDate } from '../clock';
 import { isAnyOf, type Sql } from '../database';
-import { notify } from '../notifications/notify';
-import { favourites } from './tables';
+import { favourites } from '../favourites/tables';
+import { notify } from '../notifications';
+import { variantsForSale, type VariantForSale } from './forSale';
+import { products, variants } from './tables';
 
 /** Of these variants, those on sale that somebody has saved. */
 async function savedAmong(tx: Sql, variantIds: readonly string[]): Promise<VariantForSale[]> {
