@@ -13,13 +13,38 @@ export const SETUP_STEPS = ['products', 'paymentAccount', 'fulfilment', 'managem
 /** GET /shop, and the answer of PATCH /staff/shop. */
 export const shopInfo = z.object({
   demo: z.boolean(),
+  nameAr: z.string().nullable(),
+  nameEn: z.string().nullable(),
+  whatsappPhone: z.string().nullable(),
   managementPhone: z.string().nullable(),
   paymentMethods: z.array(paymentMethod).describe('Those with an active account'),
   missing: z.array(z.enum(SETUP_STEPS)).describe('What is still to be set up'),
 });
 export type ShopInfo = z.infer<typeof shopInfo>;
 
-export const shopPatch = z.object({ managementPhone: field.diallable });
+/** GET /shop/terms: the shop's own words, shown beside the rules that the app keeps. */
+export const shopTerms = z.object({
+  returnTermsAr: z.string().nullable(),
+  returnTermsEn: z.string().nullable(),
+  privacyTermsAr: z.string().nullable(),
+  privacyTermsEn: z.string().nullable(),
+});
+export type ShopTerms = z.infer<typeof shopTerms>;
+
+const TERMS_LENGTH = 5000;
+const terms = field.optional(field.text(TERMS_LENGTH));
+
+/** PATCH /staff/shop. What is absent stays; a blank or null clears all but the management line. */
+export const shopPatch = z.object({
+  nameAr: field.optionalName,
+  nameEn: field.optionalName,
+  managementPhone: field.diallable.optional(),
+  whatsappPhone: field.optional(field.diallable),
+  returnTermsAr: terms,
+  returnTermsEn: terms,
+  privacyTermsAr: terms,
+  privacyTermsEn: terms,
+});
 
 /** GET /governorates lists the active ones. */
 export const governorate = z.object({
@@ -27,6 +52,8 @@ export const governorate = z.object({
   nameAr: z.string(),
   nameEn: z.string(),
   deliveryFeeCents: cents,
+  minDays: z.int().nullable().describe('From confirmed payment to the door; null until set'),
+  maxDays: z.int().nullable(),
 });
 export type Governorate = z.infer<typeof governorate>;
 
@@ -37,9 +64,17 @@ export const staffGovernorate = governorate.extend({
 });
 export type StaffGovernorate = z.infer<typeof staffGovernorate>;
 
+const MOST_DELIVERY_DAYS = 365;
+export const deliveryDays = z.int().min(0).max(MOST_DELIVERY_DAYS);
+
 /** A first fee also turns delivery on, unless `active` says otherwise. */
 export const governoratePatch = z
-  .object({ deliveryFeeCents: field.feeCents, active: z.boolean() })
+  .object({
+    deliveryFeeCents: field.feeCents,
+    active: z.boolean(),
+    minDays: deliveryDays.nullable(),
+    maxDays: deliveryDays.nullable(),
+  })
   .partial();
 
 export const timeOfDay = field.parsed((typed) => {

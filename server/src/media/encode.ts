@@ -10,8 +10,8 @@ sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
 
-// Tall enough for a long screenshot of a receipt to stay readable.
-const LARGEST = { width: 1600, height: 4000 };
+// Nearly all that WebP allows, so that a long screenshot of a receipt keeps its width.
+const LARGEST = { width: 1600, height: 16_000 };
 const CARD = { width: 400, bytes: 40_000 };
 
 export interface EncodedPicture {

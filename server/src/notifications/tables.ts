@@ -18,6 +18,8 @@ export const notifications = pgTable(
     at: instant().notNull(),
     /** When to try its SMS next. Null when it has none, or the gateway has taken it. */
     smsDueAt: instant(),
+    /** Set when its SMS goes elsewhere than to its order's phone. */
+    smsTo: text(),
   },
   (table) => [
     index('notifications_user')

@@ -23,11 +23,17 @@ export const GOVERNORATE_NAMES = {
   Quneitra: 'القنيطرة',
 };
 
-const names = { id: governorates.id, nameAr: governorates.nameAr, nameEn: governorates.nameEn };
+const shown = {
+  id: governorates.id,
+  nameAr: governorates.nameAr,
+  nameEn: governorates.nameEn,
+  minDays: governorates.minDays,
+  maxDays: governorates.maxDays,
+};
 // An active one always has a fee: the table checks it.
-const forBuyers = { ...names, deliveryFeeCents: sql<number>`${governorates.deliveryFeeCents}` };
+const forBuyers = { ...shown, deliveryFeeCents: sql<number>`${governorates.deliveryFeeCents}` };
 const forStaff = {
-  ...names,
+  ...shown,
   deliveryFeeCents: governorates.deliveryFeeCents,
   active: governorates.active,
 };
@@ -76,10 +82,14 @@ export const governorateRoutes: Routes = (api, shop) => {
         if (active && deliveryFeeCents === null) {
           throw invalid('deliveryFeeCents', 'required', 'Set a delivery fee first');
         }
+        const { minDays = before.minDays, maxDays = before.maxDays } = request.body;
+        if (minDays !== null && maxDays !== null && minDays > maxDays) {
+          throw invalid('maxDays', 'outOfRange', 'maxDays cannot be less than minDays');
+        }
         return only(
           await tx
             .update(governorates)
-            .set({ deliveryFeeCents, active })
+            .set({ deliveryFeeCents, active, minDays, maxDays })
             .where(thisOne)
             .returning(forStaff),
         );

@@ -1,4 +1,10 @@
-import { SETUP_STEPS, shopInfo, shopPatch, type ShopInfo } from '@showroom/domain/api/shop';
+import {
+  SETUP_STEPS,
+  shopInfo,
+  shopPatch,
+  shopTerms,
+  type ShopInfo,
+} from '@showroom/domain/api/shop';
 import { PAYMENT_METHODS } from '@showroom/domain/orderSteps';
 import { eq } from 'drizzle-orm';
 import type { WithCatalogue } from '../catalogue';
@@ -9,10 +15,13 @@ import { governorates, paymentAccounts, shopSettings, showrooms } from './tables
 
 export const shopInfoRoutes: Routes<WithCatalogue & WithMode> = (api, shop) => {
   async function infoOf(db: Sql): Promise<ShopInfo> {
-    const { managementPhone, pickups, deliveries } = only(
+    const { pickups, deliveries, ...identity } = only(
       await db
         .select({
+          nameAr: shopSettings.nameAr,
+          nameEn: shopSettings.nameEn,
           managementPhone: shopSettings.managementPhone,
+          whatsappPhone: shopSettings.whatsappPhone,
           pickups: db.$count(showrooms, eq(showrooms.active, true)),
           deliveries: db.$count(governorates, eq(governorates.active, true)),
         })
@@ -26,11 +35,11 @@ export const shopInfoRoutes: Routes<WithCatalogue & WithMode> = (api, shop) => {
       products: shop.catalogue.hasProducts(),
       paymentAccount: accounts.length > 0,
       fulfilment: pickups + deliveries > 0,
-      managementLine: managementPhone !== null,
+      managementLine: identity.managementPhone !== null,
     };
     return {
       demo: shop.mode.kind === 'demo',
-      managementPhone,
+      ...identity,
       paymentMethods: PAYMENT_METHODS.filter((method) =>
         accounts.some((one) => one.method === method),
       ),
@@ -41,9 +50,17 @@ export const shopInfoRoutes: Routes<WithCatalogue & WithMode> = (api, shop) => {
   const response = { 200: shopInfo };
   api.get('/shop', { schema: { response } }, () => infoOf(shop.db.sql));
 
+  api.get('/shop/terms', { schema: { response: { 200: shopTerms } } }, async () => {
+    const { returnTermsAr, returnTermsEn, privacyTermsAr, privacyTermsEn } = only(
+      await shop.db.sql.select().from(shopSettings),
+    );
+    return { returnTermsAr, returnTermsEn, privacyTermsAr, privacyTermsEn };
+  });
+
   api.patch('/staff/shop', { schema: { body: shopPatch, response } }, (request) =>
     change(shop, request, async (tx) => {
-      await tx.update(shopSettings).set(request.body);
+      // Naming the key too makes an empty patch a valid statement.
+      await tx.update(shopSettings).set({ single: true, ...request.body });
       return infoOf(tx);
     }),
   );

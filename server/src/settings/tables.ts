@@ -19,6 +19,13 @@ export const shopSettings = pgTable(
     single: boolean().primaryKey().default(true),
     mode: text({ enum: ['demo', 'real'] }).notNull(),
     managementPhone: text(),
+    nameAr: text(),
+    nameEn: text(),
+    whatsappPhone: text(),
+    returnTermsAr: text(),
+    returnTermsEn: text(),
+    privacyTermsAr: text(),
+    privacyTermsEn: text(),
   },
   (table) => [check('shop_settings_one_row', sql`${table.single}`)],
 );
@@ -31,6 +38,8 @@ export const governorates = pgTable(
     nameAr: text().notNull(),
     nameEn: text().notNull().unique('governorates_name_unique'),
     deliveryFeeCents: integer(),
+    minDays: integer(),
+    maxDays: integer(),
     active: boolean().notNull().default(false),
   },
   (table) => [

@@ -42,3 +42,31 @@ test('the management line is kept in a form that can be dialled', async () => {
   await shop.staff.patch('/staff/shop', { managementPhone: '٠١١ ٢٢٣٣٤٤٥' });
   expect((await shop.anyone.get('/shop')).managementPhone).toBe('+963112233445');
 });
+
+test("the shop's name, WhatsApp number and terms change one at a time", async () => {
+  const { managementPhone } = await shop.staff.patch('/staff/shop', {});
+  await shop.staff.patch('/staff/shop', { nameAr: ' بيت الشام ', whatsappPhone: '٠٩٣٣ ١٢٣ ٤٥٦' });
+  await shop.staff.patch('/staff/shop', { returnTermsAr: 'سطر\nوسطر', privacyTermsEn: ' ' });
+  expect(await shop.anyone.get('/shop')).toMatchObject({
+    ...{ nameAr: 'بيت الشام', nameEn: null, whatsappPhone: '+963933123456', managementPhone },
+  });
+  expect(await shop.anyone.get('/shop/terms')).toMatchObject({
+    returnTermsAr: 'سطر\nوسطر',
+    privacyTermsEn: null,
+  });
+  await expect(shop.staff.patch('/staff/shop', { whatsappPhone: '12' })).rejects.toThrow('phone');
+});
+
+test("a governorate's range of days cannot run backwards", async () => {
+  const [{ id }] = (await shop.anyone.get('/governorates')).items;
+  const set = (days) => shop.staff.patch(`/staff/governorates/${id}`, days);
+  await set({ minDays: 3, maxDays: 6 });
+  await expect(set({ maxDays: 2 })).rejects.toThrow('maxDays');
+  await expect(set({ minDays: -1 })).rejects.toThrow('minDays');
+  await set({ deliveryFeeCents: 700 });
+  expect((await shop.anyone.get('/governorates')).items[0]).toMatchObject({
+    minDays: 3,
+    maxDays: 6,
+  });
+  expect(await set({ minDays: null, maxDays: null })).toMatchObject({ maxDays: null });
+});
