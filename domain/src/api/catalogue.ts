@@ -16,8 +16,8 @@ const price = {
 };
 export const variantOptions = {
   sku: z.string(),
-  colour: z.string(),
-  sizeLabel: z.string(),
+  colour: z.string().nullable(),
+  sizeLabel: z.string().nullable(),
   fabric: z.string().nullable(),
 };
 
@@ -72,8 +72,8 @@ export type Listing = z.infer<typeof listing>;
 export const variant = z.object({
   id,
   ...variantOptions,
-  widthCm: z.int(),
-  lengthCm: z.int(),
+  widthCm: z.int().nullable(),
+  lengthCm: z.int().nullable().describe("A rug's length; the depth of a piece of furniture"),
   heightCm: z.int().nullable(),
   ...price,
   stock: z.int().describe('Can be ordered now'),

@@ -12,11 +12,11 @@ const photos = z.array(field.mediaKey).max(LIMITS.variantPhotos);
 /** POST /staff/products/:id/variants answers StaffProduct. Photos are keys from POST /media. */
 export const variantInput = z.object({
   sku: name,
-  colour: name,
-  sizeLabel: name,
+  colour: optionalName,
+  sizeLabel: optionalName,
   fabric: optionalName,
-  widthCm: centimetres,
-  lengthCm: centimetres,
+  widthCm: centimetres.nullish(),
+  lengthCm: centimetres.nullish(),
   heightCm: centimetres.nullish(),
   priceCents: field.priceCents,
   compareAtCents: field.priceCents.nullish(),

@@ -30,7 +30,7 @@ export function filterProducts(
   // Within bounds, a colour counts only where a variant of that colour is itself within them.
   let byColour: SlotSet[] | undefined;
   if (variants.isBounded) {
-    byColour = Array.from(table.facets.colour.values(), () => pool.empty());
+    byColour = Array.from({ length: table.facets.colour.size + 1 }, () => pool.empty());
     variants.sortByColour(candidates, byColour);
     candidates.fill(0);
     for (const set of byColour) addAll(candidates, set);

@@ -6,16 +6,19 @@ import { addSlot, removeSlot, type SlotSet, wordsFor } from './slotSet';
 export const [SEQ, LOWEST_PRICE, HIGHEST_PRICE, VARIANT_COUNT, FIRST_VARIANT] = [0, 1, 2, 3, 4];
 export const [COLOUR, PRICE, STOCK, WIDTH, LENGTH, VARIANT_CELLS] = [0, 1, 2, 3, 4, 5];
 
+/** In the cell of a colour or a dimension that the variant does not have. */
+const NOT_GIVEN = 0;
+
 export interface FacetValue {
   value: string;
-  /** Its place among its facet's values. */
+  /** Its place among its facet's values, from 1. */
   number: number;
   /** The listed products that have it. For a colour, on any variant. */
   slots: SlotSet;
 }
 
 function valuesOf({ stored, variants }: ShownProduct, facet: Facet) {
-  if (facet === 'colour') return variants.map(({ colour }) => colour);
+  if (facet === 'colour') return variants.flatMap(({ colour }) => colour ?? []);
   const value = facet === 'collection' ? stored.collection?.nameAr : stored[facet];
   return value ? [value] : [];
 }
@@ -87,7 +90,7 @@ export class FilterTable {
     const values = this.facets[facet];
     let known = values.get(value);
     if (!known) {
-      known = { value, number: values.size, slots: new Int32Array(this.listed.length) };
+      known = { value, number: values.size + 1, slots: new Int32Array(this.listed.length) };
       values.set(value, known);
     }
     return known;
@@ -97,7 +100,8 @@ export class FilterTable {
     const prices = variants.map(({ priceCents }) => priceCents);
     const row = [stored.seq, Math.min(...prices), Math.max(...prices), variants.length];
     for (const { colour, priceCents, stock, widthCm, lengthCm } of variants) {
-      row.push(this.facetValue('colour', colour).number, priceCents, stock, widthCm, lengthCm);
+      const colourNumber = colour ? this.facetValue('colour', colour).number : NOT_GIVEN;
+      row.push(colourNumber, priceCents, stock, widthCm ?? NOT_GIVEN, lengthCm ?? NOT_GIVEN);
     }
 
     const room = this.sizes[slot] ?? 0;

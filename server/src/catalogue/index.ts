@@ -10,6 +10,7 @@ export { alertPriceDrops } from './alerts';
 export { type Catalogue, openCatalogue, type WithCatalogue } from './catalogue';
 export { type VariantForSale, variantsForSale } from './forSale';
 export { announceStartedSales } from './staff/flashSales';
+export { ValueLists } from './valueLists';
 export { moveLockedStock, moveStock } from './stock';
 
 export const catalogueRoutes: Routes<WithCatalogue> = (api, shop) => {

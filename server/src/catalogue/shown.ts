@@ -142,7 +142,7 @@ export class ShownProduct {
       inStock: variant.stock > 0,
       ratingAvg: this.ratingAvg,
       ratingCount: this.stored.ratingCount,
-      colours: [...new Set(this.variants.map(({ colour }) => colour))],
+      colours: [...new Set(this.variants.flatMap(({ colour }) => colour ?? []))],
       pricesVary: this.variants.some(({ priceCents }) => priceCents > variant.priceCents),
     };
   }

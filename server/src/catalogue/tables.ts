@@ -1,4 +1,5 @@
 import { DEPARTMENTS, PILES } from '@showroom/domain/labels';
+import { VALUE_KINDS } from '@showroom/domain/values';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -24,6 +25,31 @@ export const collections = pgTable(
     featured: boolean().notNull().default(false),
   },
   (table) => [unique('collections_name').on(table.department, table.nameAr)],
+);
+
+/** The shop's lists of colours, fabrics and the like. Products and variants hold the `name`. */
+export const catalogueValues = pgTable(
+  'catalogue_values',
+  {
+    id: id(),
+    seq: sequence(),
+    kind: text({ enum: VALUE_KINDS }).notNull(),
+    name: text().notNull(),
+    /** Names that it had, or that were merged into it. Sheets and links may still use them. */
+    formerNames: text().array().notNull().default([]),
+    nameEn: text(),
+    /** Its swatch, if staff set one: one or two colours in hex, or a photo of its texture. */
+    colours: text().array().notNull().default([]),
+    imageKey: text(),
+    /** Whether staff have given it more than a name. */
+    described: boolean().notNull().default(false),
+  },
+  (table) => [
+    unique('catalogue_values_name').on(table.kind, table.name),
+    index('catalogue_values_described')
+      .on(table.name)
+      .where(sql`${table.described}`),
+  ],
 );
 
 export const products = pgTable('products', {
@@ -59,11 +85,12 @@ export const variants = pgTable(
     seq: sequence(),
     productId: productId(),
     sku: text().notNull().unique(),
-    colour: text().notNull(),
-    sizeLabel: text().notNull(),
+    colour: text(),
+    sizeLabel: text(),
     fabric: text(),
-    widthCm: integer().notNull(),
-    lengthCm: integer().notNull(),
+    widthCm: integer(),
+    /** A rug's length; the depth of a piece of furniture. */
+    lengthCm: integer(),
     heightCm: integer(),
     priceCents: integer().notNull(),
     compareAtCents: integer(),

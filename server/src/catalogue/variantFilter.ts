@@ -26,11 +26,14 @@ export class VariantFilter {
   ) {
     const least = (bound = 0) => Math.min(bound, UNBOUNDED);
     const most = (bound = UNBOUNDED) => least(bound);
+    // A piece with no such dimension passes no bound on it.
+    const leastSize = (min?: number, max?: number) =>
+      Math.max(least(min), Number(max !== undefined));
     this.bounds = {
       minStock: query.inStock ? 1 : 0,
       minPrice: least(query.minPriceCents),
-      minWidth: least(query.minWidthCm),
-      minLength: least(query.minLengthCm),
+      minWidth: leastSize(query.minWidthCm, query.maxWidthCm),
+      minLength: leastSize(query.minLengthCm, query.maxLengthCm),
       maxPrice: most(query.maxPriceCents),
       maxWidth: most(query.maxWidthCm),
       maxLength: most(query.maxLengthCm),

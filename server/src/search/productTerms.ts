@@ -12,8 +12,8 @@ export interface SearchableVariant {
   sku: string;
   /** Colour, fabric and size label, in any language. */
   options: string[];
-  widthCm: number;
-  lengthCm: number;
+  widthCm: number | null;
+  lengthCm: number | null;
 }
 
 export interface Searchable {
@@ -99,7 +99,7 @@ export class TermReader {
       terms: termsOfText(this.vocabulary, text, weight),
     });
     const variantLabels = product.variants.map(({ options, widthCm, lengthCm }) =>
-      options.concat(sizeWord(widthCm, lengthCm)).map(attribute),
+      options.concat(widthCm && lengthCm ? sizeWord(widthCm, lengthCm) : []).map(attribute),
     );
     const places = [
       [prose(product.nameAr, WEIGHT.name), prose(product.nameEn, WEIGHT.name)],

@@ -32,10 +32,10 @@ export interface ProductCells {
 
 export interface VariantCells {
   sku: string;
-  colour: string;
-  sizeLabel: string;
-  widthCm: number;
-  lengthCm: number;
+  colour: string | null;
+  sizeLabel: string | null;
+  widthCm: number | null;
+  lengthCm: number | null;
   heightCm: number | null;
   fabric: string | null;
   priceCents: number;
@@ -59,7 +59,7 @@ export interface Column<Value> {
 const name = singleLine(field.name);
 const code = unrounded(name);
 const prose = text(field.text());
-const centimetres = whole(variantInput.shape.widthCm, /(?:cm|سم)\s*$/i);
+const centimetres = whole(variantInput.shape.widthCm.unwrap().unwrap(), /(?:cm|سم)\s*$/i);
 const dollars = amount(field.priceCents);
 const pictures = list(LIMITS.variantPhotos);
 

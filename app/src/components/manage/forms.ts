@@ -15,7 +15,7 @@ const typedWhole = field.parsed((typed) => {
 }, 'invalid');
 
 const price = field.typedAmount.pipe(field.priceCents);
-const centimetres = typedWhole.pipe(variantInput.shape.widthCm);
+const centimetres = typedWhole.pipe(variantInput.shape.widthCm.unwrap().unwrap());
 
 export const amountText = (cents: number | null | undefined) =>
   typeof cents === 'number' ? plainAmount(cents) : '';

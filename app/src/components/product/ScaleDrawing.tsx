@@ -25,7 +25,12 @@ const MARGIN = { side: 44, below: 30, above: 4 };
 const RULER_GAP = 9;
 
 /** A rug lies with its long side along the sofa; anything else is seen from the front. */
-function outlineOf({ widthCm, lengthCm, heightCm }: Variant, rug: boolean) {
+function outlineOf(variant: Variant, rug: boolean) {
+  const [widthCm, lengthCm, heightCm] = [
+    variant.widthCm ?? 0,
+    variant.lengthCm ?? 0,
+    variant.heightCm,
+  ];
   return rug
     ? { across: Math.max(widthCm, lengthCm), up: Math.min(widthCm, lengthCm) }
     : { across: widthCm, up: heightCm ?? lengthCm };
@@ -70,7 +75,7 @@ export const ScaleDrawing = memo(function ScaleDrawing(props: Props) {
         <Rect
           {...{ x, y, width: w, height: h }}
           rx={rug ? 1 : 4}
-          fill={swatchOf(variant.colour) ?? colors.raised}
+          fill={swatchOf(variant.colour ?? '') ?? colors.raised}
           stroke={colors.quiet}
           testID="drawn-size"
         />

@@ -45,9 +45,10 @@ function Dimensions({ product, variant }: Chosen) {
     : t('size.byPerson', { size: cm(PERSON.height) });
   const measures = [
     ['width', widthCm],
-    [heightCm && lengthCm <= widthCm ? 'depth' : 'length', lengthCm],
+    [rug ? 'length' : 'depth', lengthCm],
     ['height', heightCm],
   ] as const;
+  if (!widthCm || !lengthCm) return null;
 
   return (
     <Card>
