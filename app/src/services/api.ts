@@ -82,7 +82,8 @@ async function send<Answer>(
     });
     // A Wi-Fi login page answers 200 too, and must not be kept as the shop's answer.
     if (!options.responseType && typeof response.data !== 'object') throw new ApiFailure('offline');
-    noteAnswer(response);
+    // A picture may come from the device's cache, with the headers of long ago.
+    if (!options.responseType) noteAnswer(response);
     return response.data;
   } catch (error) {
     if (!isAxiosError(error) || isCancel(error)) throw error;

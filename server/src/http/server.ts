@@ -16,7 +16,7 @@ import type { Shop } from '../shop';
 import { guardRoutes } from './access';
 import type { Api } from './api';
 import { answerError } from './errors';
-import { serveWebApp } from './web';
+import { FOREVER, serveWebApp } from './web';
 
 // Made once; Fastify's helmet plugin would build it again for every request.
 const setSecurityHeaders = helmet({
@@ -52,8 +52,9 @@ async function registerApi(api: Api, shop: Shop): Promise<void> {
   acceptEmptyBodies(api);
   guardRoutes(api, shop.db.sql);
   api.addHook('onSend', (_request, reply, _payload, next) => {
-    reply.header('x-server-time', now());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // A cache would hand the same time back for a year.
+    if (reply.getHeader('cache-control') !== FOREVER) reply.header('x-server-time', now());
     next();
   });
   // A stream for each answer costs twice the time of compressing it at once, and far more memory.

@@ -123,3 +123,10 @@ describe('with no proxy in front', () => {
     expect(await guess(50)).toBe('too_many_attempts');
   });
 });
+
+test('the time comes with every answer but those that a cache keeps', async () => {
+  const { imageKeys } = await shop.variant('SOF-01-01');
+  const timeOn = async (path) => (await shop.anyone.call('GET', path)).headers.get('x-server-time');
+  expect(Math.abs((await timeOn('/shop')) - Date.now())).toBeLessThan(60_000);
+  expect(await timeOn(`/media/${imageKeys[0]}?w=400`)).toBeNull();
+});
