@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const page = '#1C1410';
 const action = '#E8845C';
@@ -20,7 +21,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'ar' },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ar',
+      // The share sheet's "Save Image" fails without it.
+      NSPhotoLibraryAddUsageDescription: 'نحفظ رمز الدفع في صورك لتفتحه من تطبيق التحويل.',
+    },
   },
   android: {
     package: appId,
@@ -33,6 +38,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'ar', themeColor: page, favicon: './assets/icon.png' },
   plugins: [
+    // The iOS 27 SDK refuses to launch an app that has no scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: page }],
     [
       'expo-image-picker',
@@ -48,4 +55,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications asks for Apple's push service, and the shop's notices never go through it.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});
