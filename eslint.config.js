@@ -24,6 +24,14 @@ export default defineConfig(
     ignores: ['app/**'],
     rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
+  {
+    files: ['app/src/**', 'domain/src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      // The types' `lib` keeps out the rest of what Hermes lacks.
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
   forbidImports(['app/**'], [theServer]),
   forbidImports(['server/**'], [theApp]),
   forbidImports(['domain/**'], [theApp, theServer, io]),

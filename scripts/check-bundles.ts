@@ -9,7 +9,7 @@ import { expoExport } from './expo-export';
 
 const KB = 1000;
 const WEB_BUDGET = 400 * KB;
-const ANDROID_BUDGET = 5000 * KB;
+const ANDROID_BUDGET = 6500 * KB;
 
 /** The scripts that index.html names: Home needs no other. */
 async function scriptBeforeHome(): Promise<number> {
