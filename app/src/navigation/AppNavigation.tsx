@@ -95,7 +95,8 @@ export function AppNavigation() {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere goes back, and would take the gallery's and the slider's.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ route, options, children }) => (
           <StackPage name={route.name} title={options.title ?? ''}>
             {children}

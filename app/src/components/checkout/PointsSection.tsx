@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { POINTS_STEP } from '@showroom/domain/points';
 import type { Totals } from '@showroom/domain/totals';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { I18nManager, Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +19,9 @@ interface Props {
   totals: Totals;
   onChange: (points: number) => void;
 }
+
+// iOS turns its slider by the system's language for the app, whatever the layout around it says.
+const startsFromRight = Platform.OS === 'ios' && I18nManager.isRTL;
 
 function PointsSlider({ totals: { pointsUsed, maxPoints }, onChange }: Props) {
   const { t } = useTranslation('checkout');
@@ -45,7 +48,7 @@ function PointsSlider({ totals: { pointsUsed, maxPoints }, onChange }: Props) {
     <DirectionView direction={Platform.OS === 'web' ? direction : 'ltr'}>
       <Slider
         {...keyboard}
-        inverted={direction === 'rtl'}
+        inverted={(direction === 'rtl') !== startsFromRight}
         tapToSeek
         maximumValue={maxPoints}
         step={POINTS_STEP}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useDirection } from '@/i18n/language';
 import { colors, space, typeScale } from '@/theme';
 import { useFace } from '@/theme/fonts';
@@ -14,6 +14,9 @@ export interface TextBoxProps extends TextInputProps {
   trailing?: ReactNode;
   invalid?: boolean;
 }
+
+// Android ignores `writingDirection`, and orders digits by the field's layout direction.
+const TEXT_DIRECTION = Platform.OS === 'android' ? 'direction' : 'writingDirection';
 
 /** A bare input. Forms use `TextField`, which adds the label and the error. */
 export function TextBox({
@@ -50,10 +53,8 @@ export function TextBox({
         style={[
           font,
           styles.input,
-          {
-            writingDirection: ltr ? 'ltr' : direction,
-            textAlign: direction === 'rtl' ? 'right' : 'left',
-          },
+          { [TEXT_DIRECTION]: ltr ? 'ltr' : direction },
+          { textAlign: direction === 'rtl' ? 'right' : 'left' },
           props.multiline && styles.multiline,
           style,
         ]}
