@@ -6,6 +6,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/ui/TapShield';
+import { useFreshPrices } from '@/hooks/usePriceWatch';
 import { DirectionView } from '@/i18n/DirectionView';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { LaterOverlays } from '@/navigation/later';
@@ -19,11 +21,13 @@ import { loadFonts } from '@/theme/fonts';
 
 function Shop() {
   useUserRefresh();
+  useFreshPrices();
   useCartReplay();
   return (
     <>
       <AppNavigation />
       <LaterOverlays />
+      <TapShield />
     </>
   );
 }

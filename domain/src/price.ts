@@ -38,3 +38,39 @@ export function priceAt(listed: ListedPrice, sales: readonly Sale[], at: number)
 function beats(sale: Sale, other: Sale): boolean {
   return (other.salePriceCents - sale.salePriceCents || sale.endsAt - other.endsAt) > 0;
 }
+
+/** A price as the API gives it. */
+export interface ShownPrice extends ListedPrice {
+  saleEndsAt: string | null;
+  /** What follows `saleEndsAt`, each price until its own end. */
+  afterSale?: Omit<ShownPrice, 'afterSale'>[];
+}
+
+/** The prices that follow as the running sales end. A sale that has yet to start stays secret. */
+export function pricesAfterSale(
+  listed: ListedPrice,
+  sales: readonly Sale[],
+  at: number,
+): ShownPrice['afterSale'] {
+  const started = sales.filter(({ startsAt }) => startsAt <= at);
+  const prices = [];
+  for (let end = priceAt(listed, started, at).saleEndsAt; end !== null;) {
+    const { priceCents, compareAtCents, saleEndsAt } = priceAt(listed, started, end);
+    end = saleEndsAt;
+    prices.push({
+      priceCents,
+      compareAtCents,
+      saleEndsAt: end === null ? null : new Date(end).toISOString(),
+    });
+  }
+  return prices.length > 0 ? prices : undefined;
+}
+
+/** What an earlier answer says of the price at a later instant: the same object, if it still holds. */
+export function priceLater(price: ShownPrice, at: number): ShownPrice {
+  if (price.saleEndsAt === null || at < Date.parse(price.saleEndsAt)) return price;
+  // Answers stored by version 1.0.0 know only the struck price.
+  const struck = { priceCents: price.compareAtCents ?? price.priceCents, compareAtCents: null };
+  const [next = { ...struck, saleEndsAt: null }, ...rest] = price.afterSale ?? [];
+  return priceLater({ ...next, afterSale: rest.length > 0 ? rest : undefined }, at);
+}

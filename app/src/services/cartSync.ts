@@ -1,6 +1,4 @@
 import type { Cart } from '@showroom/domain/api/account';
-import type { VariantSummary } from '@showroom/domain/api/catalogue';
-import type { Page } from '@showroom/domain/api/fields';
 import { SECOND } from '@showroom/domain/time';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -9,6 +7,7 @@ import { changeCart, useCart } from '@/stores/cart';
 import { currentUser, useUser } from '@/stores/session';
 
 import { api, ApiFailure, failedWith, newIdempotencyKey } from './api';
+import { fetchVariants, learnPrices } from './prices';
 
 const RETRY_MS = 5 * SECOND;
 
@@ -47,9 +46,7 @@ async function sendChanges() {
 
 async function describe(variantIds: string[]) {
   if (variantIds.length === 0) return;
-  const params = { id: variantIds };
-  const { items } = await api.get<Page<VariantSummary>>('/variants', { params });
-  await changeCart({ type: 'described', variantIds, variants: items });
+  await changeCart({ type: 'described', variantIds, variants: await fetchVariants(variantIds) });
 }
 
 async function exchange() {
@@ -62,6 +59,7 @@ async function exchange() {
   await mergeGuestLines();
   await sendChanges();
   const { lines } = await asOwner(api.get<Cart>('/cart'));
+  learnPrices(lines);
   await changeCart({ type: 'fetched', lines });
   await describe(Object.keys(useCart.getState().unsent));
 }

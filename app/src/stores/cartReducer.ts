@@ -20,6 +20,7 @@ export type CartAction =
   | { type: 'setQty'; variantId: string; qty: number }
   | { type: 'ordered'; variantIds: string[] }
   | { type: 'described'; variantIds: string[]; variants: VariantSummary[] }
+  | { type: 'repriced'; lines: CartLine[] }
   | { type: 'signedIn'; ownerId: string; mergeKey: string }
   | { type: 'merged' }
   | { type: 'sent'; variantId: string; qty: number }
@@ -91,6 +92,8 @@ export function cartReducer(state: CartState, action: CartAction): CartState {
           : line;
       return { ...state, lines: state.lines.map(describe) };
     }
+    case 'repriced':
+      return { ...state, lines: action.lines };
     case 'signedIn': {
       const { ownerId, mergeKey: key } = action;
       if (state.ownerId) return state.ownerId === ownerId ? state : { ...emptyCart, ownerId };

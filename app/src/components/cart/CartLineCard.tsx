@@ -57,6 +57,7 @@ export function CartLineCard({ line }: { line: CartLine }) {
             testID="line-qty"
           />
           <IconButton
+            once
             icon={Trash}
             color="quiet"
             label={t('common:removeNamed', { name })}

@@ -8,11 +8,11 @@ import { Row } from '@/components/ui/Stack';
 import { Stars } from '@/components/ui/Stars';
 import { Tappable } from '@/components/ui/Tappable';
 import { useOpenProduct } from '@/hooks/useOpenProduct';
-import { useRepriceAt } from '@/hooks/useRepriceAt';
 import { useLocalName } from '@/i18n/language';
 import { colors, radius, space } from '@/theme';
 import { CornerBadge } from './CornerBadge';
 import { Picture } from './Picture';
+import { PriceNews } from './PriceNews';
 import { Swatch } from './Swatch';
 
 const MOST_SWATCHES = 5;
@@ -27,7 +27,6 @@ export const ProductCard = memo(function ProductCard({
 }) {
   const nameOf = useLocalName();
   const openProduct = useOpenProduct();
-  useRepriceAt(card.saleEndsAt);
   return (
     <View style={{ width }} testID={`product-card-${card.code}`}>
       <Tappable
@@ -56,6 +55,7 @@ export const ProductCard = memo(function ProductCard({
             from={card.pricesVary}
             variant="lead"
           />
+          <PriceNews variantId={card.variantId} priceCents={card.priceCents} />
         </View>
         <CornerBadge item={card} inStock={card.inStock} />
       </Tappable>

@@ -2,6 +2,7 @@ import type { Favourite } from '@showroom/domain/api/account';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Picture } from '@/components/catalogue/Picture';
+import { PriceNews } from '@/components/catalogue/PriceNews';
 import { StockBadge } from '@/components/product/StockBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -63,6 +64,7 @@ export function FavouriteCard({ favourite }: { favourite: Favourite }) {
               compareAtCents={favourite.compareAtCents}
               variant="lead"
             />
+            <PriceNews variantId={variantId} priceCents={favourite.priceCents} />
             {archived ? (
               <Badge label={t('favourites.archived')} />
             ) : (

@@ -31,6 +31,7 @@ export function FavouriteHeart({
 
   return (
     <IconButton
+      once
       icon={Heart}
       label={t(saved ? 'removeFavourite' : 'saveFavourite')}
       color={saved ? 'action' : 'text'}

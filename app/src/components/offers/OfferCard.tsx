@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CornerBadge } from '@/components/catalogue/CornerBadge';
 import { Picture } from '@/components/catalogue/Picture';
+import { PriceNews } from '@/components/catalogue/PriceNews';
 import { AppText } from '@/components/ui/AppText';
 import { Countdown } from '@/components/ui/Countdown';
 import { Hint } from '@/components/ui/Hint';
@@ -43,6 +44,7 @@ export function OfferCard({ offer, width }: { offer: Offer; width: number }) {
         </AppText>
         <Hint numberOfLines={1}>{optionsText(offer)}</Hint>
         <Price cents={offer.priceCents} compareAtCents={offer.compareAtCents} variant="lead" />
+        <PriceNews variantId={offer.variantId} priceCents={offer.priceCents} />
         {offer.endsAt && (
           <Row wrap gap="xs">
             <AppText variant="caption" color="warning">

@@ -33,6 +33,7 @@ export function Button({
   const { fill, edge, ink } = variants[variant];
   return (
     <Tappable
+      once
       {...props}
       aria-busy={busy}
       onPress={() => {

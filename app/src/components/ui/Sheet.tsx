@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
 import { Row, Stack } from './Stack';
+import { TapShield } from './TapShield';
 import { SheetToast } from './Toast';
 
 export interface SheetProps {
@@ -64,6 +65,7 @@ export function Sheet({ visible, title, onClose, footer, children, testID }: She
             )}
           </Rise>
         </KeyboardAvoidingView>
+        <TapShield />
       </DirectionView>
     </Modal>
   );

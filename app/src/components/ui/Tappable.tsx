@@ -3,13 +3,23 @@ import { StyleSheet } from 'react-native';
 import { colors } from '@/theme';
 import { tick } from '@/utils/haptics';
 import { PressSurface, type PressSurfaceProps } from './PressSurface';
+import { shieldFinger } from './TapShield';
 
 export interface TappableProps extends PressSurfaceProps {
   onPress: () => void;
+  /** A double tap counts as one, and its second half reaches nothing else. */
+  once?: boolean;
 }
 
 /** The base of everything that can be pressed: it gives under the finger and ticks. */
-export function Tappable({ onPress, role = 'button', disabled, style, ...props }: TappableProps) {
+export function Tappable({
+  onPress,
+  once,
+  role = 'button',
+  disabled,
+  style,
+  ...props
+}: TappableProps) {
   // In a browser, Pressable answers the space bar only on buttons.
   const onKeyDown = (event: KeyboardEvent) => {
     if (event.key !== ' ' || disabled) return;
@@ -23,7 +33,8 @@ export function Tappable({ onPress, role = 'button', disabled, style, ...props }
       {...(role !== 'button' && role !== 'link' && { onKeyDown })}
       role={role}
       disabled={disabled}
-      onPress={() => {
+      onPress={(event) => {
+        if (once && !shieldFinger(event)) return;
         tick();
         onPress();
       }}

@@ -33,6 +33,7 @@ export default {
   rating: '{{value}} من 5 نجوم',
   priceFrom: 'من',
   wasPrice: 'بدلاً من {{price}}',
+  priceChanged: 'تغيّر السعر، وكان {{price}}',
   percentOff: 'حسم {{percent}}',
   inStock: 'متوفر',
   soldOut: 'نفدت الكمية',

@@ -29,6 +29,7 @@ export default {
   rating: '{{value}} out of 5 stars',
   priceFrom: 'From',
   wasPrice: 'was {{price}}',
+  priceChanged: 'New price; it was {{price}}',
   percentOff: '{{percent}} off',
   inStock: 'In stock',
   soldOut: 'Sold out',

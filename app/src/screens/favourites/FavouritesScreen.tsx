@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Favourite } from '@showroom/domain/api/account';
 import Heart from 'lucide-react-native/icons/heart';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FavouriteCard } from '@/components/favourites/FavouriteCard';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +11,6 @@ import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
-import { useHasPassed } from '@/hooks/useServerTime';
 import type { Navigation } from '@/navigation/routes';
 import { useFavourites } from '@/services/favourites';
 import { useUser } from '@/stores/session';
@@ -42,19 +39,11 @@ function NothingSaved({ guest = false }) {
   );
 }
 
-const firstSaleEnd = (favourites: Favourite[] = []) =>
-  favourites.flatMap(({ saleEndsAt }) => saleEndsAt ?? []).sort()[0];
-
 function SavedList() {
   const query = useFavourites();
   const { refetch } = query;
   const refresh = usePullToRefresh(refetch);
   useRefetchOnReturn(refetch);
-
-  const saleEnded = useHasPassed(firstSaleEnd(query.data));
-  useEffect(() => {
-    if (saleEnded) void refetch();
-  }, [saleEnded, refetch]);
 
   const skeleton = (
     <Stack style={pageContent}>
