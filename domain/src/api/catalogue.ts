@@ -9,10 +9,17 @@ const { id, cents, instant } = field;
 const names = { nameAr: z.string(), nameEn: z.string() };
 const picture = { imageKey: z.string().nullable(), blurhash: z.string().nullable() };
 const rating = { ratingAvg: z.number(), ratingCount: z.int() };
-const price = {
+const priceNow = {
   priceCents: cents.describe('Charged now'),
   compareAtCents: cents.nullable(),
   saleEndsAt: instant.nullable(),
+};
+const price = {
+  ...priceNow,
+  afterSale: z
+    .array(z.object(priceNow))
+    .optional()
+    .describe('During a sale: the prices that follow it, each until its own `saleEndsAt`'),
 };
 export const variantOptions = {
   sku: z.string(),

@@ -1,5 +1,5 @@
 import type { Card, Offer, Product, Variant, VariantSummary } from '@showroom/domain/api/catalogue';
-import { priceAt } from '@showroom/domain/price';
+import { priceAt, pricesAfterSale } from '@showroom/domain/price';
 import { isoOrNull } from '../clock';
 import type { StoredProduct, StoredVariant } from './stored';
 
@@ -44,6 +44,7 @@ export class ShownProduct {
         priceCents: price.priceCents,
         compareAtCents: price.compareAtCents,
         saleEndsAt: isoOrNull(price.saleEndsAt),
+        afterSale: price.saleEndsAt ? pricesAfterSale(variant, variant.sales, at) : undefined,
         stock: archived ? 0 : variant.stock,
         imageKeys: photosOf(variant, 'imageKeys', stored.variants),
         roomImageKeys: photosOf(variant, 'roomImageKeys', stored.variants),
@@ -128,6 +129,7 @@ export class ShownProduct {
       priceCents: variant.priceCents,
       compareAtCents: variant.compareAtCents,
       saleEndsAt: variant.saleEndsAt,
+      afterSale: variant.afterSale,
       ...this.picture(variant.imageKeys[0] ?? variant.roomImageKeys[0]),
     };
   }

@@ -13,6 +13,7 @@ export function summaryOf(product: Product, variant: Variant): VariantSummary {
     nameAr: product.nameAr,
     nameEn: product.nameEn,
     ...{ sku, colour, sizeLabel, fabric, priceCents, compareAtCents, saleEndsAt, stock },
+    afterSale: variant.afterSale,
     archived: false,
     imageKey,
     blurhash: (imageKey && product.blurhashes[imageKey]) ?? null,
