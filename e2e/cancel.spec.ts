@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { Order } from '@showroom/domain/api/orders';
 
-import { button, expectStatus, recordRefund, sheet } from './support/orders';
+import {
+  button,
+  chooseOption,
+  expectStatus,
+  recordRefund,
+  sheet,
+  unfoldSteps,
+} from './support/orders';
 import {
   CUSTOMER_PHONE,
   expect,
@@ -13,7 +20,7 @@ import {
   test,
 } from './support/test';
 
-const askToCancel = (page: Page) => shown(page, 'cancel-order').click();
+const askToCancel = (page: Page) => chooseOption(page, 'cancel-order');
 const confirmCancel = (page: Page) => button(sheet(page), 'نعم، ألغِ الطلب').click();
 
 test.describe('with money at stake', () => {
@@ -68,7 +75,7 @@ test.describe('with money at stake', () => {
   });
 });
 
-test('a guest cancels an unpaid order in two taps, and a paid one with the code', async ({
+test('a guest cancels an unpaid order in three taps, and a paid one with the code', async ({
   page,
   shop,
 }) => {
@@ -107,6 +114,7 @@ test('a cancel that is offline, unanswered or too late says so', async ({ page, 
 
   await page.context().setOffline(true);
   await shown(page, 'order-card').last().click();
+  await unfoldSteps(page);
   await expect(shown(page, 'step-done')).toHaveCount(3);
   await askToCancel(page);
   await confirmCancel(page);

@@ -87,7 +87,7 @@ test.describe('with the staff’s queues empty', () => {
       await expectStatus(page, status);
     }
     await expect(shown(page, 'step-ahead')).toHaveCount(0);
-    await expect(button(page, 'طلب إرجاع')).toBeVisible();
+    await expect(shown(page, 'change-entry')).toContainText('الإرجاع والاستبدال ممكنان');
   });
 
   test('cashiers handle short, over, reused, contested and mistaken payments', async ({

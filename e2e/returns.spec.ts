@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { attachPhoto, photoOf } from './support/buying';
-import { button, confirmAction, expectStatus, sendRefund, sheet } from './support/orders';
+import {
+  button,
+  chooseOption,
+  confirmAction,
+  expectStatus,
+  sendRefund,
+  sheet,
+} from './support/orders';
 import {
   CUSTOMER_PHONE,
   expect,
@@ -30,7 +37,7 @@ test('a guest’s return survives a reload, and is rejected, withdrawn, then ref
   const cushions = page.getByRole('checkbox', { name: /أغباني/ });
   const queued = shown(staffPage, 'queued-return');
   async function returnSofa() {
-    await button(page, 'طلب إرجاع').click();
+    await chooseOption(page, 'return-piece');
     await cushions.click();
     await chooseReason(page, 'وصلت متضررة');
   }
@@ -65,7 +72,7 @@ test('a guest’s return survives a reload, and is rejected, withdrawn, then ref
   await returnSofa();
   await expect(shown(page, 'photo-uploaded')).toHaveCount(0);
   await shown(page, 'send-return').click();
-  await button(page, 'سحب طلب الإرجاع').click();
+  await chooseOption(page, 'withdraw-return');
   await button(sheet(page), 'نعم، اسحبه').click();
   await expect(shown(page, 'return-status')).toHaveText(['مسحوب', 'مرفوض']);
 
@@ -87,8 +94,10 @@ test('a guest’s return survives a reload, and is rejected, withdrawn, then ref
 
   await shop.advanceClock({ hours: 7 * 24 });
   await page.reload();
-  await expect(shown(page, 'next-step')).toContainText('انتهت مهلة الإرجاع');
-  await expect(button(page, 'طلب إرجاع')).toHaveCount(0);
+  await expect(shown(page, 'change-entry')).toContainText('انتهت مهلة الإرجاع');
+  await shown(page, 'change-entry').click();
+  await expect(button(sheet(page), 'اتصل بالإدارة')).toBeVisible();
+  await expect(shown(page, 'return-piece')).toHaveCount(0);
 });
 
 test('part returns add up to the whole, in money and in points', async ({
@@ -105,7 +114,7 @@ test('part returns add up to the whole, in money and in points', async ({
     await page.goto(`/orders/${order.id}`);
   }
   async function chooseOneOf(left: number) {
-    await button(page, 'Request a return').click();
+    await chooseOption(page, 'return-piece');
     for (let qty = left; qty > 1; qty--) await button(page, 'One fewer').click();
     await chooseReason(page, 'I changed my mind');
   }

@@ -1,4 +1,5 @@
 import { attachPhoto, confirmOrder, copied, fillContact, photoOf } from './support/buying';
+import { unfoldSteps } from './support/orders';
 import { expect, fillSignIn, newPhone, shown, STAFF_PHONE, test } from './support/test';
 
 test.use({ server: 'on-disk' });
@@ -40,6 +41,7 @@ test('a guest buys a rug by transfer, staff see it to the door, and a restart lo
     // This order is open already, so the notice offers no way to it.
     expect(await shown(page, 'toast').getByRole('button').count()).toBe(0);
     await expect(shown(page, 'order-status')).toHaveText(status);
+    if (stepsDone === 3) await unfoldSteps(page);
     await expect(shown(page, 'step-done')).toHaveCount(stepsDone);
   }
 
@@ -72,6 +74,7 @@ test('a guest buys a rug by transfer, staff see it to the door, and a restart lo
   await page.reload();
   const order = await (await answer).json();
   expect(order).toMatchObject({ status: 'delivered', paidCents: 41_500 });
+  await unfoldSteps(page);
   await expect(shown(page, 'step-done')).toHaveCount(6);
   const receipt = await page.request.get(`/api/media/${order.proofs[0].receiptKey}`, {
     headers: { authorization: `Bearer ${(await shop.staff()).token}` },

@@ -12,6 +12,15 @@ export const sheet = (page: Page) => page.getByRole('dialog');
 export const expectStatus = (page: Page, label: string) =>
   expect(shown(page, 'order-status')).toHaveText(label);
 
+/** Takes one of the options behind the order page's "Change, cancel or return". */
+export async function chooseOption(page: Page, testID: string) {
+  await shown(page, 'change-entry').click();
+  await shown(page, testID).click();
+}
+
+/** Shows the timeline's finished steps. */
+export const unfoldSteps = (page: Page) => shown(page, 'earlier-steps').click();
+
 export const sendProof = (shop: Shop, order: PlacedOrder, proof: object, as: Caller = order) =>
   shop.post<Order>(`/orders/${order.id}/proof`, proof, as);
 

@@ -1,6 +1,7 @@
 import { addCatalogues } from '@/i18n';
 import accountAr from './ar/account';
 import cartAr from './ar/cart';
+import changesAr from './ar/changes';
 import checkoutAr from './ar/checkout';
 import manageAr from './ar/manage';
 import ordersAr from './ar/orders';
@@ -10,6 +11,7 @@ import productAr from './ar/product';
 import staffAr from './ar/staff';
 import accountEn from './en/account';
 import cartEn from './en/cart';
+import changesEn from './en/changes';
 import checkoutEn from './en/checkout';
 import manageEn from './en/manage';
 import ordersEn from './en/orders';
@@ -23,6 +25,7 @@ export const laterCatalogues = {
   ar: {
     account: accountAr,
     cart: cartAr,
+    changes: changesAr,
     checkout: checkoutAr,
     manage: manageAr,
     orders: ordersAr,
@@ -34,6 +37,7 @@ export const laterCatalogues = {
   en: {
     account: accountEn,
     cart: cartEn,
+    changes: changesEn,
     checkout: checkoutEn,
     manage: manageEn,
     orders: ordersEn,

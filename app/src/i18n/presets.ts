@@ -5,7 +5,8 @@ import { laterCatalogues } from './laterCatalogues';
 
 type Catalogues = (typeof laterCatalogues)[keyof typeof laterCatalogues];
 
-const presetsOf = ({ orders, staff }: Catalogues): Record<string, string>[] => [
+const presetsOf = ({ changes, orders, staff }: Catalogues): Record<string, string>[] => [
+  changes.staff.reasons,
   orders.cancel.reasons,
   orders.return.reasons,
   staff.proof.reasons,

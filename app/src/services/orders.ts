@@ -1,5 +1,5 @@
 import type { Page } from '@showroom/domain/api/fields';
-import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
+import type { CancelInput, Order, PlacedOrder, ReturnInput } from '@showroom/domain/api/orders';
 import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { currentUser, saveOrderToken, useOrderTokens } from '@/stores/session';
@@ -98,3 +98,12 @@ export function useOrderAction<Body = void>(orderId: string, path: string) {
     },
   });
 }
+
+export const useCancelOrder = (orderId: string) =>
+  useOrderAction<CancelInput>(orderId, `/orders/${orderId}/cancel`);
+
+export const useRequestReturn = (orderId: string) =>
+  useOrderAction<ReturnInput>(orderId, `/orders/${orderId}/return`);
+
+export const useWithdrawReturn = (orderId: string) =>
+  useOrderAction(orderId, `/orders/${orderId}/return/withdraw`);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type CancelInput, cancelInput, type Order } from '@showroom/domain/api/orders';
+import { cancelInput, type Order } from '@showroom/domain/api/orders';
 import { guestMayCancel, hasPendingProof } from '@showroom/domain/orderActions';
 import { unrefundedCents } from '@showroom/domain/refunds';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -9,6 +9,8 @@ import { AppText } from '@/components/ui/AppText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
+import { useSteady } from '@/hooks/useSteady';
+import { useCancelOrder } from '@/services/orders';
 import { money } from '@/utils/format';
 
 import { CodeNeeded } from './CodeNeeded';
@@ -40,7 +42,8 @@ function Consequences({ order, elsewhere }: { order: Order; elsewhere: boolean }
 
 export function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }) {
   const { t } = useTranslation('orders');
-  const cancel = useOwnerAction<CancelInput>(order, 'cancel');
+  const cancel = useOwnerAction(order, useCancelOrder(order.id));
+  const steady = useSteady(order.id);
   const form = useForm({
     resolver: zodResolver(cancelInput),
     defaultValues: { reason: '', refundTo: null },
@@ -58,6 +61,7 @@ export function CancelSheet({ order, onClose }: { order: Order; onClose: () => v
       confirmLabel={t('cancel.confirm')}
       cancelLabel={t('cancel.keep')}
       danger
+      disabled={!steady}
       busy={cancel.busy}
       error={cancel.error}
       onConfirm={() => void submit()}

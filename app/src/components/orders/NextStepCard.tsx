@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Order } from '@showroom/domain/api/orders';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,17 +12,16 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { money } from '@/utils/format';
 
-import { CancelOrder } from './CancelOrder';
 import { Hint } from '@/components/ui/Hint';
 import { OrderAgain } from './OrderAgain';
 import { situationOf } from './progress';
 import { Quoted } from '@/components/ui/Quoted';
+import { StageTrack } from './StageTrack';
 import { StatusLine } from './StatusLine';
 import { useAllowed } from './useAllowed';
 import { useRefundRemark } from './useRefundRemark';
-import { WithdrawReturn } from '@/components/returns/WithdrawReturn';
 
-/** Where the order stands, what happens next, and all that the buyer can do about it. */
+/** Where the order stands and what happens next. */
 export function NextStepCard({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
   const { dateTime } = useDates();
@@ -32,7 +30,7 @@ export function NextStepCard({ order }: { order: Order }) {
   const refundRemark = useRefundRemark()(order);
   const paidInFull = order.paidCents >= order.totalCents;
   const { sentence, note } = situationOf(order);
-  const { id: orderId, status, returnDeadline, lateProofDeadline } = order;
+  const { id: orderId, status, lateProofDeadline } = order;
   const openPayment = () => navigation.navigate('Payment', { orderId });
 
   return (
@@ -41,6 +39,7 @@ export function NextStepCard({ order }: { order: Order }) {
       <AppText variant="lead" strong aria-live="polite">
         {t(`now.${sentence}`, { amount: money(order.dueCents) })}
       </AppText>
+      <StageTrack order={order} />
       {note && <Quoted label={t(note.label)} text={note.text} />}
       {!!refundRemark && <Notice icon={HandCoins} title={refundRemark} />}
 
@@ -53,27 +52,6 @@ export function NextStepCard({ order }: { order: Order }) {
           <Button label={t('payNow')} onPress={openPayment} />
         </>
       )}
-      <CancelOrder order={order} />
-
-      {status === 'delivered' && returnDeadline && (
-        <Stack gap="xs">
-          {allowed('return') && (
-            <Button
-              small
-              variant="secondary"
-              icon={Undo2}
-              label={t('return.button')}
-              onPress={() => navigation.navigate('Return', { orderId })}
-            />
-          )}
-          <Hint>
-            {t(allowed('return') ? 'return.until' : 'return.closed', {
-              date: dateTime(returnDeadline),
-            })}
-          </Hint>
-        </Stack>
-      )}
-      {allowed('withdraw_return') && <WithdrawReturn order={order} />}
 
       {allowed('late_proof') && !paidInFull && lateProofDeadline && (
         <Stack gap="xs">

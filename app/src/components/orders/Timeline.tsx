@@ -1,9 +1,12 @@
 import type { Order, TimelineEntry, TrackedOrder } from '@showroom/domain/api/orders';
 import type { OrderStep } from '@showroom/domain/orderSteps';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
@@ -68,21 +71,42 @@ function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
   );
 }
 
-function Timeline({ done, ahead }: { done: Stop[]; ahead: ReturnType<typeof roadAhead> }) {
+interface Props {
+  done: Stop[];
+  ahead: ReturnType<typeof roadAhead>;
+  /** Starts with the finished steps behind a button, but for the latest. */
+  folded?: boolean;
+}
+
+function Timeline({ done, ahead, folded = false }: Props) {
   const { t } = useTranslation('orders');
-  const stops = [...done, ...ahead.map((step) => ({ title: t(`ahead.${step}`) }))];
+  const [opened, setOpened] = useState(false);
+  const hidden = folded && !opened && done.length > 2 ? done.length - 1 : 0;
+  const stops = [...done.slice(hidden), ...ahead.map((step) => ({ title: t(`ahead.${step}`) }))];
   return (
     <Section title={t('timeline')}>
-      <Card gap="none" role="list" testID="timeline">
-        {stops.map((stop, index) => (
-          <StopRow key={index} stop={stop} next={stops[index + 1]} />
-        ))}
+      <Card gap="xs">
+        {hidden > 0 && (
+          <Button
+            variant="link"
+            icon={ChevronsUpDown}
+            label={t('earlier', { steps: hidden })}
+            onPress={() => setOpened(true)}
+            style={styles.unfold}
+            testID="earlier-steps"
+          />
+        )}
+        <Stack gap="none" role="list" testID="timeline">
+          {stops.map((stop, index) => (
+            <StopRow key={hidden + index} stop={stop} next={stops[index + 1]} />
+          ))}
+        </Stack>
       </Card>
     </Section>
   );
 }
 
-export function OrderTimeline({ order }: { order: Order }) {
+export function OrderTimeline({ order, folded }: { order: Order; folded?: boolean }) {
   const { t } = useTranslation('orders');
   const toStop = ({ step, amountCents, at, note }: TimelineEntry): Stop => ({
     title: t(`steps.${step}`, { amount: money(amountCents ?? 0) }),
@@ -90,7 +114,7 @@ export function OrderTimeline({ order }: { order: Order }) {
     at,
     note,
   });
-  return <Timeline done={order.timeline.map(toStop)} ahead={stepsAhead(order)} />;
+  return <Timeline done={order.timeline.map(toStop)} ahead={stepsAhead(order)} folded={folded} />;
 }
 
 /** Tracking is told statuses and times, and nothing of why. */
@@ -108,6 +132,7 @@ const HALO = 26;
 const DOT = 12;
 
 const styles = StyleSheet.create({
+  unfold: { alignSelf: 'flex-start' },
   stop: { alignItems: 'stretch' },
   rail: { alignItems: 'center' },
   halo: {

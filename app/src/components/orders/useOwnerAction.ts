@@ -1,16 +1,18 @@
 import type { Order } from '@showroom/domain/api/orders';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { failedWith } from '@/services/api';
-import { useOrderAction } from '@/services/orders';
 import { requireSignIn } from '@/stores/signInRequest';
 
 /**
  * A buyer's action on an order. When the shop wants more than a guest's token, it asks for the
  * code sent to the order's phone and carries on.
  */
-export function useOwnerAction<Body = void>(order: Order, action: string) {
-  const mutation = useOrderAction<Body>(order.id, `/orders/${order.id}/${action}`);
+export function useOwnerAction<Body>(
+  order: Order,
+  mutation: UseMutationResult<Order, Error, Body>,
+) {
   const [signingIn, setSigningIn] = useState(false);
 
   async function signIn() {

@@ -1,4 +1,4 @@
-import type { Order, ReturnInput } from '@showroom/domain/api/orders';
+import type { Order } from '@showroom/domain/api/orders';
 import { LIMITS } from '@showroom/domain/limits';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { FormProvider } from 'react-hook-form';
@@ -17,6 +17,7 @@ import { showToast } from '@/components/ui/Toast';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useDates } from '@/hooks/useDates';
 import { failedWith } from '@/services/api';
+import { useRequestReturn } from '@/services/orders';
 import { money } from '@/utils/format';
 
 import { CodeNeeded } from '@/components/orders/CodeNeeded';
@@ -32,7 +33,7 @@ export function ReturnForm({ order, onSent }: { order: Order; onSent: () => void
   const { t } = useTranslation('orders');
   const { dateTime } = useDates();
   const { form, photos, returnable, chosen, choose, sums, forget } = useReturnForm(order);
-  const request = useOwnerAction<ReturnInput>(order, 'return');
+  const request = useOwnerAction(order, useRequestReturn(order.id));
   const { submitCount, errors } = form.formState;
 
   const submit = form.handleSubmit(async (input) => {

@@ -1,43 +1,35 @@
 import type { Order } from '@showroom/domain/api/orders';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { showToast } from '@/components/ui/Toast';
 
 import { CodeNeeded } from '@/components/orders/CodeNeeded';
 import { useOwnerAction } from '@/components/orders/useOwnerAction';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { showToast } from '@/components/ui/Toast';
+import { useSteady } from '@/hooks/useSteady';
+import { useWithdrawReturn } from '@/services/orders';
 
-export function WithdrawReturn({ order }: { order: Order }) {
+export function WithdrawReturn({ order, onClose }: { order: Order; onClose: () => void }) {
   const { t } = useTranslation('orders');
-  const [asked, setAsked] = useState(false);
-  const withdraw = useOwnerAction(order, 'return/withdraw');
+  const withdraw = useOwnerAction(order, useWithdrawReturn(order.id));
+  const steady = useSteady(order.id);
 
   async function confirm() {
     if (await withdraw.run()) showToast(t('return.withdrawn'));
   }
 
   return (
-    <>
-      <Button
-        small
-        variant="secondary"
-        label={t('return.withdraw')}
-        onPress={() => setAsked(true)}
-      />
-      <ConfirmSheet
-        visible={asked && !withdraw.signingIn}
-        title={t('return.withdrawTitle')}
-        text={t('return.withdrawText')}
-        confirmLabel={t('return.withdrawConfirm')}
-        busy={withdraw.busy}
-        error={withdraw.error}
-        onConfirm={() => void confirm()}
-        onClose={() => setAsked(false)}
-      >
-        <CodeNeeded order={order} />
-      </ConfirmSheet>
-    </>
+    <ConfirmSheet
+      visible={!withdraw.signingIn}
+      title={t('return.withdrawTitle')}
+      text={t('return.withdrawText')}
+      confirmLabel={t('return.withdrawConfirm')}
+      disabled={!steady}
+      busy={withdraw.busy}
+      error={withdraw.error}
+      onConfirm={() => void confirm()}
+      onClose={onClose}
+    >
+      <CodeNeeded order={order} />
+    </ConfirmSheet>
   );
 }

@@ -26,7 +26,7 @@ import { ProofFacts } from './ProofFacts';
 import { ProofWarnings } from './ProofWarnings';
 import { RefusalSheet } from './RefusalSheet';
 import { StaffError } from './StaffError';
-import { useSteady } from './useSteady';
+import { useSteady } from '@/hooks/useSteady';
 
 const receivedCents = typedAmount.pipe(approval.shape.receivedCents.unwrap());
 const typedApproval = z.object({ receivedCents });

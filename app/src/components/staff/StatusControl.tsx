@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { useOrderAction } from '@/services/orders';
 
 import { StaffError } from './StaffError';
-import { useSteady } from './useSteady';
+import { useSteady } from '@/hooks/useSteady';
 
 /** One button: the order's next step. */
 export function StatusControl({ order }: { order: Order }) {

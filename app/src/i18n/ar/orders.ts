@@ -62,6 +62,14 @@ export default {
     none: 'هذه القطع غير متوفرة حالياً.',
   },
   timeline: 'مسار الطلب',
+  earlier: 'الخطوات السابقة ({{steps}})',
+  stages: {
+    payment: 'الدفع',
+    preparing: 'التجهيز',
+    delivery: 'التوصيل',
+    pickup: 'في الصالة',
+    handover: 'التسليم',
+  },
   stillToCome: 'خطوة قادمة',
   steps: {
     placed: 'سُجّل الطلب',
@@ -87,7 +95,7 @@ export default {
     return_withdrawn: 'سُحب طلب الإرجاع',
     part_returned: 'استُلمت القطع المرتجعة',
     all_returned: 'استُلم الطلب المرتجع كاملاً',
-    refund_due: 'استُحقّت إعادة {{amount}}',
+    refund_due: 'سنعيد إليك {{amount}}',
     refund_sent: 'أُعيد مبلغ {{amount}}',
   },
   ahead: {
@@ -102,7 +110,7 @@ export default {
     refund: 'إعادة المبلغ',
   },
   money: {
-    title: 'وضع المبلغ',
+    title: 'ملخص الدفع',
     total: 'قيمة الطلب',
     paid: 'المبلغ المستلم',
     due: 'المتبقي للتحويل',
@@ -154,7 +162,6 @@ export default {
     },
     tooLate: 'لم يُلغَ الطلب',
     tooLateText: 'بدأنا تجهيزه قبل لحظات. اتصل بخط الإدارة لنجد الحل معاً.',
-    byPhone: 'لتعديل الطلب أو إلغائه في هذه المرحلة اتصل بنا.',
   },
   refundTo: {
     toggle: 'إعادة المبلغ إلى حساب آخر',
@@ -167,9 +174,8 @@ export default {
       'يعود المبلغ إلى الحساب الذي دُفع منه. اختيار حساب آخر ممكن فقط من الموبايل الذي أُرسل منه الطلب.',
   },
   return: {
-    button: 'طلب إرجاع',
     title: 'طلب إرجاع',
-    until: 'الإرجاع ممكن حتى {{date}}.',
+    until: 'الإرجاع والاستبدال ممكنان حتى {{date}}.',
     closed: 'انتهت مهلة الإرجاع في {{date}}.',
     unavailable: 'لا يمكن إرجاع هذا الطلب الآن',
     alreadyOpen: 'وصلنا طلب الإرجاع',

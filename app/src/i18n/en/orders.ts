@@ -62,6 +62,14 @@ export default {
     none: 'These pieces are not available right now.',
   },
   timeline: 'Progress',
+  earlier: 'Earlier steps ({{steps}})',
+  stages: {
+    payment: 'Payment',
+    preparing: 'Preparing',
+    delivery: 'On its way',
+    pickup: 'Ready',
+    handover: 'Yours',
+  },
   stillToCome: 'Still to come',
   steps: {
     placed: 'Order placed',
@@ -87,7 +95,7 @@ export default {
     return_withdrawn: 'Return withdrawn',
     part_returned: 'Returned pieces received',
     all_returned: 'Whole order received back',
-    refund_due: 'Refund of {{amount}} due',
+    refund_due: 'We will return {{amount}}',
     refund_sent: 'Refund of {{amount}} sent',
   },
   ahead: {
@@ -102,7 +110,7 @@ export default {
     refund: 'Sending the refund',
   },
   money: {
-    title: 'Where the money stands',
+    title: 'Payment summary',
     total: 'Order total',
     paid: 'Received',
     due: 'Left to transfer',
@@ -151,7 +159,6 @@ export default {
     tooLate: 'The order was not cancelled',
     tooLateText:
       'We began preparing it a moment ago. Call the management line and we will sort it out with you.',
-    byPhone: 'To change or cancel the order at this stage, call us.',
   },
   refundTo: {
     toggle: 'Refund to another account',
@@ -164,9 +171,8 @@ export default {
       'The refund goes to the account that paid. Another can be chosen only on the phone that placed the order.',
   },
   return: {
-    button: 'Request a return',
     title: 'Request a return',
-    until: 'Returns are accepted until {{date}}.',
+    until: 'You can return or exchange until {{date}}.',
     closed: 'The time for returns ended on {{date}}.',
     unavailable: 'This order cannot be returned now',
     alreadyOpen: 'Your return has reached us',

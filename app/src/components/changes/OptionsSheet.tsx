@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Order } from '@showroom/domain/api/orders';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+
+import { CallShopButton } from '@/components/account/CallShopButton';
+import { useAllowed } from '@/components/orders/useAllowed';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+
+interface Props {
+  order: Order;
+  /** Until when these are open, or why none is. */
+  text: string;
+  onAsk: (sheet: 'cancel' | 'withdraw') => void;
+  onClose: () => void;
+}
+
+/** Only what is possible now, and otherwise who to call. */
+export function OptionsSheet({ order, text, onAsk, onClose }: Props) {
+  const { t } = useTranslation(['changes', 'orders']);
+  const navigation = useNavigation();
+  const allowed = useAllowed(order);
+  const orderId = order.id;
+  const openReturn = () => {
+    onClose();
+    navigation.navigate('Return', { orderId });
+  };
+
+  const options = [
+    allowed('cancel') && {
+      icon: CircleX,
+      title: t('orders:cancel.button'),
+      detail: t('entry.cancelDetail'),
+      onPress: () => onAsk('cancel'),
+      testID: 'cancel-order',
+    },
+    allowed('return') && {
+      icon: Undo2,
+      title: t('entry.refund'),
+      detail: t('entry.refundDetail'),
+      onPress: openReturn,
+      testID: 'return-piece',
+    },
+    allowed('withdraw_return') && {
+      icon: Undo2,
+      title: t('orders:return.withdraw'),
+      detail: t('orders:return.withdrawText'),
+      onPress: () => onAsk('withdraw'),
+      testID: 'withdraw-return',
+    },
+  ].filter((option) => option !== false);
+
+  return (
+    <Sheet visible title={t('entry.title')} onClose={onClose}>
+      <AppText color="quiet">{text}</AppText>
+      {options.length > 0 ? (
+        <Card gap="sm">
+          {options.map((option) => (
+            <ListRow key={option.testID} {...option} />
+          ))}
+        </Card>
+      ) : (
+        <>
+          <AppText>
+            {t(order.status === 'delivered' ? 'entry.callAnyway' : 'entry.afterDelivery')}
+          </AppText>
+          <CallShopButton />
+        </>
+      )}
+    </Sheet>
+  );
+}
