@@ -13,6 +13,11 @@ const theServer = {
   group: ['@showroom/server', '**/server/src/**'],
   message: 'Imports point one way: app → domain ← server.',
 };
+const ownStorage = {
+  group: ['zustand/middleware'],
+  importNames: ['persist'],
+  message: 'Use deviceStore, which a sign-out wipes.',
+};
 const io = { group: ['node:*', 'react', 'react-native'], message: 'The domain is pure: no I/O.' };
 
 export default defineConfig(
@@ -32,7 +37,8 @@ export default defineConfig(
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
     },
   },
-  forbidImports(['app/**'], [theServer]),
+  forbidImports(['app/**'], [theServer, ownStorage]),
+  forbidImports(['app/src/stores/deviceStore.ts'], [theServer]),
   forbidImports(['server/**'], [theApp]),
   forbidImports(['domain/**'], [theApp, theServer, io]),
 );

@@ -1,17 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { labelOf, type Language } from '@showroom/domain/labels';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { i18n } from '@/i18n';
+import { deviceStore } from '@/stores/deviceStore';
 import { isolate, keepSizesInOrder } from '@/utils/ltr';
 
 export type Direction = 'rtl' | 'ltr';
 
-const useLanguageStore = create(
-  persist<{ language: Language }>(() => ({ language: 'ar' }), {
-    name: 'language',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+const useLanguageStore = deviceStore<{ language: Language }>(
+  { language: 'ar' },
+  { name: 'language', outlastsSignOut: true },
 );
 
 useLanguageStore.subscribe(({ language }) => void i18n.changeLanguage(language));

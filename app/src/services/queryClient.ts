@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { onSignOut, useSession } from '@/stores/session';
 
 import { failedWith } from './apiFailure';
-import { KEPT_ROOTS, PUBLIC_ROOTS, type QueryRoot } from './queryRoots';
+import { isPublic, KEPT_ROOTS, type QueryRoot } from './queryRoots';
 
 export const rootOf = ({ queryKey }: Pick<Query, 'queryKey'>) => queryKey[0];
 
@@ -30,10 +30,12 @@ export const refreshQueries = (...roots: QueryRoot[]) =>
 
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 
-onSignOut(
-  () =>
-    void queryClient.resetQueries({ predicate: (query) => !PUBLIC_ROOTS.includes(rootOf(query)) }),
-);
+export function forgetPrivateQueries(): void {
+  queryClient.getMutationCache().clear();
+  void queryClient.resetQueries({ predicate: ({ queryKey }) => !isPublic(queryKey) });
+}
+
+onSignOut(forgetPrivateQueries);
 
 useSession.subscribe(({ token }, before) => {
   if (token && token !== before.token) void queryClient.invalidateQueries();

@@ -24,4 +24,11 @@ declare module '@tanstack/react-query' {
 export const KEPT_ROOTS: QueryRoot[] = ['orders', 'shop', 'account', 'catalogue'];
 
 /** The same for everyone, so they outlast a sign-out. */
-export const PUBLIC_ROOTS: QueryRoot[] = ['shop', 'catalogue'];
+const PUBLIC_ROOTS: QueryRoot[] = ['shop', 'catalogue'];
+
+/** A search's words are the person's own, and so is a page as their account reads it. */
+const isPersonal = (part: unknown) =>
+  part === 'account' || (part instanceof Object && 'q' in part && !!part.q);
+
+export const isPublic = ([root, ...parts]: readonly [QueryRoot, ...unknown[]]) =>
+  PUBLIC_ROOTS.includes(root) && !parts.some(isPersonal);

@@ -6,8 +6,6 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
-import { onSignOut } from '@/stores/session';
-
 import { rootOf } from './queryClient';
 import { KEPT_ROOTS } from './queryRoots';
 
@@ -44,9 +42,6 @@ const persister = createAsyncStoragePersister({
   key: 'queries',
   serialize: serializeWithinLimit,
 });
-
-// Saving is throttled; a person's orders must go even if the app is closed at once.
-onSignOut(() => void persister.removeClient());
 
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
   persister,

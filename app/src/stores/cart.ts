@@ -1,24 +1,17 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { VariantSummary } from '@showroom/domain/api/catalogue';
 import { sum } from '@showroom/domain/money';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { type CartAction, cartReducer, emptyCart, lineOf } from './cartReducer';
-import { onSignOut } from './session';
+import { deviceStore } from './deviceStore';
 
 export { type CartLine, maxQty } from './cartReducer';
 
-export const useCart = create(
-  persist(() => emptyCart, { name: 'cart', storage: createJSONStorage(() => AsyncStorage) }),
-);
+export const useCart = deviceStore(emptyCart, { name: 'cart' });
 
 /** Applies the action at once, and resolves when the result is on disk. */
 export async function changeCart(action: CartAction): Promise<void> {
   await useCart.setState((state) => cartReducer(state, action));
 }
-
-onSignOut(() => void changeCart({ type: 'signedOut' }));
 
 export const useCartLines = () => useCart((state) => state.lines);
 

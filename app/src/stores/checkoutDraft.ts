@@ -1,10 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeliveryAddress } from '@showroom/domain/api/account';
 import type { Fulfilment, PaymentMethod } from '@showroom/domain/orderSteps';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { onSignOut } from './session';
+import { deviceStore } from './deviceStore';
 
 /** What the buyer last chose and typed. Anything absent takes its default. */
 export interface CheckoutDraft {
@@ -17,15 +14,8 @@ export interface CheckoutDraft {
   typed?: { contactName: string; contactPhone: string; address: DeliveryAddress };
 }
 
-export const useCheckoutDraft = create(
-  persist<CheckoutDraft>(() => ({}), {
-    name: 'checkout-draft',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const useCheckoutDraft = deviceStore<CheckoutDraft>({}, { name: 'checkout-draft' });
 
 export const changeDraft = (change: CheckoutDraft) => void useCheckoutDraft.setState(change);
 
 export const clearDraft = () => void useCheckoutDraft.setState({}, true);
-
-onSignOut(clearDraft);

@@ -1,11 +1,7 @@
 import type { Checkout } from '@showroom/domain/api/orders';
 import type { Totals } from '@showroom/domain/totals';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { secureStorage } from '@/services/secureStorage';
-
-import { onSignOut } from './session';
+import { deviceStore } from './deviceStore';
 
 export interface OrderWish {
   request: Checkout;
@@ -25,16 +21,12 @@ export interface OrderAttempt extends OrderWish {
  * An order that was sent and has had no verdict. It is in secure storage because repeating it
  * yields a guest's order token.
  */
-export const useOrderAttempt = create(
-  persist<{ attempt: OrderAttempt | null }>(() => ({ attempt: null }), {
-    name: 'order-attempt',
-    storage: createJSONStorage(() => secureStorage),
-  }),
+export const useOrderAttempt = deviceStore<{ attempt: OrderAttempt | null }>(
+  { attempt: null },
+  { name: 'order-attempt', secure: true },
 );
 
 /** Applies at once, and resolves when it is on disk. */
 export async function setOrderAttempt(attempt: OrderAttempt | null): Promise<void> {
   await useOrderAttempt.setState({ attempt });
 }
-
-onSignOut(() => void setOrderAttempt(null));

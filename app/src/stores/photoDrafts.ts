@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { deviceStore } from './deviceStore';
 
 export type PhotoKind = 'document' | 'catalogue' | 'qr';
 
@@ -26,11 +26,9 @@ interface PhotoDrafts {
   picking: { target: PhotoTarget; route?: { name: string; params?: object }; at: number } | null;
 }
 
-export const usePhotoDrafts = create(
-  persist<PhotoDrafts>(() => ({ photos: [], picking: null }), {
-    name: 'photo-drafts',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const usePhotoDrafts = deviceStore<PhotoDrafts>(
+  { photos: [], picking: null },
+  { name: 'photo-drafts' },
 );
 
 export interface PhotoActivity {

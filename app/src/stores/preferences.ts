@@ -1,6 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceStore } from './deviceStore';
 
 interface Preferences {
   orderNotices: boolean;
@@ -9,9 +7,7 @@ interface Preferences {
   inviteCode: string;
 }
 
-export const usePreferences = create(
-  persist<Preferences>(() => ({ orderNotices: true, favouriteNotices: true, inviteCode: '' }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const usePreferences = deviceStore<Preferences>(
+  { orderNotices: true, favouriteNotices: true, inviteCode: '' },
+  { name: 'preferences' },
 );

@@ -1,9 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PaymentMethod } from '@showroom/domain/orderSteps';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { onSignOut } from './session';
+import { deviceStore } from './deviceStore';
 
 export interface ProofDraft {
   reference?: string;
@@ -14,11 +11,9 @@ export interface ProofDraft {
 
 const MOST_DRAFTS = 20;
 
-export const useProofDrafts = create(
-  persist<{ byOrderId: Record<string, ProofDraft> }>(() => ({ byOrderId: {} }), {
-    name: 'proof-drafts',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const useProofDrafts = deviceStore<{ byOrderId: Record<string, ProofDraft> }>(
+  { byOrderId: {} },
+  { name: 'proof-drafts' },
 );
 
 export const proofDraftOf = (orderId: string): ProofDraft =>
@@ -32,5 +27,3 @@ export function changeProofDraft(orderId: string, change: ProofDraft | null): vo
   if (change) drafts.push([orderId, { ...proofDraftOf(orderId), ...change }]);
   useProofDrafts.setState({ byOrderId: Object.fromEntries(drafts.slice(-MOST_DRAFTS)) });
 }
-
-onSignOut(() => void useProofDrafts.setState({ byOrderId: {} }));

@@ -1,14 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceStore } from './deviceStore';
 
 const KEPT = 8;
 
-export const useRecentSearches = create(
-  persist<{ searches: string[] }>(() => ({ searches: [] }), {
-    name: 'recent-searches',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const useRecentSearches = deviceStore<{ searches: string[] }>(
+  { searches: [] },
+  { name: 'recent-searches' },
 );
 
 export const rememberSearch = (search: string) =>

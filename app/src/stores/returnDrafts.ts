@@ -1,20 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Order, ReturnInput } from '@showroom/domain/api/orders';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { onSignOut } from './session';
+import { deviceStore } from './deviceStore';
 
 const KEPT = 10;
 
-export const useReturnDrafts = create(
-  persist<{ byId: Record<string, ReturnInput> }>(() => ({ byId: {} }), {
-    name: 'return-drafts',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const useReturnDrafts = deviceStore<{ byId: Record<string, ReturnInput> }>(
+  { byId: {} },
+  { name: 'return-drafts' },
 );
-
-onSignOut(() => void useReturnDrafts.setState({ byId: {} }));
 
 /** It counts the order's returns, so a draft whose reply was lost is not offered for the next. */
 export const returnDraftId = (order: Order) => `return:${order.id}:${order.returns.length}`;

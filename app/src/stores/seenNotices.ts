@@ -1,9 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Notification } from '@showroom/domain/api/notifications';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { currentUser, onSignOut } from './session';
+import { deviceStore } from './deviceStore';
+import { currentUser } from './session';
 
 interface SeenNotices {
   /** Whose notifications were last received: an account's id, `guest`, or nobody's yet. */
@@ -14,11 +12,7 @@ interface SeenNotices {
 
 const nothingSeen: SeenNotices = { reader: null, receivedIds: [], unreadIds: [] };
 
-export const useSeenNotices = create(
-  persist(() => nothingSeen, { name: 'notices', storage: createJSONStorage(() => AsyncStorage) }),
-);
-
-onSignOut(() => void useSeenNotices.setState(nothingSeen));
+export const useSeenNotices = deviceStore(nothingSeen, { name: 'notices' });
 
 /**
  * Records the newest page of notifications, and returns those worth announcing, oldest first.

@@ -1,9 +1,7 @@
 import type { Session, User } from '@showroom/domain/api/account';
 import { LIMITS } from '@showroom/domain/limits';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { secureStorage } from '@/services/secureStorage';
+import { deviceStore, wipeDevice } from './deviceStore';
 
 interface SessionState {
   token: string | null;
@@ -12,16 +10,16 @@ interface SessionState {
 
 const signedOut: SessionState = { token: null, user: null };
 
-export const useSession = create(
-  persist(() => signedOut, { name: 'session', storage: createJSONStorage(() => secureStorage) }),
-);
+export const useSession = deviceStore(signedOut, {
+  name: 'session',
+  secure: true,
+  outlastsSignOut: true,
+});
 
 /** The tokens of orders placed as a guest. They outlive sign-in: naming a refund account needs one. */
-export const useOrderTokens = create(
-  persist<{ byOrderId: Record<string, string> }>(() => ({ byOrderId: {} }), {
-    name: 'order-tokens',
-    storage: createJSONStorage(() => secureStorage),
-  }),
+export const useOrderTokens = deviceStore<{ byOrderId: Record<string, string> }>(
+  { byOrderId: {} },
+  { name: 'order-tokens', secure: true, outlastsSignOut: true },
 );
 
 export const useUser = () => useSession((state) => state.user);
@@ -42,11 +40,19 @@ export function endSession(): void {
   useSession.setState(signedOut);
 }
 
-/** Lets a store drop what it holds of the person who signed out. */
-export const onSignOut = (forget: () => void) =>
-  useSession.subscribe((now, before) => {
-    if (before.user && before.user.id !== now.user?.id) forget();
-  });
+const signOutListeners = new Set<() => void>();
+
+/** For what is held outside a `deviceStore`, such as files. Listeners run before those are wiped. */
+export function onSignOut(forget: () => void): () => void {
+  signOutListeners.add(forget);
+  return () => void signOutListeners.delete(forget);
+}
+
+useSession.subscribe((now, before) => {
+  if (!before.user || before.user.id === now.user?.id) return;
+  signOutListeners.forEach((forget) => forget());
+  void wipeDevice();
+});
 
 /** Resolves once the token is on disk. The oldest go first; signing in brings their orders back. */
 export async function saveOrderToken(orderId: string, token: string): Promise<void> {
