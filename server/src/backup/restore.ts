@@ -79,6 +79,8 @@ export function restoreBackup({ db, files }: Storage, dataDir: string, backup: B
     }
     const tables = tablesAfter(applied);
     await runAll(tx, statementsOf(applied));
+    // The backup has its own copy of any row that a migration adds.
+    await runAll(tx, [`truncate ${tables.join(', ')}`]);
     await withoutForeignKeys(tx, tables, () => loadParts(tx, files, dataDir, path));
     await resumeSequences(tx, tables);
     await runAll(tx, statementsOf(pending));

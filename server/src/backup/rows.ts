@@ -30,17 +30,29 @@ export async function insertBatch(tx: Sql, table: string, batch: string): Promis
     select * from unnest(array(select json_array_elements_text(${batch}::text::json)::${name}))`);
 }
 
-/** Drops the tables unless one of them has a row, and says whether it did. */
+/** What a server writes by merely running, before anyone has an account or adds a product. */
+const WRITTEN_UNASKED = [
+  'shop_identity',
+  'shop_settings',
+  'governorates',
+  'attempts',
+  'sign_in_codes',
+];
+
+export async function holdsRecords(tx: Sql, tables: string[]): Promise<boolean> {
+  const firstRows = tables
+    .filter((table) => !WRITTEN_UNASKED.includes(table))
+    .map((table) => sql`(select from ${sql.identifier(table)} limit 1)`);
+  return (await rowsOf(tx, sql.join(firstRows, sql` union all `))).length > 0;
+}
+
+/** Drops the tables unless they hold a shop's records, and says whether it did. */
 export async function dropIfEmpty(tx: Sql, tables: string[]): Promise<boolean> {
   const names = tables.map((table) => sql.identifier(table));
-  const anyRow = sql.join(
-    names.map((name) => sql`(select from ${name} limit 1)`),
-    sql` union all `,
-  );
   // Looked at before the lock too, so that a shop that is open is never made to wait.
-  if ((await rowsOf(tx, anyRow)).length > 0) return false;
+  if (await holdsRecords(tx, tables)) return false;
   await tx.execute(sql`lock table ${sql.join(names, sql`, `)}`);
-  if ((await rowsOf(tx, anyRow)).length > 0) return false;
+  if (await holdsRecords(tx, tables)) return false;
   await tx.execute(sql`drop table ${sql.join(names, sql`, `)}`);
   return true;
 }

@@ -14,7 +14,7 @@ import type { Storage } from '../storage';
 import { writeArchive, type AddPart } from './archive';
 import { FORMAT, MANIFEST_PART, picturePart, rowsPart, type Manifest } from './layout';
 import { shippedMigrations, tablesAfter } from '../database/migrations';
-import { batchesOf, runAll } from './rows';
+import { batchesOf, holdsRecords, runAll } from './rows';
 
 async function addRecords(tx: Sql, add: AddPart): Promise<void> {
   const migrations = shippedMigrations();
@@ -25,12 +25,13 @@ async function addRecords(tx: Sql, add: AddPart): Promise<void> {
     migrations: migrations.map(({ name }) => name),
   };
   await add(MANIFEST_PART, JSON.stringify(manifest));
+  if (!manifest.mode && !(await holdsRecords(tx, tablesAfter(migrations)))) {
+    throw new CommandRefusal('This database is empty: there is no shop to back up.');
+  }
   let batches = 0;
   for (const table of tablesAfter(migrations)) {
     for await (const batch of batchesOf(tx, table)) await add(rowsPart(table, ++batches), batch);
   }
-  if (batches === 0)
-    throw new CommandRefusal('This database is empty: there is no shop to back up.');
 }
 
 /** A picture never changes, and one in use is never deleted, so the files agree with the snapshot. */

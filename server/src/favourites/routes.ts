@@ -9,8 +9,10 @@ import { found } from '../refusal';
 import { favourites } from './tables';
 
 export const favouriteRoutes: Routes<WithCatalogue> = (api, { db, catalogue }) => {
-  function favouriteView({ seq, userId, ...saved }: typeof favourites.$inferSelect): Favourite {
-    return { ...found(catalogue.summaryOf(saved.variantId), 'Variant'), ...saved };
+  function favouriteView(saved: typeof favourites.$inferSelect): Favourite {
+    const { variantId, alertPrice, alertStock, priceAtSaveCents } = saved;
+    const summary = found(catalogue.summaryOf(variantId), 'Variant');
+    return { ...summary, alertPrice, alertStock, priceAtSaveCents };
   }
 
   api.get(

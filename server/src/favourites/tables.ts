@@ -1,7 +1,7 @@
 import { boolean, index, integer, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables';
 import { variantId } from '../catalogue/tables';
-import { sequence } from '../database/columns';
+import { instant, sequence } from '../database/columns';
 
 export const favourites = pgTable(
   'favourites',
@@ -12,6 +12,7 @@ export const favourites = pgTable(
     alertPrice: boolean().notNull().default(true),
     alertStock: boolean().notNull().default(true),
     priceAtSaveCents: integer().notNull(),
+    stockAlertedAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.variantId] }),

@@ -26,6 +26,7 @@ export const notifications = pgTable(
       .on(table.userId, table.seq)
       .where(sql`${table.userId} is not null`),
     index('notifications_order').on(table.orderId),
+    index('notifications_age').on(table.at),
     index('notifications_sms')
       .on(table.smsDueAt)
       .where(sql`${table.smsDueAt} is not null`),
