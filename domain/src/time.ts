@@ -3,6 +3,9 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** How long the shop remembers an Idempotency-Key. */
+export const KEY_LIFE = 7 * DAY;
+
 /** Syria keeps UTC+3 all year. A fixed offset also suits phones whose zone data is old. */
 export const DAMASCUS_OFFSET_MINUTES = 180;
 

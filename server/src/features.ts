@@ -1,4 +1,5 @@
 import { accountRoutes, addressRoutes, forgetOldSignIns } from './accounts';
+import { attemptRoutes } from './attempts';
 import { cartRoutes } from './cart';
 import { announceStartedSales, catalogueRoutes, repairCatalogue } from './catalogue';
 import { renewDemoSales } from './demo';
@@ -29,6 +30,7 @@ export const ROUTES: Routes<Shop>[] = [
   reviewRoutes,
   rewardRoutes,
   orderRoutes,
+  attemptRoutes,
   paymentRoutes,
   returnRoutes,
   notificationRoutes,

@@ -74,7 +74,18 @@ export const cartLines = z
   .max(LIMITS.orderLines);
 
 /** POST /cart/merge: quantities are summed and capped at stock. */
-export const cartMerge = z.object({ lines: cartLines });
+export const cartMerge = z.object({
+  lines: cartLines,
+  keepSoldOut: z.boolean().optional().describe('A sold-out line stays, for the buyer to remove'),
+});
+
+/** POST /cart/changes: added to whatever the cart holds by then. A line may pass its stock. */
+export const cartChanges = z.object({
+  lines: z
+    .array(z.object({ variantId: id, delta: z.int().min(-LIMITS.lineQty).max(LIMITS.lineQty) }))
+    .max(LIMITS.orderLines),
+});
+export type CartChanges = z.infer<typeof cartChanges>;
 
 /** PUT /cart/lines/:variantId: 0 removes; above stock is `quantity_unavailable`. */
 export const cartQuantity = z.object({ qty: z.int().min(0).max(LIMITS.lineQty) });

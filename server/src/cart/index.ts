@@ -1,4 +1,10 @@
-import { cart, cartMerge, cartQuantity, type Cart } from '@showroom/domain/api/account';
+import {
+  cart,
+  cartChanges,
+  cartMerge,
+  cartQuantity,
+  type Cart,
+} from '@showroom/domain/api/account';
 import { variantParams } from '@showroom/domain/api/fields';
 import { LIMITS } from '@showroom/domain/limits';
 import { sumQuantities } from '@showroom/domain/totals';
@@ -27,6 +33,22 @@ async function setQuantity(tx: Sql, userId: string, variantId: string, qty: numb
 
 function linesOf(db: Sql, userId: string) {
   return db.select().from(cartLines).where(eq(cartLines.userId, userId)).orderBy(cartLines.seq);
+}
+
+/** Moves each line by its `qty`, up or down. The caller has locked the account. */
+async function addToCart(tx: Sql, userId: string, moves: { variantId: string; qty: number }[]) {
+  const held = await linesOf(tx, userId);
+  for (const [variantId, move] of sumQuantities(moves, (line) => line.variantId)) {
+    const before = held.find((line) => line.variantId === variantId)?.qty ?? 0;
+    const qty = Math.max(0, Math.min(before + move, LIMITS.lineQty));
+    if (qty !== before) await setQuantity(tx, userId, variantId, qty);
+  }
+}
+
+/** Ordered units leave the cart, and the rest stay. */
+export function takeFromCart(tx: Sql, userId: string, lines: { variantId: string; qty: number }[]) {
+  const moves = lines.map(({ variantId, qty }) => ({ variantId, qty: -qty }));
+  return addToCart(tx, userId, moves);
 }
 
 export const cartRoutes: Routes<WithCatalogue> = (api, shop) => {
@@ -60,11 +82,32 @@ export const cartRoutes: Routes<WithCatalogue> = (api, shop) => {
   );
 
   api.post(
+    '/cart/changes',
+    { config: forAccount, schema: { body: cartChanges, response } },
+    (request) => {
+      requiredKeyOf(request);
+      const { lines } = request.body;
+      return change(shop, request, async (tx) => {
+        const { id } = await lockAccount(tx, accountOf(request).id);
+        const variants = await variantsForSale(
+          tx,
+          lines.map(({ variantId }) => variantId),
+        );
+        const moves = lines
+          .filter((line) => variants.some(({ variantId }) => variantId === line.variantId))
+          .map(({ variantId, delta }) => ({ variantId, qty: delta }));
+        await addToCart(tx, id, moves);
+        return cartOf(tx, id);
+      });
+    },
+  );
+
+  api.post(
     '/cart/merge',
     { config: forAccount, schema: { body: cartMerge, response } },
     (request) => {
       requiredKeyOf(request);
-      const { lines } = request.body;
+      const { lines, keepSoldOut } = request.body;
       return change(shop, request, async (tx) => {
         const { id } = await lockAccount(tx, accountOf(request).id);
         const wanted = sumQuantities(
@@ -78,7 +121,8 @@ export const cartRoutes: Routes<WithCatalogue> = (api, shop) => {
         for (const [variantId, qty] of wanted) {
           const stock = variants.find((variant) => variant.variantId === variantId)?.stock;
           if (stock === undefined) continue;
-          await setQuantity(tx, id, variantId, Math.min(qty, stock, LIMITS.lineQty));
+          const most = stock === 0 && keepSoldOut ? qty : stock;
+          await setQuantity(tx, id, variantId, Math.min(qty, most, LIMITS.lineQty));
         }
         return cartOf(tx, id);
       });

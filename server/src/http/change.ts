@@ -1,4 +1,4 @@
-import { DAY } from '@showroom/domain/time';
+import { KEY_LIFE } from '@showroom/domain/time';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { accountOf } from '../accounts/viewer';
@@ -9,7 +9,8 @@ import { fingerprint } from '../secrets';
 import type { Storage } from '../storage';
 import { idempotencyKeys, staffActions } from './tables';
 
-const KEY_LIFE = 7 * DAY;
+/** Stands for the request of a key that was closed unused: no real one matches it. */
+const CLOSED = 'closed';
 
 const firstAnswer = prepared('first_answer', (db) =>
   db
@@ -34,19 +35,57 @@ function checkedBodyOf({ routeOptions, body }: FastifyRequest): unknown {
   return routeOptions.schema?.body ? body : {};
 }
 
+interface KeyUse {
+  method: string;
+  url: string;
+  /** An account or an order; none for any other guest. */
+  caller?: string | null;
+  key: string;
+}
+
+const keyHashOf = ({ method, url, caller, key }: KeyUse) =>
+  fingerprint(method, url, caller ?? 'guest', key);
+
+/** Waits for a request that is using the key, and keeps out others until the transaction ends. */
+async function holdKey(tx: Sql, keyHash: string) {
+  await lockNames(tx, keyHash);
+  const [first] = await firstAnswer(tx).execute({ keyHash });
+  return first;
+}
+
+function remember(tx: Sql, use: { keyHash: string; requestHash: string }, answer: unknown) {
+  const expiresAt = new Date(now() + KEY_LIFE);
+  sendAhead(tx, keepAnswer(tx).execute({ ...use, answer: JSON.stringify(answer), expiresAt }));
+}
+
+/** The answer that a key was given. If there was none, no request may use the key from now on. */
+export async function answerOrCloseKey<Answer>(
+  tx: Sql,
+  use: KeyUse,
+  beforeClosing: () => Promise<void>,
+): Promise<Answer | null> {
+  const keyHash = keyHashOf(use);
+  const first = await holdKey(tx, keyHash);
+  if (first) return JSON.parse(first.answer) as Answer | null;
+  await beforeClosing();
+  remember(tx, { keyHash, requestHash: CLOSED }, null);
+  return null;
+}
+
 function repeatOf(request: FastifyRequest) {
   if (request.headers['idempotency-key'] === undefined) return undefined;
+  const { method, routeOptions } = request;
   const { user, tokenOrderIds } = request.viewer;
   const { id = '' } = request.params as { id?: string };
   // A guest's answer is repeated only to a holder of that order's token.
-  const caller = user?.id ?? (tokenOrderIds.includes(id) ? id : 'guest');
+  const caller = user?.id ?? (tokenOrderIds.includes(id) ? id : null);
   return {
-    keyHash: fingerprint(
-      request.method,
-      request.routeOptions.url ?? '',
+    keyHash: keyHashOf({
+      method,
+      url: routeOptions.url ?? '',
       caller,
-      requiredKeyOf(request),
-    ),
+      key: requiredKeyOf(request),
+    }),
     requestHash: fingerprint(JSON.stringify([request.params, checkedBodyOf(request)])),
   };
 }
@@ -73,20 +112,13 @@ export function change<Answer>(
   const { access } = request.routeOptions.config;
   return db.transaction(async (tx) => {
     if (repeat) {
-      await lockNames(tx, repeat.keyHash);
-      const [first] = await firstAnswer(tx).execute(repeat);
+      const first = await holdKey(tx, repeat.keyHash);
       if (first?.requestHash === repeat.requestHash) return JSON.parse(first.answer) as Answer;
       if (first) throw new Refusal('idempotency_conflict', 'This key was used for another request');
     }
     const answer = await work(tx);
     if (access === 'staff' || access === 'owner') await logStaffAction(tx, request);
-    if (repeat) {
-      const expiresAt = new Date(now() + KEY_LIFE);
-      sendAhead(
-        tx,
-        keepAnswer(tx).execute({ ...repeat, answer: JSON.stringify(answer), expiresAt }),
-      );
-    }
+    if (repeat) remember(tx, repeat, answer);
     return answer;
   });
 }

@@ -1,5 +1,5 @@
 export type { Routes } from './api';
-export { change, forgetOldKeys, logStaffAction, requiredKeyOf } from './change';
+export { answerOrCloseKey, change, forgetOldKeys, logStaffAction, requiredKeyOf } from './change';
 
 export const OK = { ok: true } as const;
 

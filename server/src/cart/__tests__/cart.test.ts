@@ -35,3 +35,23 @@ test('a line stays within stock, and leaves at zero or when ordered', async () =
   await placeOrder(shop, { as });
   expect(quantities(await as.get('/cart'))).toEqual({ 'RUG-02-01': 1 });
 });
+
+test('a merge keeps a sold-out line when asked to', async () => {
+  const buyer = await shop.signIn();
+  const lines = [{ variantId: (await shop.variant('RUG-01-02')).id, qty: 2 }];
+  const merged = await buyer.post('/cart/merge', { lines, keepSoldOut: true }, withKey());
+  expect(merged.lines).toMatchObject([{ qty: 2, stock: 0 }]);
+});
+
+test("two phones' changes add up, each once, and never below nothing", async () => {
+  const buyer = await shop.signIn();
+  const { id } = await shop.variant('CSH-01-01');
+  const move = (delta, key = withKey(), variantId = id) =>
+    buyer.post('/cart/changes', { lines: [{ variantId, delta }] }, key);
+  const key = withKey();
+  await Promise.all([move(1, key), move(4), move(1, key), move(1, withKey(), randomUUID())]);
+  expect(quantities(await buyer.get('/cart'))).toEqual({ 'CSH-01-01': 5 });
+  expect(quantities(await move(999))).toEqual({ 'CSH-01-01': 999 });
+  await move(-998);
+  expect(quantities(await move(-3))).toEqual({});
+});
