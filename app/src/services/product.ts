@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Card, Product, VariantSummary } from '@showroom/domain/api/catalogue';
 import { DAY, MINUTE, SECOND } from '@showroom/domain/time';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 import clamp from 'lodash/clamp';
 import { useCart } from '@/stores/cart';
 import { api } from './api';
@@ -10,6 +10,20 @@ import { serverNow } from './serverClock';
 
 const RETRY_MS = 10 * SECOND;
 
+const productQuery = (productId: string) =>
+  queryOptions({
+    queryKey: ['catalogue', 'product', productId],
+    queryFn: ({ signal }) =>
+      api.get<Product>(`/products/${encodeURIComponent(productId)}`, { signal }),
+  });
+
+/** Those of the products that have loaded. */
+export const useProducts = (productIds: string[]) =>
+  useQueries({
+    queries: [...new Set(productIds)].map(productQuery),
+    combine: (results) => results.flatMap(({ data }) => data ?? []),
+  });
+
 /**
  * Asks again when a sale starts or ends, and goes on asking until the answer is the new one. The
  * page in front also asks each minute, since staff may start a sale after it opened.
@@ -17,9 +31,7 @@ const RETRY_MS = 10 * SECOND;
 export function useProduct(productId: string) {
   const longestWait = useIsFocused() ? MINUTE : DAY;
   return useQuery({
-    queryKey: ['catalogue', 'product', productId],
-    queryFn: ({ signal }) =>
-      api.get<Product>(`/products/${encodeURIComponent(productId)}`, { signal }),
+    ...productQuery(productId),
     refetchInterval({ state: { data, error } }) {
       const untilChange = data?.pricesChangeAt
         ? Date.parse(data.pricesChangeAt) - serverNow()

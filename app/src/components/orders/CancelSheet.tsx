@@ -9,7 +9,6 @@ import { AppText } from '@/components/ui/AppText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
-import { useSteady } from '@/hooks/useSteady';
 import { useCancelOrder } from '@/services/orders';
 import { money } from '@/utils/format';
 
@@ -43,7 +42,6 @@ function Consequences({ order, elsewhere }: { order: Order; elsewhere: boolean }
 export function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }) {
   const { t } = useTranslation('orders');
   const cancel = useOwnerAction(order, useCancelOrder(order.id));
-  const steady = useSteady(order.id);
   const form = useForm({
     resolver: zodResolver(cancelInput),
     defaultValues: { reason: '', refundTo: null },
@@ -61,7 +59,6 @@ export function CancelSheet({ order, onClose }: { order: Order; onClose: () => v
       confirmLabel={t('cancel.confirm')}
       cancelLabel={t('cancel.keep')}
       danger
-      disabled={!steady}
       busy={cancel.busy}
       error={cancel.error}
       onConfirm={() => void submit()}

@@ -5,13 +5,11 @@ import { CodeNeeded } from '@/components/orders/CodeNeeded';
 import { useOwnerAction } from '@/components/orders/useOwnerAction';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showToast } from '@/components/ui/Toast';
-import { useSteady } from '@/hooks/useSteady';
 import { useWithdrawReturn } from '@/services/orders';
 
 export function WithdrawReturn({ order, onClose }: { order: Order; onClose: () => void }) {
   const { t } = useTranslation('orders');
   const withdraw = useOwnerAction(order, useWithdrawReturn(order.id));
-  const steady = useSteady(order.id);
 
   async function confirm() {
     if (await withdraw.run()) showToast(t('return.withdrawn'));
@@ -23,7 +21,6 @@ export function WithdrawReturn({ order, onClose }: { order: Order; onClose: () =
       title={t('return.withdrawTitle')}
       text={t('return.withdrawText')}
       confirmLabel={t('return.withdrawConfirm')}
-      disabled={!steady}
       busy={withdraw.busy}
       error={withdraw.error}
       onConfirm={() => void confirm()}

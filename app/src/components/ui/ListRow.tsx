@@ -28,7 +28,13 @@ export function ListRow({ icon, leading, trailing, onPress, testID, ...caption }
       {onPress && <Icon icon={ChevronRight} size={20} color="quiet" mirror />}
     </Row>
   );
-  return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;
+  return onPress ? (
+    <Tappable once onPress={onPress}>
+      {row}
+    </Tappable>
+  ) : (
+    row
+  );
 }
 
 const styles = StyleSheet.create({
