@@ -42,7 +42,7 @@ export async function fillShop(shop: Shop) {
 export function everyPath({ orders, sofa }: Awaited<ReturnType<typeof fillShop>>): string[] {
   const buyer = `/ /search?q=كنبة /offers /favourites /account /products /cart /checkout /orders
     /track /account/profile /account/addresses /account/inbox /account/notifications /rewards
-    /showrooms`;
+    /showrooms /terms`;
   const staff = `proofs orders returns refunds products product flash-sales collections sheet
     governorates showrooms payment-accounts settings cashbook`;
   return [

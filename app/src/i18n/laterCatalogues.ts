@@ -8,6 +8,7 @@ import ordersAr from './ar/orders';
 import paymentAr from './ar/payment';
 import photosAr from './ar/photos';
 import productAr from './ar/product';
+import shopAr from './ar/shop';
 import staffAr from './ar/staff';
 import accountEn from './en/account';
 import cartEn from './en/cart';
@@ -18,6 +19,7 @@ import ordersEn from './en/orders';
 import paymentEn from './en/payment';
 import photosEn from './en/photos';
 import productEn from './en/product';
+import shopEn from './en/shop';
 import staffEn from './en/staff';
 
 /** Imported by the module that holds the later screens, so the web's first bundle stays small. */
@@ -32,6 +34,7 @@ export const laterCatalogues = {
     payment: paymentAr,
     photos: photosAr,
     product: productAr,
+    shop: shopAr,
     staff: staffAr,
   },
   en: {
@@ -44,6 +47,7 @@ export const laterCatalogues = {
     payment: paymentEn,
     photos: photosEn,
     product: productEn,
+    shop: shopEn,
     staff: staffEn,
   },
 };

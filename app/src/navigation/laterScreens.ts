@@ -21,3 +21,4 @@ export { InboxScreen as Inbox } from '@/screens/account/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '@/screens/account/NotificationSettingsScreen';
 export { RewardsScreen as Rewards } from '@/screens/rewards/RewardsScreen';
 export { ShowroomsScreen as Showrooms } from '@/screens/showrooms/ShowroomsScreen';
+export { TermsScreen as Terms } from '@/screens/shop/TermsScreen';

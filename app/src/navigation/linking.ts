@@ -29,6 +29,7 @@ export const buyerPaths: Record<keyof BuyerParamList, string> = {
   NotificationSettings: 'account/notifications',
   Rewards: 'rewards',
   Showrooms: 'showrooms',
+  Terms: 'terms',
 };
 
 export const staffPaths: Record<keyof StaffParamList, string> = {

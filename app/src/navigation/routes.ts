@@ -52,6 +52,7 @@ export type BuyerParamList = {
   NotificationSettings: undefined;
   Rewards: undefined;
   Showrooms: undefined;
+  Terms: undefined;
 };
 
 export type StaffParamList = {

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { showToast } from '@/components/ui/Toast';
 import { i18n } from '@/i18n';
@@ -14,6 +14,12 @@ async function copyInstead(text: string, what: 'phone' | 'address' | 'invite' | 
 
 export async function call(phone: string): Promise<void> {
   if (!(await openExternal(`tel:${phone}`))) await copyInstead(phone, 'phone');
+}
+
+/** A plain link: it opens WhatsApp where that is installed, and WhatsApp's own page elsewhere. */
+export function openWhatsApp(phone: string, message: string): Promise<void> {
+  const url = `https://wa.me/${phone.replace('+', '')}?text=${encodeURIComponent(message)}`;
+  return Linking.openURL(url).catch(() => copyInstead(phone, 'phone'));
 }
 
 export async function openDirections(place: { lat: number; lng: number; address: string }) {

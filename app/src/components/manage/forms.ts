@@ -9,7 +9,7 @@ import * as z from 'zod';
 
 // The API's own rules, behind readers for what is typed into a text field.
 
-const typedWhole = field.parsed((typed) => {
+export const typedWhole = field.parsed((typed) => {
   const digits = cleanDigits(typed);
   return /^\d+$/.test(digits) ? Number(digits) : null;
 }, 'invalid');
@@ -54,11 +54,6 @@ export const flashSaleForm = z
     // Midnight on the last day is the end of that day.
     endsAt: damascusTime(endDay, endsAt === '00:00' ? '24:00' : endsAt),
   }));
-
-export const governorateForm = z.object({
-  deliveryFeeCents: field.typedAmount.pipe(field.feeCents),
-  active: z.boolean(),
-});
 
 /** `33.5138, 36.2765`, as a maps app copies it or as its links hold it. */
 export function parseLocation(typed: string): { lat: number; lng: number } | null {

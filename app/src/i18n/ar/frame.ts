@@ -29,6 +29,7 @@ export default {
     NotificationSettings: 'إعدادات الإشعارات',
     Rewards: 'نقاطي',
     Showrooms: 'صالات العرض',
+    Terms: 'الشروط',
     Staff: 'إدارة المعرض',
     NotFound: 'الصفحة غير موجودة',
   },

@@ -29,6 +29,7 @@ export default {
     NotificationSettings: 'Notification settings',
     Rewards: 'Rewards',
     Showrooms: 'Showrooms',
+    Terms: 'Terms',
     Staff: 'Staff area',
     NotFound: 'Page not found',
   },

@@ -129,13 +129,6 @@ export default {
     changeWarning:
       'Buyers who still have to pay will be told. The old QR is removed unless you add a new one.',
   },
-  line: {
-    screen: 'Shop settings',
-    title: 'Management line',
-    hint: 'The number that buyers call with one tap.',
-    add: 'Add the number',
-    phone: 'Phone number',
-  },
   cashbook: {
     title: 'Cashbook',
     hint: 'Approved transfers and sent refunds show here, to check against the statements.',

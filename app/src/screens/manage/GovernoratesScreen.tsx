@@ -1,21 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { StaffGovernorate } from '@showroom/domain/api/shop';
+import * as field from '@showroom/domain/api/fields';
+import { deliveryDays, type StaffGovernorate } from '@showroom/domain/api/shop';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 
-import { AmountField, FormSwitch } from '@/components/manage/fields';
-import { amountText, governorateForm } from '@/components/manage/forms';
+import { AmountField, CountField, FormSwitch } from '@/components/manage/fields';
+import { amountText, typedWhole } from '@/components/manage/forms';
 import { FormSheet } from '@/components/manage/FormSheet';
+import { SideBySide } from '@/components/manage/SideBySide';
+import { useDaysText } from '@/components/shop/useDaysText';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useLocalName } from '@/i18n/language';
 import { useAllGovernorates } from '@/services/manage/queries';
+import { saveGovernorate } from '@/services/shop';
 import { money } from '@/utils/format';
+
+const days = field.optional(typedWhole.pipe(deliveryDays));
+
+const governorateForm = z.object({
+  deliveryFeeCents: field.typedAmount.pipe(field.feeCents),
+  minDays: days,
+  maxDays: days,
+  active: z.boolean(),
+});
 
 function FeeSheet({
   governorate,
@@ -24,18 +39,23 @@ function FeeSheet({
   governorate: StaffGovernorate;
   onClose: () => void;
 }) {
-  const { t } = useTranslation('manage');
+  const { t } = useTranslation(['manage', 'shop']);
   const nameOf = useLocalName();
-  const { id, deliveryFeeCents: fee, active } = governorate;
+  const { id, deliveryFeeCents: fee, minDays, maxDays, active } = governorate;
   const form = useForm({
     resolver: zodResolver(governorateForm),
-    defaultValues: { deliveryFeeCents: amountText(fee), active: active || fee === null },
+    defaultValues: {
+      deliveryFeeCents: amountText(fee),
+      minDays: String(minDays ?? ''),
+      maxDays: String(maxDays ?? ''),
+      active: active || fee === null,
+    },
   });
   return (
     <FormSheet
       title={nameOf(governorate)}
       form={form}
-      save={(send, values) => send.patch(`/staff/governorates/${id}`, values)}
+      save={(send, values) => saveGovernorate(send, id, values)}
       onClose={onClose}
     >
       <AmountField
@@ -44,6 +64,11 @@ function FeeSheet({
         label={t('fees.fee')}
         hint={t('fees.feeHint')}
       />
+      <SideBySide>
+        <CountField control={form.control} name="minDays" label={t('shop:settings.minDays')} />
+        <CountField control={form.control} name="maxDays" label={t('shop:settings.maxDays')} />
+      </SideBySide>
+      <Hint>{t('shop:settings.daysHint')}</Hint>
       <FormSwitch control={form.control} name="active" title={t('fees.active')} />
     </FormSheet>
   );
@@ -52,6 +77,7 @@ function FeeSheet({
 export function GovernoratesScreen() {
   const { t } = useTranslation('manage');
   const nameOf = useLocalName();
+  const daysText = useDaysText();
   const query = useAllGovernorates();
   const [opened, setOpened] = useState<StaffGovernorate>();
   const feeOf = ({ active, deliveryFeeCents }: StaffGovernorate) =>
@@ -70,6 +96,7 @@ export function GovernoratesScreen() {
               <ListRow
                 key={governorate.id}
                 title={nameOf(governorate)}
+                detail={governorate.active ? daysText(governorate) : undefined}
                 trailing={feeOf(governorate)}
                 onPress={() => setOpened(governorate)}
               />

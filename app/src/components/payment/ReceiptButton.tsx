@@ -1,0 +1,32 @@
+import type { Order } from '@showroom/domain/api/orders';
+import { useMutation } from '@tanstack/react-query';
+import Printer from 'lucide-react-native/icons/printer';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/Toast';
+import { printPage } from '@/services/print';
+
+import { useReceipt } from './useReceipt';
+
+type Props = { order: Order } & Pick<ButtonProps, 'variant' | 'small' | 'style'>;
+
+export function ReceiptButton({ order, variant = 'secondary', ...look }: Props) {
+  const { t } = useTranslation('payment');
+  const receiptOf = useReceipt();
+  const print = useMutation({
+    mutationFn: () => printPage(receiptOf(order)),
+    onError: () => showToast(t('printed.failed'), { tone: 'error' }),
+  });
+  return (
+    <Button
+      {...look}
+      variant={variant}
+      icon={Printer}
+      label={t('printed.button')}
+      busy={print.isPending}
+      onPress={() => print.mutate()}
+      testID="receipt"
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { stripMarks } from '@showroom/domain/typed';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { openWhatsApp } from '@/services/deviceLinks';
+import { useShop } from '@/services/shop';
+
+type Subject = { product: string; link: string } | { orderNumber: string };
+
+interface Props extends Pick<ButtonProps, 'variant' | 'small' | 'style'> {
+  about?: Subject;
+}
+
+/** Draws nothing until the shop has set its WhatsApp number. */
+export function AskOnWhatsApp({ about, variant = 'secondary', ...look }: Props) {
+  const { t } = useTranslation('shop');
+  const phone = useShop().data?.whatsappPhone;
+  if (!phone) return null;
+  const message = !about
+    ? t('whatsapp.hello')
+    : 'link' in about
+      ? t('whatsapp.product', about)
+      : t('whatsapp.order', about);
+  return (
+    <Button
+      {...look}
+      role="link"
+      variant={variant}
+      icon={MessageCircle}
+      label={t('whatsapp.ask')}
+      onPress={() => void openWhatsApp(phone, stripMarks(message))}
+      testID="ask-on-whatsapp"
+    />
+  );
+}
