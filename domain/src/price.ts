@@ -74,3 +74,7 @@ export function priceLater(price: ShownPrice, at: number): ShownPrice {
   const [next = { ...struck, saleEndsAt: null }, ...rest] = price.afterSale ?? [];
   return priceLater({ ...next, afterSale: rest.length > 0 ? rest : undefined }, at);
 }
+
+/** What staff may enter, in a form or a sheet: a struck-through price is above the price. */
+export const isFairComparison = ({ priceCents, compareAtCents }: ListedPrice) =>
+  compareAtCents === null || compareAtCents > priceCents;

@@ -11,7 +11,8 @@ export { type Catalogue, openCatalogue, type WithCatalogue } from './catalogue';
 export { type VariantForSale, variantsForSale } from './forSale';
 export { announceStartedSales } from './staff/flashSales';
 export { ValueLists } from './valueLists';
-export { moveLockedStock, moveStock } from './stock';
+export { HELD, IS_HELD, onShelf, unitColumns } from './held';
+export { lockVariants, moveLockedStock, moveShelf, moveStock } from './stock';
 
 export const catalogueRoutes: Routes<WithCatalogue> = (api, shop) => {
   for (const routes of [

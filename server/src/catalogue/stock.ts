@@ -2,12 +2,19 @@ import { asc, sql } from 'drizzle-orm';
 import { announce, isAnyOf, listArgument, prepared, type Sql } from '../database';
 import { quantityUnavailable } from '../refusal';
 import { alertBackInStock } from './alerts';
+import { onShelf, unitsOf } from './held';
 import { variants } from './tables';
+
+// Units that were held but are not on the shelf do not go back on sale.
+const writtenOff = sql`least(${variants.stockMissing}, greatest(moves.delta, 0))`;
 
 const addToStock = prepared('add_to_stock', (db) =>
   db
     .update(variants)
-    .set({ stock: sql`${variants.stock} + moves.delta` })
+    .set({
+      stock: sql`${variants.stock} + moves.delta - ${writtenOff}`,
+      stockMissing: sql`${variants.stockMissing} - ${writtenOff}`,
+    })
     .from(
       sql`unnest(${listArgument(sql.placeholder('ids'), 'uuid')},
         ${listArgument(sql.placeholder('deltas'), 'int')}) as moves(id, delta)`,
@@ -38,15 +45,38 @@ export async function moveLockedStock(tx: Sql, deltas: ReadonlyMap<string, numbe
     'product',
     moved.map(({ productId }) => productId),
   );
-  const fromNothing = moved.filter(({ id, stock }) => stock > 0 && stock === deltas.get(id));
+  const fromNothing = moved.filter(({ id, stock }) => stock > 0 && stock <= (deltas.get(id) ?? 0));
   await alertBackInStock(
     tx,
     fromNothing.map(({ id }) => id),
   );
 }
 
-/** The one way stock changes: by a delta for each variant id, never below zero, with its alerts. */
+/** Takes units off sale, or releases held ones: never below zero, and with the alerts. */
 export async function moveStock(tx: Sql, deltas: ReadonlyMap<string, number>): Promise<void> {
   await lockVariants(tx, [...deltas.keys()]);
   await moveLockedStock(tx, deltas);
+}
+
+/**
+ * For units that reach or leave the shelf itself: a count, a supplier's delivery, a return. Open
+ * orders have the first claim on the shelf, and what they lack is remembered.
+ */
+export async function moveShelf(tx: Sql, deltas: ReadonlyMap<string, number>): Promise<void> {
+  if (deltas.size === 0) return;
+  await lockVariants(tx, [...deltas.keys()]);
+  const moves = [...(await unitsOf(tx, [...deltas.keys()]))].map(([id, units]) => {
+    const spare = Math.max(onShelf(units) + (deltas.get(id) ?? 0), 0) - units.held;
+    return { id, missing: Math.max(-spare, 0), delta: Math.max(spare, 0) - units.forSale };
+  });
+  const ids = moves.map(({ id }) => id);
+  const missing = moves.map((move) => move.missing);
+  await tx
+    .update(variants)
+    .set({ stockMissing: sql`counts.missing` })
+    .from(
+      sql`unnest(${sql.param(ids)}::uuid[], ${sql.param(missing)}::int[]) as counts(id, missing)`,
+    )
+    .where(sql`${variants.id} = counts.id and ${variants.stockMissing} <> counts.missing`);
+  await moveLockedStock(tx, new Map(moves.map(({ id, delta }) => [id, delta])));
 }

@@ -7,7 +7,10 @@ import { media } from '../media/tables';
 import { salesOfVariant } from './sales';
 import { collections, products, related, variants } from './tables';
 
-export type StoredVariant = Omit<typeof variants.$inferSelect, 'seq' | 'productId'> & {
+export type StoredVariant = Omit<
+  typeof variants.$inferSelect,
+  'seq' | 'productId' | 'stockMissing'
+> & {
   /** Those running or still to come. */
   sales: Sale[];
 };
@@ -23,7 +26,12 @@ const { collectionId, createdAt, ...productColumns } = getTableColumns(products)
 const { seq: collectionOrder, ...collectionColumns } = getTableColumns(collections);
 export { collectionColumns };
 
-const { seq: variantOrder, productId: owner, ...variantColumns } = getTableColumns(variants);
+const {
+  seq: variantOrder,
+  productId: owner,
+  stockMissing,
+  ...variantColumns
+} = getTableColumns(variants);
 const variantFields = Object.entries(variantColumns).map(
   ([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`,
 );

@@ -96,6 +96,8 @@ export const variants = pgTable(
     compareAtCents: integer(),
     /** Units that can be ordered now; those held by open orders are already taken off. */
     stock: integer().notNull(),
+    /** Held units that a count did not find. While there are any, `stock` is 0. */
+    stockMissing: integer().notNull().default(0),
     imageKeys: text().array().notNull().default([]),
     roomImageKeys: text().array().notNull().default([]),
     archived: boolean().notNull().default(false),
@@ -103,6 +105,7 @@ export const variants = pgTable(
   (table) => [
     index('variants_product').on(table.productId),
     check('variants_stock_not_negative', sql`${table.stock} >= 0`),
+    check('variants_stock_missing_not_negative', sql`${table.stockMissing} >= 0`),
     check('variants_price_positive', sql`${table.priceCents} > 0`),
   ],
 );

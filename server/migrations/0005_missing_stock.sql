@@ -1,0 +1,2 @@
+ALTER TABLE "variants" ADD COLUMN "stock_missing" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "variants" ADD CONSTRAINT "variants_stock_missing_not_negative" CHECK ("variants"."stock_missing" >= 0);
