@@ -13,9 +13,10 @@ import { colors } from '@/theme';
 
 import { Gate } from './Gate';
 import { later, type LaterName } from './later';
-import { buyerPaths, linking, staffPaths } from './linking';
+import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { NotFoundScreen } from './NotFoundScreen';
+import { buyerPaths, staffPaths } from './paths';
 import type { RootStackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 

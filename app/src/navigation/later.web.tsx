@@ -11,7 +11,7 @@ import { useSignInRequest } from '@/stores/signInRequest';
 
 import { lazyChunk } from './lazyChunk.web';
 import type { LaterName } from './later';
-import { staffPaths } from './linking';
+import { staffPaths } from './paths';
 
 /** Lets Home's pictures start ahead of the download. */
 const PREFETCH_DELAY_MS = 300;

@@ -6,8 +6,9 @@ import { i18n } from '@/i18n';
 import { queryClient } from '@/services/queryClient';
 import { endSession, startSession } from '@/stores/session';
 
-import { buyerPaths, inviteLink, linking, staffPaths } from '../linking';
+import { inviteLink, linking } from '../linking';
 import { navigationRef } from '../navigationRef';
+import { buyerPaths, staffPaths } from '../paths';
 
 jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},

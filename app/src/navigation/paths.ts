@@ -1,0 +1,48 @@
+import type { BuyerParamList, StaffParamList, TabParamList } from './routes';
+
+export const tabPaths: Record<keyof TabParamList, string> = {
+  Home: '',
+  Search: 'search',
+  Offers: 'offers',
+  Favourites: 'favourites',
+  Account: 'account',
+};
+
+export const buyerPaths: Record<keyof BuyerParamList, string> = {
+  Listing: 'products',
+  Product: 'products/:productId',
+  Cart: 'cart',
+  Checkout: 'checkout',
+  Payment: 'orders/:orderId/pay',
+  Orders: 'orders',
+  Order: 'orders/:orderId',
+  Return: 'orders/:orderId/return',
+  Track: 'track',
+  SignIn: 'sign-in',
+  Profile: 'account/profile',
+  Addresses: 'account/addresses',
+  Inbox: 'account/inbox',
+  NotificationSettings: 'account/notifications',
+  Rewards: 'rewards',
+  Showrooms: 'showrooms',
+  Terms: 'terms',
+};
+
+export const staffPaths: Record<keyof StaffParamList, string> = {
+  StaffHome: 'staff',
+  Proofs: 'staff/proofs',
+  StaffOrders: 'staff/orders',
+  StaffOrder: 'staff/orders/:orderId',
+  Returns: 'staff/returns',
+  Refunds: 'staff/refunds',
+  Products: 'staff/products',
+  ProductEdit: 'staff/product/:productId?',
+  FlashSales: 'staff/flash-sales',
+  Collections: 'staff/collections',
+  Sheet: 'staff/sheet',
+  Governorates: 'staff/governorates',
+  ManageShowrooms: 'staff/showrooms',
+  PaymentAccounts: 'staff/payment-accounts',
+  ShopSettings: 'staff/settings',
+  Cashbook: 'staff/cashbook',
+};
