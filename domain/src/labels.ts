@@ -1,3 +1,6 @@
+import { colourInEnglish, NAMED_COLOURS } from './colours';
+import { spellingKey } from './spelling';
+
 export const DEPARTMENTS = ['furniture', 'rugs'] as const;
 export type Department = (typeof DEPARTMENTS)[number];
 
@@ -5,33 +8,6 @@ export const PILES = ['low', 'medium', 'high'] as const;
 export type Pile = (typeof PILES)[number];
 
 export type Language = 'ar' | 'en';
-
-const COLOURS = new Map(
-  Object.entries({
-    أبيض: ['White', '#F4F2ED'],
-    عاجي: ['Ivory', '#EFE4CB'],
-    كريمي: ['Cream', '#F1E3C0'],
-    بيج: ['Beige', '#CDB899'],
-    رمادي: ['Grey', '#8B8D90'],
-    فضي: ['Silver', '#BFC2C6'],
-    أسود: ['Black', '#1B1B1D'],
-    بني: ['Brown', '#74492B'],
-    عسلي: ['Honey', '#B9823C'],
-    ذهبي: ['Gold', '#C9A13F'],
-    أصفر: ['Yellow', '#E3BE3C'],
-    برتقالي: ['Orange', '#D9772F'],
-    أحمر: ['Red', '#9E2429'],
-    خمري: ['Burgundy', '#67192A'],
-    زهري: ['Pink', '#DDA0AC'],
-    وردي: ['Rose', '#D4838F'],
-    بنفسجي: ['Purple', '#664480'],
-    أزرق: ['Blue', '#31588A'],
-    كحلي: ['Navy', '#1D2B4C'],
-    تركوازي: ['Turquoise', '#2F9C9C'],
-    أخضر: ['Green', '#2F6248'],
-    زيتي: ['Olive', '#676B39'],
-  } as const),
-);
 
 const KEYED = new Map(
   Object.entries({
@@ -84,6 +60,9 @@ const ENGLISH = new Map(
     مخمل: 'Velvet',
     شانيل: 'Chenille',
     جلد: 'Leather',
+    قطيفة: 'Velvet',
+    بوكليه: 'Bouclé',
+    شامواه: 'Suede',
     // Origins and weaves
     فارسي: 'Persian',
     إيراني: 'Iranian',
@@ -106,20 +85,26 @@ const ENGLISH = new Map(
     'ثمانية أشخاص': 'Seats eight',
     بابان: 'Two doors',
     'ثلاثة أبواب': 'Three doors',
-  }),
+    صغير: 'Small',
+    وسط: 'Medium',
+    كبير: 'Large',
+  }).map(([name, english]) => [spellingKey(name), english]),
 );
+
+const inEnglish = (value: string) =>
+  ENGLISH.get(spellingKey(value)) ?? colourInEnglish(value) ?? value.replace(/^قطر (?=\d)/, 'Ø ');
+
+const translated = new Map<string, string>();
 
 /** A catalogue value in the reader's language. One with no label shows as it was typed. */
 export function labelOf(value: string, language: Language): string {
   const keyed = KEYED.get(value);
   if (keyed) return keyed[language];
   if (language === 'ar') return value;
-  return COLOURS.get(value)?.[0] ?? ENGLISH.get(value) ?? value.replace(/^قطر (?=\d)/, 'Ø ');
+  const english = translated.get(value) ?? inEnglish(value);
+  translated.set(value, english);
+  return english;
 }
 
-export function swatchOf(colour: string): string | undefined {
-  return COLOURS.get(colour)?.[1];
-}
-
-export const KNOWN_COLOURS = [...COLOURS.keys()];
+export const KNOWN_COLOURS = NAMED_COLOURS.flatMap(({ ar }) => ar.slice(0, 1));
 export const KNOWN_CATEGORIES = Object.keys(CATEGORIES);

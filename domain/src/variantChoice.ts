@@ -1,3 +1,6 @@
+import { LIMITS } from './limits';
+import { sizesInOrder } from './sizes';
+
 /** In the order a buyer would rather keep them. */
 export const TRAITS = ['colour', 'sizeLabel', 'fabric'] as const;
 export type Trait = (typeof TRAITS)[number];
@@ -50,7 +53,8 @@ function nearest<V extends Choosable>(candidates: readonly V[], from: V, held?: 
 }
 
 function pickerOf<V extends Choosable>(axis: Axis, variants: readonly V[], from: V, held?: Axis) {
-  const byValue = new Map<string | null, V[]>();
+  const order = axis === 'sizeLabel' ? sizesInOrder(variants) : [];
+  const byValue = new Map(order.map((size): [string | null, V[]] => [size, []]));
   for (const variant of variants) {
     const sharing = byValue.get(variant[axis]);
     if (sharing) sharing.push(variant);
@@ -100,6 +104,12 @@ export const nearestInStock = <V extends Choosable>(variants: readonly V[], curr
     current,
   );
 
-/** Where a link without a variant opens: as on a card, the cheapest, in stock if any is. */
+/** A card shows the first variant of the lowest rank: the cheapest, in stock if any is. */
+export const cardRank = (priceCents: number, stock: number) =>
+  stock > 0 ? priceCents : priceCents + LIMITS.priceCents;
+
+export const WORST_CARD_RANK = cardRank(LIMITS.priceCents, 0);
+
+/** The variant on a product's card, and so where a link without a variant opens. */
 export const openingVariant = <V extends Choosable>(variants: readonly V[]) =>
-  cheapest(variants, [({ stock }) => stock === 0, ({ priceCents }) => priceCents]);
+  cheapest(variants, [({ priceCents, stock }) => cardRank(priceCents, stock)]);

@@ -121,5 +121,5 @@ export const newIdempotencyKey = () =>
   ).join('');
 
 /** `width` is in device pixels. */
-export const mediaUrl = (key: string, width: number) =>
-  `${shopUrl}/api/media/${key}?w=${nearestPictureWidth(width)}`;
+export const mediaUrl = (key: string, width: number, framed = false) =>
+  `${shopUrl}/api/media/${key}?w=${nearestPictureWidth(width)}${framed ? '&framed=true' : ''}`;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { sizesInOrder } from '../sizes';
 import { landingOf, nearestInStock, openingVariant, pickersFor } from '../variantChoice';
 
 const AXES = ['colour', 'sizeLabel', 'fabric'];
@@ -95,7 +96,7 @@ describe('on any sparse set of variants', () => {
     forEverySet((variants) => {
       const expected = AXES.map((axis) => [
         axis,
-        [...new Set(variants.map((v) => v[axis]))],
+        axis === 'sizeLabel' ? sizesInOrder(variants) : [...new Set(variants.map((v) => v[axis]))],
       ]).filter(([, values]) => values.length > 1);
       for (const current of variants) {
         const pickers = pickersFor(variants, current);

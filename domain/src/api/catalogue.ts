@@ -28,6 +28,23 @@ export const variantOptions = {
   fabric: z.string().nullable(),
 };
 
+const borrowedPhoto = z
+  .object({ fabric: z.string().nullable() })
+  .optional()
+  .describe('Present when the photos show the same colour in this other fabric');
+
+export const swatch = z.object({
+  colours: z.array(z.string()).optional().describe('In hex; several for a two-tone'),
+  imageKey: z.string().optional(),
+  cropped: z.boolean().optional().describe("The picture is a variant's photo: show its middle"),
+});
+export type Swatch = z.infer<typeof swatch>;
+
+const swatches = z
+  .record(z.string(), swatch)
+  .optional()
+  .describe('By colour or fabric. One that is left out is shown by its name alone');
+
 export const card = z.object({
   id,
   code: z.string(),
@@ -38,6 +55,8 @@ export const card = z.object({
   ...picture,
   ...rating,
   colours: z.array(z.string()),
+  swatches,
+  widthCm: z.int().optional().describe('Of furniture, where it is known'),
   pricesVary: z.boolean().describe('Dearer variants exist, so the price reads "from"'),
 });
 export type Card = z.infer<typeof card>;
@@ -86,6 +105,7 @@ export const variant = z.object({
   stock: z.int().describe('Can be ordered now'),
   imageKeys: z.array(z.string()),
   roomImageKeys: z.array(z.string()),
+  borrowedPhoto,
 });
 export type Variant = z.infer<typeof variant>;
 
@@ -104,6 +124,7 @@ export const product = z.object({
   pile: z.enum(PILES).nullable(),
   ...rating,
   variants: z.array(variant),
+  swatches,
   blurhashes: z.record(z.string(), z.string()).describe('By picture key'),
   pricesChangeAt: instant.nullable().describe('The next start or end of a sale'),
   related: z.array(card),
@@ -120,6 +141,7 @@ export const variantSummary = z.object({
   stock: z.int(),
   archived: z.boolean(),
   ...picture,
+  borrowedPhoto,
 });
 export type VariantSummary = z.infer<typeof variantSummary>;
 
@@ -135,6 +157,8 @@ export type Offers = z.infer<typeof offers>;
 
 /** GET /home: all that the first screen shows, in one request. */
 export const home = z.object({
+  hero: z.object(picture).optional().describe('A room, to open the screen with'),
+  categories: z.array(z.object({ name: z.string(), count: z.int(), ...picture })).optional(),
   departments: z.array(z.object({ key: z.enum(DEPARTMENTS), count: z.int(), ...picture })),
   collections: z.array(z.object({ id, department: z.enum(DEPARTMENTS), ...names, ...picture })),
   flashSales: z.array(offer),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ORDER_STEPS } from '../orderSteps';
+import { variantOptions } from './catalogue';
 import * as field from './fields';
 import { orderStatus } from './orders';
 
@@ -27,6 +28,7 @@ export const notification = z.object({
   variantId: id.optional(),
   nameAr: z.string().optional(),
   nameEn: z.string().optional(),
+  options: z.object(variantOptions).optional().describe('Of the variant that it is about'),
   amountCents: cents.optional().describe("The step's amount, or the new price"),
 });
 export type Notification = z.infer<typeof notification>;

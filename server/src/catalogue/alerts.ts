@@ -34,10 +34,13 @@ async function savedAmong(tx: Sql, variantIds: readonly string[]): Promise<Varia
 function alert(
   tx: Sql,
   kind: 'price_drop' | 'back_in_stock',
-  { variantId, productId, name, nameEn, unitPriceCents }: VariantForSale,
+  variant: VariantForSale,
   readers: { userId: string }[],
 ): void {
-  const facts = { variantId, productId, nameAr: name, nameEn, amountCents: unitPriceCents };
+  const { variantId, productId, name, nameEn, sku, colour, sizeLabel, fabric } = variant;
+  const options = { sku, colour, sizeLabel, fabric };
+  const amountCents = variant.unitPriceCents;
+  const facts = { variantId, productId, nameAr: name, nameEn, options, amountCents };
   for (const { userId } of readers) {
     notify(tx, { kind, userId, orderId: null, facts, at: nowDate() });
   }

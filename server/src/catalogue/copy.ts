@@ -1,22 +1,30 @@
+// Browsing never waits for the database: each process answers from a copy of the catalogue.
+//
+//   stored.ts         reads a product whole, in one statement
+//   catalogue.ts      rereads the products that a commit names, and puts them here
+//   shown.ts          a product as buyers see it until its next change of price: page and cards
+//   filterTable.ts    gives each product a slot: a bit in a set for each value that it has
+//                     (slotSet.ts), and a row of integers for its variants
+//   listing.ts        answers a query: filter.ts meets the sets and counts the facets,
+//                     variantFilter.ts checks what one variant must pass, pagePicker.ts keeps a page
+//   offers.ts, home.ts   are worked out again only after a change that they would show
+//
+// `listingModel.test.ts` holds all this to the listing's rules, written the slow and obvious way.
+
 import type * as api from '@showroom/domain/api/catalogue';
 import type { PageQuery } from '@showroom/domain/api/fields';
+import { openingVariant } from '@showroom/domain/variantChoice';
 import { now } from '../clock';
 import { SearchIndex, type Vocabulary } from '../search';
 import { FilterTable } from './filterTable';
-import { homeTiles, tilesTheSame } from './home';
+import { homeTiles, tilesTheSame, type HomeTiles } from './home';
 import { listProducts } from './listing';
 import { OfferList } from './offers';
 import { readsTheSame, searchable } from './searchable';
 import { ShownProduct } from './shown';
 import type { StoredProduct } from './stored';
-import { rankOf } from './variantFilter';
 
 const ON_HOME = 12;
-
-function cheapestCard(product: ShownProduct): api.Card {
-  const ranks = product.variants.map(({ priceCents, stock }) => rankOf(priceCents, stock));
-  return product.card(ranks.indexOf(Math.min(...ranks)));
-}
 
 /** This process's copy of the catalogue. Browsing reads it; orders never trust it. */
 export class CatalogueCopy {
@@ -27,7 +35,7 @@ export class CatalogueCopy {
   /** Products with a sale running or to come. */
   private readonly timed = new Map<string, ShownProduct>();
   private pricesChangeAt = Infinity;
-  private tiles?: ReturnType<typeof homeTiles>;
+  private tiles?: HomeTiles;
 
   constructor(vocabulary: Vocabulary) {
     this.index = new SearchIndex(vocabulary);
@@ -55,7 +63,8 @@ export class CatalogueCopy {
     if (!product?.isListed) return undefined;
     const related = product.stored.relatedIds.flatMap((relatedId) => {
       const other = this.table.productOf(relatedId);
-      return other?.isListed ? cheapestCard(other) : [];
+      const variant = openingVariant(other?.variants ?? []);
+      return other && variant ? other.card(other.variants.indexOf(variant)) : [];
     });
     return product.page(related);
   }

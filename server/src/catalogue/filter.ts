@@ -44,7 +44,7 @@ export function filterProducts(
     if (!chosen) continue;
     const set = pool.empty();
     for (const name of chosen) {
-      const value = table.facets[facet].get(name);
+      const value = table.valueNamed(facet, name);
       if (value) addAll(set, slotsOf(facet, value));
     }
     allowed.set(facet, set);

@@ -1,4 +1,5 @@
 import { type Facet, FACETS } from '@showroom/domain/listing';
+import { spellingKey } from '@showroom/domain/spelling';
 import type { ShownProduct } from './shown';
 import { addSlot, removeSlot, type SlotSet, wordsFor } from './slotSet';
 
@@ -18,7 +19,7 @@ export interface FacetValue {
 }
 
 function valuesOf({ stored, variants }: ShownProduct, facet: Facet) {
-  if (facet === 'colour') return variants.flatMap(({ colour }) => colour ?? []);
+  if (facet === 'colour') return new Set(variants.flatMap(({ colour }) => colour ?? []));
   const value = facet === 'collection' ? stored.collection?.nameAr : stored[facet];
   return value ? [value] : [];
 }
@@ -41,6 +42,8 @@ export class FilterTable {
     Facet,
     Map<string, FacetValue>
   >;
+  /** By facet and `spellingKey`, under former names too. */
+  private readonly spellings = new Map<string, FacetValue>();
   cells: Int32Array = new Int32Array(0);
   /** By slot, where its row is in `cells`. */
   readonly starts: number[] = [];
@@ -53,6 +56,11 @@ export class FilterTable {
     return slot === undefined ? undefined : this.products[slot];
   }
 
+  /** The value that a query means, however it is spelled. */
+  valueNamed(facet: Facet, typed: string): FacetValue | undefined {
+    return this.spellings.get(`${facet} ${spellingKey(typed)}`);
+  }
+
   /** Gives the product's slot. */
   put(product: ShownProduct): number {
     const slot = this.slots.get(product.stored.id) ?? this.newSlot(product.stored.id);
@@ -61,7 +69,21 @@ export class FilterTable {
     for (const set of this.setsOf(product)) addSlot(set, slot);
     this.products[slot] = product;
     this.writeRow(slot, product);
+    this.learnSpellings(product);
     return slot;
+  }
+
+  /** Staff can give a name to another value, so the latest product to use a spelling decides. */
+  private learnSpellings(product: ShownProduct): void {
+    for (const facet of FACETS) {
+      for (const name of valuesOf(product, facet)) {
+        const { formerNames = [] } =
+          product.stored.values.find((value) => value.kind === facet && value.name === name) ?? {};
+        for (const spelling of [name, ...formerNames]) {
+          this.spellings.set(`${facet} ${spellingKey(spelling)}`, this.facetValue(facet, name));
+        }
+      }
+    }
   }
 
   private newSlot(id: string): number {

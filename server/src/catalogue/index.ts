@@ -5,6 +5,7 @@ import { collectionRoutes } from './staff/collections';
 import { flashSaleRoutes } from './staff/flashSales';
 import { productRoutes } from './staff/products';
 import { variantRoutes } from './staff/variants';
+import { valueRoutes } from './valueRoutes';
 
 export { alertPriceDrops } from './alerts';
 export { type Catalogue, openCatalogue, type WithCatalogue } from './catalogue';
@@ -21,6 +22,7 @@ export const catalogueRoutes: Routes<WithCatalogue> = (api, shop) => {
     variantRoutes,
     flashSaleRoutes,
     collectionRoutes,
+    valueRoutes,
   ]) {
     routes(api, shop);
   }

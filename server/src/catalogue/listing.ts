@@ -12,7 +12,12 @@ export function listProducts(table: FilterTable, query: ListingQuery, hits?: Hit
   const { matches, facets } = filterProducts(table, query, variants, hits);
 
   // Backwards, since later slots are newer and so fill the page at once.
-  const picker = new PagePicker(table, variants, query, query.sort ?? (hits ? 'best' : 'newest'));
+  const picker = new PagePicker(
+    table,
+    variants,
+    query,
+    query.sort ?? (hits ? 'best' : 'inStockFirst'),
+  );
   if (hits) {
     for (const hit of hits.toReversed())
       if (hasSlot(matches, hit.slot)) picker.offer(hit.slot, hit);

@@ -8,7 +8,7 @@ import type { VariantFilter } from './variantFilter';
 const { FIRST_VARIANT, HIGHEST_PRICE, LOWEST_PRICE, PRICE, SEQ, STOCK, VARIANT_CELLS } = layout;
 
 // Numbers, since the order is looked at for every match.
-const ORDER = { newest: 0, price_asc: 1, price_desc: 2, best: 3 } as const;
+const ORDER = { newest: 0, price_asc: 1, price_desc: 2, best: 3, inStockFirst: 4 } as const;
 
 const RANKS = LIMITS.priceCents;
 const TIES = 1e7;
@@ -83,6 +83,8 @@ export class PagePicker {
         return keyOf((cells[variant ? variant + PRICE : start + LOWEST_PRICE] ?? 0) - 1, seq);
       case ORDER.price_desc:
         return keyOf(RANKS - (cells[variant ? variant + PRICE : start + HIGHEST_PRICE] ?? 0), seq);
+      case ORDER.inStockFirst:
+        return keyOf(Number(!!variant && cells[variant + STOCK] === 0), seq);
       case ORDER.best:
         return keyOf(relevanceRank(hit, !variant || cells[variant + STOCK] !== 0), seq);
     }

@@ -3,18 +3,13 @@ import { idParams, listOf, pageQuery } from '@showroom/domain/api/fields';
 import type { WithCatalogue } from './catalogue';
 import type { Routes } from '../http';
 import { found } from '../refusal';
-import { listingJson } from './listingJson';
 
 export const browsingRoutes: Routes<WithCatalogue> = (api, { catalogue }) => {
   api.get('/home', { schema: { response: { 200: contract.home } } }, () => catalogue.home());
 
   api.get(
     '/products',
-    {
-      schema: { querystring: contract.listingQuery, response: { 200: contract.listing } },
-      // Fastify sends a serializer's buffer as it is, though its types speak only of strings.
-      serializerCompiler: () => listingJson as unknown as () => string,
-    },
+    { schema: { querystring: contract.listingQuery, response: { 200: contract.listing } } },
     ({ query }) => catalogue.list(query),
   );
 

@@ -1,18 +1,11 @@
 import type { Card, Offer, Product, Variant, VariantSummary } from '@showroom/domain/api/catalogue';
 import { priceAt, pricesAfterSale } from '@showroom/domain/price';
+import { swatchesOf } from '@showroom/domain/swatches';
+import { photosOf, photosShownFor } from '@showroom/domain/variantPhotos';
 import { isoOrNull } from '../clock';
-import type { StoredProduct, StoredVariant } from './stored';
+import type { StoredProduct } from './stored';
 
-/** A variant with no photos borrows from one that looks the same, never from another colour. */
-function photosOf(
-  variant: StoredVariant,
-  kind: 'imageKeys' | 'roomImageKeys',
-  all: StoredVariant[],
-) {
-  const lends = (other: StoredVariant) =>
-    other[kind].length > 0 && other.colour === variant.colour && other.fabric === variant.fabric;
-  return (lends(variant) ? variant : (all.find(lends) ?? variant))[kind];
-}
+export type Cover = 'room' | 'studio';
 
 /** A product as buyers see it between two changes of its prices. */
 export class ShownProduct {
@@ -22,6 +15,7 @@ export class ShownProduct {
   /** The next start or end of a sale. */
   readonly pricesChangeAt: number = Infinity;
   private readonly cards: Card[] = [];
+  private knownSwatches?: Product['swatches'];
 
   constructor(
     readonly stored: StoredProduct,
@@ -46,8 +40,7 @@ export class ShownProduct {
         saleEndsAt: isoOrNull(price.saleEndsAt),
         afterSale: price.saleEndsAt ? pricesAfterSale(variant, variant.sales, at) : undefined,
         stock: archived ? 0 : variant.stock,
-        imageKeys: photosOf(variant, 'imageKeys', stored.variants),
-        roomImageKeys: photosOf(variant, 'roomImageKeys', stored.variants),
+        ...photosShownFor(variant, stored.variants),
       });
     }
   }
@@ -79,6 +72,7 @@ export class ShownProduct {
       ratingAvg: this.ratingAvg,
       ratingCount: stored.ratingCount,
       variants: this.variants,
+      swatches: this.swatches,
       blurhashes: stored.blurhashes,
       pricesChangeAt: isoOrNull(this.pricesChangeAt === Infinity ? null : this.pricesChangeAt),
       related,
@@ -90,11 +84,11 @@ export class ShownProduct {
     const listed = this.variants.find(isWanted);
     const variant = listed ?? this.archivedVariants.find(isWanted);
     if (!variant) return undefined;
-    const { sku, colour, sizeLabel, fabric, stock } = variant;
+    const { sku, colour, sizeLabel, fabric, stock, borrowedPhoto } = variant;
     return {
       ...this.face(variant),
       productId: this.stored.id,
-      ...{ sku, colour, sizeLabel, fabric, stock },
+      ...{ sku, colour, sizeLabel, fabric, stock, borrowedPhoto },
       archived: !listed,
     };
   }
@@ -105,10 +99,24 @@ export class ShownProduct {
     return { ...summary, compareAtCents: summary.compareAtCents, endsAt: summary.saleEndsAt };
   }
 
-  /** The picture that stands for a department or a collection: a room if there is one. */
-  cover() {
-    const rooms = this.variants.flatMap(({ roomImageKeys }) => roomImageKeys);
-    return this.picture(rooms[0] ?? this.variants.flatMap(({ imageKeys }) => imageKeys)[0]);
+  get hasRoomPhoto(): boolean {
+    return this.variants.some(({ roomImageKeys }) => roomImageKeys.length > 0);
+  }
+
+  /** The picture that stands for a group of products: of the wanted kind, if there is one. */
+  cover(wanted: Cover) {
+    const first = (kind: 'imageKeys' | 'roomImageKeys') =>
+      this.variants.find((variant) => variant[kind].length > 0)?.[kind][0];
+    const [studio, room] = [first('imageKeys'), first('roomImageKeys')];
+    return this.picture(wanted === 'room' ? (room ?? studio) : (studio ?? room));
+  }
+
+  private get swatches() {
+    const { variants, values } = this.stored;
+    return (this.knownSwatches ??= swatchesOf(
+      variants.filter(({ archived }) => !archived),
+      (kind, name) => values.find((value) => value.kind === kind && value.name === name),
+    ));
   }
 
   private get ratingAvg(): number {
@@ -130,13 +138,15 @@ export class ShownProduct {
       compareAtCents: variant.compareAtCents,
       saleEndsAt: variant.saleEndsAt,
       afterSale: variant.afterSale,
-      ...this.picture(variant.imageKeys[0] ?? variant.roomImageKeys[0]),
+      ...this.picture(photosOf(variant)[0]),
     };
   }
 
   private buildCard(position: number): Card {
     const variant = this.variants[position];
     if (!variant) throw new RangeError(`${this.stored.code} has no variant ${position}`);
+    const colours = [...new Set(this.variants.flatMap(({ colour }) => colour ?? []))];
+    const swatches = Object.entries(this.swatches).filter(([name]) => colours.includes(name));
     return {
       id: this.stored.id,
       code: this.stored.code,
@@ -144,7 +154,9 @@ export class ShownProduct {
       inStock: variant.stock > 0,
       ratingAvg: this.ratingAvg,
       ratingCount: this.stored.ratingCount,
-      colours: [...new Set(this.variants.flatMap(({ colour }) => colour ?? []))],
+      colours,
+      swatches: Object.fromEntries(swatches),
+      widthCm: (this.stored.department === 'furniture' && variant.widthCm) || undefined,
       pricesVary: this.variants.some(({ priceCents }) => priceCents > variant.priceCents),
     };
   }

@@ -1,11 +1,12 @@
 import type { Collection } from '@showroom/domain/api/manage-catalogue';
+import type { Value } from '@showroom/domain/api/values';
 import type { Sale } from '@showroom/domain/price';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 import { nowDate } from '../clock';
 import { isAnyOf, prepared, type Sql } from '../database';
 import { media } from '../media/tables';
 import { salesOfVariant } from './sales';
-import { collections, products, related, variants } from './tables';
+import { catalogueValues, collections, products, related, variants } from './tables';
 
 export type StoredVariant = Omit<
   typeof variants.$inferSelect,
@@ -20,6 +21,8 @@ export type StoredProduct = Omit<typeof products.$inferSelect, 'collectionId' | 
   variants: StoredVariant[];
   relatedIds: string[];
   blurhashes: Record<string, string>;
+  /** Those of its colours, fabrics and the like to which staff have given more than a name. */
+  values: Value[];
 };
 
 const { collectionId, createdAt, ...productColumns } = getTableColumns(products);
@@ -32,9 +35,21 @@ const {
   stockMissing,
   ...variantColumns
 } = getTableColumns(variants);
-const variantFields = Object.entries(variantColumns).map(
-  ([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`,
-);
+
+const {
+  id: valueId,
+  seq: valueOrder,
+  described,
+  ...valueColumns
+} = getTableColumns(catalogueValues);
+export { valueColumns };
+
+/** The arguments of `json_build_object` for these columns. */
+const fieldsOf = (columns: Record<string, Column>) =>
+  sql.join(
+    Object.entries(columns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
+    sql`, `,
+  );
 
 // One statement for a whole product, so that it is never seen half changed.
 const selectProducts = (db: Sql) =>
@@ -44,7 +59,7 @@ const selectProducts = (db: Sql) =>
       collection: collectionColumns,
       variants: sql<StoredVariant[]>`(
         select coalesce(json_agg(
-          json_build_object(${sql.join(variantFields, sql`, `)}, 'sales', ${salesOfVariant})
+          json_build_object(${fieldsOf(variantColumns)}, 'sales', ${salesOfVariant})
           order by ${variantOrder}
         ), '[]')
         from ${variants} where ${owner} = ${products.id}
@@ -59,6 +74,14 @@ const selectProducts = (db: Sql) =>
           select unnest(${variants.imageKeys} || ${variants.roomImageKeys})
           from ${variants} where ${owner} = ${products.id}
         ))
+      )`,
+      values: sql<Value[]>`(
+        select coalesce(json_agg(json_build_object(${fieldsOf(valueColumns)}) order by ${valueOrder}), '[]')
+        from ${catalogueValues} where ${described} and ${valueColumns.name} = any(array(
+          select unnest(array[${variants.colour}, ${variants.fabric}, ${variants.sizeLabel}])
+          from ${variants} where ${owner} = ${products.id}
+        ) || array[${products.category}, ${collections.nameAr}, ${products.material},
+          ${products.origin}, ${products.weave}])
       )`,
     })
     .from(products)

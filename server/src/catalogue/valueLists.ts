@@ -5,6 +5,8 @@ import { catalogueValues } from './tables';
 
 type Listed = Pick<typeof catalogueValues.$inferSelect, 'kind' | 'name' | 'formerNames'>;
 
+type Named = Partial<Record<ValueKind, string | null>>;
+
 const ROWS_AN_INSERT = 1000;
 
 /** Writes that name a value, and changes to the lists, take turns. It comes before any row lock. */
@@ -52,9 +54,7 @@ export class ValueLists {
   }
 
   /** The same fields, with each value in the shop's own spelling. */
-  resolve<Fields extends object>(
-    fields: Fields & Partial<Record<ValueKind, string | null>>,
-  ): Fields {
+  resolve<Fields extends object>(fields: Fields & Named): Fields {
     const names: Partial<Record<ValueKind, string>> = {};
     for (const kind of VALUE_KINDS) {
       const typed = fields[kind];
@@ -69,4 +69,16 @@ export class ValueLists {
       await tx.insert(catalogueValues).values(this.added.splice(0, ROWS_AN_INSERT));
     }
   }
+}
+
+/** For a write of one product or variant: its fields in the shop's spelling, with new values kept. */
+export async function inShopSpelling<Fields extends object>(
+  tx: Sql,
+  fields: Fields & Named,
+): Promise<Fields> {
+  if (!VALUE_KINDS.some((kind) => fields[kind])) return fields;
+  const lists = await ValueLists.lock(tx);
+  const resolved = lists.resolve<Fields>(fields);
+  await lists.save(tx);
+  return resolved;
 }

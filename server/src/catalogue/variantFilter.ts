@@ -1,17 +1,12 @@
 import type { ListingQuery } from '@showroom/domain/api/catalogue';
-import { LIMITS } from '@showroom/domain/limits';
+import { cardRank, WORST_CARD_RANK } from '@showroom/domain/variantChoice';
 import * as layout from './filterTable';
 import { addSlot, slotBelow, type SlotSet } from './slotSet';
 
 const { COLOUR, FIRST_VARIANT, LENGTH, PRICE, STOCK, VARIANT_CELLS, VARIANT_COUNT, WIDTH } = layout;
 
-const SOLD_OUT = LIMITS.priceCents + 1;
-const NOT_ASKED_FOR = 2 * SOLD_OUT;
+const NOT_ASKED_FOR = WORST_CARD_RANK + 1;
 const UNBOUNDED = 2 ** 30 - 1;
-
-/** A card shows the variant of the lowest rank: the cheapest, and one in stock if there is any. */
-export const rankOf = (priceCents: number, stock: number) =>
-  stock > 0 ? priceCents : priceCents + SOLD_OUT;
 
 /** The filters that one and the same variant must pass: stock, price, size and colour. */
 export class VariantFilter {
@@ -41,7 +36,7 @@ export class VariantFilter {
     const { maxPrice, maxWidth, maxLength, ...lower } = this.bounds;
     this.isBounded =
       Math.min(maxPrice, maxWidth, maxLength) < UNBOUNDED || Object.values(lower).some(Boolean);
-    this.colours = query.colour?.map((colour) => table.facets.colour.get(colour)?.number);
+    this.colours = query.colour?.map((colour) => table.valueNamed('colour', colour)?.number);
   }
 
   /** Adds each product to the set of every colour in which it has a variant within the bounds. */
@@ -67,7 +62,7 @@ export class VariantFilter {
       const at = start + FIRST_VARIANT + position * VARIANT_CELLS;
       if (!this.isWithinBounds(at) || this.colours?.includes(cells[at + COLOUR]) === false)
         continue;
-      let rank = rankOf(cells[at + PRICE] ?? 0, cells[at + STOCK] ?? 0);
+      let rank = cardRank(cells[at + PRICE] ?? 0, cells[at + STOCK] ?? 0);
       if (askedFor && !askedFor.includes(position)) rank += NOT_ASKED_FOR;
       if (rank >= bestRank) continue;
       best = position;

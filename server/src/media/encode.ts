@@ -3,6 +3,8 @@ import { encode as toBlurhash } from 'blurhash';
 import sharp from 'sharp';
 import { Refusal } from '../refusal';
 
+export { framePicture } from './frame';
+
 // Each picture is worked on once, so a cache would only hold memory.
 sharp.cache(false);
 sharp.block({ operation: ['VipsForeignLoad'] });

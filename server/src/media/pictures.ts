@@ -12,8 +12,8 @@ import { media } from './tables';
 // sharp is loaded on first use: it would add to every start.
 const encoder = () => import('./encode');
 
-export const fileName = (key: string, width?: number) =>
-  width ? `${key}.${width}.webp` : `${key}.webp`;
+export const fileName = (key: string, width?: number, framed = false) =>
+  width ? `${key}.${width}${framed ? '.framed' : ''}.webp` : `${key}.webp`;
 const hashOf = (bytes: Buffer) => hash('sha256', bytes).slice(0, 32);
 
 export type PublicPicture = typeof media.$inferInsert;
@@ -64,15 +64,21 @@ export async function storeUpload({ db, files }: Storage, viewer: Viewer, bytes:
 }
 
 /** Each width is made on first request and kept. */
-export async function readPicture(files: FileStore, key: string, wantedWidth?: number) {
+export async function readPicture(
+  files: FileStore,
+  key: string,
+  wantedWidth?: number,
+  framed = false,
+) {
   const width = wantedWidth && nearestPictureWidth(wantedWidth);
-  const stored = await files.read(fileName(key, width));
+  const stored = await files.read(fileName(key, width, framed));
   if (stored || !width) return stored;
   const full = await files.read(fileName(key));
   if (!full) return undefined;
-  const resized = await (await encoder()).resizePicture(full, width);
+  const { framePicture, resizePicture } = await encoder();
+  const resized = await resizePicture(framed ? await framePicture(full, width) : full, width);
   // A folder that cannot be written is logged by the store; the picture is still worth showing.
-  await files.write(fileName(key, width), resized).catch(() => undefined);
+  await files.write(fileName(key, width, framed), resized).catch(() => undefined);
   return resized;
 }
 
@@ -85,6 +91,7 @@ export async function discardUnusedUploads({ db, files }: Storage): Promise<void
     .for('update', { skipLocked: true });
   const gone = await db.sql.delete(media).where(inArray(media.key, due)).returning();
   for (const { key } of gone) {
-    await Promise.all([undefined, ...PICTURE_WIDTHS].map((w) => files.remove(fileName(key, w))));
+    const copies = PICTURE_WIDTHS.flatMap((w) => [fileName(key, w), fileName(key, w, true)]);
+    await Promise.all([fileName(key), ...copies].map((name) => files.remove(name)));
   }
 }

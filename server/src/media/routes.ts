@@ -1,4 +1,4 @@
-import { mediaKey, queryNumber } from '@showroom/domain/api/fields';
+import { mediaKey, queryFlag, queryNumber } from '@showroom/domain/api/fields';
 import { upload } from '@showroom/domain/api/shop';
 import { HOUR } from '@showroom/domain/time';
 import * as z from 'zod';
@@ -34,12 +34,12 @@ export const mediaRoutes: Routes = (api, shop) => {
       config: forAnyone,
       schema: {
         params: z.object({ key: mediaKey }),
-        querystring: z.object({ w: queryNumber.optional() }),
+        querystring: z.object({ w: queryNumber.optional(), framed: queryFlag.optional() }),
       },
     },
     async ({ viewer, params: { key }, query }, reply) => {
       const visibility = found(await visibilityOf(shop.db.sql, viewer, key), 'Picture');
-      const bytes = found(await readPicture(shop.files, key, query.w), 'Picture');
+      const bytes = found(await readPicture(shop.files, key, query.w, query.framed), 'Picture');
       return reply
         .header('cache-control', visibility === 'public' ? FOREVER : 'private, no-store')
         .type('image/webp')

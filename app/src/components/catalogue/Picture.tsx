@@ -1,3 +1,4 @@
+import { FRAME_RATIO } from '@showroom/domain/pictures';
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
@@ -8,15 +9,15 @@ import { Icon } from '@/components/ui/Icon';
 import { useOnline } from '@/hooks/useOnline';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { mediaUrl } from '@/services/api';
-import { colors, layout, space } from '@/theme';
+import { colors, space } from '@/theme';
 
 /** Denser pictures cost bytes that the eye does not repay. */
 const MAX_DENSITY = 2;
 const ROOM_FOR_WORDS = 120;
 
 /** The address of the stored size that suits a picture shown `width` points wide. */
-export const pictureUrl = (imageKey: string, width: number) =>
-  mediaUrl(imageKey, width * Math.min(PixelRatio.get(), MAX_DENSITY));
+export const pictureUrl = (imageKey: string, width: number, framed = true) =>
+  mediaUrl(imageKey, width * Math.min(PixelRatio.get(), MAX_DENSITY), framed);
 
 type Passed = 'contentFit' | 'priority' | 'draggable' | 'loading' | 'testID';
 
@@ -25,21 +26,14 @@ interface Props extends Pick<ImageProps, Passed> {
   blurhash?: string | null;
   /** As shown, in points. It also decides which stored size is fetched. */
   width: number;
+  /** Best left out: the picture then comes whole in the catalogue's frame, with a backdrop. */
   height?: number;
   /** Left out where the text beside the picture already names it. */
   label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Picture({
-  imageKey,
-  blurhash,
-  width,
-  height = width / layout.pictureRatio,
-  label = '',
-  style,
-  ...props
-}: Props) {
+export function Picture({ imageKey, blurhash, width, height, label = '', style, ...props }: Props) {
   const { t } = useTranslation();
   const still = useReducedMotion();
   // A failure holds for one picture in one state of the line, so it is retried on reconnection.
@@ -47,10 +41,11 @@ export function Picture({
   const [failedAttempt, setFailedAttempt] = useState<string>();
 
   return (
-    <View style={[styles.frame, { width, height }, style]}>
+    <View style={[styles.frame, { width, height: height ?? width / FRAME_RATIO }, style]}>
       {imageKey && failedAttempt !== attempt ? (
         <Image
-          source={pictureUrl(imageKey, width)}
+          source={pictureUrl(imageKey, width, height === undefined)}
+          contentFit={height === undefined ? 'cover' : 'contain'}
           placeholder={blurhash ? { blurhash, width: 16, height: 12 } : undefined}
           placeholderContentFit="cover"
           recyclingKey={imageKey}

@@ -24,6 +24,7 @@ export function PictureTile({ picture, title, detail, width, height, ...props }:
         blurhash={picture.blurhash}
         width={width}
         height={height}
+        contentFit="cover"
       />
       <View style={styles.band}>
         <AppText variant="subheading" align="center">

@@ -1,4 +1,4 @@
-import { swatchOf } from '@showroom/domain/labels';
+import { hexesNamed } from '@showroom/domain/colours';
 import type { Axis } from '@showroom/domain/variantChoice';
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
@@ -37,7 +37,9 @@ const edgeOf = ({ selected, changesOthers }: Look) =>
 const Swatch = memo(function Swatch({ colour, ...look }: Look & { colour: string | null }) {
   return (
     <View style={[styles.ring, edgeOf(look)]}>
-      <View style={[styles.dot, { backgroundColor: swatchOf(colour ?? '') ?? colors.raised }]} />
+      <View
+        style={[styles.dot, { backgroundColor: hexesNamed(colour ?? '')[0] ?? colors.raised }]}
+      />
       {look.soldOut && <View style={styles.slash} />}
       {/* Hidden rather than left out: building the drawing would delay the tap. */}
       <View style={look.selected ? styles.tick : styles.hidden}>

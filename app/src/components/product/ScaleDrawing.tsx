@@ -1,5 +1,5 @@
 import type { Variant } from '@showroom/domain/api/catalogue';
-import { swatchOf } from '@showroom/domain/labels';
+import { hexesNamed } from '@showroom/domain/colours';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
@@ -75,7 +75,7 @@ export const ScaleDrawing = memo(function ScaleDrawing(props: Props) {
         <Rect
           {...{ x, y, width: w, height: h }}
           rx={rug ? 1 : 4}
-          fill={swatchOf(variant.colour ?? '') ?? colors.raised}
+          fill={hexesNamed(variant.colour ?? '')[0] ?? colors.raised}
           stroke={colors.quiet}
           testID="drawn-size"
         />

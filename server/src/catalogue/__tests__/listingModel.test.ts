@@ -6,7 +6,8 @@ import { addProduct, listingOf, saleInput } from './stocking';
 
 const shop = useShop();
 
-const within = (value, least = 0, most = Infinity) => least <= value && value <= most;
+const within = (value, least = 0, most = Infinity) =>
+  value === null ? least === 0 && most === Infinity : least <= value && value <= most;
 
 function matchingVariants(product, query) {
   return product.variants.filter(
@@ -26,8 +27,11 @@ function expectedCards(products, query) {
     .flatMap((product) => {
       const matching = matchingVariants(product, query).sort((a, b) => a.priceCents - b.priceCents);
       const shown = matching.find(({ stock }) => stock > 0) ?? matching[0];
-      return shown ? { id: product.id, variantId: shown.id, priceCents: shown.priceCents } : [];
+      if (!shown) return [];
+      const { id: variantId, priceCents, stock } = shown;
+      return { id: product.id, variantId, priceCents, inStock: stock > 0 };
     })
+    .sort((a, b) => (query.sort ? 0 : b.inStock - a.inStock))
     .sort((a, b) => direction * (a.priceCents - b.priceCents));
 }
 
@@ -39,9 +43,9 @@ const valuesOf = (products, facet) =>
 /** Products that grow, shrink, move and go on sale, so that rows are rewritten in every way. */
 async function stirCatalogue() {
   const variant = fc.record({
-    colour: fc.constantFrom('أحمر', 'أزرق', 'فستقي'),
+    colour: fc.constantFrom('أحمر', 'أزرق', 'فستقي', null),
     priceCents: fc.constantFrom(9_500, 40_000, 52_000),
-    widthCm: fc.constantFrom(80, 160, 200),
+    widthCm: fc.constantFrom(80, 160, 200, null),
     stock: fc.nat(1),
   });
   const batches = fc.sample(fc.array(variant, { minLength: 1, maxLength: 6 }), {

@@ -94,7 +94,7 @@ describe('a product', () => {
 });
 
 describe('a variant', () => {
-  it('borrows photos only from the same colour and fabric', async () => {
+  it('borrows photos only from the same colour, and says when they show another fabric', async () => {
     const { key } = (await shop.staff.upload(await photo())).body;
     const product = await addProduct(shop, {}, [
       {},
@@ -103,7 +103,8 @@ describe('a variant', () => {
       { fabric: 'مخمل' },
     ]);
     const { body } = await pageOf(product);
-    expect(body.variants.map(({ imageKeys }) => imageKeys)).toEqual([[key], [key], [], []]);
+    expect(body.variants.map(({ imageKeys }) => imageKeys)).toEqual([[key], [key], [], [key]]);
+    expect(body.variants.filter((one) => one.borrowedPhoto)).toMatchObject([{ fabric: 'مخمل' }]);
     expect(Object.keys(body.blurhashes)).toEqual([key]);
     expect(product.variants[0].imageKeys).toEqual([]);
     expect((await shop.anyone.call('GET', `/media/${key}`)).status).toBe(200);

@@ -11,6 +11,7 @@ import { invalid } from '../../refusal';
 import type { Storage } from '../../storage';
 import type { WithCatalogue } from '../catalogue';
 import { products, related, variants } from '../tables';
+import { inShopSpelling } from '../valueLists';
 import { collectionIdFor } from './collections';
 import { staffProduct, staffProducts } from './views';
 import { refuseIfTaken } from './writes';
@@ -89,8 +90,8 @@ export const productRoutes: Routes<WithCatalogue> = (api, shop) => {
     '/staff/products',
     { schema: { body: contract.productInput, response: { 201: contract.staffProduct } } },
     async (request, reply) => {
-      const { collection, relatedIds = [], ...fields } = request.body;
       const product = await change(shop, request, async (tx) => {
+        const { collection, relatedIds = [], ...fields } = await inShopSpelling(tx, request.body);
         const collectionId = await collectionIdFor(tx, fields.department, collection);
         const { id } = await tx
           .insert(products)
@@ -117,10 +118,11 @@ export const productRoutes: Routes<WithCatalogue> = (api, shop) => {
     (request) =>
       change(shop, request, async (tx) => {
         const { id } = request.params;
+        const body = await inShopSpelling(tx, request.body);
         const itself = eq(products.id, id);
         await tx.select({ id: products.id }).from(products).where(itself).for('no key update');
         const before = await staffProduct(tx, id);
-        const { collection = before.collection, relatedIds, ...fields } = request.body;
+        const { collection = before.collection, relatedIds, ...fields } = body;
         const department = fields.department ?? before.department;
         await tx
           .update(products)

@@ -10,6 +10,7 @@ import { publishPictures } from '../../media';
 import { invalid } from '../../refusal';
 import { moveStock } from '../stock';
 import { variants } from '../tables';
+import { inShopSpelling } from '../valueLists';
 import { staffProduct, staffVariant } from './views';
 import { refuseIfTaken, setsAnything } from './writes';
 
@@ -32,11 +33,12 @@ export const variantRoutes: Routes = (api, shop) => {
     },
     async (request, reply) => {
       const product = await change(shop, request, async (tx) => {
+        const body = await inShopSpelling(tx, request.body);
         const { id: productId } = await staffProduct(tx, request.params.id);
-        await publishPhotos(tx, request.viewer, request.body);
+        await publishPhotos(tx, request.viewer, body);
         await tx
           .insert(variants)
-          .values({ ...request.body, productId })
+          .values({ ...body, productId })
           .catch(refuseIfTaken('sku'));
         announce(tx, 'product', [productId]);
         return staffProduct(tx, productId);
@@ -56,7 +58,8 @@ export const variantRoutes: Routes = (api, shop) => {
     },
     (request) =>
       change(shop, request, async (tx) => {
-        const { params, body, viewer } = request;
+        const { params, viewer } = request;
+        const body = await inShopSpelling(tx, request.body);
         await publishPhotos(tx, viewer, body);
         const itself = eq(variants.id, params.id);
         const [before] = await tx.select().from(variants).where(itself).for('no key update');

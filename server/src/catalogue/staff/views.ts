@@ -24,7 +24,15 @@ export async function staffProducts(db: Sql, ids: string[]) {
     );
 
   return stored.map(
-    ({ seq, ratingSum, ratingCount, blurhashes, relatedIds, ...product }): StaffProduct => ({
+    ({
+      seq,
+      ratingSum,
+      ratingCount,
+      blurhashes,
+      values,
+      relatedIds,
+      ...product
+    }): StaffProduct => ({
       ...product,
       collection: product.collection?.nameAr ?? null,
       related: relatedIds.flatMap((id) => pieces.find((piece) => piece.id === id) ?? []),
