@@ -47,6 +47,9 @@ export interface ErrorDetails {
   /** `quantity_unavailable`: the short lines. `price_changed`: every line as priced now. */
   lines?: { variantId: string; stock: number; unitPriceCents: number }[];
   totalCents?: number;
+  /** `price_changed`: what is due, or to be refunded, now. */
+  dueCents?: number;
+  refundCents?: number;
   maxPoints?: number;
   /** `wrong_status`: the order's status now. */
   status?: string;

@@ -34,3 +34,19 @@ export function parseAmount(text: string): ParsedAmount {
   const cents = Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0'));
   return Number.isSafeInteger(cents) ? { cents } : { problem: 'unreadable' };
 }
+
+/** `floor(amount × part / whole)`, exactly: the product can pass 2^53. */
+export function shareOf(amount: number, part: number, whole: number): number {
+  return part === 0 ? 0 : Number((BigInt(amount) * BigInt(part)) / BigInt(whole));
+}
+
+/** Splits an amount by weights. Each part is a step of a running total, so none loses a cent. */
+export function spread(amount: number, weights: readonly number[]): number[] {
+  const whole = sum(weights, (weight) => weight);
+  let weighed = 0;
+  return weights.map((weight) => {
+    const before = shareOf(amount, weighed, whole);
+    weighed += weight;
+    return shareOf(amount, weighed, whole) - before;
+  });
+}

@@ -30,6 +30,9 @@ export const HOLDING_STATUSES = [
   'ready_for_pickup',
 ] as const;
 
+/** Orders that go on, and so ask for whatever money is missing. */
+const LIVE_STATUSES = [...HOLDING_STATUSES, 'delivered', 'return_requested'] as const;
+
 interface StepRule {
   from: readonly OrderStatus[];
   /** Absent when the step is on the timeline but leaves the status alone. */
@@ -39,20 +42,39 @@ interface StepRule {
 
 const RULES = {
   placed: { from: [], to: 'pending_payment' },
+  placed_for_exchange: { from: [], to: 'pending_payment' },
   proof_sent: { from: ['pending_payment'], to: 'payment_review' },
   proof_rejected: { from: ['payment_review'], to: 'pending_payment' },
   payment_short: { from: ['payment_review'], to: 'pending_payment' },
   payment_confirmed: { from: ['payment_review'], to: 'confirmed' },
   approval_taken_back: { from: ['confirmed'], to: 'pending_payment' },
-  // An approval was taken back, but other transfers still cover the total.
-  payment_corrected: { from: ['confirmed'] },
+  // The status follows the money, whatever moved it: a correction, an allowance, a change.
+  order_confirmed: { from: UNPAID_STATUSES, to: 'confirmed' },
+  awaiting_balance: { from: ['confirmed'], to: 'pending_payment' },
+  balance_under_review: { from: ['pending_payment', 'confirmed'], to: 'payment_review' },
+  balance_due: { from: LIVE_STATUSES },
+  // A transfer on an order that is confirmed, or further on.
+  balance_proof_sent: { from: LIVE_STATUSES },
+  balance_proof_rejected: { from: ORDER_STATUSES },
+  payment_received: { from: ORDER_STATUSES },
+  payment_recorded: { from: ORDER_STATUSES },
+  payment_corrected: { from: ORDER_STATUSES },
+  allowance_given: { from: ORDER_STATUSES },
+  allowance_withdrawn: { from: ORDER_STATUSES },
+  deadline_extended: { from: LIVE_STATUSES },
+  contact_corrected: { from: ORDER_STATUSES },
   preparing: { from: ['confirmed'], to: 'preparing' },
   out_for_delivery: { from: ['preparing'], to: 'out_for_delivery', only: 'delivery' },
   ready_for_pickup: { from: ['preparing'], to: 'ready_for_pickup', only: 'pickup' },
   delivered: { from: ['out_for_delivery', 'ready_for_pickup'], to: 'delivered' },
+  back_to_confirmed: { from: ['preparing'], to: 'confirmed' },
+  back_to_preparing: { from: ['out_for_delivery', 'ready_for_pickup'], to: 'preparing' },
+  back_to_out_for_delivery: { from: ['delivered'], to: 'out_for_delivery', only: 'delivery' },
+  back_to_ready_for_pickup: { from: ['delivered'], to: 'ready_for_pickup', only: 'pickup' },
   expired: { from: ['pending_payment'], to: 'cancelled' },
   cancelled_by_buyer: { from: BEFORE_PREPARING, to: 'cancelled' },
   cancelled_by_staff: { from: HOLDING_STATUSES, to: 'cancelled' },
+  reopened: { from: ['cancelled'], to: 'pending_payment' },
   late_proof_sent: { from: ['cancelled'] },
   late_proof_rejected: { from: ['cancelled'] },
   late_payment_received: { from: ['cancelled'] },
@@ -62,8 +84,14 @@ const RULES = {
   return_withdrawn: { from: ['return_requested'], to: 'delivered' },
   part_returned: { from: ['return_requested'], to: 'delivered' },
   all_returned: { from: ['return_requested'], to: 'returned' },
+  credit_moved: { from: ['delivered', 'returned'] },
+  credit_received: { from: ['pending_payment'] },
+  credit_returned: { from: ORDER_STATUSES },
   refund_due: { from: ORDER_STATUSES },
+  refund_withdrawn: { from: ORDER_STATUSES },
+  refund_account_named: { from: ORDER_STATUSES },
   refund_sent: { from: ORDER_STATUSES },
+  refund_unsent: { from: ORDER_STATUSES },
 } satisfies Record<string, StepRule>;
 
 export type OrderStep = keyof typeof RULES;
@@ -81,6 +109,13 @@ const FULFILMENT_STEPS = [
   'delivered',
 ] as const;
 
+const STEPS_BACK = [
+  'back_to_confirmed',
+  'back_to_preparing',
+  'back_to_out_for_delivery',
+  'back_to_ready_for_pickup',
+] as const;
+
 interface Placed {
   status: OrderStatus;
   fulfilment: Fulfilment;
@@ -93,6 +128,14 @@ export function allowsStep(order: Placed, step: OrderStep): boolean {
 
 export function nextFulfilmentStep(order: Placed) {
   return FULFILMENT_STEPS.find((step) => allowsStep(order, step));
+}
+
+export function previousFulfilmentStep(order: Placed) {
+  return STEPS_BACK.find((step) => allowsStep(order, step));
+}
+
+export function isBeforePreparing(status: OrderStatus): boolean {
+  return BEFORE_PREPARING.some((early) => early === status);
 }
 
 export function isUnpaid(status: OrderStatus): boolean {

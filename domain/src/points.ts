@@ -14,9 +14,12 @@ export const POINTS_KINDS = [
 
 export type PointsKind = (typeof POINTS_KINDS)[number];
 
-/** The largest whole hundred within the balance and a fifth of the subtotal. */
+/** Points pay for at most a fifth of goods. */
+export const pointsCap = (valueCents: number) => Math.floor(valueCents / 5);
+
+/** The largest whole hundred within the balance and the cap. */
 export function maxPoints(subtotalCents: number, balance: number): number {
-  const allowed = Math.max(0, Math.min(Math.floor(subtotalCents / 5), balance));
+  const allowed = Math.max(0, Math.min(pointsCap(subtotalCents), balance));
   return allowed - (allowed % POINTS_STEP);
 }
 

@@ -11,6 +11,11 @@ import { paymentAccount, paymentMethod } from './shop';
 const { id, cents, instant, optional } = field;
 const note = z.string().nullable();
 
+export const transferCents = cents.min(1).max(LIMITS.transferCents);
+
+const forStaff = <Schema extends z.ZodType>(schema: Schema) =>
+  schema.optional().describe('Only staff are told');
+
 export const orderStatus = z.enum(ORDER_STATUSES);
 
 /** POST /orders/quote. It never refuses for stock: each line says what is left. */
@@ -55,6 +60,7 @@ export const proofInput = z
     reference: optional(field.reference),
     receiptKey: field.mediaKey.nullish(),
     senderName: field.optionalName,
+    amountCents: transferCents.nullish().describe('How much was sent'),
   })
   .refine((proof) => proof.reference || proof.receiptKey, {
     path: ['reference'],
@@ -65,36 +71,64 @@ export type ProofInput = z.input<typeof proofInput>;
 /** POST /orders/:id/payment-method */
 export const methodChange = z.object({ paymentMethod });
 
-/** On an order placed as a guest it needs the order token too, else `forbidden`. */
-export const refundTo = z.object({
+/** An account at a transfer service: the shop's, or a buyer's. */
+export const transferAccount = z.object({
   method: paymentMethod,
   holder: field.name,
   accountNumber: field.accountNumber,
 });
-export type RefundTo = z.output<typeof refundTo>;
+export type TransferAccount = z.output<typeof transferAccount>;
+
+/** On an order placed as a guest it needs the order token too, else `forbidden`. */
+const refundTo = transferAccount;
+
+/** POST /orders/:id/refund-account. Null: back to the account that paid. */
+export const refundAccountInput = z.object({ refundTo: refundTo.nullable() });
 
 /** POST /orders/:id/cancel */
 export const cancelInput = z.object({ reason: field.optionalText, refundTo: refundTo.nullish() });
 export type CancelInput = z.input<typeof cancelInput>;
 
-const returnLine = z.object({ lineId: id, qty: field.qty });
+const returnLine = z.object({
+  lineId: id,
+  qty: field.qty,
+  reason: field.optionalText,
+  exchangeFor: id
+    .nullish()
+    .describe('A variant of the same product; the same one is a replacement'),
+});
 export type ReturnLine = z.infer<typeof returnLine>;
 
 /** POST /orders/:id/return/quote. No lines means all that is left. */
 export const returnSelection = z.object({
-  lines: z.array(returnLine).min(1).max(LIMITS.orderLines).optional(),
+  lines: z
+    .array(returnLine)
+    .min(1)
+    .max(2 * LIMITS.orderLines)
+    .optional(),
 });
 
 /** POST /orders/:id/return */
-export const returnInput = returnSelection.extend({
-  reason: field.text(),
-  photoKeys: z.array(field.mediaKey).max(LIMITS.returnPhotos).default([]),
-  refundTo: refundTo.nullish(),
-});
+export const returnInput = returnSelection
+  .extend({
+    reason: field.optionalText.describe('Required of staff, and unless every line has its own'),
+    photoKeys: z.array(field.mediaKey).max(LIMITS.returnPhotos).default([]),
+    refundTo: refundTo.nullish(),
+    expected: z
+      .object({ dueCents: cents, refundCents: cents })
+      .optional()
+      .describe('The quote on the screen. If it is no longer true: `price_changed`'),
+  })
+  .refine(({ reason, lines }) => reason || lines?.every((line) => line.reason), {
+    path: ['reason'],
+    message: 'required',
+  });
 export type ReturnInput = z.input<typeof returnInput>;
 
 export const returnQuote = z.object({
-  refundCents: cents,
+  refundCents: cents.describe("What goes back to the buyer, an exchange's excess included"),
+  dueCents: cents.describe('What the buyer pays on the exchange order'),
+  creditCents: cents.describe('What moves to the exchange order'),
   pointsRestored: z.int(),
   pointsReversed: z.int(),
 });
@@ -112,6 +146,7 @@ const orderLine = z.object({
   qty: z.int(),
   returnedQty: z.int(),
 });
+const ownLine = orderLine.extend({ allowanceCents: cents.describe('On the units kept') });
 export type OrderLine = z.infer<typeof orderLine>;
 
 export const PROOF_RESULTS = ['pending', 'approved', 'rejected'] as const;
@@ -123,9 +158,12 @@ export const proof = z.object({
   receiptKey: note,
   senderName: note,
   rejectReason: note,
-  receivedCents: cents.nullable(),
-  account: refundTo.describe("The shop's account that was shown"),
+  amountCents: cents.nullable().describe('What the buyer said was sent'),
+  receivedCents: cents.nullable().describe('After corrections. Corrected to 0, it is `rejected`'),
+  account: transferAccount.describe("The shop's account that was shown, or that the money reached"),
   submittedAt: instant,
+  reviewedBy: forStaff(id.nullable()),
+  reviewedByName: forStaff(note),
 });
 export type Proof = z.infer<typeof proof>;
 
@@ -137,18 +175,46 @@ export const RETURN_STATUSES = [
   'withdrawn',
 ] as const;
 
+/** The variant that an exchange asks for, as it was at the request. */
+const wantedVariant = z.object({
+  variantId: id,
+  ...variantOptions,
+  imageKey: z.string().nullable(),
+  unitPriceCents: cents,
+});
+
+const returnedLine = z.object({
+  lineId: id,
+  qty: z.int(),
+  reason: z.string().optional(),
+  exchangeFor: id.optional(),
+  exchange: wantedVariant.optional(),
+});
+export type ReturnedLine = z.infer<typeof returnedLine>;
+
 export const orderReturn = returnQuote.extend({
   id,
   status: z.enum(RETURN_STATUSES),
-  lines: z.array(returnLine),
+  lines: z.array(returnedLine),
   reason: z.string(),
   photoKeys: z.array(z.string()),
   staffNote: note.describe("The shop's instructions, or why it refused"),
+  feeRefunded: z.boolean(),
+  exchangeOrderId: id.nullable(),
+  exchangeOrderNumber: note,
   requestedAt: instant,
 });
 export type OrderReturn = z.infer<typeof orderReturn>;
 
-export const REFUND_CAUSES = ['cancellation', 'overpayment', 'late_payment', 'return'] as const;
+export const REFUND_CAUSES = [
+  'cancellation',
+  'overpayment',
+  'late_payment',
+  'return',
+  'exchange',
+  'allowance',
+  'change',
+] as const;
 
 export const refund = z.object({
   id,
@@ -160,6 +226,9 @@ export const refund = z.object({
   createdAt: instant,
   claimedAt: instant.nullable().describe('When a member of staff began the transfer'),
   sentAt: instant.nullable(),
+  sentVia: paymentMethod.nullable().describe('The service that it really went through'),
+  claimedByName: forStaff(note),
+  claimedByMe: forStaff(z.boolean()),
 });
 export type Refund = z.infer<typeof refund>;
 
@@ -169,6 +238,7 @@ const timelineEntry = z.object({
   note: note.describe("A reason, the shop's instructions or a refund's reference"),
   amountCents: cents.nullable().describe('Money received or refunded; if short, the remainder'),
   at: instant,
+  staffName: forStaff(note),
 });
 export type TimelineEntry = z.infer<typeof timelineEntry>;
 
@@ -210,6 +280,7 @@ export type ShowroomCopy = z.infer<typeof showroomCopy>;
 /** The answer of GET /orders/:id and of every action on an order; the items of GET /orders. */
 export const order = trackedOrder.extend({
   id,
+  lines: z.array(ownLine),
   contactName: z.string(),
   contactPhone: z.string(),
   placedAsGuest: z.boolean(),
@@ -218,10 +289,19 @@ export const order = trackedOrder.extend({
   paymentDeadline: instant,
   returnDeadline: instant.nullable(),
   lateProofDeadline: instant.nullable(),
-  paidCents: cents.describe('All money received'),
-  dueCents: cents.describe('Still to transfer; 0 once cancelled'),
+  deliveredAt: instant.nullable(),
+  overdue: z.boolean().describe('Money is due, past the deadline'),
+  paidCents: cents.describe('Payments, their corrections, and credit in'),
+  dueCents: cents.describe('Still to transfer; 0 once cancelled or returned'),
+  shortfallCents: cents.describe('What is missing on a cancelled or returned order'),
+  allowanceCents: cents.describe('On the goods kept'),
+  creditInCents: cents.describe('From the order that this is an exchange of'),
+  creditOutCents: cents.describe("Moved to this order's exchange orders"),
+  exchangeOfOrderId: id.nullable(),
+  exchangeOfOrderNumber: note,
   paymentMethod,
   payment: paymentAccount.describe('Not `active`: the buyer must switch method before paying'),
+  accountsShown: forStaff(z.array(transferAccount)),
   proofs: z.array(proof),
   returns: z.array(orderReturn),
   refunds: z.array(refund),

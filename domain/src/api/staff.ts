@@ -1,6 +1,15 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import * as field from './fields';
-import { order, orderReturn, orderStatus, proof, refund } from './orders';
+import {
+  order,
+  orderReturn,
+  orderStatus,
+  proof,
+  refund,
+  transferAccount,
+  transferCents,
+} from './orders';
 import { paymentMethod } from './shop';
 
 const { id, cents, instant } = field;
@@ -25,14 +34,20 @@ export const queuedProof = proof.extend({
   paidCents: cents,
   alsoUsedOn: z.array(z.string()).describe("Other orders' numbers"),
   otherUses: z.array(z.object({ orderNumber: z.string(), creditedCents: cents })),
-  needsAmount: z.boolean().describe('Flagged or cancelled: approving has no default amount'),
+  defaultCents: cents.nullable().describe('What approving with no amount counts'),
+  needsAmount: z.boolean().describe('There is no default: flagged, or more than is due now'),
+  accountsShown: z.array(transferAccount).describe('Every account that the buyer was shown'),
+  order,
 });
 export type QueuedProof = z.infer<typeof queuedProof>;
 
 /** POST /staff/proofs/:id/approve */
-export const approval = z.object({ receivedCents: cents.min(1).max(1e13).optional() });
+export const approval = z.object({
+  receivedCents: transferCents.optional(),
+  method: paymentMethod.optional().describe("Where the money arrived, if not by the proof's"),
+});
 
-/** Rejecting a proof or a return, and taking an approval back. */
+/** Rejecting a proof or a return, taking an approval back, unsending a refund, reopening. */
 export const refusal = z.object({ reason: field.text() });
 
 /** GET /staff/orders answers a page of Order, newest first. */
@@ -43,7 +58,12 @@ export const staffOrdersQuery = field.pageQuery.extend({
 
 /** POST /staff/orders/:id/status */
 export const statusChange = z
-  .object({ status: orderStatus, note: field.optionalText, restock: z.boolean().default(true) })
+  .object({
+    status: orderStatus,
+    note: field.optionalText,
+    restock: z.boolean().default(true),
+    acknowledgedDueCents: cents.optional().describe('What is still due; `delivered` needs it'),
+  })
   .refine((change) => change.status !== 'cancelled' || change.note, {
     path: ['note'],
     message: 'required',
@@ -63,7 +83,11 @@ export const returnApproval = z.object({ note: field.optionalText });
 
 /** POST /staff/returns/:id/receive */
 export const returnReceipt = z.object({
-  restock: z.boolean(),
+  restock: z.boolean().describe('For the lines that `lines` does not name'),
+  lines: z
+    .array(z.object({ lineId: id, restockQty: z.int().min(0) }))
+    .max(LIMITS.orderLines)
+    .optional(),
   refundDeliveryFee: z.boolean().default(false),
 });
 
@@ -76,10 +100,17 @@ export const queuedRefund = refund.extend({
 });
 export type QueuedRefund = z.infer<typeof queuedRefund>;
 
+/** POST /staff/refunds/:id/claim. What is given must still be true, else `price_changed`. */
+export const refundClaim = z.object({
+  amountCents: transferCents.optional(),
+  refundTo: transferAccount.nullish(),
+});
+
 /** POST /staff/refunds/:id/sent. The method defaults to the destination's. */
 export const refundSending = z.object({
   reference: field.reference,
   method: paymentMethod.optional(),
+  amountCents: transferCents.optional().describe('What really went'),
 });
 
 /** GET /staff/cashbook: one Damascus day, today by default. */
@@ -87,14 +118,17 @@ export const cashbookQuery = z.object({ day: z.iso.date().startsWith('2').option
 
 export const cashbook = z.object({
   day: z.iso.date(),
-  totals: z.array(z.object({ method: paymentMethod, inCents: cents, outCents: cents })),
+  totals: z.array(z.object({ method: paymentMethod, inCents: z.int(), outCents: z.int() })),
   entries: z.array(
     z.object({
       id,
       direction: z.enum(['in', 'out']),
       method: paymentMethod,
-      amountCents: cents,
+      kind: z.enum(['payment', 'refund', 'correction']),
+      amountCents: z.int().describe('Signed: a correction may be negative'),
       reference: z.string().nullable(),
+      senderName: z.string().nullable(),
+      reason: z.string().nullable(),
       orderId: id,
       orderNumber: z.string(),
       staffName: z.string().nullable(),

@@ -13,6 +13,7 @@ import { lockAccount } from './users';
 function isUnfinished(order: WholeOrder): boolean {
   return (
     [...HOLDING_STATUSES, 'return_requested'].includes(order.status) ||
+    order.dueCents > 0 ||
     hasPendingProof(order) ||
     order.refunds.some(({ sentAt }) => !sentAt)
   );

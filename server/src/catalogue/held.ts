@@ -2,6 +2,7 @@ import { HOLDING_STATUSES } from '@showroom/domain/orderSteps';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Sql } from '../database';
 import { orderLines, orders } from '../orders/tables';
+import { unitsHeldForExchanges } from '../returns/tables';
 import { variants } from './tables';
 
 /** A variant's units. The shelf has `forSale + held - missing`. */
@@ -18,7 +19,8 @@ export const onShelf = ({ forSale, held, missing }: Units) => forSale + held - m
 const HOLDS = sql`
   select ${orderLines.variantId} as variant_id, ${orderLines.qty} as qty
   from ${orderLines} join ${orders} on ${eq(orders.id, orderLines.orderId)}
-  where ${inArray(orders.status, [...HOLDING_STATUSES])}`;
+  where ${inArray(orders.status, [...HOLDING_STATUSES])}
+  union all ${unitsHeldForExchanges}`;
 
 const held = sql<number>`coalesce(held.units, 0)::int`;
 

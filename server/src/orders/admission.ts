@@ -7,7 +7,7 @@ import { nowDate } from '../clock';
 import { lockNames, only, prepared, together, type Sql } from '../database';
 import { addressLimitOf, spendAttempt } from '../limits';
 import { Refusal } from '../refusal';
-import { orders } from './tables';
+import { expirable, orders } from './tables';
 
 const guestOrdersFrom = addressLimitOf('guest orders', LIMITS.guestOrdersPerAddressHour, HOUR);
 
@@ -21,7 +21,8 @@ const countUnpaid = (name: string, whose: SQL | undefined) =>
           whose,
           // Spelt so that the planner starts from the buyer's few orders, not from all unpaid ones.
           sql`case ${orders.status} when 'payment_review' then true
-            when 'pending_payment' then ${orders.paymentDeadline} > ${sql.placeholder('at')} end`,
+            when 'pending_payment' then ${orders.paymentDeadline} > ${sql.placeholder('at')}
+              or not ${expirable} end`,
         ),
       ),
   );

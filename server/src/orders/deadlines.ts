@@ -1,12 +1,15 @@
-import { dueCentsOf, REMINDER_LEAD } from '@showroom/domain/orderActions';
+import type { DeadlineExtension } from '@showroom/domain/api/books';
+import { extensionRange, mayExtendDeadline, REMINDER_LEAD } from '@showroom/domain/orderActions';
 import { and, asc, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { now, nowDate } from '../clock';
 import { type Database } from '../database';
 import { notify } from '../notifications';
+import { proofs } from '../payments/tables';
+import { invalid } from '../refusal';
 import type { Storage } from '../storage';
 import { holdOrder } from './hold';
-import { updateOrder, type HeldOrder } from './steps';
-import { orders } from './tables';
+import { takeStep, updateOrder, wrongStatus, type HeldOrder } from './steps';
+import { expirable, orders } from './tables';
 
 const BATCH = 200;
 const WORKERS = 4;
@@ -42,15 +45,33 @@ async function remindOnce(order: HeldOrder): Promise<void> {
     kind: 'payment_reminder',
     userId: order.userId,
     orderId: order.id,
-    facts: { orderNumber: order.number, amountCents: dueCentsOf(order) },
+    facts: { orderNumber: order.number, amountCents: order.dueCents },
     at: nowDate(),
   });
 }
 
-/** Holding an overdue order cancels it; one whose deadline is only near is reminded. */
+/** Holding an expired order cancels it; one whose deadline is only near is reminded. */
 export async function keepDeadlines({ db }: Storage, stop?: AbortSignal): Promise<void> {
   const dueWithin = (reminded: boolean, lead: number) =>
     and(eq(orders.reminded, reminded), lte(orders.paymentDeadline, new Date(now() + lead)));
-  await visitWaiting(db, dueWithin(true, 0), remindOnce, stop);
+  await visitWaiting(db, and(dueWithin(true, 0), expirable), remindOnce, stop);
   await visitWaiting(db, dueWithin(false, REMINDER_LEAD), remindOnce, stop);
+}
+
+/** `isOverdue` as a condition, leaving out the orders that are about to cancel themselves. */
+export function overdueAt(at: Date): SQL {
+  return sql`${orders.dueCents} > 0 and ${lte(orders.paymentDeadline, at)}
+    and not (${orders.status} = 'pending_payment' and ${expirable})
+    and ${orders.id} not in (select order_id from ${proofs} where result = 'pending')`;
+}
+
+export async function extendDeadline(order: HeldOrder, extension: DeadlineExtension) {
+  if (!mayExtendDeadline(order)) throw wrongStatus(order, 'Nothing is due on this order');
+  const { earliest, latest } = extensionRange(order, now());
+  const deadline = Date.parse(extension.paymentDeadline);
+  if (deadline <= earliest || deadline > latest) {
+    throw invalid('paymentDeadline', 'outOfRange', 'A deadline moves on by up to 14 days');
+  }
+  await updateOrder(order, { paymentDeadline: new Date(deadline), reminded: false });
+  takeStep(order, 'deadline_extended', { note: extension.reason, amountCents: order.dueCents });
 }

@@ -1,10 +1,33 @@
+export {
+  buyerAction,
+  onOrder,
+  orderAction,
+  staffAction,
+  staffActionVia,
+  staffOf,
+  visibleTo,
+  actsAsStaff,
+  type StaffHeldOrder,
+} from './actions';
 export { attachGuestOrders } from './attach';
-export { checkRefundTo, requireOwner } from './cancel';
-export { keepDeadlines } from './deadlines';
-export { buyerAction, partOf, staffActionVia } from './hold';
+export { cancelOrder } from './cancel';
+export { keepDeadlines, overdueAt } from './deadlines';
+export { addEntry } from './entries';
+export { holdOrder, upToDate } from './hold';
+export { insertOrder, untouchedOrder } from './insert';
 export { orderHeading, queuePage, type Queue } from './queue';
-export { readOrder, readOrders, type WholeOrder } from './read';
-export { oweRefund } from './refundDue';
-export { onOrder, orderRoutes } from './routes';
-export { requireStep, takeStep, updateOrder, wrongStatus, type HeldOrder } from './steps';
-export { orderView, proofView, refundView, returnView } from './view';
+export { partOf, readOrder, readOrders, type WholeOrder } from './read';
+export { checkRefundTo, requireOwner } from './rights';
+export { orderRoutes } from './routes';
+export { settleOrder, updateRefund } from './settle';
+export {
+  recordStep,
+  requireStep,
+  takeStep,
+  updateLines,
+  updateOrder,
+  wrongStatus,
+  type HeldOrder,
+} from './steps';
+export { requireStock, takeUnits } from './units';
+export { accountsShownOn, orderView, proofView, refundView, returnView } from './view';

@@ -11,6 +11,8 @@ const addOrder = prepared('add_order', (db) =>
       ...placeholders('contactName', 'contactPhone', 'fulfilment', 'address', 'showroom'),
       ...placeholders('subtotalCents', 'deliveryFeeCents', 'pointsUsed', 'totalCents'),
       ...placeholders('paymentMethod', 'status', 'statusAt', 'paymentDeadline', 'createdAt'),
+      ...placeholders('dueCents', 'refundTo', 'guestNetwork', 'phoneCorrected'),
+      ...placeholders('exchangeOfOrderId', 'exchangeOfOrderNumber'),
     })
     .onConflictDoNothing({ target: orders.number })
     .returning({ id: orders.id }),
@@ -20,8 +22,19 @@ const addLine = prepared('add_line', (db) =>
   db.insert(orderLines).values({
     ...placeholders('id', 'orderId', 'position', 'variantId', 'productId', 'unitPriceCents', 'qty'),
     ...placeholders('name', 'nameEn', 'sku', 'colour', 'sizeLabel', 'fabric', 'imageKey'),
+    ...placeholders('allowanceCents'),
   }),
 );
+
+/** The fields of an order to which nothing has happened yet. */
+export const untouchedOrder = () => ({
+  status: 'pending_payment' as const,
+  ...{ paidCents: 0, creditInCents: 0, creditOutCents: 0, heldCents: 0, pointsEarned: 0 },
+  ...{ wasConfirmed: false, reminded: false, phoneCorrected: false },
+  ...{ settledAt: null, deliveredAt: null, refundTo: null, guestNetwork: null },
+  ...{ exchangeOfOrderId: null, exchangeOfOrderNumber: null },
+  ...{ formerAccounts: [], events: [], proofs: [], refunds: [], returns: [] },
+});
 
 /** Stores a new order and its lines under a random number that no other order has. */
 export async function insertOrder(tx: Sql, draft: Omit<WholeOrder, 'number'>): Promise<WholeOrder> {

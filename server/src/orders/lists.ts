@@ -4,6 +4,7 @@ import { parseMobile } from '@showroom/domain/phone';
 import { parseOrderNumber, parseReference } from '@showroom/domain/typed';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
+import type { Viewer } from '../accounts/viewer';
 import { isAnyOf, paging, type Database, type Sql } from '../database';
 import { proofs, refunds } from '../payments/tables';
 import { upToDate } from './hold';
@@ -13,12 +14,15 @@ import { orderView } from './view';
 
 export async function listOrders(
   db: Database,
+  viewer: Viewer,
   where: SQL | undefined,
   query: PageQuery,
 ): Promise<Page<Order>> {
   const pages = paging(orders.seq, query);
   const rows = await readOrders(db.sql, and(where, pages.after), pages.limit);
-  return pages.of(await Promise.all(rows.map((order) => upToDate(db, order))), orderView);
+  return pages.of(await Promise.all(rows.map((order) => upToDate(db, order))), (order) =>
+    orderView(order, viewer),
+  );
 }
 
 /** The text is tried as an order number, a phone and a transfer reference, each by its index. */

@@ -12,7 +12,7 @@ import { fingerprint } from '../secrets';
 import { activePaymentAccount } from '../settings';
 import { admitAccount, admitGuest } from './admission';
 import { destinationOf } from './destination';
-import { insertOrder } from './insert';
+import { insertOrder, untouchedOrder } from './insert';
 import { priceLines, quoteOf } from './pricing';
 import { recordStep } from './steps';
 import { orderView } from './view';
@@ -67,6 +67,7 @@ export async function placeOrder(
   const id = randomUUID();
   const at = nowDate();
   const inserting = insertOrder(tx, {
+    ...untouchedOrder(),
     id,
     userId: user?.id ?? null,
     placedAsGuest: !user,
@@ -84,20 +85,19 @@ export async function placeOrder(
       position,
       imageKey: catalogue.summaryOf(line.variantId)?.imageKey ?? null,
       returnedQty: 0,
+      allowanceCents: 0,
     })),
     subtotalCents: quote.subtotalCents,
     pointsUsed: quote.pointsUsed,
     totalCents: quote.totalCents,
-    status: 'pending_payment',
+    dueCents: quote.totalCents,
     statusAt: at,
     createdAt: at,
     paymentDeadline: new Date(at.getTime() + PAYMENT_WINDOW),
-    ...{ paidCents: 0, refundedCents: 0, refundTo: null, reminded: false, deliveredAt: null },
-    ...{ events: [], proofs: [], refunds: [], returns: [] },
   });
   const taken = new Map(lines.map(({ variantId, qty }) => [variantId, -qty]));
   const [order] = await together(inserting, moveLockedStock(tx, taken));
-  recordStep({ ...order, tx }, 'placed', { at });
+  recordStep({ ...order, tx, staff: null }, 'placed', { at });
   if (user) {
     await addPoints(tx, { userId: user.id, delta: -order.pointsUsed, kind: 'redeem', refId: id });
     await removeFromCart(

@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
-import { and, type SQL } from 'drizzle-orm';
+import { and, sql, type Column, type SQL } from 'drizzle-orm';
 import { isAnyOf, paging, type Sql } from '../database';
 import type { proofs, refunds } from '../payments/tables';
 import type { returns } from '../returns/tables';
@@ -9,17 +9,19 @@ import { orders } from './tables';
 export interface Queue {
   table: typeof proofs | typeof refunds | typeof returns;
   waiting: SQL;
+  /** What it is ordered by, if not by arrival. */
+  place?: Column;
 }
 
 /** A page of a staff queue, oldest first: the id of each waiting record, with its whole order. */
 export async function queuePage(
   db: Sql,
-  { table, waiting }: Queue,
+  { table, waiting, place = table.seq }: Queue,
   query: PageQuery,
 ): Promise<Page<{ id: string; order: WholeOrder }>> {
-  const pages = paging(table.seq, query, 'oldest');
+  const pages = paging(place, query, 'oldest');
   const rows = await db
-    .select({ id: table.id, seq: table.seq, orderId: table.orderId })
+    .select({ id: table.id, seq: sql`${place}`.mapWith(Number), orderId: table.orderId })
     .from(table)
     .where(and(waiting, pages.after))
     .orderBy(pages.order)

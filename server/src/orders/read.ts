@@ -1,4 +1,4 @@
-import { asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Sql } from '../database';
 import { proofs, refunds } from '../payments/tables';
 import { found } from '../refusal';
@@ -16,7 +16,7 @@ export function readOrders(db: Sql, where: SQL | undefined, limit?: number) {
       lines: { orderBy: asc(orderLines.position) },
       events: { orderBy: asc(orderEvents.seq), columns: { seq: false, orderId: false } },
       proofs: { orderBy: asc(proofs.seq) },
-      refunds: { orderBy: asc(refunds.seq) },
+      refunds: { where: isNull(refunds.withdrawnAt), orderBy: asc(refunds.seq) },
       returns: { orderBy: asc(returns.seq) },
     },
   });
@@ -31,4 +31,11 @@ const orderById = prepared('order_by_id', (db) =>
 export async function readOrder(db: Sql, id: string): Promise<WholeOrder> {
   const [order] = await orderById(db).execute({ id });
   return found(order, 'Order');
+}
+
+export function partOf<Part extends { id: string }>(parts: Part[], id: string): Part {
+  return found(
+    parts.find((part) => part.id === id),
+    'Record',
+  );
 }

@@ -1,25 +1,23 @@
-import { idParams, pageOf, pageQuery } from '@showroom/domain/api/fields';
+import { pageOf, pageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/orders';
-import { staffOrdersQuery, statusChange } from '@showroom/domain/api/staff';
+import { staffOrdersQuery } from '@showroom/domain/api/staff';
 import { and, eq } from 'drizzle-orm';
 import type { WithCatalogue } from '../catalogue';
-import { belongsTo, isBuyerOf, isStaff } from '../accounts/viewer';
+import { belongsTo } from '../accounts/viewer';
 import { change, forAnyone, forBuyer, requiredKeyOf, type Routes } from '../http';
-import { found } from '../refusal';
+import { buyerAction, onOrder, visibleTo } from './actions';
 import { cancelAsBuyer } from './cancel';
 import { deliveryFeeOf } from './destination';
-import { setStatus } from './fulfil';
-import { buyerAction, staffAction, upToDate } from './hold';
+import { upToDate } from './hold';
 import { listOrders, matchingOrders } from './lists';
 import { orderTokenOf, placeOrder } from './place';
 import { priceLines, quoteOf } from './pricing';
 import { readOrder } from './read';
+import { nameRefundAccount } from './refundAccount';
+import { staffOrderRoutes } from './staffRoutes';
 import { orders } from './tables';
 import { trackOrder } from './tracking';
 import { orderView } from './view';
-
-/** The schema of a route that names a record in its path and answers with the order. */
-export const onOrder = { params: idParams, response: { 200: schemas.order } };
 
 const orderPage = { 200: pageOf(schemas.order) };
 
@@ -62,13 +60,13 @@ export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
   api.get(
     '/orders',
     { config: forBuyer, schema: { querystring: pageQuery, response: orderPage } },
-    ({ viewer, query }) => listOrders(db, belongsTo(viewer, orders.userId, orders.id), query),
+    ({ viewer, query }) =>
+      listOrders(db, viewer, belongsTo(viewer, orders.userId, orders.id), query),
   );
 
   api.get('/orders/:id', { config: forBuyer, schema: onOrder }, async ({ viewer, params }) => {
-    const order = await readOrder(db.sql, params.id);
-    const visible = isStaff(viewer) || isBuyerOf(viewer, order);
-    return orderView(await upToDate(db, found(visible ? order : null, 'Order')));
+    const order = visibleTo(viewer, await readOrder(db.sql, params.id));
+    return orderView(await upToDate(db, order), viewer);
   });
 
   api.post(
@@ -78,16 +76,28 @@ export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
       buyerAction(shop, request, (order) => cancelAsBuyer(order, request.viewer, request.body)),
   );
 
+  api.post(
+    '/orders/:id/refund-account',
+    { config: forBuyer, schema: { ...onOrder, body: schemas.refundAccountInput } },
+    (request) =>
+      buyerAction(shop, request, (order) =>
+        nameRefundAccount(order, request.viewer, request.body.refundTo),
+      ),
+  );
+
   api.get(
     '/staff/orders',
     { schema: { querystring: staffOrdersQuery, response: orderPage } },
-    async ({ query }) => {
+    async ({ viewer, query }) => {
       const matches = query.q ? await matchingOrders(db.sql, query.q) : undefined;
-      return listOrders(db, and(query.status && eq(orders.status, query.status), matches), query);
+      return listOrders(
+        db,
+        viewer,
+        and(query.status && eq(orders.status, query.status), matches),
+        query,
+      );
     },
   );
 
-  api.post('/staff/orders/:id/status', { schema: { ...onOrder, body: statusChange } }, (request) =>
-    staffAction(shop, request, (order) => setStatus(order, request.body)),
-  );
+  staffOrderRoutes(api, shop);
 };

@@ -6,17 +6,28 @@ import { notify } from '../notifications';
 import { Refusal } from '../refusal';
 import { goesBySms } from '../sms';
 import type { WholeOrder } from './read';
-import { orderEvents, orders } from './tables';
+import { orderEvents, orderLines, orders } from './tables';
+
+export interface Staff {
+  id: string;
+  /** As colleagues know them. */
+  name: string | null;
+  owner: boolean;
+}
 
 /** An order whose row this transaction has locked or made. Only such an order can be changed. */
 export interface HeldOrder extends WholeOrder {
   readonly tx: Sql;
+  /** Who is acting for the shop. Null: the buyer, or the clock. */
+  readonly staff: Staff | null;
 }
 
 const BUYER_STEPS = new Set<OrderStep>([
   'placed',
   'proof_sent',
   'late_proof_sent',
+  'balance_proof_sent',
+  'refund_account_named',
   'cancelled_by_buyer',
   'return_requested',
   'return_withdrawn',
@@ -38,13 +49,28 @@ export async function updateOrder(order: HeldOrder, changes: OrderChanges): Prom
   Object.assign(order, changes);
 }
 
+/** Stores what has come back of each line, and its allowance. */
+export async function updateLines(order: HeldOrder, lines: WholeOrder['lines']): Promise<void> {
+  for (const [index, { id, returnedQty, allowanceCents }] of lines.entries()) {
+    const before = order.lines[index];
+    if (before?.returnedQty === returnedQty && before.allowanceCents === allowanceCents) continue;
+    await order.tx
+      .update(orderLines)
+      .set({ returnedQty, allowanceCents })
+      .where(eq(orderLines.id, id));
+  }
+  order.lines = lines;
+}
+
 const addEvent = prepared('add_event', (db) =>
   db
     .insert(orderEvents)
-    .values(placeholders('orderId', 'step', 'status', 'note', 'amountCents', 'at')),
+    .values(
+      placeholders('orderId', 'step', 'status', 'note', 'amountCents', 'change', 'staffName', 'at'),
+    ),
 );
 
-const setStatus = prepared('set_status', (db) =>
+const storeStatus = prepared('set_status', (db) =>
   db
     .update(orders)
     .set({
@@ -57,13 +83,21 @@ const setStatus = prepared('set_status', (db) =>
 interface StepFacts {
   note?: string | null;
   amountCents?: number;
+  change?: WholeOrder['events'][number]['change'];
   at?: Date;
+  /** No SMS, even if the step has one. */
+  inAppOnly?: boolean;
 }
 
 /** Writes a step's event and its notification. */
 export function recordStep(order: HeldOrder, step: OrderStep, facts: StepFacts) {
-  const { note = null, amountCents, at = nowDate() } = facts;
-  const event = { step, status: order.status, note, amountCents: amountCents ?? null, at };
+  const { note = null, amountCents, change = null, at = nowDate() } = facts;
+  const event = {
+    ...{ step, status: order.status, note, change, at },
+    amountCents: amountCents ?? null,
+    staffName: order.staff?.name ?? null,
+  };
+  const byBuyer = BUYER_STEPS.has(step) && !order.staff;
   sendAhead(order.tx, addEvent(order.tx).execute({ ...event, orderId: order.id }));
   order.events.push(event);
   const status = STEP_RULES[step].to;
@@ -71,9 +105,9 @@ export function recordStep(order: HeldOrder, step: OrderStep, facts: StepFacts) 
     kind: status ? 'order' : 'order_update',
     userId: order.userId,
     orderId: order.id,
-    facts: { orderNumber: order.number, status, step, amountCents, byBuyer: BUYER_STEPS.has(step) },
+    facts: { orderNumber: order.number, status, step, amountCents, byBuyer },
     at,
-    alsoBySms: goesBySms(step),
+    alsoBySms: goesBySms(step) && !facts.inAppOnly,
   });
 }
 
@@ -84,7 +118,7 @@ export function takeStep(order: HeldOrder, step: OrderStep, facts: StepFacts = {
   const { to } = STEP_RULES[step];
   if (to) {
     const moved = { status: to, statusAt: at };
-    sendAhead(order.tx, setStatus(order.tx).execute({ ...moved, id: order.id }));
+    sendAhead(order.tx, storeStatus(order.tx).execute({ ...moved, id: order.id }));
     Object.assign(order, moved);
   }
   recordStep(order, step, { ...facts, at });

@@ -1,4 +1,4 @@
-import type { AddressCopy, RefundTo, ShowroomCopy } from '@showroom/domain/api/orders';
+import type { AddressCopy, TransferAccount, ShowroomCopy } from '@showroom/domain/api/orders';
 import {
   FULFILMENTS,
   ORDER_STATUSES,
@@ -6,7 +6,17 @@ import {
   type OrderStep,
 } from '@showroom/domain/orderSteps';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { variantId } from '../catalogue/tables';
 import { amount, id, instant, sequence } from '../database/columns';
@@ -19,7 +29,13 @@ export const orders = pgTable(
     number: text().notNull().unique(),
     userId: uuid().references(() => users.id),
     placedAsGuest: boolean().notNull(),
-    accessTokenHash: text().unique('orders_access_token_unique'),
+    /** An exchange order shares its first order's. */
+    accessTokenHash: text(),
+    /** A hash of the network address that a guest ordered from. */
+    guestNetwork: text(),
+    phoneCorrected: boolean().notNull().default(false),
+    exchangeOfOrderId: uuid().references((): AnyPgColumn => orders.id),
+    exchangeOfOrderNumber: text(),
     contactName: text().notNull(),
     contactPhone: text().notNull(),
     fulfilment: text({ enum: FULFILMENTS }).notNull(),
@@ -30,10 +46,22 @@ export const orders = pgTable(
     deliveryFeeCents: amount().notNull(),
     pointsUsed: amount().notNull(),
     totalCents: amount().notNull(),
+    /** The purchase points that its account has for it now. */
+    pointsEarned: amount().notNull().default(0),
+    // Running totals of its money entries, kept by `addEntry`.
     paidCents: amount().notNull().default(0),
-    refundedCents: amount().notNull().default(0),
-    /** Where the buyer asked, on cancelling, for money to go. */
-    refundTo: jsonb().$type<RefundTo>(),
+    creditInCents: amount().notNull().default(0),
+    creditOutCents: amount().notNull().default(0),
+    // Its last settlement, kept by `settleOrder` so that SQL can ask.
+    dueCents: amount().notNull().default(0),
+    heldCents: amount().notNull().default(0),
+    wasConfirmed: boolean().notNull().default(false),
+    /** Since when nothing has been due. */
+    settledAt: instant(),
+    /** The shop's accounts that the buyer was shown before the current one. */
+    formerAccounts: jsonb().$type<TransferAccount[]>().notNull().default([]),
+    /** Where the buyer last asked for money to go. */
+    refundTo: jsonb().$type<TransferAccount>(),
     status: text({ enum: ORDER_STATUSES }).notNull(),
     statusAt: instant().notNull(),
     paymentDeadline: instant().notNull(),
@@ -45,6 +73,15 @@ export const orders = pgTable(
     index('orders_user')
       .on(table.userId, table.seq)
       .where(sql`${table.userId} is not null`),
+    index('orders_access_token')
+      .on(table.accessTokenHash)
+      .where(sql`${table.accessTokenHash} is not null`),
+    index('orders_guest_network')
+      .on(table.guestNetwork)
+      .where(sql`${table.guestNetwork} is not null`),
+    index('orders_due')
+      .on(table.seq)
+      .where(sql`${table.dueCents} > 0`),
     index('orders_phone').on(table.contactPhone, table.seq),
     index('orders_status').on(table.status, table.seq),
     index('orders_deadline')
@@ -55,11 +92,14 @@ export const orders = pgTable(
       sql`${table.totalCents} = ${table.subtotalCents} + ${table.deliveryFeeCents} - ${table.pointsUsed}`,
     ),
     check(
-      'orders_refunds_within_paid',
-      sql`${table.refundedCents} between 0 and ${table.paidCents}`,
+      'orders_credit_within_paid',
+      sql`${table.creditInCents} between 0 and ${table.paidCents}`,
     ),
   ],
 );
+
+/** `hasExpired` spares an order that was once confirmed and still has money on it. */
+export const expirable = sql`(not ${orders.wasConfirmed} or ${orders.heldCents} <= 0)`;
 
 export const orderId = () =>
   uuid()
@@ -84,6 +124,8 @@ export const orderLines = pgTable(
     unitPriceCents: integer().notNull(),
     qty: integer().notNull(),
     returnedQty: integer().notNull().default(0),
+    /** On the units that are kept. */
+    allowanceCents: amount().notNull().default(0),
   },
   (table) => [
     index('order_lines_order').on(table.orderId),
@@ -100,6 +142,8 @@ export const orderEvents = pgTable(
     status: text({ enum: ORDER_STATUSES }).notNull(),
     note: text(),
     amountCents: amount(),
+    change: jsonb(),
+    staffName: text(),
     at: instant().notNull(),
   },
   (table) => [index('order_events_order').on(table.orderId)],

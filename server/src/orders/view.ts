@@ -1,50 +1,111 @@
-import type { Order, OrderReturn, Proof, Refund, TrackedOrder } from '@showroom/domain/api/orders';
+import type {
+  Order,
+  OrderLine,
+  OrderReturn,
+  Proof,
+  Refund,
+  TimelineEntry,
+  TrackedOrder,
+  TransferAccount,
+} from '@showroom/domain/api/orders';
 import type { PaymentAccount } from '@showroom/domain/api/shop';
+import { allowanceOn, settle } from '@showroom/domain/books';
 import {
   actionsAt,
-  dueCentsOf,
+  isOverdue,
   lateProofDeadline,
   returnDeadline,
 } from '@showroom/domain/orderActions';
-import { isUnpaid, STEP_RULES } from '@showroom/domain/orderSteps';
+import { STEP_RULES } from '@showroom/domain/orderSteps';
+import { planReturn } from '@showroom/domain/returns';
+import { isStaff, type Viewer } from '../accounts/viewer';
 import { isoOrNull, now } from '../clock';
+import { isOpen } from '../returns/tables';
 import type { WholeOrder } from './read';
 
-export function proofView(proof: WholeOrder['proofs'][number]): Proof {
-  const { id, result, reference, receiptKey, senderName, rejectReason, receivedCents } = proof;
+type Part<Name extends 'lines' | 'events' | 'proofs' | 'refunds' | 'returns'> =
+  WholeOrder[Name][number];
+
+/** The fields that name members of staff, or nothing if the viewer is not one. */
+function forStaff<Fields>(viewer: Viewer | undefined, fields: Fields) {
+  return viewer && isStaff(viewer) ? fields : undefined;
+}
+
+export function proofView(proof: Part<'proofs'>, viewer?: Viewer): Proof {
+  const { id, result, reference, receiptKey, senderName, rejectReason } = proof;
+  const { account, amountCents, receivedCents, reviewedBy, reviewedByName } = proof;
   return {
-    ...{ id, result, reference, receiptKey, senderName, rejectReason, receivedCents },
-    account: proof.account,
+    ...{ id, result, reference, receiptKey, senderName, rejectReason },
+    ...{ account, amountCents, receivedCents },
     submittedAt: proof.submittedAt.toISOString(),
+    ...forStaff(viewer, { reviewedBy, reviewedByName }),
   };
 }
 
-export function refundView(refund: WholeOrder['refunds'][number]): Refund {
-  const { id, amountCents, cause, refundTo, reference } = refund;
+export function refundView(refund: Part<'refunds'>, viewer?: Viewer): Refund {
+  const { id, amountCents, cause, refundTo, reference, claimedByName } = refund;
   return {
     ...{ id, amountCents, cause, refundTo, reference },
     status: refund.sentAt ? 'sent' : 'due',
     createdAt: refund.createdAt.toISOString(),
     claimedAt: isoOrNull(refund.claimedAt),
     sentAt: isoOrNull(refund.sentAt),
+    sentVia: refund.sentAt && refund.sentVia,
+    ...forStaff(viewer, { claimedByName, claimedByMe: refund.claimedBy === viewer?.user?.id }),
   };
 }
 
-export function returnView(request: WholeOrder['returns'][number]): OrderReturn {
-  const { id, status, lines, reason, photoKeys, staffNote } = request;
-  const { refundCents, pointsRestored, pointsReversed } = request;
+/** An open return is priced as the books stand now; a closed one, as they stood then. */
+export function returnView(order: WholeOrder, request: Part<'returns'>): OrderReturn {
+  const { id, status, lines, reason, photoKeys, staffNote, feeRefunded } = request;
+  const { refundCents, dueCents, creditCents, pointsRestored, pointsReversed } = isOpen(request)
+    ? planReturn(order, lines).quote
+    : request;
   return {
-    ...{ id, status, lines, reason, photoKeys, staffNote },
-    ...{ refundCents, pointsRestored, pointsReversed },
+    ...{ id, status, lines, reason, photoKeys, staffNote, feeRefunded },
+    ...{ refundCents, dueCents, creditCents, pointsRestored, pointsReversed },
+    exchangeOrderId: request.exchangeOrderId,
+    exchangeOrderNumber: request.exchangeOrderNumber,
     requestedAt: request.requestedAt.toISOString(),
+  };
+}
+
+function lineView(line: Part<'lines'>): OrderLine {
+  const { id, variantId, productId, name, nameEn, sku, colour, sizeLabel, fabric } = line;
+  const { imageKey, unitPriceCents, qty, returnedQty } = line;
+  return {
+    ...{ id, variantId, productId, name, nameEn, sku, colour, sizeLabel, fabric },
+    ...{ imageKey, unitPriceCents, qty, returnedQty },
+  };
+}
+
+function timelineEntry(event: Part<'events'>, viewer?: Viewer): TimelineEntry {
+  const { step, status, note, amountCents, staffName } = event;
+  return {
+    ...{ step, status, note, amountCents },
+    at: event.at.toISOString(),
+    ...forStaff(viewer, { staffName }),
   };
 }
 
 /** The shop's current account while money is due; after that, the one that was paid into. */
 function paymentOf(order: WholeOrder): PaymentAccount {
+  const { method, holder, accountNumber, instructions, qrImageKey, active } = order.account;
   const paidInto = order.proofs.at(-1)?.account;
-  if (isUnpaid(order.status) || !paidInto) return order.account;
-  return { ...paidInto, instructions: null, qrImageKey: null, active: order.account.active };
+  if (order.dueCents === 0 && paidInto) {
+    return { ...paidInto, instructions: null, qrImageKey: null, active };
+  }
+  return { method, holder, accountNumber, instructions, qrImageKey, active };
+}
+
+/** Every account of the shop's that the buyer may have paid, oldest first. */
+export function accountsShownOn(order: WholeOrder): TransferAccount[] {
+  const shown = [
+    ...order.formerAccounts,
+    ...order.proofs.map(({ account }) => account),
+    paymentOf(order),
+  ].map(({ method, holder, accountNumber }) => ({ method, holder, accountNumber }));
+  return [...new Map(shown.map((account) => [JSON.stringify(account), account])).values()];
 }
 
 const statusChanges = (order: WholeOrder) => order.events.filter(({ step }) => STEP_RULES[step].to);
@@ -56,7 +117,7 @@ export function trackedView(order: WholeOrder): TrackedOrder {
     status: order.status,
     fulfilment: order.fulfilment,
     createdAt: order.createdAt.toISOString(),
-    lines: order.lines.map(({ orderId, position, ...line }) => line),
+    lines: order.lines.map(lineView),
     subtotalCents: order.subtotalCents,
     deliveryFeeCents: order.deliveryFeeCents,
     pointsUsed: order.pointsUsed,
@@ -66,10 +127,13 @@ export function trackedView(order: WholeOrder): TrackedOrder {
   };
 }
 
-export function orderView(order: WholeOrder): Order {
+/** Every answer that holds an order leaves through here. No viewer: the buyer who just placed it. */
+export function orderView(order: WholeOrder, viewer?: Viewer): Order {
+  const { dueCents, shortfallCents } = settle(order);
   return {
     id: order.id,
     ...trackedView(order),
+    lines: order.lines.map((line) => ({ ...lineView(line), allowanceCents: line.allowanceCents })),
     contactName: order.contactName,
     contactPhone: order.contactPhone,
     placedAsGuest: order.placedAsGuest,
@@ -78,19 +142,28 @@ export function orderView(order: WholeOrder): Order {
     paymentDeadline: order.paymentDeadline.toISOString(),
     returnDeadline: isoOrNull(returnDeadline(order)),
     lateProofDeadline: isoOrNull(lateProofDeadline(order)),
+    deliveredAt: isoOrNull(order.deliveredAt),
+    overdue: isOverdue(order, now()),
     paidCents: order.paidCents,
-    dueCents: dueCentsOf(order),
+    dueCents,
+    shortfallCents,
+    allowanceCents: allowanceOn(order),
+    creditInCents: order.creditInCents,
+    creditOutCents: order.creditOutCents,
+    exchangeOfOrderId: order.exchangeOfOrderId,
+    exchangeOfOrderNumber: order.exchangeOfOrderNumber,
     paymentMethod: order.paymentMethod,
     payment: paymentOf(order),
-    proofs: order.proofs.map(proofView),
-    returns: order.returns.map(returnView),
-    refunds: order.refunds.map(refundView),
+    accountsShown: forStaff(viewer, accountsShownOn)?.(order),
+    proofs: order.proofs.map((proof) => proofView(proof, viewer)),
+    returns: order.returns.map((request) => returnView(order, request)),
+    refunds: order.refunds.map((refund) => refundView(refund, viewer)),
     events: statusChanges(order).map(({ status, note, at }) => ({
       status,
       note,
       at: at.toISOString(),
     })),
-    timeline: order.events.map((event) => ({ ...event, at: event.at.toISOString() })),
+    timeline: order.events.map((event) => timelineEntry(event, viewer)),
     actions: actionsAt(order, now()),
   };
 }

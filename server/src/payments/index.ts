@@ -1,1 +1,2 @@
 export { paymentRoutes } from './routes';
+export { submitProof, switchMethod } from './submit';

@@ -1,57 +1,134 @@
-import type { refundSending } from '@showroom/domain/api/staff';
+import { isDeepStrictEqual } from 'node:util';
+import type { refundClaim, refundSending } from '@showroom/domain/api/staff';
 import { mayReleaseRefund } from '@showroom/domain/orderActions';
-import { eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type * as z from 'zod';
-import type { UserRow } from '../accounts/tables';
 import { nowDate } from '../clock';
-import { partOf, takeStep, wrongStatus, type HeldOrder, type WholeOrder } from '../orders';
+import { only, type Sql } from '../database';
+import {
+  addEntry,
+  readOrder,
+  settleOrder,
+  takeStep,
+  updateRefund,
+  wrongStatus,
+  type StaffHeldOrder,
+  type WholeOrder,
+} from '../orders';
 import { Refusal } from '../refusal';
-import { refunds } from './tables';
+import { approvedProofs } from './reuse';
+import { moneyEntries, refunds } from './tables';
 
-export function approvedProofs(order: WholeOrder) {
-  return order.proofs.filter(({ result }) => result === 'approved');
+type RefundRow = WholeOrder['refunds'][number];
+
+/** The payments that an order's money came from: an exchange's begin with the first order's. */
+export async function paymentsBehind(db: Sql, order: WholeOrder): Promise<WholeOrder['proofs']> {
+  const { exchangeOfOrderId: firstId } = order;
+  const inherited = firstId ? await paymentsBehind(db, await readOrder(db, firstId)) : [];
+  return [...inherited, ...approvedProofs(order)];
 }
 
-interface Handling {
-  refundId: string;
-  staff: UserRow;
+async function serviceOf(order: StaffHeldOrder, refund: RefundRow) {
+  const destination = refund.refundTo ?? (await paymentsBehind(order.tx, order)).at(-1)?.account;
+  return destination?.method ?? order.paymentMethod;
 }
 
-function dueRefund(order: HeldOrder, refundId: string) {
-  const refund = partOf(order.refunds, refundId);
+/** Also one that was withdrawn, which the order no longer lists. */
+async function refundOf(order: StaffHeldOrder, id: string): Promise<RefundRow> {
+  const listed = order.refunds.find((refund) => refund.id === id);
+  return listed ?? only(await order.tx.select().from(refunds).where(eq(refunds.id, id)));
+}
+
+async function unsentRefund(order: StaffHeldOrder, id: string) {
+  const refund = await refundOf(order, id);
   if (refund.sentAt) throw wrongStatus(order, 'This refund has been sent already');
   return refund;
 }
 
-async function update(order: HeldOrder, id: string, changes: Partial<typeof refunds.$inferInsert>) {
-  await order.tx.update(refunds).set(changes).where(eq(refunds.id, id));
+const destinationNow = (order: WholeOrder, refund: RefundRow) =>
+  refund.renamed ? order.refundTo : refund.refundTo;
+
+/** It goes where the buyer last asked, and shrinks if less is owed by now. */
+async function makeDueAgain(order: StaffHeldOrder, refund: RefundRow, note?: string) {
+  await updateRefund(order, refund, {
+    ...{ claimedBy: null, claimedByName: null, claimedAt: null },
+    ...{ reference: null, sentVia: null, sentBy: null, sentAt: null },
+    refundTo: destinationNow(order, refund),
+    renamed: false,
+  });
+  await settleOrder(order, { cause: refund.cause, note });
 }
 
 /** The transfer happens outside the app, so only a claim keeps two cashiers from both making it. */
-export async function claimRefund(order: HeldOrder, { refundId, staff }: Handling): Promise<void> {
-  if (dueRefund(order, refundId).claimedAt) {
-    throw wrongStatus(order, 'Someone is sending this refund already');
+export async function claimRefund(
+  order: StaffHeldOrder,
+  id: string,
+  seen: z.output<typeof refundClaim>,
+): Promise<void> {
+  const refund = await unsentRefund(order, id);
+  if (refund.claimedAt) throw wrongStatus(order, 'Someone is sending this refund already');
+  const refundCents = refund.withdrawnAt ? 0 : refund.amountCents;
+  const { amountCents = refundCents, refundTo = refund.refundTo } = seen;
+  if (amountCents !== refundCents || !isDeepStrictEqual(refundTo, refund.refundTo)) {
+    throw new Refusal('price_changed', 'This refund has changed', { refundCents });
   }
-  await update(order, refundId, { claimedBy: staff.id, claimedAt: nowDate() });
+  if (refund.withdrawnAt) throw wrongStatus(order, 'This refund is no longer owed');
+  await updateRefund(order, refund, {
+    ...{ claimedBy: order.staff.id, claimedByName: order.staff.name, claimedAt: nowDate() },
+    sentVia: await serviceOf(order, refund),
+  });
+  await settleOrder(order, { cause: refund.cause });
 }
 
-export async function releaseRefund(order: HeldOrder, { refundId, staff }: Handling) {
-  const refund = dueRefund(order, refundId);
+export async function releaseRefund(order: StaffHeldOrder, id: string): Promise<void> {
+  const refund = await unsentRefund(order, id);
   if (!refund.claimedAt) throw wrongStatus(order, 'Nobody is sending this refund');
-  if (!mayReleaseRefund(refund, staff)) {
+  if (!mayReleaseRefund(refund, order.staff)) {
     throw new Refusal('forbidden', 'Only whoever claimed this refund, or an owner, may release it');
   }
-  await update(order, refundId, { claimedBy: null, claimedAt: null });
+  await makeDueAgain(order, refund);
 }
 
-/** Needs no claim: refusing to record money that has gone would get it sent again. */
+/** Needs no claim, nor that it is still owed: refusing to record money that has gone would lose it. */
 export async function markRefundSent(
-  order: HeldOrder,
-  { refundId, staff }: Handling,
-  { reference, method }: z.output<typeof refundSending>,
+  order: StaffHeldOrder,
+  id: string,
+  sending: z.output<typeof refundSending>,
 ): Promise<void> {
-  const refund = dueRefund(order, refundId);
-  const sentVia = method ?? (refund.refundTo ?? approvedProofs(order).at(-1)?.account)?.method;
-  await update(order, refundId, { reference, sentVia, sentBy: staff.id, sentAt: nowDate() });
-  takeStep(order, 'refund_sent', { note: reference, amountCents: refund.amountCents });
+  const refund = await unsentRefund(order, id);
+  const { reference, amountCents = refund.amountCents } = sending;
+  const method = sending.method ?? refund.sentVia ?? (await serviceOf(order, refund));
+  if (refund.withdrawnAt) order.refunds.push(refund);
+  await updateRefund(order, refund, {
+    ...{ amountCents, reference, withdrawnAt: null },
+    ...{ sentVia: method, sentBy: order.staff.id, sentAt: nowDate() },
+  });
+  await addEntry(order, { kind: 'refund', amountCents, method, reference, refundId: id });
+  takeStep(order, 'refund_sent', { note: reference, amountCents });
+  await settleOrder(order, { cause: refund.cause, refundTo: destinationNow(order, refund) });
+}
+
+export async function unsendRefund(order: StaffHeldOrder, id: string, reason: string) {
+  const refund = await refundOf(order, id);
+  if (!refund.sentAt) throw wrongStatus(order, 'This refund has not been sent');
+  const sent = only(
+    await order.tx
+      .select()
+      .from(moneyEntries)
+      .where(
+        and(
+          eq(moneyEntries.orderId, order.id),
+          eq(moneyEntries.refundId, id),
+          eq(moneyEntries.kind, 'refund'),
+        ),
+      )
+      .orderBy(desc(moneyEntries.seq)),
+  );
+  const { amountCents, method, reference } = sent;
+  await addEntry(order, {
+    ...{ kind: 'refund_correction', amountCents: -amountCents, method, reference },
+    ...{ refundId: id, correctsId: sent.id, reason },
+  });
+  takeStep(order, 'refund_unsent', { note: reason, amountCents });
+  await makeDueAgain(order, refund, reason);
 }

@@ -1,45 +1,66 @@
+import type { ReferenceUse } from '@showroom/domain/api/books';
 import { LIMITS } from '@showroom/domain/limits';
-import { eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { isAnyOf, type Sql } from '../database';
+import type { WholeOrder } from '../orders';
 import { orders } from '../orders/tables';
+import { invalid } from '../refusal';
 import { proofs } from './tables';
 
-type ProofRow = typeof proofs.$inferSelect;
+/** What tells one transfer from another. */
+interface Transfer {
+  id?: string;
+  orderId?: string;
+  reference?: string | null;
+  receiptHash?: string | null;
+}
 
-/** Looks up, for these proofs, which other orders were sent the same reference or picture. */
-export async function findReuse(db: Sql, shown: ProofRow[]) {
+const isSame = (one: Transfer, other: Transfer, by: 'reference' | 'receiptHash') =>
+  !!one[by] && one[by] === other[by];
+
+/** Looks up, for these transfers, which other orders were sent the same reference or picture. */
+export async function findReuse(db: Sql, shown: Transfer[]) {
   const references = shown.flatMap(({ reference }) => reference ?? []);
   const pictures = shown.flatMap(({ receiptHash }) => receiptHash ?? []);
   const { orderId, reference, receiptHash, receivedCents } = proofs;
   const alike = await db
-    .select({
-      other: { orderId, reference, receiptHash, receivedCents },
-      orderNumber: orders.number,
-    })
+    .select({ orderId, reference, receiptHash, receivedCents, orderNumber: orders.number })
     .from(proofs)
     .innerJoin(orders, eq(orders.id, proofs.orderId))
-    .where(or(isAnyOf(proofs.reference, references), isAnyOf(proofs.receiptHash, pictures)))
+    .where(
+      and(
+        or(isAnyOf(proofs.reference, references), isAnyOf(proofs.receiptHash, pictures)),
+        // One that was corrected to 0 is free again.
+        sql`${receivedCents} is distinct from 0`,
+      ),
+    )
     .orderBy(proofs.seq);
 
-  return (proof: ProofRow) => {
-    const uses = alike.filter(
-      ({ other }) =>
-        other.orderId !== proof.orderId &&
-        ((proof.reference && other.reference === proof.reference) ||
-          (proof.receiptHash && other.receiptHash === proof.receiptHash)),
-    );
-    const credited = new Map<string, number>();
-    for (const { orderNumber, other } of uses) {
-      credited.set(orderNumber, (credited.get(orderNumber) ?? 0) + (other.receivedCents ?? 0));
+  return (transfer: Transfer): ReferenceUse[] => {
+    const uses = new Map<string, ReferenceUse>();
+    for (const other of alike) {
+      const same = isSame(transfer, other, 'reference') || isSame(transfer, other, 'receiptHash');
+      if (!same || other.orderId === transfer.orderId) continue;
+      const { orderId, orderNumber, receivedCents } = other;
+      const creditedCents = (uses.get(orderId)?.creditedCents ?? 0) + (receivedCents ?? 0);
+      uses.set(orderId, { orderId, orderNumber, creditedCents });
     }
     // Those that were credited are the ones a cashier must not miss.
-    return Array.from(credited, ([orderNumber, creditedCents]) => ({ orderNumber, creditedCents }))
+    return [...uses.values()]
       .sort((a, b) => Math.sign(b.creditedCents) - Math.sign(a.creditedCents))
       .slice(0, LIMITS.otherUses);
   };
 }
 
-/** No amount is assumed where one transfer may cover two orders, or nothing is due. */
-export function needsAmount(order: { status: string }, otherUses: unknown[]): boolean {
-  return order.status === 'cancelled' || otherUses.length > 0;
+export function approvedProofs(order: WholeOrder) {
+  return order.proofs.filter(({ result }) => result === 'approved');
+}
+
+export function requireUncounted(order: WholeOrder, transfer: Transfer): void {
+  const message = 'This transfer has already been counted on this order';
+  for (const counted of approvedProofs(order).filter(({ id }) => id !== transfer.id)) {
+    if (isSame(transfer, counted, 'reference')) throw invalid('reference', 'alreadyUsed', message);
+    if (isSame(transfer, counted, 'receiptHash'))
+      throw invalid('receiptKey', 'alreadyUsed', message);
+  }
 }

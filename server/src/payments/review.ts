@@ -1,91 +1,157 @@
-import { dueCentsOf, mayTakeBackApproval, PAYMENT_GRACE } from '@showroom/domain/orderActions';
-import type { OrderStep } from '@showroom/domain/orderSteps';
+/** How a transfer becomes a payment: by approving its proof, or by recording it without one. */
+import type { PaymentRecord } from '@showroom/domain/api/books';
+import type { TransferAccount } from '@showroom/domain/api/orders';
+import type { approval } from '@showroom/domain/api/staff';
+import { settle } from '@showroom/domain/books';
+import { defaultReceived } from '@showroom/domain/orderActions';
+import type { OrderStatus, OrderStep, PaymentMethod } from '@showroom/domain/orderSteps';
 import { eq } from 'drizzle-orm';
-import { now, nowDate } from '../clock';
-import { oweRefund, partOf, takeStep, updateOrder, wrongStatus, type HeldOrder } from '../orders';
+import type * as z from 'zod';
+import { nowDate } from '../clock';
+import { only } from '../database';
+import {
+  accountsShownOn,
+  addEntry,
+  partOf,
+  settleOrder,
+  takeStep,
+  wrongStatus,
+  type StaffHeldOrder,
+  type WholeOrder,
+} from '../orders';
 import { invalid } from '../refusal';
-import { findReuse, needsAmount } from './reuse';
-import { proofs, refunds } from './tables';
+import { paymentAccounts } from '../settings/tables';
+import { findReuse, requireUncounted } from './reuse';
+import { proofs } from './tables';
 
-interface Review {
-  proofId: string;
-  staffId: string;
+export type ProofRow = WholeOrder['proofs'][number];
+
+export async function updateProof(
+  order: StaffHeldOrder,
+  proof: ProofRow,
+  changes: Partial<Omit<ProofRow, 'id' | 'seq' | 'place'>>,
+): Promise<void> {
+  await order.tx.update(proofs).set(changes).where(eq(proofs.id, proof.id));
+  Object.assign(proof, changes);
 }
 
-function pendingProof(order: HeldOrder, { proofId }: Review) {
+const reviewBy = ({ staff }: StaffHeldOrder) => ({
+  reviewedBy: staff.id,
+  reviewedByName: staff.name,
+  reviewedAt: nowDate(),
+});
+
+function pendingProof(order: WholeOrder, proofId: string) {
   const proof = partOf(order.proofs, proofId);
   if (proof.result !== 'pending') throw wrongStatus(order, 'This proof has been decided already');
   return proof;
 }
 
-async function decide(
-  order: HeldOrder,
-  review: Review,
-  outcome: Partial<typeof proofs.$inferInsert>,
-) {
-  await order.tx
-    .update(proofs)
-    .set({ ...outcome, reviewedBy: review.staffId, reviewedAt: nowDate() })
-    .where(eq(proofs.id, review.proofId));
+/** The shop's account at a service. Money can arrive by one that the shop has not set up. */
+export async function accountAt(
+  order: StaffHeldOrder,
+  method: PaymentMethod,
+  proof?: ProofRow,
+): Promise<TransferAccount> {
+  if (proof?.account.method === method) return proof.account;
+  const shown = accountsShownOn(order).findLast((account) => account.method === method);
+  const { holder, accountNumber } = paymentAccounts;
+  const [current] = shown
+    ? [shown]
+    : await order.tx
+        .select({ holder, accountNumber })
+        .from(paymentAccounts)
+        .where(eq(paymentAccounts.method, method));
+  return { method, holder: current?.holder ?? '', accountNumber: current?.accountNumber ?? '' };
 }
 
-async function leaveTimeToPay(order: HeldOrder): Promise<void> {
-  const paymentDeadline = new Date(
-    Math.max(order.paymentDeadline.getTime(), now() + PAYMENT_GRACE),
-  );
-  await updateOrder(order, { paymentDeadline });
+/** No amount is assumed where one transfer may cover two orders. */
+export function defaultCentsOf(order: WholeOrder, proof: ProofRow, otherUses: unknown[]) {
+  return otherUses.length > 0 ? null : defaultReceived(order, proof);
 }
 
-export async function approveProof(order: HeldOrder, review: Review, entered?: number) {
-  const proof = pendingProof(order, review);
-  const otherUses = (await findReuse(order.tx, [proof]))(proof);
-  if (entered === undefined && needsAmount(order, otherUses)) {
+async function enterPayment(order: StaffHeldOrder, proof: ProofRow, amountCents: number) {
+  const { id, reference, senderName, account } = proof;
+  const facts = { amountCents, method: account.method, reference, senderName };
+  await addEntry(order, { ...facts, id, kind: 'payment', proofId: id });
+}
+
+export const causeOfExcess = ({ status }: WholeOrder) =>
+  status === 'cancelled' ? 'late_payment' : 'overpayment';
+
+async function approve(
+  order: StaffHeldOrder,
+  proof: ProofRow,
+  counted: { receivedCents: number; account: TransferAccount; senderName?: string | null },
+): Promise<void> {
+  const { receivedCents } = counted;
+  requireUncounted(order, proof);
+  await updateProof(order, proof, { result: 'approved', ...counted, ...reviewBy(order) });
+  await enterPayment(order, proof, receivedCents);
+  const { dueCents } = settle(order);
+  const reviewed = order.status === 'payment_review';
+  if (reviewed && dueCents > 0) takeStep(order, 'payment_short', { amountCents: dueCents });
+  else
+    takeStep(order, APPROVED_IN[order.status] ?? 'payment_received', {
+      amountCents: receivedCents,
+    });
+  await settleOrder(order, { cause: causeOfExcess(order), leavesTime: true, dueIsTold: reviewed });
+}
+
+const APPROVED_IN: Partial<Record<OrderStatus, OrderStep>> = {
+  payment_review: 'payment_confirmed',
+  cancelled: 'late_payment_received',
+};
+
+const REJECTED_IN: Partial<Record<OrderStatus, OrderStep>> = {
+  payment_review: 'proof_rejected',
+  cancelled: 'late_proof_rejected',
+};
+
+export async function approveProof(
+  order: StaffHeldOrder,
+  proofId: string,
+  entered: z.output<typeof approval>,
+): Promise<void> {
+  const proof = pendingProof(order, proofId);
+  const receivedCents =
+    entered.receivedCents ??
+    defaultCentsOf(order, proof, (await findReuse(order.tx, [proof]))(proof));
+  if (receivedCents === null) {
     throw invalid('receivedCents', 'required', 'Enter the amount that arrived for this order');
   }
-  const receivedCents = entered ?? dueCentsOf(order);
-  await decide(order, review, { result: 'approved', receivedCents });
-  await updateOrder(order, { paidCents: order.paidCents + receivedCents });
-
-  if (order.status === 'cancelled') {
-    takeStep(order, 'late_payment_received', { amountCents: receivedCents });
-    await oweRefund(order, receivedCents, 'late_payment');
-  } else if (order.paidCents < order.totalCents) {
-    await leaveTimeToPay(order);
-    takeStep(order, 'payment_short', { amountCents: dueCentsOf(order) });
-  } else {
-    takeStep(order, 'payment_confirmed', { amountCents: receivedCents });
-    await oweRefund(order, order.paidCents - order.totalCents, 'overpayment');
-  }
+  const account = await accountAt(order, entered.method ?? proof.account.method, proof);
+  await approve(order, proof, { receivedCents, account });
 }
 
 /** Only the first rejection moves the deadline, so false proofs cannot hold stock for ever. */
-async function reject(order: HeldOrder, review: Review, reason: string, step: OrderStep) {
+export async function rejectProof(order: StaffHeldOrder, proofId: string, reason: string) {
+  const proof = pendingProof(order, proofId);
   const first = order.proofs.every(({ result }) => result !== 'rejected');
-  await decide(order, review, { result: 'rejected', rejectReason: reason, receivedCents: null });
-  takeStep(order, step, { note: reason });
-  if (first && order.status === 'pending_payment') await leaveTimeToPay(order);
+  await updateProof(order, proof, { result: 'rejected', rejectReason: reason, ...reviewBy(order) });
+  takeStep(order, REJECTED_IN[order.status] ?? 'balance_proof_rejected', { note: reason });
+  await settleOrder(order, { cause: causeOfExcess(order), leavesTime: first });
 }
 
-export async function rejectProof(order: HeldOrder, review: Review, reason: string) {
-  pendingProof(order, review);
-  const step = order.status === 'cancelled' ? 'late_proof_rejected' : 'proof_rejected';
-  await reject(order, review, reason, step);
-}
-
-export async function takeBackApproval(order: HeldOrder, review: Review, reason: string) {
-  const { receivedCents } = partOf(order.proofs, review.proofId);
-  if (receivedCents === null || !mayTakeBackApproval(order)) {
-    throw wrongStatus(order, 'This approval cannot be taken back now');
-  }
-  // A confirmed order's only refund is an unsent overpayment, which is worked out again below.
-  await order.tx.delete(refunds).where(eq(refunds.orderId, order.id));
-  await updateOrder(order, { paidCents: order.paidCents - receivedCents, refundedCents: 0 });
-  const excessCents = order.paidCents - order.totalCents;
-  await reject(
-    order,
-    review,
-    reason,
-    excessCents < 0 ? 'approval_taken_back' : 'payment_corrected',
+export async function recordPayment(order: StaffHeldOrder, record: PaymentRecord): Promise<void> {
+  const { amountCents: receivedCents, reference } = record;
+  const waiting = order.proofs.find(
+    (one) => one.result === 'pending' && one.reference === reference,
   );
-  await oweRefund(order, Math.max(excessCents, 0), 'overpayment');
+  const account = await accountAt(order, record.method, waiting);
+  const counted = { receivedCents, account, senderName: record.senderName ?? waiting?.senderName };
+  if (waiting) return approve(order, waiting, counted);
+
+  requireUncounted(order, { reference });
+  const row = { ...counted, ...reviewBy(order), reference, orderId: order.id };
+  const proof = only(
+    await order.tx
+      .insert(proofs)
+      .values({ ...row, result: 'approved', dueCents: order.dueCents, submittedAt: nowDate() })
+      .returning(),
+  );
+  order.proofs.push(proof);
+  await enterPayment(order, proof, receivedCents);
+  takeStep(order, 'payment_recorded', { amountCents: receivedCents, note: reference });
+  await settleOrder(order, { cause: causeOfExcess(order), leavesTime: true });
 }

@@ -1,26 +1,21 @@
-import { pageOf, pageQuery } from '@showroom/domain/api/fields';
+import * as books from '@showroom/domain/api/books';
+import { listOf, pageOf, pageQuery, reference } from '@showroom/domain/api/fields';
 import { methodChange, proofInput } from '@showroom/domain/api/orders';
 import * as staff from '@showroom/domain/api/staff';
 import { damascusDay } from '@showroom/domain/time';
-import { accountOf, type Viewer } from '../accounts/viewer';
+import * as z from 'zod';
 import { now } from '../clock';
 import { forBuyer, type Routes } from '../http';
-import { buyerAction, onOrder, staffActionVia, type Queue } from '../orders';
+import { buyerAction, onOrder, staffAction, staffActionVia, type Queue } from '../orders';
 import { RETURN_QUEUE } from '../returns';
 import { cashbookOf } from './cashbook';
+import { correctPayment, takeBackApproval } from './correct';
 import { PROOF_QUEUE, queuedProofs, queuedRefunds, REFUND_QUEUE } from './queues';
-import { claimRefund, markRefundSent, releaseRefund } from './refunding';
-import { approveProof, rejectProof, takeBackApproval } from './review';
+import { claimRefund, markRefundSent, releaseRefund, unsendRefund } from './refunding';
+import { findReuse } from './reuse';
+import { approveProof, recordPayment, rejectProof } from './review';
 import { submitProof, switchMethod } from './submit';
 import { proofs, refunds } from './tables';
-
-function reviewOf(request: { viewer: Viewer; params: { id: string } }) {
-  return { proofId: request.params.id, staffId: accountOf(request).id };
-}
-
-function handlingOf(request: { viewer: Viewer; params: { id: string } }) {
-  return { refundId: request.params.id, staff: accountOf(request) };
-}
 
 export const paymentRoutes: Routes = (api, shop) => {
   const { sql } = shop.db;
@@ -42,7 +37,7 @@ export const paymentRoutes: Routes = (api, shop) => {
   api.get(
     '/staff/proofs',
     { schema: { querystring: pageQuery, response: { 200: pageOf(staff.queuedProof) } } },
-    ({ query }) => queuedProofs(sql, query),
+    ({ viewer, query }) => queuedProofs(sql, viewer, query),
   );
 
   api.post(
@@ -50,7 +45,7 @@ export const paymentRoutes: Routes = (api, shop) => {
     { schema: { ...onOrder, body: staff.approval } },
     (request) =>
       staffActionVia(proofs, shop, request, (order) =>
-        approveProof(order, reviewOf(request), request.body.receivedCents),
+        approveProof(order, request.params.id, request.body),
       ),
   );
 
@@ -63,23 +58,49 @@ export const paymentRoutes: Routes = (api, shop) => {
       { schema: { ...onOrder, body: staff.refusal } },
       (request) =>
         staffActionVia(proofs, shop, request, (order) =>
-          refuse(order, reviewOf(request), request.body.reason),
+          refuse(order, request.params.id, request.body.reason),
         ),
     );
   }
 
+  api.post(
+    '/staff/proofs/:id/correct',
+    { schema: { ...onOrder, body: books.paymentCorrection } },
+    (request) =>
+      staffActionVia(proofs, shop, request, (order) =>
+        correctPayment(order, request.params.id, request.body),
+      ),
+  );
+
+  api.post(
+    '/staff/orders/:id/payments',
+    { schema: { ...onOrder, body: books.paymentRecord } },
+    (request) => staffAction(shop, request, (order) => recordPayment(order, request.body)),
+  );
+
+  api.get(
+    '/staff/references/:reference',
+    { schema: { params: z.object({ reference }), response: { 200: listOf(books.referenceUse) } } },
+    async ({ params }) => ({ items: (await findReuse(sql, [params]))(params) }),
+  );
+
   api.get(
     '/staff/refunds',
     { schema: { querystring: pageQuery, response: { 200: pageOf(staff.queuedRefund) } } },
-    ({ query }) => queuedRefunds(sql, query),
+    ({ viewer, query }) => queuedRefunds(sql, viewer, query),
   );
 
-  api.post('/staff/refunds/:id/claim', { schema: onOrder }, (request) =>
-    staffActionVia(refunds, shop, request, (order) => claimRefund(order, handlingOf(request))),
+  api.post(
+    '/staff/refunds/:id/claim',
+    { schema: { ...onOrder, body: staff.refundClaim } },
+    (request) =>
+      staffActionVia(refunds, shop, request, (order) =>
+        claimRefund(order, request.params.id, request.body),
+      ),
   );
 
   api.post('/staff/refunds/:id/release', { schema: onOrder }, (request) =>
-    staffActionVia(refunds, shop, request, (order) => releaseRefund(order, handlingOf(request))),
+    staffActionVia(refunds, shop, request, (order) => releaseRefund(order, request.params.id)),
   );
 
   api.post(
@@ -87,7 +108,16 @@ export const paymentRoutes: Routes = (api, shop) => {
     { schema: { ...onOrder, body: staff.refundSending } },
     (request) =>
       staffActionVia(refunds, shop, request, (order) =>
-        markRefundSent(order, handlingOf(request), request.body),
+        markRefundSent(order, request.params.id, request.body),
+      ),
+  );
+
+  api.post(
+    '/staff/refunds/:id/unsend',
+    { schema: { ...onOrder, body: staff.refusal } },
+    (request) =>
+      staffActionVia(refunds, shop, request, (order) =>
+        unsendRefund(order, request.params.id, request.body.reason),
       ),
   );
 

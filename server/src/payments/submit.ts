@@ -1,64 +1,72 @@
 import { randomUUID } from 'node:crypto';
-import type { proofInput } from '@showroom/domain/api/orders';
-import { actionsAt } from '@showroom/domain/orderActions';
-import type { PaymentMethod } from '@showroom/domain/orderSteps';
+import type { proofInput, TransferAccount } from '@showroom/domain/api/orders';
+import { awaitsProof, proofsExhausted } from '@showroom/domain/orderActions';
+import type { OrderStatus, OrderStep, PaymentMethod } from '@showroom/domain/orderSteps';
+import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
 import { placeholders, prepared, sendAhead } from '../database';
 import { attachPhotos } from '../media';
-import { requireStep, takeStep, updateOrder, type HeldOrder } from '../orders';
-import { invalid } from '../refusal';
+import { accountsShownOn, takeStep, updateOrder, wrongStatus, type HeldOrder } from '../orders';
+import { Refusal } from '../refusal';
 import { activePaymentAccount } from '../settings';
-import { approvedProofs } from './refunding';
+import { approvedProofs, requireUncounted } from './reuse';
 import { proofs } from './tables';
 
 const addProof = prepared('add_proof', (db) =>
   db.insert(proofs).values({
     ...placeholders('id', 'orderId', 'reference', 'receiptKey', 'receiptHash', 'senderName'),
-    ...placeholders('account', 'submittedAt'),
+    ...placeholders('account', 'amountCents', 'dueCents', 'sentBy', 'submittedAt'),
     result: 'pending',
   }),
 );
 
+const SENT_IN: Partial<Record<OrderStatus, OrderStep>> = {
+  pending_payment: 'proof_sent',
+  cancelled: 'late_proof_sent',
+};
+
+const accountShown = ({
+  account: { method, holder, accountNumber },
+}: HeldOrder): TransferAccount => ({
+  method,
+  holder,
+  accountNumber,
+});
+
 export async function submitProof(
   order: HeldOrder,
   viewer: Viewer,
-  { reference, receiptKey, senderName }: z.output<typeof proofInput>,
+  { reference, receiptKey, senderName, amountCents }: z.output<typeof proofInput>,
 ): Promise<void> {
-  const step = actionsAt(order, now()).includes('late_proof') ? 'late_proof_sent' : 'proof_sent';
-  requireStep(order, step);
-  const [receipt] = await attachPhotos(order.tx, viewer, {
-    keys: receiptKey ? [receiptKey] : [],
-    orderId: order.id,
-    field: 'receiptKey',
-  });
-  for (const counted of approvedProofs(order)) {
-    const message = 'This transfer has already been counted on this order';
-    if (counted.reference && counted.reference === reference) {
-      throw invalid('reference', 'alreadyUsed', message);
-    }
-    if (counted.receiptHash === receipt?.contentHash) {
-      throw invalid('receiptKey', 'alreadyUsed', message);
-    }
+  const { tx, id: orderId, dueCents } = order;
+  if (!awaitsProof(order, now())) throw wrongStatus(order);
+  if (proofsExhausted(order)) {
+    throw new Refusal('too_many_attempts', 'This order takes no more proofs. Call the shop');
   }
-  const { method, holder, accountNumber } = order.account;
-  const adding = addProof(order.tx).execute({
-    id: randomUUID(),
-    orderId: order.id,
-    reference,
-    receiptKey,
-    receiptHash: receipt?.contentHash,
-    senderName,
-    account: { method, holder, accountNumber },
+  const keys = receiptKey ? [receiptKey] : [];
+  const [receipt] = await attachPhotos(tx, viewer, { keys, orderId, field: 'receiptKey' });
+  const transfer = { id: randomUUID(), reference, receiptHash: receipt?.contentHash };
+  requireUncounted(order, transfer);
+  const adding = addProof(tx).execute({
+    ...transfer,
+    ...{ orderId, receiptKey, senderName, amountCents, dueCents },
+    account: accountShown(order),
+    sentBy: viewer.user?.id,
     submittedAt: nowDate(),
   });
-  sendAhead(order.tx, adding);
-  takeStep(order, step);
+  sendAhead(tx, adding);
+  // The next part of a payment keeps the place that its first part had in the queue.
+  const [firstPart] = approvedProofs(order);
+  if (firstPart && order.status === 'pending_payment') {
+    await tx.update(proofs).set({ place: firstPart.place }).where(eq(proofs.id, transfer.id));
+  }
+  takeStep(order, SENT_IN[order.status] ?? 'balance_proof_sent');
 }
 
 export async function switchMethod(order: HeldOrder, paymentMethod: PaymentMethod): Promise<void> {
-  requireStep(order, 'proof_sent');
+  if (order.dueCents === 0 || !awaitsProof(order, now())) throw wrongStatus(order);
   await activePaymentAccount(order.tx, paymentMethod);
-  await updateOrder(order, { paymentMethod });
+  await updateOrder(order, { paymentMethod, formerAccounts: accountsShownOn(order) });
 }

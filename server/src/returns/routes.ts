@@ -1,18 +1,18 @@
 import { idParams, pageOf, pageQuery } from '@showroom/domain/api/fields';
 import { returnInput, returnQuote, returnSelection } from '@showroom/domain/api/orders';
 import * as staff from '@showroom/domain/api/staff';
-import { isBuyerOf } from '../accounts/viewer';
+import { feeKept } from '@showroom/domain/books';
+import type { WithCatalogue } from '../catalogue';
 import { forBuyer, type Routes } from '../http';
 import * as orders from '../orders';
-import { found } from '../refusal';
-import { planReturn, requestReturn, requireReturnable } from './request';
-import * as settle from './settle';
+import * as decide from './decide';
+import { priceReturn, requestReturn, requireReturnable } from './request';
 import { isOpenReturn, returns } from './tables';
 
 export const RETURN_QUEUE: orders.Queue = { table: returns, waiting: isOpenReturn(returns.status) };
 
-export const returnRoutes: Routes = (api, shop) => {
-  const { buyerAction, onOrder, staffActionVia } = orders;
+export const returnRoutes: Routes<WithCatalogue> = (api, shop) => {
+  const { buyerAction, onOrder, orderAction, staffActionVia } = orders;
 
   api.post(
     '/orders/:id/return/quote',
@@ -21,9 +21,9 @@ export const returnRoutes: Routes = (api, shop) => {
       schema: { params: idParams, body: returnSelection, response: { 200: returnQuote } },
     },
     async ({ viewer, params, body }) => {
-      const order = await orders.readOrder(shop.db.sql, params.id);
-      requireReturnable(found(isBuyerOf(viewer, order) ? order : null, 'Order'));
-      return planReturn(order, body.lines).sums;
+      const order = orders.visibleTo(viewer, await orders.readOrder(shop.db.sql, params.id));
+      requireReturnable(order, orders.actsAsStaff(viewer, order));
+      return (await priceReturn(shop.db.sql, shop.catalogue, order, body.lines)).quote;
     },
   );
 
@@ -31,23 +31,25 @@ export const returnRoutes: Routes = (api, shop) => {
     '/orders/:id/return',
     { config: forBuyer, schema: { ...onOrder, body: returnInput } },
     (request) =>
-      buyerAction(shop, request, (order) => requestReturn(order, request.viewer, request.body)),
+      orderAction(shop, request, (order) =>
+        requestReturn(order, shop.catalogue, request.viewer, request.body),
+      ),
   );
 
   api.post('/orders/:id/return/withdraw', { config: forBuyer, schema: onOrder }, (request) =>
-    buyerAction(shop, request, (order) => settle.withdrawReturn(order, request.viewer)),
+    buyerAction(shop, request, (order) => decide.withdrawReturn(order, request.viewer)),
   );
 
   api.get(
     '/staff/returns',
     { schema: { querystring: pageQuery, response: { 200: pageOf(staff.queuedReturn) } } },
-    async ({ query }) => {
+    async ({ viewer, query }) => {
       const page = await orders.queuePage(shop.db.sql, RETURN_QUEUE, query);
       const items = page.items.map(({ id, order }) => ({
-        ...orders.returnView(orders.partOf(order.returns, id)),
+        ...orders.returnView(order, orders.partOf(order.returns, id)),
         ...orders.orderHeading(order),
-        order: orders.orderView(order),
-        refundableFeeCents: settle.refundableFeeCents(order),
+        order: orders.orderView(order, viewer),
+        refundableFeeCents: feeKept(order),
       }));
       return { ...page, items };
     },
@@ -58,7 +60,7 @@ export const returnRoutes: Routes = (api, shop) => {
     { schema: { ...onOrder, body: staff.returnApproval } },
     (request) =>
       staffActionVia(returns, shop, request, (order) =>
-        settle.approveReturn(order, request.params.id, request.body.note),
+        decide.approveReturn(order, request.params.id, request.body.note),
       ),
   );
 
@@ -67,7 +69,7 @@ export const returnRoutes: Routes = (api, shop) => {
     { schema: { ...onOrder, body: staff.refusal } },
     (request) =>
       staffActionVia(returns, shop, request, (order) =>
-        settle.rejectReturn(order, request.params.id, request.body.reason),
+        decide.rejectReturn(order, request.params.id, request.body.reason),
       ),
   );
 
@@ -76,7 +78,7 @@ export const returnRoutes: Routes = (api, shop) => {
     { schema: { ...onOrder, body: staff.returnReceipt } },
     (request) =>
       staffActionVia(returns, shop, request, (order) =>
-        settle.receiveReturn(order, request.params.id, request.body),
+        decide.receiveReturn(order, request.params.id, request.body),
       ),
   );
 };

@@ -1,2 +1,3 @@
-export { addPoints, payBonusOnce, rewardPurchase } from './points';
+export { addPoints, payBonusOnce, spendPoints } from './points';
+export { rewardPurchase, syncPurchasePoints, takeBackPurchase } from './purchases';
 export { rewardRoutes } from './routes';

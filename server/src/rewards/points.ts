@@ -1,8 +1,9 @@
-import { BONUS_POINTS, purchasePoints, type PointsKind } from '@showroom/domain/points';
+import { BONUS_POINTS, type PointsKind } from '@showroom/domain/points';
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { nowDate } from '../clock';
 import { only, type Sql } from '../database';
+import { Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
 import { bonusClaims, pointsEntries } from './tables';
 
@@ -19,6 +20,8 @@ export async function addPoints(
   await tx.insert(pointsEntries).values({ ...entry, at: nowDate() });
 }
 
+export const claimHashOf = (kind: 'profile' | 'invite', phone: string) => fingerprint(kind, phone);
+
 /** Pays a bonus unless the phone that earned it has earned it before. */
 export async function payBonusOnce(
   tx: Sql,
@@ -29,21 +32,30 @@ export async function payBonusOnce(
   if (!earner.phone) return;
   const claimed = await tx
     .insert(bonusClaims)
-    .values({ claimHash: fingerprint(kind, earner.phone) })
+    .values({ claimHash: claimHashOf(kind, earner.phone) })
     .onConflictDoNothing()
     .returning();
   if (claimed.length === 0) return;
   await addPoints(tx, { userId: paidTo, delta: BONUS_POINTS[kind], kind, refId: earner.id });
 }
 
-/** For the moment an order is both delivered and attached to an account, whichever came last. */
-export async function rewardPurchase(
+/** Takes an order's points from an account again, if it still has them. */
+export async function spendPoints(
   tx: Sql,
   userId: string,
-  order: { id: string; subtotalCents: number },
+  { id, pointsUsed }: { id: string; pointsUsed: number },
 ): Promise<void> {
-  const delta = purchasePoints(order.subtotalCents);
-  await addPoints(tx, { userId, delta, kind: 'purchase', refId: order.id });
-  const buyer = only(await tx.select().from(users).where(eq(users.id, userId)));
-  if (buyer.invitedBy) await payBonusOnce(tx, 'invite', buyer, buyer.invitedBy);
+  if (pointsUsed === 0) return;
+  const { balance } = only(
+    await tx
+      .select({ balance: users.pointsBalance })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update'),
+  );
+  if (balance < pointsUsed) {
+    const maxPoints = Math.max(balance, 0);
+    throw new Refusal('points_unavailable', `The account has ${maxPoints} points`, { maxPoints });
+  }
+  await addPoints(tx, { userId, delta: -pointsUsed, kind: 'redeem', refId: id });
 }

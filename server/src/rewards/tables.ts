@@ -19,7 +19,7 @@ export const pointsEntries = pgTable(
     index('points_entries_user').on(table.userId, table.seq),
     uniqueIndex('points_entries_once')
       .on(table.userId, table.kind, table.refId)
-      .where(sql`${table.kind} <> 'reversal'`),
+      .where(sql`${table.kind} in ('review', 'profile')`),
   ],
 );
 

@@ -5,8 +5,8 @@ import {
   paymentMethod,
   type PaymentAccount,
 } from '@showroom/domain/api/shop';
-import { UNPAID_STATUSES, type PaymentMethod } from '@showroom/domain/orderSteps';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { PaymentMethod } from '@showroom/domain/orderSteps';
+import { and, eq, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { nowDate } from '../clock';
 import { lockNames, prepared, type Sql } from '../database';
@@ -34,11 +34,23 @@ export async function activePaymentAccount(
   return account;
 }
 
+const owingBy = (method: PaymentMethod) =>
+  and(sql`${orders.dueCents} > 0`, eq(orders.paymentMethod, method));
+
+/** Those who owe may have paid it already, so their cashier must know of it. */
+async function rememberShown(tx: Sql, { method, holder, accountNumber }: PaymentAccount) {
+  const shown = JSON.stringify([{ method, holder, accountNumber }]);
+  await tx
+    .update(orders)
+    .set({ formerAccounts: sql`${orders.formerAccounts} || ${shown}::text::jsonb` })
+    .where(owingBy(method));
+}
+
 async function warnThoseWhoOwe(tx: Sql, method: PaymentMethod): Promise<void> {
   const owing = await tx
     .select({ orderId: orders.id, userId: orders.userId, orderNumber: orders.number })
     .from(orders)
-    .where(and(inArray(orders.status, UNPAID_STATUSES), eq(orders.paymentMethod, method)));
+    .where(owingBy(method));
   for (const { orderNumber, ...reader } of owing) {
     notify(tx, {
       kind: 'payment_account_changed',
@@ -92,6 +104,7 @@ export const paymentAccountRoutes: Routes = (api, shop) => {
           .insert(paymentAccounts)
           .values(account)
           .onConflictDoUpdate({ target: paymentAccounts.method, set: account });
+        if (before && moved) await rememberShown(tx, before);
         // An agent's branch is in the instructions, and a QR names an account of its own.
         const paidOtherwise =
           moved || instructions !== before.instructions || qrImageKey !== before.qrImageKey;

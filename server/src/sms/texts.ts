@@ -7,6 +7,8 @@ export function signInText(code: string): string {
 
 const notAccepted = () => 'لم نتمكن من تأكيد الحوالة. افتح الطلب لمعرفة السبب.';
 
+const stillDue = (amount: string) => `المتبقي للدفع ${amount}. افتح الطلب للتفاصيل.`;
+
 /** The staff decisions that need the buyer. No typed text goes into a message. */
 const STEP_TEXTS: Partial<Record<OrderStep, (amount: string) => string>> = {
   proof_rejected: notAccepted,
@@ -14,10 +16,18 @@ const STEP_TEXTS: Partial<Record<OrderStep, (amount: string) => string>> = {
   approval_taken_back: notAccepted,
   payment_short: (amount) => `وصلتنا حوالتك ناقصة. المتبقي ${amount}`,
   payment_confirmed: () => 'وصلتنا حوالتك وتم تأكيد الطلب. شكراً لك.',
+  balance_proof_rejected: notAccepted,
+  awaiting_balance: stillDue,
+  balance_due: stillDue,
+  order_confirmed: () => 'تم تأكيد الطلب. شكراً لك.',
+  reopened: () => 'أعدنا فتح طلبك. افتحه للتفاصيل.',
+  deadline_extended: () => 'مدّدنا مهلة الدفع. افتح الطلب لمعرفة الموعد.',
   out_for_delivery: () => 'طلبك في الطريق إليك.',
   ready_for_pickup: () => 'طلبك جاهز للاستلام من الصالة.',
   cancelled_by_staff: () => 'ألغت الصالة الطلب. افتحه لمعرفة السبب.',
   refund_sent: (amount) => `أعدنا إليك ${amount}`,
+  refund_withdrawn: (amount) => `لم يعد مبلغ ${amount} مستحقاً لك. افتح الطلب لمعرفة السبب.`,
+  refund_unsent: (amount) => `لم يصلك تحويل ${amount}. افتح الطلب للتفاصيل.`,
 };
 
 export function goesBySms(step: OrderStep): boolean {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { cancelInput, type Order } from '@showroom/domain/api/orders';
 import { guestMayCancel, hasPendingProof } from '@showroom/domain/orderActions';
-import { unrefundedCents } from '@showroom/domain/refunds';
+import { settle } from '@showroom/domain/books';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,8 @@ import { useOwnerAction } from './useOwnerAction';
 
 function Consequences({ order, elsewhere }: { order: Order; elsewhere: boolean }) {
   const { t } = useTranslation('orders');
-  const refundCents = unrefundedCents(order);
+  const refundCents =
+    settle({ ...order, status: 'cancelled' }).refundCents - settle(order).refundCents;
   const amount = money(refundCents);
   const sentences = [
     refundCents > 0 && t(elsewhere ? 'cancel.refundElsewhere' : 'cancel.refund', { amount }),

@@ -45,12 +45,17 @@ export function situationOf(order: Pick<Order, 'timeline' | 'fulfilment'>): Situ
     case 'approval_taken_back':
       return { sentence: 'rejected', note: reason };
     case 'payment_short':
+    case 'awaiting_balance':
       return { sentence: 'short' };
     case 'proof_sent':
+    case 'balance_under_review':
       return { sentence: 'payment_review' };
     case 'payment_confirmed':
+    case 'order_confirmed':
+    case 'back_to_confirmed':
       return { sentence: 'confirmed' };
     case 'preparing':
+    case 'back_to_preparing':
       return {
         sentence: order.fulfilment === 'pickup' ? 'preparingPickup' : 'preparingDelivery',
         note: instructions,
@@ -59,6 +64,10 @@ export function situationOf(order: Pick<Order, 'timeline' | 'fulfilment'>): Situ
     case 'ready_for_pickup':
     case 'delivered':
       return { sentence: step, note: instructions };
+    case 'back_to_out_for_delivery':
+      return { sentence: 'out_for_delivery', note: reason };
+    case 'back_to_ready_for_pickup':
+      return { sentence: 'ready_for_pickup', note: reason };
     case 'expired':
     case 'cancelled_by_buyer':
     case 'cancelled_by_staff':

@@ -1,9 +1,9 @@
-import type { RefundTo } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/orders';
 import { useTranslation } from 'react-i18next';
 
 import { isolate, ltr } from '@/utils/ltr';
 
-export function useAccountText(): (account: RefundTo) => string {
+export function useAccountText(): (account: TransferAccount) => string {
   const { t } = useTranslation('payment');
   return ({ method, holder, accountNumber }) =>
     [t(`methods.${method}`), isolate(holder), ltr(accountNumber)].join(' · ');

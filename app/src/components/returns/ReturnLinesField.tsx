@@ -1,5 +1,5 @@
 import type { OrderLine, ReturnLine } from '@showroom/domain/api/orders';
-import { unitsKept } from '@showroom/domain/refunds';
+import { unitsKept } from '@showroom/domain/books';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';

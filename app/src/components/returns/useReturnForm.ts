@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Order, type ReturnInput, returnInput } from '@showroom/domain/api/orders';
 import { LIMITS } from '@showroom/domain/limits';
-import { sum } from '@showroom/domain/money';
-import { returnedValue, returnSums, unitsKept } from '@showroom/domain/refunds';
+import { unitsKept } from '@showroom/domain/books';
+import { planReturn } from '@showroom/domain/returns';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -34,12 +34,7 @@ export function useReturnForm(order: Order) {
   );
 
   const { value: chosen = [], onChange: choose } = useController({ control, name: 'lines' }).field;
-  const priceOf = (lineId: string) => order.lines.find(({ id }) => id === lineId)?.unitPriceCents;
-  const sums = returnSums(
-    order,
-    returnedValue(order.lines),
-    sum(chosen, ({ lineId, qty }) => (priceOf(lineId) ?? 0) * qty),
-  );
+  const sums = planReturn(order, chosen).quote;
 
   function forget() {
     saveReturnDraft(draftId, null);

@@ -1,5 +1,5 @@
 import type { Order, Proof } from '@showroom/domain/api/orders';
-import { mayTakeBackApproval } from '@showroom/domain/orderActions';
+import { mayCorrect } from '@showroom/domain/orderActions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ export function OrderProofs({ order }: { order: Order }) {
             )}
           </ProofFacts>
           <Quoted label={t('orders:reason')} text={proof.rejectReason} />
-          {proof.result === 'approved' && mayTakeBackApproval(order) && (
+          {proof.result === 'approved' && mayCorrect(order, proof) && (
             <Button
               small
               variant="secondary"

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Order } from '@showroom/domain/api/orders';
 import { statusChange } from '@showroom/domain/api/staff';
-import { unrefundedCents } from '@showroom/domain/refunds';
+import { settle } from '@showroom/domain/books';
 import { hasPendingProof } from '@showroom/domain/orderActions';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,8 @@ export function StaffCancelSheet({ order, onClose }: { order: Order; onClose: ()
     defaultValues: { status: 'cancelled', note: '', restock: true },
   });
   const { value: restock = true, onChange } = useController({ control, name: 'restock' }).field;
-  const refundCents = unrefundedCents(order);
+  const refundCents =
+    settle({ ...order, status: 'cancelled' }).refundCents - settle(order).refundCents;
   return (
     <ActionSheet
       orderId={order.id}

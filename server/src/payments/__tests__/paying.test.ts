@@ -143,13 +143,19 @@ describe('taking an approval back', () => {
     });
   });
 
-  test('is too late once a refund is sent or preparing has begun', async () => {
+  test('after a refund was sent or preparing began, makes the money due', async () => {
     const refunded = await (await placeOrder(shop)).pay(5000);
     await shop.staff.post(`/staff/refunds/${refunded.refunds[0].id}/sent`, { reference: 'BACK1' });
-    expect((await takeBack(refunded)).code).toBe('wrong_status');
+    expect((await takeBack(refunded)).body).toMatchObject({
+      status: 'pending_payment',
+      dueCents: 5000,
+    });
     const order = await placeOrder(shop);
     await order.pay();
-    expect((await takeBack(await order.move('preparing'))).code).toBe('wrong_status');
+    expect((await takeBack(await order.move('preparing'))).body).toMatchObject({
+      status: 'preparing',
+      dueCents: 3000,
+    });
   });
 });
 

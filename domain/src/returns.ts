@@ -1,0 +1,99 @@
+/**
+ * What a return moves: the buyer's preview, the quote and the receipt are all this one plan.
+ * Exchanged units take their money, points and allowances to a new order instead of to the buyer.
+ */
+import { allowanceLeaving } from './allowances';
+import type { ReturnQuote } from './api/orders';
+import { pointsOnKept, settle, valueKept, type BookLine, type Books } from './books';
+import { sum } from './money';
+import { pointsCap, purchasePoints } from './points';
+
+interface ReturnableLine extends BookLine {
+  id: string;
+  variantId: string;
+}
+
+interface Wanted {
+  variantId: string;
+  unitPriceCents: number;
+}
+
+export interface ReturnPart<Variant extends Wanted = Wanted> {
+  lineId: string;
+  qty: number;
+  exchange?: Variant;
+}
+
+/** A replacement costs what was paid; another variant, what it costs now. */
+export function exchangePrice(line: Wanted, variantId: string, priceNowCents: number): number {
+  return variantId === line.variantId ? line.unitPriceCents : priceNowCents;
+}
+
+/** Takes the parts out of the order one by one, each with its share of points and allowance. */
+function takeOut<Line extends ReturnableLine, Variant extends Wanted>(
+  order: { lines: readonly Line[]; pointsUsed: number },
+  parts: readonly ReturnPart<Variant>[],
+) {
+  const lines = order.lines.map((line) => ({ ...line }));
+  const pointsLeft = () => pointsOnKept({ lines, pointsUsed: order.pointsUsed });
+  const leaving = lines.flatMap((line) =>
+    parts
+      .filter(({ lineId }) => lineId === line.id)
+      .map(({ qty, exchange }) => {
+        const [pointsBefore, share] = [pointsLeft(), allowanceLeaving(line, qty)];
+        line.returnedQty += qty;
+        const points = pointsBefore - pointsLeft();
+        const netCents = line.unitPriceCents * qty - points;
+        // The rest forgave the fee or other goods, and stays: a return never raises what is owed.
+        const allowanceCents = Math.min(share, netCents);
+        line.allowanceCents -= allowanceCents;
+        const moneyCents = netCents - allowanceCents;
+        return { line, qty, exchange, points, allowanceCents, moneyCents };
+      }),
+  );
+  return { lines, leaving };
+}
+
+export function planReturn<Line extends ReturnableLine, Variant extends Wanted>(
+  order: Books & { lines: readonly Line[] },
+  parts: readonly ReturnPart<Variant>[],
+  { refundFee = false } = {},
+) {
+  const { lines, leaving } = takeOut<Line, Variant>(order, parts);
+  const exchanged = leaving.flatMap(({ exchange, line, qty, points, ...shares }) => {
+    if (!exchange) return [];
+    const most =
+      exchange.variantId === line.variantId ? points : pointsCap(exchange.unitPriceCents * qty);
+    return [{ ...shares, line, exchange, qty, points: Math.min(points, most) }];
+  });
+  const after = settle({
+    ...order,
+    lines,
+    returns: [...order.returns, { feeRefunded: refundFee }],
+  });
+  const creditCents = Math.min(
+    sum(exchanged, ({ moneyCents }) => moneyCents),
+    after.refundCents,
+  );
+  const pointsMoved = sum(exchanged, ({ points }) => points);
+  const exchangeOrder = settle({
+    status: 'pending_payment',
+    lines: exchanged.map(({ exchange: { unitPriceCents }, qty, allowanceCents }) => ({
+      ...{ unitPriceCents, qty, allowanceCents },
+      returnedQty: 0,
+    })),
+    pointsUsed: pointsMoved,
+    paidCents: creditCents,
+    ...{ deliveryFeeCents: 0, creditOutCents: 0, refunds: [], returns: [], proofs: [] },
+  });
+  const refundedHere = Math.max(0, after.refundCents - creditCents - settle(order).refundCents);
+  const quote: ReturnQuote = {
+    refundCents: refundedHere + exchangeOrder.refundCents,
+    dueCents: exchangeOrder.dueCents,
+    creditCents,
+    pointsRestored: sum(leaving, ({ points }) => points) - pointsMoved,
+    pointsReversed:
+      purchasePoints(sum(order.lines, valueKept)) - purchasePoints(sum(lines, valueKept)),
+  };
+  return { quote, lines, exchanged, pointsMoved };
+}

@@ -1,0 +1,59 @@
+import { purchasePoints } from '@showroom/domain/points';
+import { and, eq, isNotNull, sql, sum } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { only, type Sql } from '../database';
+import { orderLines, orders } from '../orders/tables';
+import { addPoints, claimHashOf, payBonusOnce } from './points';
+import { bonusClaims, pointsEntries } from './tables';
+
+/** Brings an order's purchase points to what its delivered and kept goods earn. It must be locked. */
+export async function syncPurchasePoints(tx: Sql, orderId: string): Promise<void> {
+  const { unitPriceCents, qty, returnedQty } = orderLines;
+  const { userId, deliveredAt, pointsEarned, keptCents } = only(
+    await tx
+      .select({
+        userId: orders.userId,
+        deliveredAt: orders.deliveredAt,
+        pointsEarned: orders.pointsEarned,
+        keptCents: sum(sql`${unitPriceCents}::bigint * (${qty} - ${returnedQty})`).mapWith(Number),
+      })
+      .from(orders)
+      .innerJoin(orderLines, eq(orderLines.orderId, orders.id))
+      .where(eq(orders.id, orderId))
+      .groupBy(orders.id),
+  );
+  const earned = deliveredAt ? purchasePoints(keptCents) : 0;
+  const delta = earned - pointsEarned;
+  if (!userId || delta === 0) return;
+  await addPoints(tx, { userId, delta, kind: delta > 0 ? 'purchase' : 'reversal', refId: orderId });
+  await tx.update(orders).set({ pointsEarned: earned }).where(eq(orders.id, orderId));
+}
+
+/** Locked, so that one order's delivery and the undoing of another's take turns. */
+const accountById = async (tx: Sql, id: string) =>
+  only(await tx.select().from(users).where(eq(users.id, id)).for('no key update'));
+
+/** For the moment an order is both delivered and attached to an account, whichever came last. */
+export async function rewardPurchase(tx: Sql, userId: string, order: { id: string }) {
+  await syncPurchasePoints(tx, order.id);
+  const buyer = await accountById(tx, userId);
+  if (buyer.invitedBy) await payBonusOnce(tx, 'invite', buyer, buyer.invitedBy);
+}
+
+/** For a delivery that was undone. The invite bonus stays if another delivery has earned it. */
+export async function takeBackPurchase(tx: Sql, userId: string, order: { id: string }) {
+  await syncPurchasePoints(tx, order.id);
+  const { invitedBy, phone } = await accountById(tx, userId);
+  if (!invitedBy || !phone) return;
+  const delivered = and(eq(orders.userId, userId), isNotNull(orders.deliveredAt));
+  if ((await tx.$count(orders, delivered)) > 0) return;
+  const { bonus } = only(
+    await tx
+      .select({ bonus: sum(pointsEntries.delta).mapWith(Number) })
+      .from(pointsEntries)
+      .where(and(eq(pointsEntries.userId, invitedBy), eq(pointsEntries.refId, userId))),
+  );
+  if (!bonus) return;
+  await addPoints(tx, { userId: invitedBy, delta: -bonus, kind: 'reversal', refId: userId });
+  await tx.delete(bonusClaims).where(eq(bonusClaims.claimHash, claimHashOf('invite', phone)));
+}
