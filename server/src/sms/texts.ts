@@ -7,7 +7,7 @@ export function signInText(code: string): string {
 
 const notAccepted = () => 'لم نتمكن من تأكيد الحوالة. افتح الطلب لمعرفة السبب.';
 
-const stillDue = (amount: string) => `المتبقي للدفع ${amount}. افتح الطلب للتفاصيل.`;
+const stillDue = (amount: string) => `المتبقي للدفع ${amount}`;
 
 /** The staff decisions that need the buyer. No typed text goes into a message. */
 const STEP_TEXTS: Partial<Record<OrderStep, (amount: string) => string>> = {
@@ -26,8 +26,8 @@ const STEP_TEXTS: Partial<Record<OrderStep, (amount: string) => string>> = {
   ready_for_pickup: () => 'طلبك جاهز للاستلام من الصالة.',
   cancelled_by_staff: () => 'ألغت الصالة الطلب. افتحه لمعرفة السبب.',
   refund_sent: (amount) => `أعدنا إليك ${amount}`,
-  refund_withdrawn: (amount) => `لم يعد مبلغ ${amount} مستحقاً لك. افتح الطلب لمعرفة السبب.`,
-  refund_unsent: (amount) => `لم يصلك تحويل ${amount}. افتح الطلب للتفاصيل.`,
+  refund_withdrawn: (amount) => `أُلغيت إعادة ${amount}. راجع الطلب.`,
+  refund_unsent: (amount) => `لم تتم إعادة ${amount}. راجع الطلب.`,
 };
 
 export function goesBySms(step: OrderStep): boolean {
