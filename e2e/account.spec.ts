@@ -163,7 +163,7 @@ test('addresses and details are kept, and signing out takes them off the device'
   await button(page, 'نعم').click();
   await expect(shown(page, 'cart-button')).toHaveText('');
   await expect.poll(stored).toContain('managementPhone');
-  expect(await stored()).not.toMatch(personal);
+  await expect.poll(stored).not.toMatch(personal);
   await expect(shop.get('/me', buyer)).rejects.toThrow('401');
 });
 

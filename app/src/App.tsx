@@ -15,6 +15,7 @@ import { useUserRefresh } from '@/services/account';
 import { useCartReplay } from '@/services/cartSync';
 import { queryClient } from '@/services/queryClient';
 import { persistOptions } from '@/services/queryStorage';
+import { useSignOutReplay } from '@/services/signOut';
 import { restoreStores } from '@/stores/restore';
 import { colors } from '@/theme';
 import { loadFonts } from '@/theme/fonts';
@@ -22,6 +23,7 @@ import { loadFonts } from '@/theme/fonts';
 function Shop() {
   useUserRefresh();
   useFreshPrices();
+  useSignOutReplay();
   useCartReplay();
   return (
     <>

@@ -1,4 +1,4 @@
-import { accountRoutes, addressRoutes, forgetOldSignIns } from './accounts';
+import { accountRoutes, addressRoutes, forgetOldSignIns, memberRoutes } from './accounts';
 import { attemptRoutes } from './attempts';
 import { cartRoutes } from './cart';
 import { announceStartedSales, catalogueRoutes, repairCatalogue } from './catalogue';
@@ -7,7 +7,7 @@ import { favouriteRoutes } from './favourites';
 import { forgetOldKeys, type Routes } from './http';
 import { forgetOldAttempts } from './limits';
 import { discardUnusedUploads, mediaRoutes } from './media';
-import { notificationRoutes } from './notifications';
+import { forgetOldNotifications, notificationRoutes } from './notifications';
 import { keepDeadlines, orderRoutes } from './orders';
 import { paymentRoutes } from './payments';
 import { returnRoutes } from './returns';
@@ -25,6 +25,7 @@ export const ROUTES: Routes<Shop>[] = [
   mediaRoutes,
   accountRoutes,
   addressRoutes,
+  memberRoutes,
   cartRoutes,
   favouriteRoutes,
   reviewRoutes,
@@ -47,4 +48,5 @@ export const JOBS: Job[] = [
   forgetOldKeys,
   forgetOldAttempts,
   forgetOldSignIns,
+  forgetOldNotifications,
 ];

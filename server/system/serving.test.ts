@@ -85,8 +85,10 @@ it('logs name a fault, and hold no code, token, password or phone number', async
   gateway.answer = 500;
   const phone = newPhone();
   expect(await server.anyone.refusal('/auth/otp', { phone })).toBe('unavailable');
-  const [code] = /\d{6}/.exec(gateway.tries.at(-1).text);
+  const [unsentCode] = /\d{6}/.exec(gateway.tries.at(-1).text);
   gateway.answer = 202;
+  await server.anyone.post('/auth/otp', { phone });
+  const code = gateway.codeFor(phone);
   // The database's own error quotes the row that it refuses.
   await runSql(
     shop.env.DATABASE_URL,
@@ -108,6 +110,7 @@ it('logs name a fault, and hold no code, token, password or phone number', async
   );
   const token = counter.staff.headers.authorization.split(' ')[1];
   for (const secret of [
+    unsentCode,
     code,
     phone.slice(4),
     token,

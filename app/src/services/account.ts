@@ -10,18 +10,45 @@ import type {
 import type { Page } from '@showroom/domain/api/fields';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
-import { endSession, startSession, updateUser, useUser } from '@/stores/session';
+import {
+  currentUser,
+  endSession,
+  startSession,
+  updateUser,
+  useSession,
+  useUser,
+} from '@/stores/session';
 
-import { api } from './api';
+import { api, failedWith } from './api';
 import { byCursor } from './paging';
-import { queryClient, refreshQueries } from './queryClient';
+import { forgetPrivateQueries, queryClient, refreshQueries } from './queryClient';
+import { leaveSession } from './signOut';
 
 const addressesKey = ['account', 'addresses'] as const;
+
+const userKey = ['account', 'user'] as const;
+
+/** Staff who are refused, or no longer find an order, may have been removed a moment ago. */
+function checkRoleAfter(error: unknown): void {
+  if (currentUser()?.role !== 'staff' || !failedWith(error, 'forbidden', 'not_found')) return;
+  void queryClient.refetchQueries({ queryKey: userKey }, { cancelRefetch: false });
+}
+
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type === 'updated' && event.action.type === 'error') checkRoleAfter(event.action.error);
+});
+queryClient.getMutationCache().subscribe((event) => {
+  if (event.type === 'updated' && event.action.type === 'error') checkRoleAfter(event.action.error);
+});
+
+useSession.subscribe(({ user }, before) => {
+  if (before.user?.role === 'staff' && user?.role === 'customer') forgetPrivateQueries();
+});
 
 /** Mounted once: keeps the stored user's points and role up to date. */
 export function useUserRefresh(): void {
   useQuery({
-    queryKey: ['account', 'user'],
+    queryKey: userKey,
     queryFn: ({ signal }) =>
       api.get<User>('/me', { signal }).then((user) => {
         updateUser(user);
@@ -37,14 +64,11 @@ export const useSendCode = () =>
 export const useSignIn = () =>
   useMutation({
     mutationFn: (form: SignIn) => api.post<Session>('/auth/verify', form),
-    onSuccess: startSession,
+    onSuccess: (session) => {
+      leaveSession();
+      startSession(session);
+    },
   });
-
-/** The device forgets the person at once, whether or not the server can be told. */
-export function signOut(): void {
-  api.post('/auth/sign-out').catch(() => undefined);
-  endSession();
-}
 
 export const useSaveProfile = () =>
   useMutation({

@@ -71,14 +71,14 @@ async function send<Answer>(
   data: unknown,
   { orderId, idempotencyKey, headers, ...options }: RequestOptions = {},
 ): Promise<Answer> {
-  const { token } = useSession.getState();
+  const sent = { ...authHeaders(orderId), 'Idempotency-Key': idempotencyKey, ...headers };
   try {
     const response = await client.request<Answer>({
       ...options,
       method,
       url,
       data,
-      headers: { ...authHeaders(orderId), 'Idempotency-Key': idempotencyKey, ...headers },
+      headers: sent,
     });
     // A Wi-Fi login page answers 200 too, and must not be kept as the shop's answer.
     if (!options.responseType && typeof response.data !== 'object') throw new ApiFailure('offline');
@@ -89,7 +89,7 @@ async function send<Answer>(
     if (!isAxiosError(error) || isCancel(error)) throw error;
     const failure = toFailure(error);
     // A late refusal of an earlier token must not end the session that replaced it.
-    const isCurrent = token !== null && token === useSession.getState().token;
+    const isCurrent = 'Authorization' in sent && sent.Authorization === authHeaders().Authorization;
     if (failure.code === 'unauthenticated' && isCurrent) endSession();
     throw failure;
   }

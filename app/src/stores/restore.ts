@@ -6,11 +6,12 @@ import { usePreferences } from './preferences';
 import { useProofDrafts } from './proofDrafts';
 import { useReturnDrafts } from './returnDrafts';
 import { useSeenNotices } from './seenNotices';
-import { useOrderTokens, useSession } from './session';
+import { useEndedSessions, useOrderTokens, useSession } from './session';
 
 const stores = [
   useReturnDrafts,
   useSession,
+  useEndedSessions,
   useOrderTokens,
   useCart,
   usePreferences,

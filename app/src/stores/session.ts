@@ -22,6 +22,12 @@ export const useOrderTokens = deviceStore<{ byOrderId: Record<string, string> }>
   { name: 'order-tokens', secure: true, outlastsSignOut: true },
 );
 
+/** Sessions that were signed out of here, until the shop has heard so. Nothing else uses them. */
+export const useEndedSessions = deviceStore<{ tokens: string[] }>(
+  { tokens: [] },
+  { name: 'ended-sessions', secure: true, outlastsSignOut: true },
+);
+
 export const useUser = () => useSession((state) => state.user);
 
 export const currentUser = () => useSession.getState().user;
@@ -29,7 +35,8 @@ export const currentUser = () => useSession.getState().user;
 export const useHasOrderToken = (orderId: string) =>
   useOrderTokens((state) => orderId in state.byOrderId);
 
-export const startSession = (session: Session) => void useSession.setState(session);
+export const startSession = ({ token, user }: Pick<Session, 'token' | 'user'>) =>
+  void useSession.setState({ token, user });
 
 export function updateUser(user: User): void {
   if (currentUser()?.id === user.id) useSession.setState({ user });

@@ -36,7 +36,11 @@ export const signIn = profilePatch.extend({
 });
 export type SignIn = z.input<typeof signIn>;
 
-export const session = z.object({ token: z.string(), user });
+export const session = z.object({
+  token: z.string(),
+  user,
+  isNew: z.boolean().describe('This sign-in made the account. An invite code counts only then'),
+});
 export type Session = z.infer<typeof session>;
 
 export const deliveryAddress = z.object({

@@ -13,6 +13,7 @@ export const NOTIFICATION_KINDS = [
   'payment_account_changed',
   'price_drop',
   'back_in_stock',
+  'code_ceiling', // To staff: new phones get no more sign-in codes today.
 ] as const;
 
 export const notification = z.object({

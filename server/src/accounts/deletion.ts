@@ -7,6 +7,7 @@ import { favourites } from '../favourites/tables';
 import { notifications } from '../notifications/tables';
 import { readOrders, wrongStatus, type WholeOrder } from '../orders';
 import { orders } from '../orders/tables';
+import { requireAnotherOwner } from './members';
 import { addresses, sessions, users } from './tables';
 import { lockAccount } from './users';
 
@@ -21,6 +22,7 @@ function isUnfinished(order: WholeOrder): boolean {
 
 /** Orders stay, as the shop's books; the account that they point to is left blank. */
 export async function deleteAccount(tx: Sql, userId: string): Promise<void> {
+  await requireAnotherOwner(tx, userId);
   // The update also locks the orders, so none can be reopened between the check and the commit.
   await tx.update(orders).set({ accessTokenHash: null }).where(eq(orders.userId, userId));
   // Second, as in every action on an order: the other way round, the two could deadlock.

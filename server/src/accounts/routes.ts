@@ -3,8 +3,9 @@ import { done } from '@showroom/domain/api/fields';
 import { eq } from 'drizzle-orm';
 import { forAccount, OK, type Routes } from '../http';
 import type { WithMode } from '../sms';
+import { sendCode } from './codes';
 import { deleteAccount } from './deletion';
-import { sendCode, verifyCode } from './signIn';
+import { verifyCode } from './signIn';
 import { sessions } from './tables';
 import { updateProfile, userView } from './users';
 import { accountOf, sessionHashOf } from './viewer';
@@ -18,8 +19,10 @@ export const accountRoutes: Routes<WithMode> = (api, shop) => {
     return OK;
   });
 
-  api.post('/auth/verify', { schema: { body: signIn, response: { 200: session } } }, ({ body }) =>
-    verifyCode(shop, body),
+  api.post(
+    '/auth/verify',
+    { schema: { body: signIn, response: { 200: session } } },
+    ({ body, ip }) => verifyCode(shop, body, ip),
   );
 
   api.post('/auth/sign-out', { config: forAccount, schema: answersDone }, async ({ headers }) => {

@@ -1,5 +1,6 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import { nowDate } from '../clock';
+import { DAY } from '@showroom/domain/time';
+import { and, eq, gt, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { now, nowDate } from '../clock';
 import { isAnyOf, type Sql } from '../database';
 import { favourites } from '../favourites/tables';
 import { notify } from '../notifications';
@@ -71,13 +72,17 @@ export async function alertPriceDrops(tx: Sql, variantIds: readonly string[]): P
   }
 }
 
+/** Once a day at most, or anyone could ring every watcher's phone by ordering and cancelling. */
 export async function alertBackInStock(tx: Sql, variantIds: readonly string[]): Promise<void> {
+  const { variantId, alertStock, stockAlertedAt } = favourites;
+  const notLately = or(isNull(stockAlertedAt), lte(stockAlertedAt, new Date(now() - DAY)));
   for (const variant of await savedAmong(tx, variantIds)) {
     if (variant.stock === 0) continue;
     const waiting = await tx
-      .select({ userId: favourites.userId })
-      .from(favourites)
-      .where(and(eq(favourites.variantId, variant.variantId), eq(favourites.alertStock, true)));
+      .update(favourites)
+      .set({ stockAlertedAt: nowDate() })
+      .where(and(eq(variantId, variant.variantId), eq(alertStock, true), notLately))
+      .returning({ userId: favourites.userId });
     alert(tx, 'back_in_stock', variant, waiting);
   }
 }

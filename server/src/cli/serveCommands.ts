@@ -11,7 +11,7 @@ import { CommandRefusal } from '../refusal';
 import type { Shop } from '../shop';
 import { kannelGateway } from '../sms';
 import { startTimedWork } from '../timedWork';
-import { databaseUrl, requireShopSettings, trustedProxies } from './settings';
+import { databaseUrl, newPhoneCodesPerDay, requireShopSettings, trustedProxies } from './settings';
 import { gentleCloser, stopSignal } from './stopping';
 import { DEMO_FOLDER, folderName, SHOP_FOLDER } from './storage';
 
@@ -38,10 +38,11 @@ interface Serving {
 /** Serves until told to stop, then finishes the open requests. */
 async function serve({ mode, host, port, dataDir, greeting }: Serving): Promise<void> {
   const proxies = trustedProxies();
+  const limited = { ...mode, newPhoneCodesPerDay: newPhoneCodesPerDay() };
   const db = await openDatabase({ url: dataDir && databaseUrl(), dataDir });
   try {
     const files = dataDir ? filesInFolder(dataDir) : filesInMemory();
-    const shop = await openShop({ db, files }, mode, dataDir);
+    const shop = await openShop({ db, files }, limited, dataDir);
     const server = await buildServer(shop, proxies);
     const closeServer = gentleCloser(server);
     await server.listen({ host, port }).catch((error: Error) => {

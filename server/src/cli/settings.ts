@@ -40,3 +40,10 @@ export function trustedProxies(): number {
   if (/^\d$/.test(value)) return Number(value);
   throw new CommandRefusal('TRUST_PROXY must be the number of proxies in front, such as 0 or 1');
 }
+
+export function newPhoneCodesPerDay(): number | undefined {
+  const value = process.env.NEW_PHONE_CODES_PER_DAY;
+  if (!value) return undefined;
+  if (/^[1-9]\d{0,6}$/.test(value)) return Number(value);
+  throw new CommandRefusal('NEW_PHONE_CODES_PER_DAY must be a whole number from 1, such as 500');
+}

@@ -62,18 +62,24 @@ async function reached(tx: Sql, limits: Limit[]) {
   });
 }
 
-/** Refuses if any limit is used up. Holds them until the transaction ends, so counts are exact. */
-export async function holdWithin(tx: Sql, ...limits: Limit[]): Promise<void> {
+/** The refusal, if any limit is used up. Holds them until the transaction ends, so counts are exact. */
+export async function refusalAt(tx: Sql, ...limits: Limit[]): Promise<Refusal | undefined> {
   await lockNames(tx, ...limits.map(({ subject }) => subject));
   const usedUp = await reached(tx, limits);
-  if (usedUp.length === 0) return;
+  if (usedUp.length === 0) return undefined;
   const wait = Math.max(...usedUp.map(({ freesAt }) => freesAt.getTime())) - now();
-  throw new Refusal('too_many_attempts', 'Too many attempts; try again later', {
+  return new Refusal('too_many_attempts', 'Too many attempts; try again later', {
     retryAfterSeconds: Math.max(1, Math.ceil(wait / SECOND)),
   });
 }
 
-function record(tx: Sql, limits: Limit[]): void {
+export async function holdWithin(tx: Sql, ...limits: Limit[]): Promise<void> {
+  const refusal = await refusalAt(tx, ...limits);
+  if (refusal) throw refusal;
+}
+
+/** After `holdWithin`. */
+export function recordAttempt(tx: Sql, ...limits: Limit[]): void {
   for (const { subject, window } of limits) {
     sendAhead(tx, addAttempt(tx).execute({ subject, expiresAt: new Date(now() + window) }));
   }
@@ -81,12 +87,12 @@ function record(tx: Sql, limits: Limit[]): void {
 
 export async function spendAttempt(tx: Sql, ...limits: Limit[]): Promise<void> {
   await holdWithin(tx, ...limits);
-  record(tx, limits);
+  recordAttempt(tx, ...limits);
 }
 
 /** After `holdWithin`. The failure that reaches a limit blocks for a whole window from now. */
 export async function recordFailure(tx: Sql, ...limits: Limit[]): Promise<void> {
-  record(tx, limits);
+  recordAttempt(tx, ...limits);
   for (const { subject, window } of await reached(tx, limits)) {
     await tx
       .update(attempts)
@@ -99,9 +105,13 @@ export async function clearAttempts(db: Sql, { subject }: Limit): Promise<void> 
   await db.delete(attempts).where(eq(attempts.subject, subject));
 }
 
-export async function refundAttempt(db: Sql, { subject }: Limit): Promise<void> {
-  const latest = sql`(select max(seq) from ${attempts} where subject = ${subject})`;
-  await db.delete(attempts).where(eq(attempts.seq, latest));
+export async function refundAttempt(db: Sql, ...limits: Limit[]): Promise<void> {
+  for (const { subject } of limits) {
+    // Skipping, so that two refunds at once take one attempt each.
+    const latest = sql`(select seq from ${attempts} where subject = ${subject}
+      order by seq desc limit 1 for update skip locked)`;
+    await db.delete(attempts).where(eq(attempts.seq, latest));
+  }
 }
 
 export async function forgetOldAttempts({ db }: Storage): Promise<void> {

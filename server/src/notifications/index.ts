@@ -1,2 +1,3 @@
 export { notify } from './notify';
+export { forgetOldNotifications } from './pruning';
 export { notificationRoutes } from './routes';

@@ -11,6 +11,7 @@ import { InlineError } from '@/components/ui/ErrorState';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Row, Stack } from '@/components/ui/Stack';
+import { showToast } from '@/components/ui/Toast';
 import { useSendCode, useSignIn } from '@/services/account';
 import { failedWith, isTransient } from '@/services/api';
 import { useShop } from '@/services/shop';
@@ -49,7 +50,9 @@ export function CodeStep({ phone, onChangePhone, onSignedIn }: Props) {
     resend.reset();
     try {
       // Left blank, a name or e-mail keeps what the account already has.
-      await verify.mutateAsync({ ...typed, name: name ?? undefined, email: email ?? undefined });
+      const details = { name: name ?? undefined, email: email ?? undefined };
+      const { isNew } = await verify.mutateAsync({ ...typed, ...details });
+      if (typed.inviteCode && !isNew) showToast(t('signIn.inviteUnused'), { tone: 'info' });
       usePreferences.setState({ inviteCode: '' });
       onSignedIn();
     } catch (error) {
@@ -78,7 +81,7 @@ export function CodeStep({ phone, onChangePhone, onSignedIn }: Props) {
       {detailsOpen ? (
         <>
           <AppText color="quiet">
-            {t('profile.bonus', { points: t('points', { count: BONUS_POINTS.profile }) })}
+            {t('signIn.firstTimeBonus', { points: t('points', { count: BONUS_POINTS.profile }) })}
           </AppText>
           <ProfileFields control={control} />
           <FormField control={control} name="inviteCode" label={t('signIn.invite')} optional ltr />

@@ -22,7 +22,14 @@ import { isolate } from '@/utils/ltr';
 const SHOWN = 6;
 const THUMBNAIL = { width: 100, height: 75 };
 
-export function SearchResults({ q, onSeeAll }: { q: string; onSeeAll: () => void }) {
+interface Props {
+  q: string;
+  /** The field already holds other words. */
+  outdated: boolean;
+  onSeeAll: () => void;
+}
+
+export function SearchResults({ q, outdated, onSeeAll }: Props) {
   const { t } = useTranslation(['browse', 'common']);
   const navigation = useNavigation();
   const nameOf = useLocalName();
@@ -30,10 +37,10 @@ export function SearchResults({ q, onSeeAll }: { q: string; onSeeAll: () => void
   const query = useListing({ q });
   const skeleton = <ListSkeleton height={THUMBNAIL.height} />;
 
-  // An earlier search's "nothing" must not be shown under these words.
-  const nothing = query.isPlaceholderData ? (
-    skeleton
-  ) : (
+  // An earlier search's answer must not be shown under these words.
+  if (outdated || query.isPlaceholderData) return skeleton;
+
+  const nothing = (
     <EmptyState
       icon={SearchX}
       title={t('search.nothing', { q: isolate(q) })}
@@ -48,7 +55,7 @@ export function SearchResults({ q, onSeeAll }: { q: string; onSeeAll: () => void
         total === 0 ? (
           nothing
         ) : (
-          <Stack gap="ms" aria-busy={query.isPlaceholderData}>
+          <Stack gap="ms">
             <AppText role="status" variant="caption" color="quiet">
               {t('common:items', { count: total })}
             </AppText>

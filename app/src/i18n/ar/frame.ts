@@ -4,6 +4,7 @@ export default {
   goHome: 'إلى الرئيسية',
   signInFirst: 'سجّل دخولك للمتابعة',
   signInHow: 'يكفي رقم موبايلك، ونرسل لك رمزاً برسالة.',
+  noLongerStaff: 'لم يعد حسابك من حسابات الموظفين.',
   staffOnly: 'هذا القسم لموظفي المعرض',
   saveFavourite: 'أضف إلى المفضلة',
   removeFavourite: 'أزل من المفضلة',

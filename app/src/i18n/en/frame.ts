@@ -4,6 +4,7 @@ export default {
   goHome: 'Go to Home',
   signInFirst: 'Sign in to continue',
   signInHow: 'All it takes is your mobile number and a code that we text you.',
+  noLongerStaff: 'Your account is no longer a staff account.',
   staffOnly: 'This area is for the showroom’s staff',
   saveFavourite: 'Save to favourites',
   removeFavourite: 'Remove from favourites',

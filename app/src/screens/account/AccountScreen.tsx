@@ -21,7 +21,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import type { BuyerParamList, Navigation } from '@/navigation/routes';
-import { signOut } from '@/services/account';
+import { signOut } from '@/services/signOut';
 import { useUnreadCount } from '@/stores/seenNotices';
 import { useUser } from '@/stores/session';
 

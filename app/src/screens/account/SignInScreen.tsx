@@ -27,7 +27,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   return (
     <Screen title={t('frame:titles.SignIn')}>
       {user ? (
-        <AccountCard />
+        <>
+          <AccountCard />
+          {!!inviteCode && <Notice text={t('signIn.inviteUnused')} />}
+        </>
       ) : (
         <>
           <StarBand />

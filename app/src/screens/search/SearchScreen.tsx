@@ -21,6 +21,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { useSettled } from '@/hooks/useSettled';
 import type { Navigation, TabParamList } from '@/navigation/routes';
 import { rememberSearch } from '@/stores/recentSearches';
+import { onSignOut } from '@/stores/session';
 import { layout, space } from '@/theme';
 
 type SearchNavigation = CompositeNavigationProp<
@@ -39,6 +40,7 @@ export function SearchScreen() {
   const q = useSettled(typed);
 
   useEffect(() => navigation.setParams({ q: q || undefined }), [navigation, q]);
+  useEffect(() => onSignOut(() => setText('')), []);
 
   function seeAll() {
     if (!typed || !online) return;
@@ -75,7 +77,7 @@ export function SearchScreen() {
   return (
     <Screen title={t('title')} cart top={field} testID="search-screen">
       {online && typed && q ? (
-        <SearchResults q={q} onSeeAll={seeAll} />
+        <SearchResults q={q} outdated={q !== typed} onSeeAll={seeAll} />
       ) : (
         <SearchStart onPick={setText} />
       )}

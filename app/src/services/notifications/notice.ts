@@ -24,19 +24,20 @@ export function toNotice(notification: Notification): Notice {
   const t = i18n.getFixedT(null, 'account');
   const amount = money(notification.amountCents ?? 0);
   const subject = kind === 'order' || kind === 'order_update' ? (step ?? 'updated') : kind;
+  const named = productId
+    ? isolate(localName({ nameAr, nameEn }, currentLanguage()))
+    : t('notices.toStaff');
   return {
     id,
-    title: orderId
-      ? t('notices.order', { number: ltr(notification.orderNumber ?? '') })
-      : isolate(localName({ nameAr, nameEn }, currentLanguage())),
+    title: orderId ? t('notices.order', { number: ltr(notification.orderNumber ?? '') }) : named,
     body: t(`notices.about.${subject}`, { amount }),
     target: { orderId, productId, variantId },
   };
 }
 
-export function isWanted({ orderId }: Notification): boolean {
+export function isWanted({ orderId, productId }: Notification): boolean {
   const { orderNotices, favouriteNotices } = usePreferences.getState();
-  return orderId ? orderNotices : favouriteNotices;
+  return orderId ? orderNotices : favouriteNotices || !productId;
 }
 
 /** Whether the page in front belongs to the order that a notice is about. */

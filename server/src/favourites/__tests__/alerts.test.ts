@@ -45,12 +45,19 @@ test('a sale alerts when it starts, not when it is planned', async () => {
   expect(await saved.alerts()).toEqual(['price_drop 40000']);
 });
 
-test('stock alerts at each rise from zero, by a delivery or a cancellation', async () => {
+test('stock alerts at a rise from zero, by a delivery or a cancellation, once a day', async () => {
   const saved = await watching('RUG-01-02');
   await setStock(shop, 'RUG-01-02', 1);
   await setStock(shop, 'RUG-01-02', 2);
-  const order = await placeOrder(shop, { buy: { 'RUG-01-02': 2 } });
-  await order.buyer.post(`${order.path}/cancel`);
+  async function orderAndCancel() {
+    const order = await placeOrder(shop, { buy: { 'RUG-01-02': 2 } });
+    await order.buyer.post(`${order.path}/cancel`);
+  }
+  await orderAndCancel();
+  expect(await saved.alerts()).toEqual(['back_in_stock 65000']);
+  passTime(24 * HOUR);
+  await orderAndCancel();
+  await orderAndCancel();
   expect(await saved.alerts()).toEqual(['back_in_stock 65000', 'back_in_stock 65000']);
 });
 

@@ -1,6 +1,7 @@
+import { DAY } from '@showroom/domain/time';
 import { expect, test } from 'vitest';
 import { placeOrder } from '../../__tests__/buying';
-import { POSTGRES, startShop, useShop } from '../../__tests__/harness';
+import { passTime, POSTGRES, startShop, useShop } from '../../__tests__/harness';
 
 const shop = useShop();
 
@@ -40,4 +41,15 @@ test.runIf(POSTGRES)('a step on one server wakes a request held by another', asy
   await order.prove();
   expect((await news).items[0].status).toBe('payment_review');
   await second.close();
+});
+
+test('a notification is kept for 90 days', async () => {
+  const { buyer, path } = await placeOrder(shop);
+  await buyer.post(`${path}/cancel`);
+  async function keptAfter(days) {
+    passTime(days * DAY);
+    await shop.sweep();
+    return (await buyer.get('/notifications')).items.length;
+  }
+  expect([await keptAfter(89), await keptAfter(1)]).toEqual([2, 0]);
 });

@@ -61,7 +61,7 @@ describe('the gateway', () => {
 });
 
 describe('a sign-in code', () => {
-  it.each([503, 403])(
+  it.each([503, 403, 'queue'])(
     'can be asked for again and again while the gateway answers %s',
     async (answer) => {
       const phone = newPhone();
@@ -73,9 +73,29 @@ describe('a sign-in code', () => {
       expect((await signInAt(shop.url, phone, {}, gateway.codeFor)).user.phone).toBe(phone);
     },
   );
+
+  it('that only joined a queue soon expires there, and spares the code before it', async () => {
+    const phone = newPhone();
+    await shop.anyone.post('/auth/otp', { phone });
+    gateway.answer = 'queue';
+    expect(await shop.anyone.refusal('/auth/otp', { phone })).toBe('unavailable');
+    const { text, validity } = gateway.tries.at(-1);
+    const verify = (code) => shop.anyone.refusal('/auth/verify', { phone, code });
+    expect([validity, await verify(/\d{6}/.exec(text)[0])]).toEqual(['1', 'wrong_code']);
+    expect(await verify(gateway.codeFor(phone))).toBeUndefined();
+  });
 });
 
 describe('order messages', () => {
+  it('are left in the queue of a gateway that has no link, and not sent twice', async () => {
+    const placed = await order();
+    gateway.answer = 'queue';
+    await placed.pay();
+    await shop.sweep();
+    await sweepAfter(MINUTE);
+    expect(gateway.tries.filter(({ to }) => to === placed.contactPhone)).toHaveLength(1);
+  });
+
   it('go once for each decision that needs the buyer, and for no other step', async () => {
     const placed = await order();
     await placed.pay(10_000);

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 
 export const GATEWAY_PASSWORD = 'gateway-secret';
 
-/** Answers `sendsms` as Kannel's guide says. Set `answer` to a status, 'never' or 'hang up'. */
+/** Answers `sendsms` as Kannel's guide says. Set `answer` to a status, 'queue', 'never' or 'hang up'. */
 export async function startGateway() {
   const server = createServer((request, response) => {
     const query = Object.fromEntries(new URL(request.url, gateway.url).searchParams);
@@ -11,6 +11,7 @@ export async function startGateway() {
     const { answer, barred } = gateway;
     if (answer === 'never') return;
     if (answer === 'hang up') return request.socket.destroy();
+    if (answer === 'queue') return response.writeHead(202).end('3: Queued for later delivery');
     const allowed = query.password === GATEWAY_PASSWORD && query.to !== barred;
     const status = allowed ? answer : 403;
     if (status === 202) gateway.taken.push(query);
