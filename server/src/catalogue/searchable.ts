@@ -17,6 +17,7 @@ export function searchable(product: StoredProduct): Searchable {
     nameEn: product.nameEn,
     description: product.descriptionAr,
     attributes: inBothLanguages(product.material, product.origin, product.weave, product.pile),
+    category: labelOf(category, 'ar'),
     groups: inBothLanguages(department, category, collection?.nameAr, collection?.nameEn),
     variants: product.variants
       .filter(({ archived }) => !archived)

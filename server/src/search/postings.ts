@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { WEIGHT } from './productTerms';
+import { WEIGHT } from './textTerms';
 import { literalTerm, type Vocabulary } from './vocabulary';
 import { isNumeric } from './words';
 

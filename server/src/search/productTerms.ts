@@ -1,12 +1,15 @@
+import { SIZE_TERMS, sizeInWords } from './sizeNames';
 import {
-  type Concept,
-  isProduct,
-  literalTerm,
-  stemTerm,
-  termOf,
-  type Vocabulary,
-} from './vocabulary';
-import { isNumeric, sizeWord, withoutParticle, wordsOf } from './words';
+  type Kind,
+  kindNamed,
+  raise,
+  type Terms,
+  termsOfKind,
+  termsOfText,
+  WEIGHT,
+} from './textTerms';
+import { isProduct, type Vocabulary } from './vocabulary';
+import { sizeWord, wordsOf } from './words';
 
 export interface SearchableVariant {
   sku: string;
@@ -23,66 +26,29 @@ export interface Searchable {
   description: string;
   /** Material, origin, weave and pile. */
   attributes: string[];
+  category: string;
   /** Department, category and collection. */
   groups: string[];
   variants: SearchableVariant[];
 }
 
-/** How much a word says about a product, by where it stands. */
-export const WEIGHT = { kind: 100, name: 60, attribute: 45, mention: 35, group: 30, text: 10 };
-
 /** The share of its weight that a term adds when it was already found in a stronger place. */
 const ECHO = 0.1;
-
-type Terms = Map<string, number>;
-
-function raise(terms: Terms, term: string, weight: number) {
-  if (weight > (terms.get(term) ?? 0)) terms.set(term, weight);
-}
-
-/** The thing that a text names: its first product word in Arabic, its last in English. */
-export function headOf<T>(candidates: T[], text: string): T | undefined {
-  const headFirst = /\p{Script=Arabic}|\b(?:for|with)\b/iu.test(text);
-  return candidates.at(headFirst ? 0 : -1);
-}
-
-function termsOfText(vocabulary: Vocabulary, text: string, weight: number): Terms {
-  const all = wordsOf(text).map((word) => ({ word, meaning: vocabulary.meaningOf(word) }));
-  const words = all.filter(({ meaning }) => meaning?.role !== 'ignored');
-  const phrases = vocabulary.phrasesIn(words.map(({ word, meaning }) => termOf(word, meaning)));
-
-  const kindAt = ({ meaning }: (typeof words)[number], at: number) =>
-    phrases.find(({ concept, start, end }) => isProduct(concept) && start <= at && at < end)
-      ?.concept ?? meaning;
-  const kind =
-    weight === WEIGHT.name ? headOf(words.map(kindAt).filter(isProduct), text) : undefined;
-  const weightOf = (concept?: Concept) => {
-    if (!concept || !isProduct(concept)) return weight;
-    return kind?.lineage.has(concept) ? WEIGHT.kind : Math.min(weight, WEIGHT.mention);
-  };
-
-  const terms: Terms = new Map();
-  const addConcept = ({ lineage }: Concept) => {
-    for (const broader of lineage) raise(terms, broader.term, weightOf(broader));
-  };
-  for (const { concept } of phrases) if (concept.role !== 'notSold') addConcept(concept);
-  for (const { word, meaning } of all) {
-    raise(terms, literalTerm(word), weightOf(meaning));
-    if (!meaning || meaning.role === 'notSold') {
-      const parts = isNumeric(word) ? word.split('x') : [withoutParticle(word) ?? word];
-      for (const part of new Set([word, ...parts])) raise(terms, stemTerm(part), weight);
-    } else if (meaning.role !== 'ignored') {
-      addConcept(meaning);
-    }
-  }
-  return terms;
-}
 
 /** A colour, material, size or the like. They repeat all over a catalogue, so each is read once. */
 export interface Label {
   id: number;
   terms: Terms;
 }
+
+function sizeOf({ widthCm, lengthCm }: SearchableVariant): string[] {
+  if (!widthCm) return [];
+  return [lengthCm ? sizeWord(widthCm, lengthCm) : String(widthCm)];
+}
+
+/** The first measure in a name or a size label: 160 in `سرير 160 سم` and in `160×200`. */
+const widthIn = (texts: string[]) =>
+  texts.flatMap(wordsOf).flatMap((word) => /^\d{2,3}(?=x|$)/.exec(word) ?? [])[0];
 
 /** Turns products into index terms. */
 export class TermReader {
@@ -94,18 +60,26 @@ export class TermReader {
   constructor(private readonly vocabulary: Vocabulary) {}
 
   read(product: Searchable): { terms: Terms; variantLabels: Label[][] } {
+    const { names, kind } = this.namesOf(product);
     const attribute = (text: string) => this.label(text, 'attribute');
-    const prose = (text: string, weight: number) => ({
-      terms: termsOfText(this.vocabulary, text, weight),
-    });
-    const variantLabels = product.variants.map(({ options, widthCm, lengthCm }) =>
-      options.concat(widthCm && lengthCm ? sizeWord(widthCm, lengthCm) : []).map(attribute),
+    const variantLabels = product.variants.map((variant) =>
+      [...variant.options, ...sizeOf(variant)].map(attribute),
     );
+    const said = [...names, ...variantLabels.flat()];
+    if (!said.some(({ terms }) => SIZE_TERMS.some((term) => terms.has(term)))) {
+      product.variants.forEach(({ widthCm, options }, at) => {
+        const size = sizeInWords(
+          kind?.concept,
+          Number(widthCm ?? widthIn([...options, product.nameAr])),
+        );
+        if (size) variantLabels[at]?.push(attribute(size));
+      });
+    }
     const places = [
-      [prose(product.nameAr, WEIGHT.name), prose(product.nameEn, WEIGHT.name)],
+      names,
       product.attributes.map(attribute).concat(...variantLabels),
       product.groups.map((text) => this.label(text, 'group')),
-      [prose(product.description, WEIGHT.text)],
+      [{ terms: termsOfText(this.vocabulary, product.description, WEIGHT.text) }],
     ];
 
     const terms: Terms = new Map();
@@ -118,6 +92,24 @@ export class TermReader {
       });
     }
     return { terms, variantLabels };
+  }
+
+  private namesOf({ nameAr, nameEn, category }: Searchable) {
+    const { vocabulary } = this;
+    const kinds = [nameAr, nameEn].map((name) => kindNamed(vocabulary, name));
+    const kind = kinds.find(Boolean) ?? this.kindOfCategory(category);
+    const names = [nameAr, nameEn].map((name, at) => {
+      const own = kinds[at] ?? kind;
+      return { terms: termsOfText(vocabulary, name, WEIGHT.name, own && termsOfKind(own)) };
+    });
+    return { names, kind };
+  }
+
+  /** A piece may be named by its model alone. A room, such as `غرف نوم`, does not say its kind. */
+  private kindOfCategory(category: string): Kind | undefined {
+    const kinds = wordsOf(category).filter((word) => isProduct(this.vocabulary.meaningOf(word)));
+    const kind = kinds.length > 0 ? kindNamed(this.vocabulary, category) : undefined;
+    return kind && { ...kind, certain: false };
   }
 
   private label(text: string, place: keyof TermReader['labels']): Label {

@@ -1,7 +1,13 @@
 import { type Guess, Guesser } from './guesses';
 import type { Posting, Postings } from './postings';
-import { headOf } from './productTerms';
-import { type Concept, isProduct, literalTerm, stemTerm, type Vocabulary } from './vocabulary';
+import {
+  type Concept,
+  headOf,
+  isProduct,
+  literalTerm,
+  stemTerm,
+  type Vocabulary,
+} from './vocabulary';
 import { isNumeric, SHORTEST_WORD, withoutArticle, withoutParticle, wordsOf } from './words';
 
 /** One word of a query: a product satisfies it by holding any of its terms. */
@@ -47,11 +53,13 @@ export class QueryReader {
     }
 
     let stocked = clauses.every(({ meaning, guessed }) => guessed || meaning?.role !== 'notSold');
-    for (const { concept, start, end } of this.phrasesIn(clauses.map(({ word }) => word))) {
+    for (const { concept, start, end } of this.vocabulary.phrasesIn(
+      clauses.map(({ word }) => word),
+    )) {
       const parts = clauses.slice(start, end);
       if (concept.role === 'notSold') return { clauses: [] };
       // A "TV table" or a "sofa bed" is a thing of its own, which other tables cannot stand in for.
-      const compound = parts.every(({ meaning }) => meaning && meaning.role !== 'quality');
+      const compound = parts.every(({ meaning }) => isProduct(meaning) || meaning?.role === 'use');
       if (compound && !this.postings.get(concept.term)) stocked = false;
       for (const clause of parts) {
         this.trust(clause, concept.term, TRUST.phrase * (clause.guessed ? TRUST.guess : 1));
@@ -59,17 +67,24 @@ export class QueryReader {
       }
     }
 
+    this.promoteToKind(clauses);
     const kinds = clauses.filter(({ meaning }) => meaning?.role === 'product');
     const certain = kinds.filter(({ guessed }) => !guessed);
     return { clauses, head: stocked ? headOf(certain.length ? certain : kinds, text) : undefined };
   }
 
-  private phrasesIn(words: string[]) {
-    return this.vocabulary.phrasesIn(words.map((word) => this.vocabulary.termOf(word)));
+  /** `سفرة` before any product word asks for dining sets, if the shop has them. */
+  private promoteToKind(clauses: Clause[]): void {
+    const alone = this.vocabulary.kindAlone(clauses);
+    const clause = alone && clauses[alone.at];
+    if (!clause || !this.postings.get(alone.concept.term)) return;
+    clause.meaning = alone.concept;
+    this.trust(clause, alone.concept.term, TRUST.phrase);
+    for (const { term } of alone.concept.alsoShows) this.trust(clause, term, TRUST.related);
   }
 
   private clausesOf(words: string[]): Clause[] {
-    const phrases = this.phrasesIn(words);
+    const phrases = this.vocabulary.phrasesIn(words);
     const all = words.flatMap((word, at) =>
       phrases.some(({ start, end }) => start <= at && at < end)
         ? this.asTyped(word)

@@ -1,5 +1,5 @@
 import { slotOf, weightOf } from './postings';
-import { WEIGHT } from './productTerms';
+import { WEIGHT } from './textTerms';
 import type { Clause, Query } from './query';
 
 export interface Match {
@@ -11,7 +11,7 @@ export interface Match {
   headWeight: number;
 }
 
-const isOfKind = ({ headWeight }: Match) => headWeight >= WEIGHT.kind;
+const isOfKind = ({ headWeight }: Match) => headWeight >= WEIGHT.leastKind;
 
 const sizeOf = ({ trust }: Clause) =>
   [...trust.keys()].reduce((size, { holders }) => size + holders.length, 0);

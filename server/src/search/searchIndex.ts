@@ -1,7 +1,8 @@
 import { type Posting, Postings } from './postings';
-import { type Searchable, TermReader, WEIGHT } from './productTerms';
+import { type Searchable, TermReader } from './productTerms';
 import { type Query, QueryReader } from './query';
 import { Ranker } from './ranking';
+import { WEIGHT } from './textTerms';
 import { onArabicKeyboard } from './typos';
 import { chooseVariants, VariantChooser } from './variantChoice';
 import type { Vocabulary } from './vocabulary';

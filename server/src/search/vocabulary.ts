@@ -1,7 +1,7 @@
-import type { VocabularyFile } from './vocabularyFile';
-import { baseForms, stemOf, withoutParticle, wordsOf } from './words';
+import { groupsOf, type VocabularyFile } from './vocabularyFile';
+import { baseForms, isArabic, stemOf, withoutParticle, wordsOf } from './words';
 
-type Role = 'product' | 'quality' | 'use' | 'ignored' | 'notSold';
+type Role = 'product' | 'quality' | 'colour' | 'use' | 'ignored' | 'notSold';
 
 /** One meaning, shared by all the words and phrases of a vocabulary group. */
 export interface Concept {
@@ -29,12 +29,28 @@ export const isProduct = (concept?: Concept) => concept?.role === 'product';
 export const termOf = (word: string, meaning: Concept | undefined) =>
   meaning && meaning.role !== 'notSold' ? meaning.term : stemTerm(word);
 
-const phraseKey = (terms: string[]) => terms.toSorted().join(' ');
+/** The thing that a text names: its first product word in Arabic, its last in English. */
+export function headOf<T>(candidates: T[], text: string): T | undefined {
+  return candidates.at(isArabic(text) || /\b(?:for|with)\b/i.test(text) ? 0 : -1);
+}
+
+interface Word {
+  word: string;
+  meaning?: Concept;
+}
+
+/** The same in any word order that keeps the head: a `مسند كرسي` is not a `كرسي مسند`. */
+function phraseKey(words: Word[]): string {
+  const kinds = words.filter(({ meaning }) => isProduct(meaning));
+  const head = headOf(kinds, kinds[0]?.word ?? '')?.meaning?.term;
+  return [head, ...words.map(({ word, meaning }) => termOf(word, meaning)).sort()].join(' ');
+}
 
 export class Vocabulary {
   private readonly concepts = new Map<string, Concept>();
   private readonly meanings = new Map<string, Concept>();
   private readonly phrases = new Map<string, Concept>();
+  private readonly kindsAlone = new Map<Concept | undefined, Concept>();
   private readonly phraseTerms = new Set<string>();
   /** Every single word that it knows, those inside phrases included. */
   readonly words = new Set<string>();
@@ -44,11 +60,12 @@ export class Vocabulary {
     const entries = files.flatMap((file) => [
       { concept: this.concept('(not sold)', 'notSold'), words: file.notSold },
       { concept: this.concept('(ignored)', 'ignored'), words: file.ignored },
+      ...this.groups(file.colours, 'colour'),
       ...this.groups(file.uses, 'use'),
       ...this.groups(file.qualities, 'quality'),
       ...this.groups(file.products, 'product'),
     ]);
-    for (const file of files) this.relate({ ...file.uses, ...file.qualities, ...file.products });
+    for (const file of files) this.relate(groupsOf(file));
 
     const names = entries.flatMap(({ concept, words }) =>
       words.map((text) => ({ concept, words: wordsOf(text) })),
@@ -59,12 +76,15 @@ export class Vocabulary {
     }
     // A phrase is stored by its words' meanings, so "طاولة وسط" also covers "منضدة وسط".
     for (const { concept, words } of names) {
-      const terms = words
-        .filter((word) => this.meaningOf(word)?.role !== 'ignored')
-        .map((word) => this.termOf(word));
-      if (words.length > 1 && terms.length > 1) {
-        this.phrases.set(phraseKey(terms), concept);
-        for (const term of terms) this.phraseTerms.add(term);
+      const parts = this.withMeanings(words).filter(({ meaning }) => meaning?.role !== 'ignored');
+      if (parts.length > 1) {
+        this.phrases.set(phraseKey(parts), concept);
+        for (const { word, meaning } of parts) this.phraseTerms.add(termOf(word, meaning));
+      }
+    }
+    for (const [name, { alone }] of files.flatMap(({ products }) => Object.entries(products))) {
+      for (const { meaning } of this.withMeanings(alone.flatMap(wordsOf))) {
+        if (meaning) this.kindsAlone.set(meaning, this.concept(name, 'product'));
       }
     }
   }
@@ -80,23 +100,40 @@ export class Vocabulary {
     return termOf(word, this.meaningOf(word));
   }
 
-  /** The phrases among neighbouring terms, in any word order, longest first. */
-  phrasesIn(terms: string[]): Phrase[] {
+  /** The kind that a word such as `زاوية` names when it leads a text, and where it stands. */
+  kindAlone(words: Word[]): { concept: Concept; at: number } | undefined {
+    const at = words.findIndex(({ meaning }) => meaning?.term !== '@set');
+    const concept = this.kindsAlone.get(words[at]?.meaning);
+    // In English it leads "corner table" too.
+    const leads =
+      isArabic(words[at]?.word ?? '') || !words.some(({ meaning }) => isProduct(meaning));
+    return concept && leads ? { concept, at } : undefined;
+  }
+
+  /** The phrases among neighbouring words, longest first. */
+  phrasesIn(texts: string[]): Phrase[] {
+    const words = this.withMeanings(texts);
+    const inPhrases = words.map(({ word, meaning }) => this.phraseTerms.has(termOf(word, meaning)));
     const found: Phrase[] = [];
     for (let length = LONGEST_PHRASE; length > 1; length--) {
-      for (let start = 0, end = length; end <= terms.length; start++, end++) {
-        const parts = terms.slice(start, end);
-        if (!parts.every((term) => this.phraseTerms.has(term))) continue;
-        const concept = this.phrases.get(phraseKey(parts));
+      for (let start = 0, end = length; end <= words.length; start++, end++) {
+        if (inPhrases.slice(start, end).includes(false)) continue;
+        const concept = this.phrases.get(phraseKey(words.slice(start, end)));
         if (concept) found.push({ concept, start, end });
       }
     }
     return found;
   }
 
+  private withMeanings(words: string[]): Word[] {
+    return words.map((word) => ({ word, meaning: this.meaningOf(word) }));
+  }
+
   private inflectedMeaning(word: string): Concept | undefined {
     return (
       this.meanings.get(word) ??
+      // A borrowed word's long vowel is often doubled: رووز.
+      this.meanings.get(word.replace(/([وي])\1/, '$1')) ??
       baseForms(word)
         .map((form) => this.meanings.get(form))
         .find(Boolean)

@@ -2,7 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as z from 'zod';
 import { CommandRefusal } from '../refusal';
-import builtIn from './vocabulary.json';
+import { colourGroups } from './colourGroups';
+import builtInWords from './vocabulary.json';
 
 export const SHOP_VOCABULARY_FILE = 'search-vocabulary.json';
 
@@ -16,11 +17,12 @@ const list = z
       .filter(Boolean),
   );
 const groups = z
-  .record(z.string(), z.strictObject({ words: list, kindOf: list, alsoShows: list }))
+  .record(z.string(), z.strictObject({ words: list, kindOf: list, alsoShows: list, alone: list }))
   .default({});
 const vocabularyFile = z.strictObject({
   products: groups,
   qualities: groups,
+  colours: groups,
   uses: groups,
   ignored: list,
   notSold: list,
@@ -28,14 +30,19 @@ const vocabularyFile = z.strictObject({
 
 export type VocabularyFile = z.output<typeof vocabularyFile>;
 
-const groupsOf = (file: VocabularyFile) => ({ ...file.products, ...file.qualities, ...file.uses });
+export const groupsOf = ({ products, qualities, colours, uses }: VocabularyFile) => ({
+  ...products,
+  ...qualities,
+  ...colours,
+  ...uses,
+});
 
-function readShopFile(path: string, base: VocabularyFile): VocabularyFile {
+function readShopFile(path: string, builtIn: VocabularyFile[]): VocabularyFile {
   const parsed = vocabularyFile.safeParse(
     JSON.parse(readFileSync(path, 'utf8').replace(/^\uFEFF/, '')),
   );
   if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
-  const known = { ...groupsOf(base), ...groupsOf(parsed.data) };
+  const known = Object.assign({}, ...[...builtIn, parsed.data].map(groupsOf));
   for (const [name, { kindOf, alsoShows }] of Object.entries(groupsOf(parsed.data))) {
     const missing = [...kindOf, ...alsoShows].find((other) => !Object.hasOwn(known, other));
     if (missing) throw new Error(`"${name}" refers to "${missing}", which is not a group.`);
@@ -45,11 +52,12 @@ function readShopFile(path: string, base: VocabularyFile): VocabularyFile {
 
 /** The built-in vocabulary, then the shop's additions if its data folder has any. */
 export function readVocabularyFiles(dataDir?: string): VocabularyFile[] {
-  const base = vocabularyFile.parse(builtIn);
+  const words = vocabularyFile.parse(builtInWords);
+  const builtIn = [{ ...vocabularyFile.parse({}), colours: colourGroups(words.qualities) }, words];
   const path = dataDir && join(dataDir, SHOP_VOCABULARY_FILE);
-  if (!path || !existsSync(path)) return [base];
+  if (!path || !existsSync(path)) return builtIn;
   try {
-    return [base, readShopFile(path, base)];
+    return [...builtIn, readShopFile(path, builtIn)];
   } catch (cause) {
     const reason = cause instanceof Error ? cause.message : String(cause);
     throw new CommandRefusal(`${path} cannot be used: ${reason}`, { cause });

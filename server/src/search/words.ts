@@ -28,6 +28,23 @@ const SPOKEN_SIDES = ['متر', 'مترين|ا?[تث]نين', '[تث]لا[تث]�
 const SIDE = SPOKEN_SIDES.map((side) => `(${side})`).join('|');
 const SPOKEN_SIZE = new RegExp(`(?<!\\S)(?:${SIDE}) (?:ب|في) ?(?:${SIDE})(?!\\S)`, 'g');
 
+/** What is added to the metres in a length that is said aloud: متر وستين. */
+const SPOKEN_REST: [said: string, cm: number][] = [
+  ['عشره?', 10],
+  ['عشرين', 20],
+  ['ربع', 25],
+  ['[تث]لا[تث]ين', 30],
+  ['اربعين', 40],
+  ['نصف?|خمسين', 50],
+  ['ستين', 60],
+  ['سبعين', 70],
+  ['[تث]مانين', 80],
+  ['تسعين', 90],
+];
+const REST = SPOKEN_REST.map(([said]) => said).join('|');
+const SPOKEN_LENGTH = new RegExp(`(?<!\\S)متر(ين)?(?: و ?(${REST}|\\d0))?(?!\\S)`, 'g');
+const METRES = /^(?:م|m|متر|امتار|met(?:re|er)s?)$/;
+
 export const SHORTEST_WORD = 3;
 const LONGEST_SIDE_IN_METRES = 12;
 
@@ -57,25 +74,39 @@ export function withoutArticle(word: string, shortest = SHORTEST_WORD): string {
 }
 
 function withSizesInDigits(text: string): string {
-  return text.replace(SPOKEN_SIZE, (_size, ...groups: unknown[]) =>
+  const sized = text.replace(SPOKEN_SIZE, (_size, ...groups: unknown[]) =>
     groups
       .slice(0, 2 * SPOKEN_SIDES.length)
       .flatMap((said, at) => (said ? (at % SPOKEN_SIDES.length) + 1 : []))
       .join('x'),
   );
+  return sized.replace(SPOKEN_LENGTH, (metre, two?: string, rest?: string) => {
+    if (!two && !rest) return metre;
+    const said = SPOKEN_REST.find(([words]) => new RegExp(`^(?:${words})$`).test(rest ?? ''));
+    return String((two ? 200 : 100) + (said?.[1] ?? Number(rest ?? 0)));
+  });
+}
+
+/** `1.60` and `2 متر` as centimetres; any other number as it is. */
+function lengthWord(number: string, next = ''): string {
+  const inMetres =
+    (number.includes('.') || METRES.test(next)) && Number(number) <= LONGEST_SIDE_IN_METRES;
+  return inMetres ? String(Math.round(Number(number) * 100)) : number;
 }
 
 /** The words of a product's text or of a query, in the form that both are compared in. */
 export function wordsOf(text: string): string[] {
-  return (withSizesInDigits(plainText(text)).match(TOKEN) ?? []).map((word) => {
+  return (withSizesInDigits(plainText(text)).match(TOKEN) ?? []).map((word, at, all) => {
     if (!isNumeric(word)) return withoutArticle(word.replace(/(.)\1{2,}/g, '$1$1'));
     const [width, length] = word.split(/[^\d.]+/);
-    return length ? sizeWord(Number(width), Number(length)) : word;
+    return length ? sizeWord(Number(width), Number(length)) : lengthWord(word, all[at + 1]);
   });
 }
 
 /** `sof 01`, `SOF-01` and `SOF٠١` are one code. */
 export const codeOf = (text: string) => plainText(text).replace(/[^\p{L}\d]/gu, '');
+
+export const isArabic = (text: string) => /\p{Script=Arabic}/u.test(text);
 
 export const isNumeric = (word: string) => /^\d/.test(word);
 

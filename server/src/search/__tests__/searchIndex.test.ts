@@ -13,6 +13,7 @@ const product = (nameAr, code = 'X-1') => ({
   nameEn: '',
   description: '',
   attributes: [],
+  category: '',
   groups: [],
   variants: [{ sku: `${code}-1`, options: ['أحمر'], widthCm: 100, lengthCm: 200 }],
 });
