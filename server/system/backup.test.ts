@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { BREACHES_SQL } from '../src/__tests__/books';
 import { photo, placeOrder } from '../src/__tests__/buying';
-import { clientOf } from '../src/__tests__/client';
+import { clientOf, OWNER_PHONE, signInAt } from '../src/__tests__/client';
 import { runSql } from '../src/__tests__/databases';
-import { RUG, RUG_STOCK } from '../src/__tests__/realShop';
+import { counterOf, RUG, RUG_STOCK } from '../src/__tests__/realShop';
 import { startGateway } from '../src/sms/__tests__/standIn';
 import { useCluster } from './support/postgres';
 import { newFolder } from './support/processes';
@@ -45,8 +45,12 @@ it('a backup taken while orders flow restores one instant of the shop, which tra
   expect(await query(`select from pg_tables where schemaname = 'public'`)).toEqual([]);
   expect(readdirSync(copy.data)).toEqual([]);
 
-  expect(await copy.run('restore', file)).toEqual(succeeded(/Restored/));
-  const restored = counterAt(await copy.serve(), counter);
+  // A server that has only started does not stand in the way, and shows the shop at once.
+  const { url } = await copy.serve();
+  expect(await copy.run('restore', file)).toEqual(succeeded(/Restored.*\+963900000001 {2}owner/s));
+  expect((await counterAt({ url }, counter).staff.call('GET', '/me')).status).toBe(401);
+  const restored = counterOf(url, await signInAt(url, OWNER_PHONE, {}, gateway.codeFor));
+  await expect.poll(async () => (await restored.anyone.get('/products')).total).toBe(1);
   for (const { id, receiptKey } of before) {
     expect((await restored.staff.get(`/orders/${id}`)).proofs).toMatchObject([{ receiptKey }]);
     const picture = await restored.staff.get(`/media/${receiptKey}`);
@@ -80,7 +84,7 @@ it("the embedded database's backup opens in a new folder, and on PostgreSQL", as
     const buyer = clientOf(again.url, order.buyer.headers);
     expect((await buyer.get(order.path)).status).toBe('payment_review');
     expect((await buyer.get(`/media/${receiptKey}`)).equals(receipt)).toBe(true);
-    expect((await (await placeOrder(counterAt(again, counter))).pay()).status).toBe('confirmed');
+    expect((await (await placeOrder(await demoCounter(again))).pay()).status).toBe('confirmed');
     await again.stop();
   }
 });

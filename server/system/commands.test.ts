@@ -42,6 +42,7 @@ describe('a command that will not run says why in one line, exits 1 and makes no
     ],
     ['serve', { DATABASE_URL, SMS_URL }, /Cannot connect to DATABASE_URL/],
     ['serve', { DATABASE_URL, SMS_URL, TRUST_PROXY: 'true' }, /TRUST_PROXY must be the number/],
+    ['demo', { NEW_PHONE_CODES_PER_DAY: 'many' }, /NEW_PHONE_CODES_PER_DAY must be/],
     ['demo --port 70000', {}, /from 0 to 65535/],
     ['demo --memory --data here', {}, /cannot be used with/],
     ['demo --data ', {}, /Name a folder/],
@@ -160,6 +161,9 @@ describe('a real shop', () => {
     expect(await powers()).toEqual([200, 403]);
     expect(await shop.run('staff', 'add', typed, '--owner')).toEqual(succeeded(/and an owner/));
     expect(await powers()).toEqual([200, 200]);
+    expect(await showroom(['staff', 'list'], shop.env)).toEqual(
+      succeeded(/^\+9639\d{8} {2}owner\n$/),
+    );
     expect(await shop.run('staff', 'remove', typed)).toEqual(succeeded(/no longer staff/));
     expect(await powers()).toEqual([403, 403]);
     expect(await shop.run('staff', 'remove', typed)).toEqual(refused(/is not staff/));

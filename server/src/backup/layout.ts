@@ -16,6 +16,7 @@ export const manifest = z.object({
   format: z.int(),
   takenAt: z.iso.datetime(),
   mode: z.enum(['demo', 'real']).optional(),
+  shopId: z.guid().optional(),
   /** Those that made the tables that the rows came from. */
   migrations: z.array(z.string()).min(1),
 });

@@ -1,14 +1,14 @@
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Sql } from '../database';
+import { endStaffSessions } from '../accounts';
+import { announce, shippedMigrations, tablesAfter, type Migration, type Sql } from '../database';
 import type { FileStore } from '../media';
 import { CommandRefusal } from '../refusal';
 import { SHOP_VOCABULARY_FILE } from '../search';
 import type { Storage } from '../storage';
 import { notABackup, readArchive } from './archive';
 import { FORMAT, manifest, MANIFEST_PART, pictureOf, tableOf, type Manifest } from './layout';
-import { shippedMigrations, tablesAfter, type Migration } from '../database/migrations';
 import { dropIfEmpty, insertBatch, resumeSequences, runAll, withoutForeignKeys } from './rows';
 
 export interface Backup extends Manifest {
@@ -33,6 +33,18 @@ function describe(path: string, content: Buffer, migrations: Migration[]): Backu
   if (read.migrations.some((name, at) => name !== migrations[at]?.name)) throw fromLaterVersion;
   const age = read.migrations.length;
   return { ...read, path, applied: migrations.slice(0, age), pending: migrations.slice(age) };
+}
+
+/** What a file says that it holds, or nothing if it is no backup. Only its start is read. */
+export async function manifestOf(path: string): Promise<Manifest | undefined> {
+  try {
+    for await (const { content } of readArchive(path)) {
+      return manifest.parse(JSON.parse(content.toString()));
+    }
+  } catch {
+    // Missing, or something else.
+  }
+  return undefined;
 }
 
 /** Reads the whole file and changes nothing, so damage is found before a restore begins. */
@@ -68,13 +80,19 @@ async function loadParts(tx: Sql, files: FileStore, dataDir: string, path: strin
  * One transaction builds the tables as they were, fills them, and runs the migrations since. It
  * commits after the last picture is on the disk, so a restore that is cut short can be run again.
  */
-export function restoreBackup({ db, files }: Storage, dataDir: string, backup: Backup) {
+export function restoreBackup(
+  { db, files }: Storage,
+  dataDir: string,
+  backup: Backup,
+  lastly?: (tx: Sql) => Promise<void>,
+) {
   const { path, applied, pending } = backup;
   const statementsOf = (migrations: Migration[]) => migrations.flatMap((one) => one.statements);
   return db.longTransaction(async (tx) => {
     if (!(await dropIfEmpty(tx, tablesAfter([...applied, ...pending])))) {
       throw new CommandRefusal(
-        'This database already holds a shop, and nothing was changed. Restore into an empty one.',
+        'This database already holds a shop, with accounts or products, and nothing was changed. ' +
+          'Make a new database, point DATABASE_URL at it and restore there; a demo needs only a new --data.',
       );
     }
     const tables = tablesAfter(applied);
@@ -84,5 +102,9 @@ export function restoreBackup({ db, files }: Storage, dataDir: string, backup: B
     await withoutForeignKeys(tx, tables, () => loadParts(tx, files, dataDir, path));
     await resumeSequences(tx, tables);
     await runAll(tx, statementsOf(pending));
+    // Somebody may have been removed from the staff since, or have lost their phone.
+    await endStaffSessions(tx);
+    announce(tx, 'product', 'all');
+    await lastly?.(tx);
   });
 }

@@ -3,7 +3,8 @@ import { readFile, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { nowDate } from '../clock';
-import type { Sql } from '../database';
+import { shippedMigrations, tablesAfter, type Sql } from '../database';
+import { identityOf } from '../dataFolder';
 import { flushFolder } from '../flush';
 import { pictureFileName, type FileStore } from '../media';
 import { media } from '../media/tables';
@@ -13,23 +14,37 @@ import { modeOf } from '../settings';
 import type { Storage } from '../storage';
 import { writeArchive, type AddPart } from './archive';
 import { FORMAT, MANIFEST_PART, picturePart, rowsPart, type Manifest } from './layout';
-import { shippedMigrations, tablesAfter } from '../database/migrations';
+import { manifestOf } from './restore';
 import { batchesOf, holdsRecords, runAll } from './rows';
 
-async function addRecords(tx: Sql, add: AddPart): Promise<void> {
-  const migrations = shippedMigrations();
-  const manifest: Manifest = {
+async function describeShop(tx: Sql): Promise<Manifest> {
+  return {
     format: FORMAT,
     takenAt: nowDate().toISOString(),
     mode: await modeOf(tx),
-    migrations: migrations.map(({ name }) => name),
+    shopId: (await identityOf(tx)).shopId,
+    migrations: shippedMigrations().map(({ name }) => name),
   };
-  await add(MANIFEST_PART, JSON.stringify(manifest));
-  if (!manifest.mode && !(await holdsRecords(tx, tablesAfter(migrations)))) {
+}
+
+/** A wrong or forgotten DATABASE_URL must not cost a real shop its backup. */
+async function checkWorthWriting(tx: Sql, { mode, shopId }: Manifest, path: string) {
+  const hasRecords = await holdsRecords(tx, tablesAfter(shippedMigrations()));
+  if (!mode && !hasRecords) {
     throw new CommandRefusal('This database is empty: there is no shop to back up.');
   }
+  const earlier = await manifestOf(path);
+  if (!earlier || earlier.mode === 'demo') return;
+  // The first versions named no shop.
+  if (earlier.shopId ? earlier.shopId === shopId : earlier.mode === mode && hasRecords) return;
+  throw new CommandRefusal(
+    `${path} is the backup of another shop, and was left as it is. Check DATABASE_URL, or give another name.`,
+  );
+}
+
+async function addRecords(tx: Sql, add: AddPart): Promise<void> {
   let batches = 0;
-  for (const table of tablesAfter(migrations)) {
+  for (const table of tablesAfter(shippedMigrations())) {
     for await (const batch of batchesOf(tx, table)) await add(rowsPart(table, ++batches), batch);
   }
 }
@@ -58,7 +73,10 @@ export async function takeBackup({ db, files }: Storage, dataDir: string, path: 
       await tx.execute(sql`set transaction isolation level repeatable read, read only`);
       // Whatever this server prefers, dates and numbers are written as any other reads them.
       await runAll(tx, ['set local datestyle = iso', 'set local extra_float_digits = 3']);
+      const manifest = await describeShop(tx);
+      await checkWorthWriting(tx, manifest, path);
       return writeArchive(unfinished, async (add) => {
+        await add(MANIFEST_PART, JSON.stringify(manifest));
         await addRecords(tx, add);
         const counts = await addPictures(tx, files, add);
         const vocabulary = join(dataDir, SHOP_VOCABULARY_FILE);
@@ -71,7 +89,7 @@ export async function takeBackup({ db, files }: Storage, dataDir: string, path: 
     flushFolder(dirname(path));
     if (missing === 0) return pictures;
     throw new CommandRefusal(
-      `${dataDir} lacks ${missing} of the shop's ${pictures + missing} pictures. Is --data right? ` +
+      `${dataDir} lacks ${missing} of the shop's ${pictures + missing} pictures. ` +
         `Everything else is in ${written}, which can be restored.`,
     );
   } finally {

@@ -13,7 +13,7 @@ import {
   loadSheet,
   picturesInFolder,
 } from '../sheet';
-import { dataOption, withStorage } from './storage';
+import { dataOption, withDatabase, withStorage } from './storage';
 
 interface ImportOptions {
   data?: string;
@@ -49,7 +49,7 @@ async function exportCommand(file: string, options: { data?: string }): Promise<
   if (!format) throw new CommandRefusal('The name of the file must end in .csv or .xlsx');
   // Written aside and renamed, so that a failure leaves an earlier export whole.
   const unfinished = `${file}.${process.pid}.part`;
-  await withStorage(options, async ({ db }) => {
+  await withDatabase(options, async (db) => {
     await pipeline(await exportSheet(db.sql, format), createWriteStream(unfinished))
       .then(() => rename(unfinished, file))
       .catch(cannot(`write ${file}`))

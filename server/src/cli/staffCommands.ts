@@ -1,8 +1,9 @@
+import type { Member } from '@showroom/domain/api/access';
 import { parseMobile } from '@showroom/domain/phone';
 import type { Command } from 'commander';
-import { findOrAddUser, setRole, userByPhone } from '../accounts';
+import { findOrAddUser, membersOf, setRole, userByPhone } from '../accounts';
 import { CommandRefusal } from '../refusal';
-import { dataOption, withStorage } from './storage';
+import { dataOption, withDatabase } from './storage';
 
 function mobileOf(typed: string): string {
   const phone = parseMobile(typed);
@@ -14,7 +15,7 @@ function mobileOf(typed: string): string {
 async function addStaff(typed: string, options: { owner?: true; data?: string }) {
   const phone = mobileOf(typed);
   const role = options.owner ? 'owner' : 'staff';
-  await withStorage(options, async ({ db }) => {
+  await withDatabase(options, async (db) => {
     await setRole(db.sql, (await findOrAddUser(db.sql, phone)).id, role);
   });
   console.log(
@@ -24,7 +25,7 @@ async function addStaff(typed: string, options: { owner?: true; data?: string })
 
 async function removeStaff(typed: string, options: { data?: string }) {
   const phone = mobileOf(typed);
-  await withStorage(options, async ({ db }) => {
+  await withDatabase(options, async (db) => {
     const user = await userByPhone(db.sql, phone);
     if (user?.role !== 'staff') throw new CommandRefusal(`${phone} is not staff.`);
     await setRole(db.sql, user.id, 'customer');
@@ -32,11 +33,27 @@ async function removeStaff(typed: string, options: { data?: string }) {
   console.log(`${phone} is no longer staff.`);
 }
 
+export function describeMembers(members: Member[]): string {
+  // People type their own names, and a terminal obeys control characters.
+  const lines = members.map(({ phone, owner, name }) =>
+    `${phone}  ${owner ? 'owner' : 'staff'}  ${name?.replace(/\p{Cc}/gu, ' ') ?? ''}`.trim(),
+  );
+  if (!members.some(({ owner }) => owner)) {
+    lines.push('The shop has no owner. Add one with "showroom staff add PHONE --owner".');
+  }
+  return lines.join('\n');
+}
+
+async function listStaff(options: { data?: string }) {
+  console.log(describeMembers(await withDatabase(options, (db) => membersOf(db.sql))));
+}
+
 export function addStaffCommands(program: Command): void {
-  const staff = program.command('staff').description('grant or take away the staff role');
+  const staff = program.command('staff').description('list, add and remove staff');
+  staff.command('list').addOption(dataOption()).action(listStaff);
   staff
     .command('add <phone>')
-    .option('--owner', 'may also change payment accounts')
+    .option('--owner', 'may also change payment accounts and staff')
     .addOption(dataOption())
     .action(addStaff);
   staff.command('remove <phone>').addOption(dataOption()).action(removeStaff);

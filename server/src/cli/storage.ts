@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { InvalidArgumentError, Option } from 'commander';
-import { embeddedFolderIn, openDatabase } from '../database';
+import { embeddedFolderIn, openDatabase, type Database, type Sql } from '../database';
+import { belongsToPostgres, checkFolder, claimFolder, identityOf } from '../dataFolder';
 import { filesInFolder } from '../media';
 import { CommandRefusal } from '../refusal';
 import { modeOf } from '../settings';
@@ -11,7 +12,7 @@ export const DEMO_FOLDER = './.showroom-demo';
 export const SHOP_FOLDER = './.showroom-data';
 
 export function dataOption(): Option {
-  const help = `the folder of media and the embedded database (default: ${DEMO_FOLDER}, or ${SHOP_FOLDER} for a real shop)`;
+  const help = `the folder of media and the embedded database (default: the one that DATABASE_URL's shop last used, else ${DEMO_FOLDER})`;
   return new Option('--data <dir>', help).argParser(folderName);
 }
 
@@ -21,24 +22,66 @@ export function folderName(text: string): string {
   throw new InvalidArgumentError('Name a folder.');
 }
 
-/** Opens DATABASE_URL, or else the embedded database in the folder, for the length of a command. */
-export async function withStorage<Result>(
-  options: { data?: string; mayCreate?: boolean },
-  work: (storage: Storage, dataDir: string) => Promise<Result>,
-): Promise<Result> {
+function forgottenUrl(dataDir: string): CommandRefusal {
+  return new CommandRefusal(`${dataDir} belongs to a shop on PostgreSQL. Set DATABASE_URL.`);
+}
+
+/** DATABASE_URL, or else the embedded database in the folder. */
+export function openDatabaseFor(dataDir: string): Promise<Database> {
   const url = databaseUrl();
-  const embeddedIn = options.data ?? DEMO_FOLDER;
-  if (!url && !options.mayCreate && !existsSync(embeddedFolderIn(embeddedIn))) {
+  if (!url && belongsToPostgres(dataDir)) throw forgottenUrl(dataDir);
+  return openDatabase({ url, dataDir });
+}
+
+interface Options {
+  data?: string;
+  /** The command fills a shop, so it may start one. */
+  mayCreate?: boolean;
+  dryRun?: boolean;
+}
+
+function checkEmbedded({ data, mayCreate }: Options): void {
+  const dataDir = data ?? DEMO_FOLDER;
+  if (existsSync(embeddedFolderIn(dataDir))) return;
+  const shopFolder = data ?? SHOP_FOLDER;
+  if (belongsToPostgres(shopFolder)) throw forgottenUrl(shopFolder);
+  if (!mayCreate) {
     throw new CommandRefusal(
-      `There is no database in ${embeddedIn}. Check --data, or set DATABASE_URL for a real shop.`,
+      `There is no database in ${dataDir}. Check --data, or set DATABASE_URL for a real shop.`,
     );
   }
-  const db = await openDatabase({ url, dataDir: embeddedIn });
+  console.log(`DATABASE_URL is not set, so this is for a new demo in ${dataDir}`);
+}
+
+async function usualFolder(db: Sql): Promise<string> {
+  if (!databaseUrl()) return DEMO_FOLDER;
+  const { folderPath } = await identityOf(db);
+  return folderPath ?? ((await modeOf(db)) === 'demo' ? DEMO_FOLDER : SHOP_FOLDER);
+}
+
+/** Opens the database for the length of a command that does not use the shop's pictures. */
+export async function withDatabase<Result>(
+  options: Options,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  if (!databaseUrl()) checkEmbedded(options);
+  const db = await openDatabaseFor(options.data ?? DEMO_FOLDER);
   try {
-    const isDemo = !url || (await modeOf(db.sql)) === 'demo';
-    const dataDir = options.data ?? (isDemo ? DEMO_FOLDER : SHOP_FOLDER);
-    return await work({ db, files: filesInFolder(dataDir) }, dataDir);
+    return await work(db);
   } finally {
     await db.close();
   }
+}
+
+/** The same with the data folder, once the two are seen to belong together. */
+export function withStorage<Result>(
+  options: Options,
+  work: (storage: Storage, dataDir: string) => Promise<Result>,
+): Promise<Result> {
+  return withDatabase(options, async (db) => {
+    const dataDir = options.data ?? (await usualFolder(db.sql));
+    const writes = options.mayCreate && !options.dryRun;
+    if (databaseUrl()) await (writes ? claimFolder : checkFolder)(db.sql, dataDir);
+    return work({ db, files: filesInFolder(dataDir) }, dataDir);
+  });
 }

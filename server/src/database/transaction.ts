@@ -2,7 +2,7 @@ import type { Changes, Topic } from './changes';
 import { AFTER_FAILURE, sqlState } from './failures';
 
 interface Underway {
-  announced: Map<Topic, Set<string>>;
+  announced: Map<Topic, Set<string> | 'all'>;
   sentAhead: Promise<unknown>[];
 }
 
@@ -15,9 +15,10 @@ function stateOf(tx: object): Underway {
 }
 
 /** Listeners hear of it if the transaction commits, and before its caller carries on. */
-export function announce(tx: object, topic: Topic, ids: Iterable<string> = []): void {
+export function announce(tx: object, topic: Topic, ids: Iterable<string> | 'all' = []): void {
   const { announced } = stateOf(tx);
   const named = announced.get(topic) ?? new Set();
+  if (named === 'all' || ids === 'all') return void announced.set(topic, 'all');
   for (const id of ids) named.add(id);
   announced.set(topic, named);
 }
@@ -69,7 +70,7 @@ export async function runWork<Tx extends object, Result>(
     const [, result] = await together(sending, working);
     const changes: Changes = {};
     for (const [topic, ids] of state.announced) {
-      changes[topic] = ids.size > MOST_NAMED ? 'all' : [...ids];
+      changes[topic] = ids === 'all' || ids.size > MOST_NAMED ? 'all' : [...ids];
     }
     return { result, changes };
   } finally {

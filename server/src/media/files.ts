@@ -17,8 +17,10 @@ export function filesInMemory(): FileStore {
   };
 }
 
+export const mediaFolderIn = (dataDir: string) => join(dataDir, 'media');
+
 export function filesInFolder(dataDir: string): FileStore {
-  const folder = join(dataDir, 'media');
+  const folder = mediaFolderIn(dataDir);
   return {
     read: (name) =>
       readFile(join(folder, name)).catch((error: NodeJS.ErrnoException) => {

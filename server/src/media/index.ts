@@ -1,4 +1,4 @@
-export { filesInFolder, filesInMemory } from './files';
+export { filesInFolder, filesInMemory, mediaFolderIn } from './files';
 export type { FileStore } from '../storage';
 export { attachPhotos, publishPictures } from './ownership';
 export {

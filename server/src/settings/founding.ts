@@ -15,13 +15,18 @@ export async function modeOf(db: Sql): Promise<Mode | undefined> {
   return settings?.mode;
 }
 
-/** Marks a new database as a demo or a real shop and seeds it, once. Refuses the other kind. */
+/** Refuses a database of the other kind. False for one that is neither yet. */
+export async function checkMode(db: Sql, mode: Mode): Promise<boolean> {
+  const founded = await modeOf(db);
+  if (founded && founded !== mode) throw new CommandRefusal(WRONG_COMMAND[founded]);
+  return founded === mode;
+}
+
+/** Marks a new database as a demo or a real shop and seeds it, once. */
 export function foundShop(db: Database, mode: Mode, seed?: (tx: Sql) => Promise<void>) {
   return db.longTransaction(async (tx) => {
     await lockNames(tx, 'founding');
-    const founded = await modeOf(tx);
-    if (founded && founded !== mode) throw new CommandRefusal(WRONG_COMMAND[founded]);
-    if (founded) return;
+    if (await checkMode(tx, mode)) return;
     await tx.insert(shopSettings).values({ mode });
     const all = Object.entries(GOVERNORATE_NAMES).map(([nameEn, nameAr]) => ({ nameAr, nameEn }));
     await tx.insert(governorates).values(all);

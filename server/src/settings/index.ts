@@ -6,7 +6,7 @@ import { paymentAccountRoutes } from './paymentAccounts';
 import { shopInfoRoutes } from './shopInfo';
 import { showroomRoutes } from './showrooms';
 
-export { foundShop, modeOf } from './founding';
+export { checkMode, foundShop, modeOf } from './founding';
 export { activeGovernorate, type GOVERNORATE_NAMES } from './governorates';
 export { activePaymentAccount } from './paymentAccounts';
 export { activeShowroom } from './showrooms';
