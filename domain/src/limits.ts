@@ -14,6 +14,7 @@ export const LIMITS = {
   returnPhotos: 5,
   withdrawalsPerOrderDay: 20,
   refundAccountsPerOrderDay: 20,
+  changesPerOrderDay: 20,
   otherUses: 20,
   rejectedProofs: 3,
   transferCents: 1e13,

@@ -19,7 +19,14 @@ const LATE_PROOF_WINDOW = 7 * DAY;
 const RETURN_WINDOW = 7 * DAY;
 const UNDELIVER_WINDOW = 24 * HOUR;
 
-export const ORDER_ACTIONS = ['pay', 'late_proof', 'cancel', 'return', 'withdraw_return'] as const;
+export const ORDER_ACTIONS = [
+  'pay',
+  'late_proof',
+  'change',
+  'cancel',
+  'return',
+  'withdraw_return',
+] as const;
 export type OrderAction = (typeof ORDER_ACTIONS)[number];
 
 /** The server's dates, or the API's. */
@@ -84,6 +91,7 @@ export function actionsAt(order: OrderFacts, at: number): OrderAction[] {
   const allowed: Record<OrderAction, boolean> = {
     pay: takesProof(order, at) && order.status !== 'cancelled',
     late_proof: takesProof(order, at) && order.status === 'cancelled',
+    change: allowsStep(order, 'changed_by_buyer') && !hasExpired(order, at),
     cancel: allowsStep(order, 'cancelled_by_buyer') && !hasExpired(order, at),
     return: allowsStep(order, 'return_requested') && before(returnDeadline(order), at),
     withdraw_return: allowsStep(order, 'return_withdrawn'),

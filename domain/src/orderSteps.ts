@@ -62,6 +62,8 @@ const RULES = {
   allowance_given: { from: ORDER_STATUSES },
   allowance_withdrawn: { from: ORDER_STATUSES },
   deadline_extended: { from: LIVE_STATUSES },
+  changed_by_buyer: { from: BEFORE_PREPARING },
+  changed_by_staff: { from: [...BEFORE_PREPARING, 'preparing', 'ready_for_pickup'] },
   contact_corrected: { from: ORDER_STATUSES },
   preparing: { from: ['confirmed'], to: 'preparing' },
   out_for_delivery: { from: ['preparing'], to: 'out_for_delivery', only: 'delivery' },

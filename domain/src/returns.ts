@@ -97,3 +97,7 @@ export function planReturn<Line extends ReturnableLine, Variant extends Wanted>(
   };
   return { quote, lines, exchanged, pointsMoved };
 }
+
+/** The reason of a return that has no words of its own. */
+export const reasonOfLines = (lines: readonly { reason?: string | null }[]) =>
+  [...new Set(lines.map(({ reason }) => reason))].join('\n');

@@ -2,6 +2,7 @@ import { accountRoutes, addressRoutes, forgetOldSignIns, memberRoutes } from './
 import { attemptRoutes } from './attempts';
 import { cartRoutes } from './cart';
 import { announceStartedSales, catalogueRoutes, repairCatalogue } from './catalogue';
+import { changeRoutes } from './changes';
 import { renewDemoSales } from './demo';
 import { favouriteRoutes } from './favourites';
 import { forgetOldKeys, type Routes } from './http';
@@ -33,6 +34,7 @@ export const ROUTES: Routes<Shop>[] = [
   orderRoutes,
   attemptRoutes,
   paymentRoutes,
+  changeRoutes,
   returnRoutes,
   notificationRoutes,
   sheetRoutes,

@@ -11,6 +11,7 @@ export { CheckoutScreen as Checkout } from '@/screens/checkout/CheckoutScreen';
 export { PaymentScreen as Payment } from '@/screens/payment/PaymentScreen';
 export { OrdersScreen as Orders } from '@/screens/orders/OrdersScreen';
 export { OrderScreen as Order } from '@/screens/orders/OrderScreen';
+export { ChangeScreen as Change } from '@/screens/orders/ChangeScreen';
 export { ReturnScreen as Return } from '@/screens/orders/ReturnScreen';
 export { TrackScreen as Track } from '@/screens/tracking/TrackScreen';
 export { AccountScreen as Account } from '@/screens/account/AccountScreen';

@@ -27,6 +27,9 @@ export type ListingParams = {
   sort?: string;
 };
 
+export const CHANGE_PARTS = ['pieces', 'place', 'contact'] as const;
+export type ChangePart = (typeof CHANGE_PARTS)[number];
+
 export type TabParamList = {
   Home: undefined;
   Search: { q?: string } | undefined;
@@ -43,7 +46,8 @@ export type BuyerParamList = {
   Payment: { orderId: string };
   Orders: undefined;
   Order: { orderId: string };
-  Return: { orderId: string };
+  Change: { orderId: string; part?: ChangePart };
+  Return: { orderId: string; wants?: 'exchange' };
   Track: { number?: string } | undefined;
   SignIn: { inviteCode?: string } | undefined;
   Profile: undefined;
@@ -60,6 +64,8 @@ export type StaffParamList = {
   Proofs: { proofId?: string } | undefined;
   StaffOrders: { status?: string; q?: string } | undefined;
   StaffOrder: { orderId: string };
+  StaffChange: { orderId: string; part?: ChangePart };
+  StaffReturn: { orderId: string; wants?: 'exchange' };
   Returns: undefined;
   Refunds: undefined;
   Products: undefined;

@@ -5,6 +5,8 @@ export { StaffHomeScreen as StaffHome } from '@/screens/staff/StaffHomeScreen';
 export { ProofsScreen as Proofs } from '@/screens/staff/ProofsScreen';
 export { StaffOrdersScreen as StaffOrders } from '@/screens/staff/StaffOrdersScreen';
 export { StaffOrderScreen as StaffOrder } from '@/screens/staff/StaffOrderScreen';
+export { ChangeScreen as StaffChange } from '@/screens/orders/ChangeScreen';
+export { ReturnScreen as StaffReturn } from '@/screens/orders/ReturnScreen';
 export { ReturnsScreen as Returns } from '@/screens/staff/ReturnsScreen';
 export { RefundsScreen as Refunds } from '@/screens/staff/RefundsScreen';
 export { ProductsScreen as Products } from '@/screens/manage/ProductsScreen';

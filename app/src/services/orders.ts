@@ -1,5 +1,12 @@
+import type { ChangeInput } from '@showroom/domain/api/changes';
 import type { Page } from '@showroom/domain/api/fields';
-import type { CancelInput, Order, PlacedOrder, ReturnInput } from '@showroom/domain/api/orders';
+import type {
+  CancelInput,
+  Order,
+  PlacedOrder,
+  ReturnInput,
+  TransferAccount,
+} from '@showroom/domain/api/orders';
 import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { currentUser, saveOrderToken, useOrderTokens } from '@/stores/session';
@@ -95,6 +102,9 @@ export function useOrderAction<Body = void>(orderId: string, path: string) {
       if (failedWith(error, 'wrong_status', 'return_window_closed')) {
         void refreshQueries('orders', 'staff');
       }
+      if (failedWith(error, 'price_changed', 'quantity_unavailable')) {
+        void refreshQueries('orders', 'staff', 'catalogue', 'shop');
+      }
     },
   });
 }
@@ -107,3 +117,12 @@ export const useRequestReturn = (orderId: string) =>
 
 export const useWithdrawReturn = (orderId: string) =>
   useOrderAction(orderId, `/orders/${orderId}/return/withdraw`);
+
+export const useChangeOrder = (orderId: string) =>
+  useOrderAction<ChangeInput>(orderId, `/orders/${orderId}/change`);
+
+export const useNameRefundAccount = (orderId: string) =>
+  useOrderAction<{ refundTo: TransferAccount | null }>(
+    orderId,
+    `/orders/${orderId}/refund-account`,
+  );

@@ -132,6 +132,15 @@ export type Reviews = z.infer<typeof reviews>;
 
 /** GET /points */
 export const points = field
-  .pageOf(z.object({ id: z.string(), delta: z.int(), kind: z.enum(POINTS_KINDS), at: instant }))
+  .pageOf(
+    z.object({
+      id: z.string(),
+      delta: z.int(),
+      kind: z.enum(POINTS_KINDS).describe('A `reversal` above 0 restores spent points'),
+      at: instant,
+      orderId: id.nullable(),
+      orderNumber: z.string().nullable(),
+    }),
+  )
   .extend({ balance: z.int() });
 export type Points = z.infer<typeof points>;

@@ -232,30 +232,6 @@ export const refund = z.object({
 });
 export type Refund = z.infer<typeof refund>;
 
-const timelineEntry = z.object({
-  step: z.enum(ORDER_STEPS),
-  status: orderStatus,
-  note: note.describe("A reason, the shop's instructions or a refund's reference"),
-  amountCents: cents.nullable().describe('Money received or refunded; if short, the remainder'),
-  at: instant,
-  staffName: forStaff(note),
-});
-export type TimelineEntry = z.infer<typeof timelineEntry>;
-
-/** POST /orders/track */
-export const trackRequest = z.object({ number: field.orderNumber, phone: field.mobile });
-
-export const trackedOrder = z.object({
-  number: z.string(),
-  status: orderStatus,
-  fulfilment: z.enum(FULFILMENTS),
-  createdAt: instant,
-  lines: z.array(orderLine),
-  ...totals,
-  events: z.array(z.object({ status: orderStatus, at: instant })),
-});
-export type TrackedOrder = z.infer<typeof trackedOrder>;
-
 const addressCopy = z.object({
   governorateId: id,
   governorateAr: z.string(),
@@ -277,6 +253,50 @@ const showroomCopy = z.object({
 });
 export type ShowroomCopy = z.infer<typeof showroomCopy>;
 
+const piece = orderLine
+  .pick({ name: true, nameEn: true, unitPriceCents: true })
+  .extend(variantOptions);
+const place = z.object({
+  fulfilment: z.enum(FULFILMENTS),
+  address: addressCopy.nullable(),
+  showroom: showroomCopy.nullable(),
+});
+
+const orderChange = z.object({
+  pieces: z.array(
+    z.object({ qty: z.int(), from: piece, to: piece.nullable().describe('Null: removed') }),
+  ),
+  place: z.object({ from: place, to: place }).nullable(),
+  totalCents: z.object({ from: cents, to: cents }),
+  pointsRestored: z.int(),
+});
+export type OrderChange = z.infer<typeof orderChange>;
+
+const timelineEntry = z.object({
+  step: z.enum(ORDER_STEPS),
+  status: orderStatus,
+  note: note.describe("A reason, the shop's instructions or a refund's reference"),
+  amountCents: cents.nullable().describe('Money received or refunded; if short, the remainder'),
+  at: instant,
+  change: orderChange.optional().describe('What a change did'),
+  staffName: forStaff(note),
+});
+export type TimelineEntry = z.infer<typeof timelineEntry>;
+
+/** POST /orders/track */
+export const trackRequest = z.object({ number: field.orderNumber, phone: field.mobile });
+
+export const trackedOrder = z.object({
+  number: z.string(),
+  status: orderStatus,
+  fulfilment: z.enum(FULFILMENTS),
+  createdAt: instant,
+  lines: z.array(orderLine),
+  ...totals,
+  events: z.array(z.object({ status: orderStatus, at: instant })),
+});
+export type TrackedOrder = z.infer<typeof trackedOrder>;
+
 /** The answer of GET /orders/:id and of every action on an order; the items of GET /orders. */
 export const order = trackedOrder.extend({
   id,
@@ -297,6 +317,8 @@ export const order = trackedOrder.extend({
   allowanceCents: cents.describe('On the goods kept'),
   creditInCents: cents.describe('From the order that this is an exchange of'),
   creditOutCents: cents.describe("Moved to this order's exchange orders"),
+  revision: z.int().describe('How many times it has been changed'),
+  refundTo: refundTo.nullable().describe('Where new refunds go. Null: to the account that paid'),
   exchangeOfOrderId: id.nullable(),
   exchangeOfOrderNumber: note,
   paymentMethod,

@@ -62,6 +62,7 @@ export const statusChange = z
     status: orderStatus,
     note: field.optionalText,
     restock: z.boolean().default(true),
+    revision: z.int().min(0).optional().describe("The order's, as shown. Stale: `wrong_status`"),
     acknowledgedDueCents: cents.optional().describe('What is still due; `delivered` needs it'),
   })
   .refine((change) => change.status !== 'cancelled' || change.note, {

@@ -11,9 +11,9 @@ import type { Sql } from '../database';
 import { invalid } from '../refusal';
 import { activeGovernorate, activeShowroom } from '../settings';
 
-async function chosenAddress<Typed>(
+export async function chosenAddress<Typed>(
   db: Sql,
-  user: UserRow | null,
+  user: Pick<UserRow, 'id'> | null,
   { address, addressId }: { address?: Typed | null; addressId?: string | null },
 ) {
   if (!addressId) {
@@ -32,7 +32,7 @@ async function chosenAddress<Typed>(
 
 export async function deliveryFeeOf(
   db: Sql,
-  user: UserRow | null,
+  user: Pick<UserRow, 'id'> | null,
   request: z.output<typeof quoteRequest>,
 ): Promise<number> {
   if (request.fulfilment === 'pickup') return 0;
@@ -43,8 +43,8 @@ export async function deliveryFeeOf(
 /** The order's own copy of where it goes, and what that costs. */
 export async function destinationOf(
   db: Sql,
-  user: UserRow | null,
-  request: z.output<typeof checkout>,
+  user: Pick<UserRow, 'id'> | null,
+  request: Pick<z.output<typeof checkout>, 'fulfilment' | 'address' | 'addressId' | 'showroomId'>,
 ): Promise<{
   address: AddressCopy | null;
   showroom: ShowroomCopy | null;

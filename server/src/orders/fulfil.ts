@@ -2,6 +2,7 @@ import type { StepBackInput } from '@showroom/domain/api/books';
 import type { statusChange } from '@showroom/domain/api/staff';
 import { formatCents } from '@showroom/domain/money';
 import { stepBackOf } from '@showroom/domain/orderActions';
+import { revisionOf } from '@showroom/domain/orderChange';
 import { nextFulfilmentStep } from '@showroom/domain/orderSteps';
 import type * as z from 'zod';
 import { now } from '../clock';
@@ -20,8 +21,11 @@ function requireAcknowledged({ dueCents }: HeldOrder, acknowledgedCents?: number
 /** The staff's status control: the next step, or a cancellation. */
 export async function advanceOrder(
   order: HeldOrder,
-  { status, note, restock, acknowledgedDueCents }: z.output<typeof statusChange>,
+  { status, note, restock, revision, acknowledgedDueCents }: z.output<typeof statusChange>,
 ): Promise<void> {
+  if (revision !== undefined && revision !== revisionOf(order.events)) {
+    throw wrongStatus(order, 'The order has changed since it was read');
+  }
   if (status === 'cancelled') return cancelOrder(order, 'cancelled_by_staff', { note, restock });
   const step = nextFulfilmentStep(order);
   if (step !== status) throw wrongStatus(order);

@@ -12,6 +12,7 @@ export {
 export { attachGuestOrders } from './attach';
 export { cancelOrder } from './cancel';
 export { keepDeadlines, overdueAt } from './deadlines';
+export { chosenAddress, destinationOf } from './destination';
 export { addEntry } from './entries';
 export { holdOrder, upToDate } from './hold';
 export { insertOrder, untouchedOrder } from './insert';

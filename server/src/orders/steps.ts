@@ -28,6 +28,7 @@ const BUYER_STEPS = new Set<OrderStep>([
   'late_proof_sent',
   'balance_proof_sent',
   'refund_account_named',
+  'changed_by_buyer',
   'cancelled_by_buyer',
   'return_requested',
   'return_withdrawn',

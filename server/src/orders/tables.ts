@@ -1,4 +1,9 @@
-import type { AddressCopy, TransferAccount, ShowroomCopy } from '@showroom/domain/api/orders';
+import type {
+  AddressCopy,
+  OrderChange,
+  TransferAccount,
+  ShowroomCopy,
+} from '@showroom/domain/api/orders';
 import {
   FULFILMENTS,
   ORDER_STATUSES,
@@ -142,7 +147,7 @@ export const orderEvents = pgTable(
     status: text({ enum: ORDER_STATUSES }).notNull(),
     note: text(),
     amountCents: amount(),
-    change: jsonb(),
+    change: jsonb().$type<OrderChange>(),
     staffName: text(),
     at: instant().notNull(),
   },

@@ -16,6 +16,7 @@ import {
   lateProofDeadline,
   returnDeadline,
 } from '@showroom/domain/orderActions';
+import { revisionOf } from '@showroom/domain/orderChange';
 import { STEP_RULES } from '@showroom/domain/orderSteps';
 import { planReturn } from '@showroom/domain/returns';
 import { isStaff, type Viewer } from '../accounts/viewer';
@@ -83,6 +84,7 @@ function timelineEntry(event: Part<'events'>, viewer?: Viewer): TimelineEntry {
   const { step, status, note, amountCents, staffName } = event;
   return {
     ...{ step, status, note, amountCents },
+    change: event.change ?? undefined,
     at: event.at.toISOString(),
     ...forStaff(viewer, { staffName }),
   };
@@ -150,6 +152,8 @@ export function orderView(order: WholeOrder, viewer?: Viewer): Order {
     allowanceCents: allowanceOn(order),
     creditInCents: order.creditInCents,
     creditOutCents: order.creditOutCents,
+    revision: revisionOf(order.events),
+    refundTo: order.refundTo,
     exchangeOfOrderId: order.exchangeOfOrderId,
     exchangeOfOrderNumber: order.exchangeOfOrderNumber,
     paymentMethod: order.paymentMethod,

@@ -1,7 +1,7 @@
 import type { ReturnedLine, returnInput, ReturnLine } from '@showroom/domain/api/orders';
 import { unitsKept } from '@showroom/domain/books';
 import { actionsAt } from '@showroom/domain/orderActions';
-import { exchangePrice, planReturn } from '@showroom/domain/returns';
+import { exchangePrice, planReturn, reasonOfLines } from '@showroom/domain/returns';
 import { sumQuantities } from '@showroom/domain/totals';
 import type * as z from 'zod';
 import type { Viewer } from '../accounts/viewer';
@@ -102,7 +102,7 @@ export async function requestReturn(
   if (held.size > 0) await takeUnits(tx, held);
   const photoKeys = [...new Set(request.photoKeys)];
   await attachPhotos(tx, viewer, { keys: photoKeys, orderId, field: 'photoKeys' });
-  const reason = request.reason ?? [...new Set(lines.map((line) => line.reason))].join('\n');
+  const reason = request.reason ?? reasonOfLines(lines);
   await tx.insert(returns).values({
     ...{ orderId, lines, reason, photoKeys, refundTo, ...quote },
     status: 'requested',

@@ -1,9 +1,10 @@
 import { points } from '@showroom/domain/api/account';
 import { pageQuery } from '@showroom/domain/api/fields';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { accountOf } from '../accounts/viewer';
 import { paging } from '../database';
 import { forAccount, type Routes } from '../http';
+import { orders } from '../orders/tables';
 import { pointsEntries } from './tables';
 
 export const rewardRoutes: Routes = (api, { db }) => {
@@ -14,18 +15,25 @@ export const rewardRoutes: Routes = (api, { db }) => {
       const user = accountOf(request);
       const pages = paging(pointsEntries.seq, request.query);
       const rows = await db.sql
-        .select()
+        .select({
+          ...getTableColumns(pointsEntries),
+          orderId: orders.id,
+          orderNumber: orders.number,
+        })
         .from(pointsEntries)
+        .leftJoin(orders, eq(orders.id, pointsEntries.refId))
         .where(and(eq(pointsEntries.userId, user.id), pages.after))
         .orderBy(pages.order)
         .limit(pages.limit);
       return {
         balance: user.pointsBalance,
-        ...pages.of(rows, ({ seq, delta, kind, at }) => ({
+        ...pages.of(rows, ({ seq, delta, kind, at, orderId, orderNumber }) => ({
           id: String(seq),
           delta,
           kind,
           at: at.toISOString(),
+          orderId,
+          orderNumber,
         })),
       };
     },

@@ -26,7 +26,8 @@ function useEntryText(order: Order): string | undefined {
   const { dateTime } = useDates();
   const allowed = useAllowed(order);
   const date = order.returnDeadline ? dateTime(order.returnDeadline) : '';
-  if (allowed('cancel')) return t('entry.untilPreparing');
+  if (allowed('change')) return t('entry.untilPreparing');
+  if (allowed('cancel')) return t('entry.cancelUntilPreparing');
   if (allowed('return')) return t('orders:return.until', { date });
   if (allowed('withdraw_return')) return t('entry.returnOpen');
   if (onlyStaffMayCancel(order)) return t('entry.byPhone');

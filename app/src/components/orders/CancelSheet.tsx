@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { cancelInput, type Order } from '@showroom/domain/api/orders';
 import { guestMayCancel, hasPendingProof } from '@showroom/domain/orderActions';
 import { settle } from '@showroom/domain/books';
+import Palette from 'lucide-react-native/icons/palette';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,8 +21,7 @@ import { useOwnerAction } from './useOwnerAction';
 
 function Consequences({ order, elsewhere }: { order: Order; elsewhere: boolean }) {
   const { t } = useTranslation('orders');
-  const refundCents =
-    settle({ ...order, status: 'cancelled' }).refundCents - settle(order).refundCents;
+  const refundCents = settle({ ...order, status: 'cancelled' }).refundCents;
   const amount = money(refundCents);
   const sentences = [
     refundCents > 0 && t(elsewhere ? 'cancel.refundElsewhere' : 'cancel.refund', { amount }),
@@ -41,17 +42,24 @@ function Consequences({ order, elsewhere }: { order: Order; elsewhere: boolean }
 }
 
 export function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }) {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'changes']);
+  const navigation = useNavigation();
   const cancel = useOwnerAction(order, useCancelOrder(order.id));
   const form = useForm({
     resolver: zodResolver(cancelInput),
     defaultValues: { reason: '', refundTo: null },
   });
   const elsewhere = !!useWatch({ control: form.control, name: 'refundTo' });
+  const reason = useWatch({ control: form.control, name: 'reason' });
   const moneyAtStake = !guestMayCancel(order);
   const submit = form.handleSubmit(async (input) => {
     if (await cancel.run(input)) showToast(t('cancel.done'));
   });
+
+  function swapInstead() {
+    onClose();
+    navigation.navigate('Change', { orderId: order.id, part: 'pieces' });
+  }
 
   return (
     <ConfirmSheet
@@ -65,13 +73,7 @@ export function CancelSheet({ order, onClose }: { order: Order; onClose: () => v
       onConfirm={() => void submit()}
       onClose={onClose}
     >
-      <Consequences order={order} elsewhere={elsewhere} />
-      {moneyAtStake && (
-        <FormProvider {...form}>
-          <CodeNeeded order={order} />
-          <RefundAccountField order={order} />
-        </FormProvider>
-      )}
+      <Consequences order={order} elsewhere={elsewhere || !!order.refundTo} />
       <ReasonField
         control={form.control}
         name="reason"
@@ -80,6 +82,21 @@ export function CancelSheet({ order, onClose }: { order: Order; onClose: () => v
         multiline={false}
         presets={t('cancel.reasons', { returnObjects: true })}
       />
+      {reason === t('cancel.reasons.change') && order.actions.includes('change') && (
+        <Notice
+          icon={Palette}
+          tone="good"
+          text={t('changes:swapInstead.text')}
+          action={{ label: t('changes:swapInstead.button'), onPress: swapInstead }}
+          testID="swap-instead"
+        />
+      )}
+      {moneyAtStake && (
+        <FormProvider {...form}>
+          <CodeNeeded order={order} />
+          <RefundAccountField order={order} />
+        </FormProvider>
+      )}
     </ConfirmSheet>
   );
 }

@@ -12,7 +12,7 @@ import { ltr } from '@/utils/ltr';
 
 import { Hint } from '@/components/ui/Hint';
 
-export function useLineName(): (line: OrderLine) => string {
+export function useLineName(): (line: Pick<OrderLine, 'name' | 'nameEn'>) => string {
   const localName = useLocalName();
   return ({ name, nameEn }) => localName({ nameAr: name, nameEn });
 }

@@ -1,46 +1,26 @@
-import type { Order, Refund } from '@showroom/domain/api/orders';
-import { Fragment } from 'react';
+import type { Order } from '@showroom/domain/api/orders';
+import { feeKept, pointsOnKept, settle, valueKept } from '@showroom/domain/books';
+import { sum } from '@showroom/domain/money';
+import { mayNameRefundAccount } from '@showroom/domain/orderActions';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TotalsSummary } from '@/components/checkout/TotalsSummary';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { Card, Divider } from '@/components/ui/Card';
-import { CopyRow } from '@/components/ui/CopyRow';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Stack } from '@/components/ui/Stack';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useDates } from '@/hooks/useDates';
 import { useReasonText } from '@/i18n/presets';
 import { money } from '@/utils/format';
 import { ltr } from '@/utils/ltr';
 
-import { Hint } from '@/components/ui/Hint';
-import { useAccountText } from './useAccountText';
-
-function RefundRow({ refund, forStaff }: { refund: Refund; forStaff: boolean }) {
-  const { t } = useTranslation('orders');
-  const { dateTime } = useDates();
-  const accountText = useAccountText();
-  const { amountCents, cause, refundTo, reference, sentAt } = refund;
-  return (
-    <Stack gap="xs" testID="refund">
-      <Row spread wrap>
-        <AppText variant="price">{money(amountCents)}</AppText>
-        <Badge
-          label={t(sentAt ? 'money.refundSent' : 'money.refundDue')}
-          tone={sentAt ? 'good' : 'warning'}
-        />
-      </Row>
-      <AppText>{t(`money.cause.${cause}`)}</AppText>
-      <Hint>
-        {refundTo ? t('money.toAccount', { account: accountText(refundTo) }) : t('money.toPayer')}
-      </Hint>
-      {sentAt ? <Hint>{dateTime(sentAt)}</Hint> : !forStaff && <Hint>{t('money.willTell')}</Hint>}
-      {!!reference && <CopyRow label={t('money.reference')} value={reference} />}
-    </Stack>
-  );
-}
+import { useMayChooseAccount } from './RefundAccountField';
+import { RefundAccountSheet } from './RefundAccountSheet';
+import { RefundRow } from './RefundRow';
 
 /** The latest transfer, when it is not, or not yet, part of what was received. */
 function UncountedTransfer({ order }: { order: Order }) {
@@ -64,28 +44,98 @@ function UncountedTransfer({ order }: { order: Order }) {
   return order.paidCents === 0 && <AppText>{t('money.nothingPaid')}</AppText>;
 }
 
+/** What has come off the total since the order was placed, and what that leaves. */
+function Deductions({ order }: { order: Order }) {
+  const { t } = useTranslation('orders');
+  const goodsKept = sum(order.lines, valueKept) - pointsOnKept(order);
+  const rows = (
+    [
+      ['returned', order.subtotalCents - order.pointsUsed - goodsKept],
+      ['feeRefunded', order.deliveryFeeCents - feeKept(order)],
+      ['allowance', order.allowanceCents],
+    ] as const
+  ).filter(([, cents]) => cents > 0);
+  if (rows.length === 0 || order.status === 'cancelled') return null;
+  return (
+    <>
+      {rows.map(([name, cents]) => (
+        <ValueRow
+          key={name}
+          label={t(`money.${name}`)}
+          value={money(-cents)}
+          color="good"
+          testID={name}
+        />
+      ))}
+      <ValueRow
+        total
+        label={t('money.owed')}
+        value={money(settle(order).owedCents)}
+        testID="owed"
+      />
+    </>
+  );
+}
+
+function RefundAccountButton({ order }: { order: Order }) {
+  const { t } = useTranslation('orders');
+  const [open, setOpen] = useState(false);
+  if (!useMayChooseAccount(order) || !mayNameRefundAccount(order)) return null;
+  return (
+    <>
+      <Button
+        small
+        variant="secondary"
+        label={t('refundTo.change')}
+        onPress={() => setOpen(true)}
+        testID="refund-account"
+      />
+      {open && <RefundAccountSheet order={order} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** The buyer's statement: from the price of the pieces to the last refund. */
 export function MoneyCard({ order, forStaff = false }: { order: Order; forStaff?: boolean }) {
   const { t } = useTranslation('orders');
-  const { status, pointsUsed, dueCents } = order;
+  const { status, pointsUsed, dueCents, creditInCents, creditOutCents } = order;
   return (
     <Section title={t('money.title')}>
-      <Card gap="sm" testID="money">
-        <ValueRow label={t('money.total')} value={money(order.totalCents)} />
-        <ValueRow label={t('money.paid')} value={money(order.paidCents)} testID="paid" />
-        {status === 'pending_payment' && (
-          <ValueRow total label={t('money.due')} value={money(dueCents)} testID="left-to-pay" />
-        )}
-        {status === 'cancelled' && pointsUsed > 0 && (
-          <ValueRow label={t('money.points')} value={String(pointsUsed)} color="good" />
-        )}
-        {!forStaff && <UncountedTransfer order={order} />}
-        {order.refunds.map((refund) => (
-          <Fragment key={refund.id}>
-            <Divider />
-            <RefundRow refund={refund} forStaff={forStaff} />
-          </Fragment>
-        ))}
-      </Card>
+      <Stack testID="money">
+        <TotalsSummary totals={order}>
+          <Deductions order={order} />
+          <Divider />
+          {creditInCents > 0 && (
+            <ValueRow label={t('money.creditIn')} value={money(creditInCents)} testID="credit-in" />
+          )}
+          <ValueRow
+            label={t('money.paid')}
+            value={money(order.paidCents - creditInCents)}
+            testID="paid"
+          />
+          {creditOutCents > 0 && (
+            <ValueRow
+              label={t('money.creditOut')}
+              value={money(-creditOutCents)}
+              testID="credit-out"
+            />
+          )}
+          {dueCents > 0 && (
+            <ValueRow total label={t('money.due')} value={money(dueCents)} testID="left-to-pay" />
+          )}
+          {status === 'cancelled' && pointsUsed > 0 && (
+            <ValueRow label={t('money.points')} value={String(pointsUsed)} color="good" />
+          )}
+          {!forStaff && <UncountedTransfer order={order} />}
+          {order.refunds.map((refund) => (
+            <Fragment key={refund.id}>
+              <Divider />
+              <RefundRow refund={refund} />
+            </Fragment>
+          ))}
+          {!forStaff && <RefundAccountButton order={order} />}
+        </TotalsSummary>
+      </Stack>
     </Section>
   );
 }

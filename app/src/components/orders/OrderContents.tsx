@@ -11,7 +11,7 @@ import { useOpenProduct } from '@/hooks/useOpenProduct';
 
 import { LineRow } from './LineRow';
 
-export function OrderContents({ order }: { order: TrackedOrder }) {
+export function OrderContents({ order, totals = true }: { order: TrackedOrder; totals?: boolean }) {
   const { t } = useTranslation('orders');
   const openProduct = useOpenProduct();
   const returnedText = (returned: number, qty: number) =>
@@ -38,7 +38,7 @@ export function OrderContents({ order }: { order: TrackedOrder }) {
           </Tappable>
         ))}
       </Card>
-      <TotalsSummary totals={order} />
+      {totals && <TotalsSummary totals={order} />}
     </Section>
   );
 }

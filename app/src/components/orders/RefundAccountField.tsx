@@ -11,18 +11,35 @@ import { useHasOrderToken } from '@/stores/session';
 import { Hint } from '@/components/ui/Hint';
 import { MethodChoice } from '@/components/payment/MethodChoice';
 
-/** The `refundTo` of the surrounding `FormProvider`: null for the account that paid. */
-export function RefundAccountField({ order }: { order: Order }) {
+import { useAccountText } from './useAccountText';
+
+export const blankAccount = ({ paymentMethod, contactName }: Order) => ({
+  method: paymentMethod,
+  holder: contactName,
+  accountNumber: '',
+});
+
+/** A guest's money is redirected only from the device that placed the order. */
+export const useMayChooseAccount = (order: Order) =>
+  useHasOrderToken(order.id) || !order.placedAsGuest;
+
+interface Props {
+  order: Order;
+  /** Where the money goes if no account is named here. Null: to the one that paid. */
+  otherwise?: Order['refundTo'];
+}
+
+/** The `refundTo` of the surrounding `FormProvider`. */
+export function RefundAccountField({ order, otherwise = order.refundTo }: Props) {
   const { t } = useTranslation('orders');
   const { field, formState } = useController<Pick<CancelInput, 'refundTo'>, 'refundTo'>({
     name: 'refundTo',
   });
+  const accountText = useAccountText();
   const errorText = useFieldErrorText();
-  const hasToken = useHasOrderToken(order.id);
-  if (order.placedAsGuest && !hasToken) return <Hint>{t('refundTo.onlyPayer')}</Hint>;
+  if (!useMayChooseAccount(order)) return <Hint>{t('refundTo.onlyPayer')}</Hint>;
 
   const account = field.value;
-  const blank = { method: order.paymentMethod, holder: order.contactName, accountNumber: '' };
   const textField = (part: 'holder' | 'accountNumber') => ({
     label: t(`refundTo.${part}`),
     value: account?.[part],
@@ -33,9 +50,13 @@ export function RefundAccountField({ order }: { order: Order }) {
     <Stack>
       <SwitchRow
         title={t('refundTo.toggle')}
-        detail={t('refundTo.toggleDetail')}
+        detail={
+          otherwise
+            ? t('refundTo.otherwise', { account: accountText(otherwise) })
+            : t('refundTo.toggleDetail')
+        }
         value={!!account}
-        onChange={(elsewhere) => field.onChange(elsewhere ? blank : null)}
+        onChange={(elsewhere) => field.onChange(elsewhere ? blankAccount(order) : null)}
       />
       {account && (
         <>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeText } from '@/components/changes/useChangeText';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +14,7 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { useReasonText } from '@/i18n/presets';
 import { colors, radius, space, tints, type Tone } from '@/theme';
-import { money } from '@/utils/format';
+import { money, staffNameText } from '@/utils/format';
 
 import { roadAhead, stepsAhead } from './progress';
 
@@ -22,6 +23,8 @@ interface Stop {
   /** Absent while the stop is still to come. */
   at?: string;
   note?: string | null;
+  /** What a change did, and for staff who took the step. */
+  details?: string[];
   setback?: boolean;
 }
 
@@ -32,6 +35,8 @@ const SETBACKS = new Set<OrderStep>([
   'cancelled_by_buyer',
   'cancelled_by_staff',
   'late_proof_rejected',
+  'balance_proof_rejected',
+  'refund_unsent',
   'return_rejected',
 ]);
 
@@ -39,7 +44,7 @@ function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
   const { t } = useTranslation('orders');
   const { dateTime } = useDates();
   const reasonText = useReasonText();
-  const { title, at, note, setback } = stop;
+  const { title, at, note, details, setback } = stop;
   const current = !!at && !next?.at;
   const tone: Tone = setback ? 'error' : current && next ? 'action' : 'good';
   return (
@@ -60,6 +65,11 @@ function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
         <AppText strong={current} color={at ? 'text' : 'quiet'}>
           {title}
         </AppText>
+        {details?.map((detail, index) => (
+          <AppText key={index} variant="caption">
+            {detail}
+          </AppText>
+        ))}
         {!!note && <AppText variant="caption">{reasonText(note)}</AppText>}
         {!!at && (
           <AppText variant="caption" color="quiet">
@@ -108,9 +118,14 @@ function Timeline({ done, ahead, folded = false }: Props) {
 
 export function OrderTimeline({ order, folded }: { order: Order; folded?: boolean }) {
   const { t } = useTranslation('orders');
-  const toStop = ({ step, amountCents, at, note }: TimelineEntry): Stop => ({
+  const changeText = useChangeText();
+  const toStop = ({ step, amountCents, at, note, change, staffName }: TimelineEntry): Stop => ({
     title: t(`steps.${step}`, { amount: money(amountCents ?? 0) }),
     setback: SETBACKS.has(step),
+    details: [
+      ...(change ? changeText(change) : []),
+      ...(staffName ? [t('by', { name: staffNameText(staffName) })] : []),
+    ],
     at,
     note,
   });

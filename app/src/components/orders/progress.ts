@@ -1,5 +1,10 @@
-import type { Order, TimelineEntry, TrackedOrder } from '@showroom/domain/api/orders';
-import { isUnpaid, nextFulfilmentStep, STEP_RULES } from '@showroom/domain/orderSteps';
+import type { Order, OrderReturn, TimelineEntry, TrackedOrder } from '@showroom/domain/api/orders';
+import {
+  isUnpaid,
+  nextFulfilmentStep,
+  type OrderStep,
+  STEP_RULES,
+} from '@showroom/domain/orderSteps';
 
 import type english from '@/i18n/en/orders';
 
@@ -19,14 +24,31 @@ export function roadAhead({ status, fulfilment }: Placed): StepAhead[] {
   return next ? [next, ...roadAhead({ status: next, fulfilment })] : [];
 }
 
+const exchanges = (request?: OrderReturn) =>
+  !!request?.lines.some(({ exchangeFor }) => exchangeFor);
+
 /** The road ahead, with what an open return or an unsent refund still needs. */
 export function stepsAhead(order: Placed & Pick<Order, 'returns' | 'refunds'>): StepAhead[] {
-  const latest = order.returns.at(-1)?.status;
-  if (latest === 'requested') return ['returnAnswer', 'returnReceipt', 'refund'];
-  if (latest === 'approved') return ['returnReceipt', 'refund'];
+  const latest = order.returns.at(-1);
+  const end = exchanges(latest) ? 'exchange' : 'refund';
+  if (latest?.status === 'requested') return ['returnAnswer', 'returnReceipt', end];
+  if (latest?.status === 'approved') return ['returnReceipt', end];
   const owed = order.refunds.some(({ status }) => status === 'due');
   return owed ? [...roadAhead(order), 'refund'] : roadAhead(order);
 }
+
+const RAISES_DUE = new Set<OrderStep>([
+  'changed_by_buyer',
+  'changed_by_staff',
+  'payment_corrected',
+  'allowance_withdrawn',
+  'credit_returned',
+  'balance_proof_rejected',
+]);
+
+/** The reason given for the latest step that can leave money due. */
+export const whyDue = ({ timeline }: Pick<Order, 'timeline'>) =>
+  timeline.filter(({ step }) => RAISES_DUE.has(step)).at(-1)?.note ?? null;
 
 export interface Situation {
   sentence: keyof typeof english.now;
@@ -36,23 +58,27 @@ export interface Situation {
 const decides = ({ step }: TimelineEntry) => STEP_RULES[step].to || step === 'return_approved';
 
 /** What to tell the buyer now. The status alone cannot say: four steps lead to `delivered`. */
-export function situationOf(order: Pick<Order, 'timeline' | 'fulfilment'>): Situation {
+export function situationOf(order: Pick<Order, 'timeline' | 'fulfilment' | 'returns'>): Situation {
   const { step, note: text = null } = order.timeline.filter(decides).at(-1) ?? {};
   const reason = { label: 'reason', text } as const;
   const instructions = { label: 'instructions', text } as const;
+  const exchanging = exchanges(order.returns.at(-1));
   switch (step) {
     case 'proof_rejected':
     case 'approval_taken_back':
       return { sentence: 'rejected', note: reason };
     case 'payment_short':
-    case 'awaiting_balance':
       return { sentence: 'short' };
+    case 'awaiting_balance':
+    case 'placed_for_exchange':
+      return { sentence: 'balance', note: { label: 'reason', text: whyDue(order) } };
+    case 'order_confirmed':
+    case 'back_to_confirmed':
+      return { sentence: 'covered' };
     case 'proof_sent':
     case 'balance_under_review':
       return { sentence: 'payment_review' };
     case 'payment_confirmed':
-    case 'order_confirmed':
-    case 'back_to_confirmed':
       return { sentence: 'confirmed' };
     case 'preparing':
     case 'back_to_preparing':
@@ -75,15 +101,15 @@ export function situationOf(order: Pick<Order, 'timeline' | 'fulfilment'>): Situ
     case 'return_requested':
       return { sentence: 'returnRequested' };
     case 'return_approved':
-      return { sentence: 'returnApproved', note: instructions };
+      return { sentence: exchanging ? 'exchangeApproved' : 'returnApproved', note: instructions };
     case 'return_rejected':
       return { sentence: 'returnRejected', note: reason };
     case 'return_withdrawn':
       return { sentence: 'delivered' };
     case 'part_returned':
-      return { sentence: 'partReturned' };
+      return { sentence: exchanging ? 'exchanged' : 'partReturned' };
     case 'all_returned':
-      return { sentence: 'returned' };
+      return { sentence: exchanging ? 'exchanged' : 'returned' };
     default:
       return { sentence: 'pay' };
   }

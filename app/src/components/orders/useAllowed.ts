@@ -1,14 +1,24 @@
 import type { Order } from '@showroom/domain/api/orders';
-import type { OrderAction } from '@showroom/domain/orderActions';
+import { settle } from '@showroom/domain/books';
+import { hasExpired, type OrderAction } from '@showroom/domain/orderActions';
 
 import { useHasPassed } from '@/hooks/useServerTime';
 
+/** The deadline, if the order will cancel itself then. */
+export function expiryOf(order: Order): string | null {
+  const { paymentDeadline, timeline } = order;
+  const wasConfirmed = timeline.some(({ status }) => status === 'confirmed');
+  const facts = { ...order, wasConfirmed, heldCents: settle(order).heldCents };
+  return hasExpired(facts, Date.parse(paymentDeadline)) ? paymentDeadline : null;
+}
+
 /** The order's actions, less those whose time has run out since it was fetched. */
 export function useAllowed(order: Order): (action: OrderAction) => boolean {
-  const overdue = useHasPassed(order.actions.includes('pay') ? order.paymentDeadline : null);
+  const expired = useHasPassed(expiryOf(order));
   const lapsed: Record<OrderAction, boolean> = {
-    pay: overdue,
-    cancel: overdue,
+    pay: expired,
+    change: expired,
+    cancel: expired,
     late_proof: useHasPassed(order.lateProofDeadline),
     return: useHasPassed(order.returnDeadline),
     withdraw_return: false,

@@ -1,15 +1,21 @@
-import type { Order, OrderReturn } from '@showroom/domain/api/orders';
+import type { Order, OrderLine, OrderReturn, ReturnedLine } from '@showroom/domain/api/orders';
+import { reasonOfLines } from '@showroom/domain/returns';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { Row } from '@/components/ui/Stack';
+import { Row, Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
+import { useOptionsText } from '@/i18n/language';
 import type { Tone } from '@/theme';
+import { money } from '@/utils/format';
 
 import { Hint } from '@/components/ui/Hint';
-import { LineRow } from '@/components/orders/LineRow';
+import { LinkedOrder } from '@/components/orders/LinkedOrder';
+import { LinePicture, LineRow } from '@/components/orders/LineRow';
 import { Quoted } from '@/components/ui/Quoted';
 import { ReturnSumRows } from './ReturnSumRows';
 import { ZoomablePhoto } from '@/components/photos/ZoomablePhoto';
@@ -22,6 +28,35 @@ const TONES: Record<OrderReturn['status'], Tone> = {
   withdrawn: 'quiet',
 };
 
+function ReturnedPiece({
+  line,
+  part: { qty, reason, exchange },
+}: {
+  line: OrderLine;
+  part: ReturnedLine;
+}) {
+  const { t } = useTranslation(['orders', 'changes']);
+  const optionsText = useOptionsText();
+  const wanted = exchange && { ...line, ...exchange };
+  return (
+    <Stack gap="sm" testID="returned-piece">
+      <LineRow line={line} qty={qty} />
+      <Quoted label={t('reason')} text={reason ?? null} />
+      {wanted && (
+        <ListRow
+          leading={<LinePicture line={wanted} size={48} />}
+          title={t('return.inItsPlace')}
+          detail={
+            wanted.variantId === line.variantId ? t('changes:swap.same') : optionsText(wanted)
+          }
+          trailing={<AppText>{money(qty * wanted.unitPriceCents)}</AppText>}
+          testID="in-its-place"
+        />
+      )}
+    </Stack>
+  );
+}
+
 export function ReturnDetails({ order, request }: { order: Order; request: OrderReturn }) {
   const { t } = useTranslation('orders');
   const { dateTime } = useDates();
@@ -32,11 +67,13 @@ export function ReturnDetails({ order, request }: { order: Order; request: Order
         <Badge label={t(`return.status.${status}`)} tone={TONES[status]} testID="return-status" />
         <Hint>{dateTime(request.requestedAt)}</Hint>
       </Row>
-      {request.lines.map(({ lineId, qty }) => {
-        const line = order.lines.find(({ id }) => id === lineId);
-        return line && <LineRow key={lineId} line={line} qty={qty} />;
+      {request.lines.map((part, index) => {
+        const line = order.lines.find(({ id }) => id === part.lineId);
+        return line && <ReturnedPiece key={index} line={line} part={part} />;
       })}
-      <Quoted label={t('reason')} text={request.reason} />
+      {request.reason !== reasonOfLines(request.lines) && (
+        <Quoted label={t('reason')} text={request.reason} />
+      )}
       {photoKeys.length > 0 && (
         <Row wrap>
           {photoKeys.map((key, index) => (
@@ -51,7 +88,14 @@ export function ReturnDetails({ order, request }: { order: Order; request: Order
         </Row>
       )}
       <Quoted label={t('instructions')} text={request.staffNote} />
-      {status !== 'rejected' && status !== 'withdrawn' && <ReturnSumRows sums={request} />}
+      {status !== 'rejected' && status !== 'withdrawn' && (
+        <ReturnSumRows sums={request} feeCents={request.feeRefunded ? order.deliveryFeeCents : 0} />
+      )}
+      <LinkedOrder
+        kind="exchange"
+        orderId={request.exchangeOrderId}
+        number={request.exchangeOrderNumber}
+      />
     </>
   );
 }

@@ -7,16 +7,32 @@ import { money } from '@/utils/format';
 
 const POINTS = ['pointsRestored', 'pointsReversed'] as const;
 
-export function ReturnSumRows({ sums }: { sums: ReturnQuote }) {
+interface Props {
+  sums: ReturnQuote;
+  /** The delivery fee, when it is part of the refund. */
+  feeCents?: number;
+}
+
+export function ReturnSumRows({ sums, feeCents = 0 }: Props) {
   const { t } = useTranslation('orders');
+  const { refundCents, creditCents, dueCents } = sums;
   return (
     <Stack gap="xs">
-      <ValueRow
-        total
-        label={t('return.refund')}
-        value={money(sums.refundCents)}
-        testID="return-refund"
-      />
+      {creditCents > 0 && <ValueRow label={t('return.credit')} value={money(creditCents)} />}
+      {dueCents > 0 && (
+        <ValueRow total label={t('return.due')} value={money(dueCents)} testID="return-due" />
+      )}
+      {(refundCents > 0 || creditCents + dueCents === 0) && (
+        <ValueRow
+          total
+          label={t('return.refund')}
+          value={money(refundCents)}
+          testID="return-refund"
+        />
+      )}
+      {feeCents > 0 && (
+        <ValueRow label={t('return.feeIncluded')} value={money(feeCents)} testID="fee-refunded" />
+      )}
       {POINTS.filter((kind) => sums[kind] > 0).map((kind) => (
         <ValueRow key={kind} label={t(`return.${kind}`)} value={String(sums[kind])} testID={kind} />
       ))}

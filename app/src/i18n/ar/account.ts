@@ -114,6 +114,8 @@ export default {
       allowance_given: 'حسمنا {{amount}} من طلبك.',
       allowance_withdrawn: 'ألغينا حسماً بقيمة {{amount}}. افتح الطلب لتعرف السبب.',
       deadline_extended: 'مدّدنا مهلة الدفع. افتح الطلب لتعرف الموعد الجديد.',
+      changed_by_buyer: 'عدّلنا طلبك كما طلبت، وقيمته {{amount}}.',
+      changed_by_staff: 'عدّل المعرض طلبك، وقيمته الآن {{amount}}.',
       contact_corrected: 'صُحّحت بيانات التواصل في طلبك.',
       back_to_confirmed: 'طلبك مؤكد وينتظر التجهيز.',
       back_to_preparing: 'عاد طلبك إلى التجهيز. افتحه لتعرف السبب.',
@@ -170,7 +172,8 @@ export default {
       profile: 'إكمال البيانات',
       invite: 'دعوة صديق',
       redeem: 'حسم على طلب',
-      reversal: 'تسوية إلغاء أو إرجاع',
+      restored: 'نقاط مصروفة عادت إليك',
+      reversed: 'نقاط مكتسبة خُصمت',
     },
   },
   showrooms: {

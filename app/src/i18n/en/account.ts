@@ -113,6 +113,8 @@ export default {
       allowance_given: 'We took {{amount}} off your order.',
       allowance_withdrawn: 'We withdrew a discount of {{amount}}. Open the order to see why.',
       deadline_extended: 'You have more time to pay. Open the order for the new date.',
+      changed_by_buyer: 'Your order is changed. Its total is {{amount}}.',
+      changed_by_staff: 'We changed your order. Its total is now {{amount}}.',
       contact_corrected: 'The contact details of your order were corrected.',
       back_to_confirmed: 'Your order is confirmed and waiting to be prepared.',
       back_to_preparing: 'Your order is back in preparation. Open it to see why.',
@@ -171,7 +173,8 @@ export default {
       profile: 'Profile completed',
       invite: 'Friend invited',
       redeem: 'Spent on an order',
-      reversal: 'Cancellation or return',
+      restored: 'Spent points restored',
+      reversed: 'Earned points reversed',
     },
   },
   showrooms: {

@@ -25,7 +25,10 @@ import { signOut } from '@/services/signOut';
 import { useUnreadCount } from '@/stores/seenNotices';
 import { useUser } from '@/stores/session';
 
-type Destination = Exclude<keyof BuyerParamList, 'Product' | 'Payment' | 'Order' | 'Return'>;
+type Destination = Exclude<
+  keyof BuyerParamList,
+  'Product' | 'Payment' | 'Order' | 'Change' | 'Return'
+>;
 
 function SignOutButton() {
   const { t } = useTranslation('account');

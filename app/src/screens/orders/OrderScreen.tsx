@@ -2,7 +2,6 @@ import type { Order } from '@showroom/domain/api/orders';
 import { hasPendingProof } from '@showroom/domain/orderActions';
 import { useTranslation } from 'react-i18next';
 
-import { CallShopButton } from '@/components/account/CallShopButton';
 import { ChangeEntry } from '@/components/changes/ChangeEntry';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { Destination } from '@/components/orders/Destination';
@@ -12,8 +11,11 @@ import { OrderContents } from '@/components/orders/OrderContents';
 import { OrderPhotos } from '@/components/orders/OrderPhotos';
 import { OrderQueryView } from '@/components/orders/OrderQueryView';
 import { stepsAhead } from '@/components/orders/progress';
+import { ReachShop } from '@/components/orders/ReachShop';
 import { OrderTimeline } from '@/components/orders/Timeline';
+import { ReceiptButton } from '@/components/payment/ReceiptButton';
 import { OrderReturns } from '@/components/returns/ReturnDetails';
+import { TermsLink } from '@/components/shop/TermsLink';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
 import type { ScreenProps } from '@/navigation/routes';
@@ -29,15 +31,19 @@ function OrderPage({ order }: { order: Order }) {
         <OrderPhotos lines={order.lines} />
         <NextStepCard order={order} />
         <ChangeEntry order={order} />
-        <CallShopButton />
+        <ReachShop order={order} />
       </Stack>
       {moneyFirst && <MoneyCard order={order} />}
       <OrderReturns order={order} />
-      <OrderContents order={order} />
+      <OrderContents order={order} totals={false} />
       {!moneyFirst && <MoneyCard order={order} />}
       <Destination order={order} />
       <OrderTimeline order={order} folded />
       {newsExpected && <PermissionBanner />}
+      <Stack gap="xs">
+        <ReceiptButton order={order} />
+        <TermsLink />
+      </Stack>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { allowsStep } from '@showroom/domain/orderSteps';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
@@ -12,16 +13,29 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useOrder } from '@/services/orders';
 import { returnDraftId } from '@/stores/returnDrafts';
 
-export function ReturnScreen({ route, navigation }: ScreenProps<'Return'>) {
+export function ReturnScreen({ route, navigation }: ScreenProps<'Return' | 'StaffReturn'>) {
   const { t } = useTranslation('orders');
   const { dateTime } = useDates();
-  const { orderId } = route.params;
+  const { orderId, wants } = route.params;
+  const forStaff = route.name === 'StaffReturn';
   const query = useOrder(orderId);
   const closed = useHasPassed(query.data?.returnDeadline);
-  const openOrder = () => navigation.popTo('Order', { orderId });
+  const openOrder = () => navigation.popTo(forStaff ? 'StaffOrder' : 'Order', { orderId });
 
-  if (query.data?.actions.includes('return') && !closed) {
-    return <ReturnForm key={returnDraftId(query.data)} order={query.data} onSent={openOrder} />;
+  const order = query.data;
+  if (
+    order &&
+    (forStaff ? allowsStep(order, 'return_requested') : order.actions.includes('return') && !closed)
+  ) {
+    return (
+      <ReturnForm
+        key={returnDraftId(order)}
+        order={order}
+        exchanging={wants === 'exchange'}
+        forStaff={forStaff}
+        onSent={openOrder}
+      />
+    );
   }
   return (
     <Screen title={t('return.title')}>
@@ -37,7 +51,7 @@ export function ReturnScreen({ route, navigation }: ScreenProps<'Return'>) {
             }
             action={{ label: t('return.seeOrder'), onPress: openOrder }}
           >
-            <CallShopButton />
+            {!forStaff && <CallShopButton />}
           </EmptyState>
         )}
       </OrderQueryView>

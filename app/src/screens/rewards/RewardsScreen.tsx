@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Points } from '@showroom/domain/api/account';
 import { BONUS_POINTS, POINTS_STEP } from '@showroom/domain/points';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -64,16 +65,22 @@ function Invite({ code }: { code: string }) {
 }
 
 function History({ entries }: { entries: Points['items'] }) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'orders']);
+  const navigation = useNavigation();
   const dates = useDates();
   if (entries.length === 0) return <AppText color="quiet">{t('rewards.noHistory')}</AppText>;
   return (
     <Card gap="none">
-      {entries.map(({ id, kind, delta, at }) => (
+      {entries.map(({ id, kind, delta, at, orderId, orderNumber }) => (
         <ListRow
           key={id}
-          title={t(`rewards.kinds.${kind}`)}
-          detail={dates.date(at)}
+          title={t(
+            `rewards.kinds.${kind !== 'reversal' ? kind : delta > 0 ? 'restored' : 'reversed'}`,
+          )}
+          detail={[orderNumber && t('orders:number', { number: ltr(orderNumber) }), dates.date(at)]
+            .filter(Boolean)
+            .join(' · ')}
+          onPress={orderId ? () => navigation.navigate('Order', { orderId }) : undefined}
           trailing={
             <AppText variant="lead" strong color={delta > 0 ? 'good' : 'quiet'}>
               {ltr(delta > 0 ? `+${delta}` : delta)}

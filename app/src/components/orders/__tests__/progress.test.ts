@@ -5,6 +5,7 @@ import { roadAhead, situationOf, stepsAhead } from '../progress';
 
 const after = (...steps: OrderStep[]) =>
   situationOf({
+    returns: [],
     fulfilment: 'pickup',
     timeline: steps.map((step) => ({ step, note: `about ${step}` })) as Order['timeline'],
   });
@@ -32,7 +33,9 @@ it('leaves nothing ahead of a cancelled order but an unsent refund', () => {
 
 it('asks for money only after a step that leaves the order unpaid', () => {
   const asking = ORDER_STEPS.filter((step) =>
-    ['pay', 'rejected', 'short'].includes(after('placed', 'payment_confirmed', step).sentence),
+    ['pay', 'rejected', 'short', 'balance'].includes(
+      after('placed', 'payment_confirmed', step).sentence,
+    ),
   );
   expect(asking).toEqual(ORDER_STEPS.filter((step) => STEP_RULES[step].to === 'pending_payment'));
 });

@@ -1,0 +1,96 @@
+import type { Order } from '@showroom/domain/api/orders';
+import { hasPendingProof } from '@showroom/domain/books';
+import { useTranslation } from 'react-i18next';
+
+import { useLineName } from '@/components/orders/LineRow';
+import { useOwnerAction } from '@/components/orders/useOwnerAction';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Hint } from '@/components/ui/Hint';
+import { Stack } from '@/components/ui/Stack';
+import { showToast } from '@/components/ui/Toast';
+import { useChangeOrder } from '@/services/orders';
+import { money } from '@/utils/format';
+
+import { MoneyOutcome } from './MoneyOutcome';
+import { Refused } from './Refused';
+import type { ChangeDraft } from './useChangeForm';
+
+interface Props {
+  order: Order;
+  draft: ChangeDraft;
+  forStaff: boolean;
+  onDone: () => void;
+}
+
+/** Why the change cannot be confirmed as it stands. */
+function useObstacle({ plan, touched, restockUnsaid }: ChangeDraft): string | undefined {
+  const { t } = useTranslation('changes');
+  const lineName = useLineName();
+  if (!touched) return t('nothingYet');
+  if (!plan) return t('place.choose');
+  if ('problem' in plan) return t(plan.problem === 'required' ? 'everything' : 'unworkable');
+  const short = plan.moves.find(({ to }) => to && plan.short.includes(to));
+  if (short) return t('short', { name: lineName(short.from) });
+  return restockUnsaid ? t('staff.chooseRestock') : undefined;
+}
+
+export function ChangeFooter({ order, draft, forStaff, onDone }: Props) {
+  const { t } = useTranslation('changes');
+  const change = useOwnerAction(order, useChangeOrder(order.id));
+  const obstacle = useObstacle(draft);
+  const { form, plan, touched } = draft;
+  const quote = touched && plan && 'quote' in plan ? plan.quote : undefined;
+
+  const submit = form.handleSubmit(async (checked) => {
+    if (!quote) return;
+    const done = await change.run({
+      ...draft.wishOf(checked),
+      expectedTotalCents: quote.totalCents,
+      expectedDueCents: quote.dueCents,
+      expectedRefundCents: quote.refundCents,
+    });
+    if (!done) return;
+    showToast(t('done'));
+    onDone();
+  });
+
+  return (
+    <>
+      <Refused error={change.error} />
+      <Stack gap="none">
+        {quote && (
+          <MoneyOutcome
+            quote={quote}
+            paid={order.dueCents === 0}
+            refundTo={order.refundTo}
+            forStaff={forStaff}
+          />
+        )}
+        {quote && quote.totalCents !== order.totalCents && (
+          <Hint>
+            {t('totalMoves', { from: money(order.totalCents), to: money(quote.totalCents) })}
+          </Hint>
+        )}
+        {!!quote?.dueCents && hasPendingProof(order) && <Hint>{t('outcome.underReview')}</Hint>}
+        {!!obstacle && (
+          <AppText color={touched ? 'error' : 'quiet'} aria-live="polite" testID="obstacle">
+            {obstacle}
+          </AppText>
+        )}
+        {!obstacle && Object.keys(form.formState.errors).length > 0 && (
+          <AppText color="error" role="alert">
+            {t(form.formState.errors.reason ? 'staff.giveReason' : 'incomplete')}
+          </AppText>
+        )}
+      </Stack>
+      <Button
+        label={t('confirm')}
+        disabled={!!obstacle}
+        busy={change.busy}
+        onPress={() => void submit()}
+        testID="confirm-change"
+      />
+    </>
+  );
+}

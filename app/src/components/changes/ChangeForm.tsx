@@ -1,0 +1,135 @@
+import type { Order } from '@showroom/domain/api/orders';
+import { guestMayCancel } from '@showroom/domain/orderActions';
+import { Fragment, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PhoneField } from '@/components/account/PhoneField';
+import { TotalsSummary } from '@/components/checkout/TotalsSummary';
+import { CodeNeeded } from '@/components/orders/CodeNeeded';
+import { Divider } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { FormField } from '@/components/ui/FormField';
+import { Hint } from '@/components/ui/Hint';
+import { ReasonField } from '@/components/ui/ReasonField';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Row, Stack } from '@/components/ui/Stack';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { CHANGE_PARTS, type ChangePart } from '@/navigation/routes';
+
+import { ChangeFooter } from './ChangeFooter';
+import { LineEditor } from './LineEditor';
+import { PlaceEditor } from './PlaceEditor';
+import { type ChangeDraft, useChangeForm } from './useChangeForm';
+
+interface PartProps {
+  order: Order;
+  draft: ChangeDraft;
+  forStaff: boolean;
+}
+
+function Pieces({ order, draft, forStaff }: PartProps) {
+  const { t } = useTranslation('changes');
+  return (
+    <Stack>
+      {order.lines.map((line) => (
+        <Fragment key={line.id}>
+          <LineEditor
+            line={line}
+            draft={draft.draftOf(line)}
+            onChange={(next) => draft.setDraft(line, next)}
+            removable={order.lines.length > 1}
+            forStaff={forStaff}
+          />
+          <Divider />
+        </Fragment>
+      ))}
+      <Hint>{t('toAdd')}</Hint>
+    </Stack>
+  );
+}
+
+function Contact({ order, draft: { form }, forStaff }: PartProps) {
+  const { t } = useTranslation('changes');
+  return (
+    <Stack>
+      <FormField
+        control={form.control}
+        name="contactName"
+        label={t('contact.name')}
+        autoComplete="name"
+      />
+      {(forStaff || !order.placedAsGuest) && (
+        <PhoneField control={form.control} name="contactPhone" label={t('contact.phone')} />
+      )}
+    </Stack>
+  );
+}
+
+function NewTotals({ draft: { plan, touched } }: Pick<PartProps, 'draft'>) {
+  const { t } = useTranslation(['changes', 'orders']);
+  if (!touched || !plan || 'problem' in plan) return null;
+  const { totals, quote } = plan;
+  return (
+    <Section title={t('newTotals')}>
+      <TotalsSummary totals={{ ...totals, pointsDiscountCents: totals.pointsUsed }}>
+        {quote.pointsRestored > 0 && (
+          <ValueRow
+            label={t('orders:money.points')}
+            value={String(quote.pointsRestored)}
+            color="good"
+            testID="pointsRestored"
+          />
+        )}
+      </TotalsSummary>
+    </Section>
+  );
+}
+
+interface Props {
+  order: Order;
+  opensOn: ChangePart;
+  forStaff: boolean;
+  /** Shown above the form. */
+  news: ReactNode;
+  onDone: () => void;
+}
+
+/** One draft for the pieces, the place and the contact, confirmed together. */
+export function ChangeForm({ order, opensOn, forStaff, news, onDone }: Props) {
+  const { t } = useTranslation('changes');
+  const [part, setPart] = useState(opensOn);
+  const draft = useChangeForm(order, forStaff);
+  const shared = { order, draft, forStaff };
+
+  return (
+    <Screen title={t('title')} footer={<ChangeFooter {...shared} onDone={onDone} />}>
+      {news}
+      <Row wrap role="radiogroup" aria-label={t('title')}>
+        {CHANGE_PARTS.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`parts.${name}`)}
+            selected={name === part}
+            onPress={() => setPart(name)}
+            testID={`part-${name}`}
+          />
+        ))}
+      </Row>
+      {part === 'pieces' && <Pieces {...shared} />}
+      {part === 'place' && <PlaceEditor form={draft.form} forStaff={forStaff} />}
+      {part === 'contact' && <Contact {...shared} />}
+      {forStaff && (
+        <ReasonField
+          control={draft.form.control}
+          name="reason"
+          label={t('staff.reason')}
+          presets={t('staff.reasons', { returnObjects: true })}
+        />
+      )}
+      <NewTotals draft={draft} />
+      {!guestMayCancel(order) && <CodeNeeded order={order} />}
+    </Screen>
+  );
+}
