@@ -9,9 +9,12 @@ const SEED = Number(process.env.MODEL_SEED ?? 1);
 const STEPS_A_SHOP = 400;
 
 const WEIGHTS = {
-  ...{ place: 5, prove: 8, switchMethod: 1, approve: 12, reject: 2, takeBack: 3, advance: 24 },
-  ...{ cancel: 1, cancelAsStaff: 1, askReturn: 10, withdrawReturn: 2, approveReturn: 10 },
-  ...{ rejectReturn: 3, receiveReturn: 10, sendRefund: 3, attach: 1, restock: 3, wait: 1 },
+  ...{ place: 7, attach: 1, restock: 4, reprice: 2, wait: 2 },
+  ...{ prove: 9, switchMethod: 1, approve: 14, reject: 3, record: 4, correct: 4, takeBack: 1 },
+  ...{ allow: 4, extend: 1, advance: 36, stepBack: 2, cancel: 2, cancelAsStaff: 1, reopen: 2 },
+  ...{ claim: 3, release: 3, sendRefund: 4, unsend: 2, nameAccount: 2 },
+  ...{ askReturn: 10, openReturnAsStaff: 3, withdrawReturn: 2, approveReturn: 16 },
+  ...{ rejectReturn: 2, receiveReturn: 20 },
 };
 const MOVES = Object.entries(WEIGHTS).flatMap(([move, weight]) => Array(weight).fill(move));
 
@@ -36,11 +39,13 @@ test(
       try {
         await play.start();
         for (let step = 0; step < STEPS_A_SHOP;) if (await play.step(dice.pick(MOVES))) step++;
+        await play.finish();
       } finally {
         await shop.close();
       }
     }
     if (process.env.MODEL_STEPS) console.log(tally);
     expect(Object.keys(WEIGHTS).filter((move) => !tally[`${move} done`])).toEqual([]);
+    expect(tally['exchange of an exchange']).toBeGreaterThan(0);
   },
 );

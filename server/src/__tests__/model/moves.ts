@@ -1,0 +1,17 @@
+// A move is given the ledger, an order and dice. It says whether the rules allow it, which request
+// to send, and what the ledger does if it is allowed. With nothing to aim at, it gives nothing.
+export const reason = { reason: 'سبب' };
+export const METHODS = ['sham_cash', 'ersal', 'bank_alsham'];
+
+export const someAccount = (dice) => ({
+  method: dice.pick(METHODS),
+  holder: 'صاحب الحساب',
+  accountNumber: String(1000 + dice.below(9000)),
+});
+
+/** Mostly exact, sometimes less and sometimes more. */
+export const around = (dice, cents) =>
+  dice.pick([cents, cents, cents, cents, dice.below(cents), cents + 1 + dice.below(5000)]) || 700;
+
+export const mayActAlone = (order, paid) =>
+  order.attached || (order.status === 'pending_payment' && paid === 0);
