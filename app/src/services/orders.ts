@@ -26,8 +26,25 @@ export const orderKeys = {
 
 type OrderPages = InfiniteData<Page<Order>, unknown>;
 
-const fetchOrder = (orderId: string, signal: AbortSignal) =>
-  api.get<Order>(`/orders/${orderId}`, { orderId, signal });
+const heldTokens = () => useOrderTokens.getState().byOrderId;
+
+/** Reads carry every token on the device: an exchange order opens with its first order's. */
+function everyToken() {
+  const tokens = [...new Set(Object.values(heldTokens()))];
+  return tokens.length > 0 ? { 'X-Order-Token': tokens.join(',') } : undefined;
+}
+
+/** Files the first order's token under its exchange order too, for the actions on that. */
+async function inheritToken({ id, exchangeOfOrderId }: Order): Promise<void> {
+  const token = exchangeOfOrderId && heldTokens()[exchangeOfOrderId];
+  if (token && !heldTokens()[id]) await saveOrderToken(id, token);
+}
+
+async function fetchOrder(orderId: string, signal: AbortSignal): Promise<Order> {
+  const order = await api.get<Order>(`/orders/${orderId}`, { headers: everyToken(), signal });
+  await inheritToken(order);
+  return order;
+}
 
 export function useOrder(orderId: string, refetchInterval: number | false = false) {
   const list = () => queryClient.getQueryState<OrderPages>(orderKeys.list);
@@ -43,19 +60,20 @@ export function useOrder(orderId: string, refetchInterval: number | false = fals
   });
 }
 
-/** The orders that this device holds tokens for, but for those already `listed`. */
-async function fetchGuestOrders(listed: Order[], signal: AbortSignal): Promise<Order[]> {
-  const orders = await Promise.all(
-    Object.keys(useOrderTokens.getState().byOrderId)
-      .filter((orderId) => !listed.some((order) => order.id === orderId))
-      .map((orderId) =>
-        fetchOrder(orderId, signal).catch((error: unknown) => {
-          if (failedWith(error, 'not_found', 'unauthenticated')) return [];
-          throw error;
-        }),
-      ),
-  );
-  return orders.flat();
+async function fetchOrders(cursor: string | undefined, signal: AbortSignal): Promise<Page<Order>> {
+  const headers = everyToken();
+  const guest = !currentUser();
+  if (guest && !headers) return { items: [] };
+  try {
+    const params = { cursor, limit: PAGE_SIZE };
+    const page = await api.get<Page<Order>>('/orders', { params, headers, signal });
+    for (const order of [...page.items].reverse()) await inheritToken(order);
+    return page;
+  } catch (error) {
+    // The shop knows none of the device's tokens any more.
+    if (guest && failedWith(error, 'unauthenticated')) return { items: [] };
+    throw error;
+  }
 }
 
 const newestFirst = (pages: OrderPages) =>
@@ -66,13 +84,7 @@ export function useOrderList() {
   return useInfiniteQuery({
     ...byCursor,
     queryKey: orderKeys.list,
-    queryFn: async ({ pageParam: cursor, signal }): Promise<Page<Order>> => {
-      const page = currentUser()
-        ? await api.get<Page<Order>>('/orders', { params: { cursor, limit: PAGE_SIZE }, signal })
-        : { items: [] };
-      if (cursor) return page;
-      return { ...page, items: [...page.items, ...(await fetchGuestOrders(page.items, signal))] };
-    },
+    queryFn: ({ pageParam, signal }) => fetchOrders(pageParam, signal),
     select: newestFirst,
   });
 }
