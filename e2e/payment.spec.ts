@@ -1,41 +1,19 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
+import type { Order } from '@showroom/domain/api/orders';
 import sharp from 'sharp';
 
 import { attachPhoto, copied, photoOf } from './support/buying';
-import {
-  expect,
-  expectAccessible,
-  keepEnglish,
-  keepGuestOrders,
-  type Shop,
-  shown,
-  test,
-} from './support/test';
-
-async function openPayment(page: Page, shop: Shop) {
-  const order = await shop.placeOrder({ items: { 'RUG-01-03': 1 } });
-  await keepGuestOrders(page, order);
-  await page.goto(`/orders/${order.id}/pay`);
-  await expect(shown(page, 'amount-due')).toContainText('$400.00');
-  return order;
-}
-
-async function sendReference(page: Page, reference: string) {
-  await shown(page, 'proof-reference').fill(reference);
-  await shown(page, 'submit-proof').click();
-}
-
-const lastProof = async (shop: Shop, order: PlacedOrder) =>
-  (await shop.get<Order>(`/orders/${order.id}`, order)).proofs.at(-1);
+import { decideProof, lastProof, openPayment, sendReference } from './support/paying';
+import { expect, expectAccessible, keepEnglish, shown, test } from './support/test';
 
 test('a half-made proof survives a killed app, a failed upload and a dead line', async ({
   page,
   shop,
 }) => {
   const order = await openPayment(page, shop);
+  await shown(page, 'submit-proof').click();
+  await expect(shown(page, 'proof-reference')).toBeInViewport();
   await shown(page, 'submit-proof').click();
   await expect(page.getByText('اكتب رقم الحوالة أو أرفق صورة الإيصال')).toBeInViewport();
 
@@ -113,8 +91,7 @@ test.describe('over two days', () => {
     const order = await openPayment(page, shop);
     const decide = async (verdict: string, body: object) => {
       await expect(shown(page, 'under-review')).toBeVisible();
-      const proof = await lastProof(shop, order);
-      await shop.asStaff('POST', `/staff/proofs/${proof?.id}/${verdict}`, body);
+      await decideProof(shop, order, verdict, body);
     };
 
     await sendReference(page, 'TX1000');

@@ -32,6 +32,7 @@ export const FIELD_PROBLEMS = [
   'email',
   'code',
   'reference',
+  'twoReferences',
   'referenceOrReceipt',
   'orderNumber',
   'amount',

@@ -23,6 +23,15 @@ export function parseReference(text: string): string | null {
   return /^[A-Z0-9]{4,40}$/.test(reference) ? reference : null;
 }
 
+const WHOLE_REFERENCE = 8;
+
+/** Joined into one, two references would match neither of their uses elsewhere. */
+export function holdsTwoReferences(text: string): boolean {
+  const groups = cleanDigits(text).split(/[\s/+&;؛]/);
+  const whole = groups.filter((group) => compactCode(group).length >= WHOLE_REFERENCE);
+  return whole.length > 1 || /[,،]/.test(text);
+}
+
 export function parseOrderNumber(text: string): string | null {
   const compact = compactCode(text);
   return /^[A-Z]\d{6}$/.test(compact) ? `${compact[0]}-${compact.slice(1)}` : null;

@@ -10,6 +10,7 @@ import { forgetOldAttempts } from './limits';
 import { discardUnusedUploads, mediaRoutes } from './media';
 import { forgetOldNotifications, notificationRoutes } from './notifications';
 import { keepDeadlines, orderRoutes } from './orders';
+import { payLinkRoutes } from './payLinks';
 import { paymentRoutes } from './payments';
 import { returnRoutes } from './returns';
 import { reviewRoutes } from './reviews';
@@ -34,6 +35,7 @@ export const ROUTES: Routes<Shop>[] = [
   orderRoutes,
   attemptRoutes,
   paymentRoutes,
+  payLinkRoutes,
   changeRoutes,
   returnRoutes,
   notificationRoutes,

@@ -10,6 +10,7 @@ import photosAr from './ar/photos';
 import productAr from './ar/product';
 import shopAr from './ar/shop';
 import staffAr from './ar/staff';
+import trackingAr from './ar/tracking';
 import accountEn from './en/account';
 import cartEn from './en/cart';
 import changesEn from './en/changes';
@@ -21,6 +22,7 @@ import photosEn from './en/photos';
 import productEn from './en/product';
 import shopEn from './en/shop';
 import staffEn from './en/staff';
+import trackingEn from './en/tracking';
 
 /** Imported by the module that holds the later screens, so the web's first bundle stays small. */
 export const laterCatalogues = {
@@ -36,6 +38,7 @@ export const laterCatalogues = {
     product: productAr,
     shop: shopAr,
     staff: staffAr,
+    tracking: trackingAr,
   },
   en: {
     account: accountEn,
@@ -49,6 +52,7 @@ export const laterCatalogues = {
     product: productEn,
     shop: shopEn,
     staff: staffEn,
+    tracking: trackingEn,
   },
 };
 

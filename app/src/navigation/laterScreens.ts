@@ -9,6 +9,7 @@ export { FavouritesScreen as Favourites } from '@/screens/favourites/FavouritesS
 export { CartScreen as Cart } from '@/screens/cart/CartScreen';
 export { CheckoutScreen as Checkout } from '@/screens/checkout/CheckoutScreen';
 export { PaymentScreen as Payment } from '@/screens/payment/PaymentScreen';
+export { PayLinkScreen as PayLink } from '@/screens/payment/PayLinkScreen';
 export { OrdersScreen as Orders } from '@/screens/orders/OrdersScreen';
 export { OrderScreen as Order } from '@/screens/orders/OrderScreen';
 export { ChangeScreen as Change } from '@/screens/orders/ChangeScreen';

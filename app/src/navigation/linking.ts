@@ -18,3 +18,5 @@ export const inviteLink = (code: string) => `${shopUrl}/${buyerPaths.SignIn}?inv
 
 export const productLink = (productId: string, variantId: string) =>
   `${shopUrl}/${buyerPaths.Product.replace(':productId', productId)}?variantId=${variantId}`;
+
+export const payLinkOf = (token: string) => `${shopUrl}/${buyerPaths.PayLink}#${token}`;

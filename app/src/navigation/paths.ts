@@ -14,6 +14,7 @@ export const buyerPaths: Record<keyof BuyerParamList, string> = {
   Cart: 'cart',
   Checkout: 'checkout',
   Payment: 'orders/:orderId/pay',
+  PayLink: 'pay',
   Orders: 'orders',
   Order: 'orders/:orderId',
   Change: 'orders/:orderId/change',

@@ -44,6 +44,7 @@ export type BuyerParamList = {
   Cart: undefined;
   Checkout: undefined;
   Payment: { orderId: string };
+  PayLink: undefined;
   Orders: undefined;
   Order: { orderId: string };
   Change: { orderId: string; part?: ChangePart };

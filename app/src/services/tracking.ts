@@ -1,20 +1,24 @@
-import type { Page } from '@showroom/domain/api/fields';
-import type { Order, TrackedOrder } from '@showroom/domain/api/orders';
-import { LIMITS } from '@showroom/domain/limits';
+import type { Tracking } from '@showroom/domain/api/tracking';
 import { SECOND } from '@showroom/domain/time';
 import { useQuery } from '@tanstack/react-query';
 
-import { api } from './api';
+import { useOrderTokens } from '@/stores/session';
+
+import { api, failedWith } from './api';
 
 const REFRESH_MS = 15 * SECOND;
 
 export interface Tracked {
-  order: TrackedOrder;
+  order: Tracking;
   phone: string;
 }
 
+/** With this device's order tokens, so that the answer says whether it can open the order. */
 export async function trackOrder(request: { number: string; phone: string }): Promise<Tracked> {
-  return { order: await api.post<TrackedOrder>('/orders/track', request), phone: request.phone };
+  const tokens = new Set(Object.values(useOrderTokens.getState().byOrderId));
+  const headers = { 'X-Order-Token': [...tokens].join() || undefined };
+  const order = await api.post<Tracking>('/orders/track', request, { headers });
+  return { order, phone: request.phone };
 }
 
 /** Keeps a found order fresh. Only a pair known to match is repeated: misses count to the lock. */
@@ -25,15 +29,7 @@ export function useStillTracked(found: Tracked) {
     queryFn: () => trackOrder(request),
     initialData: found,
     staleTime: REFRESH_MS,
-    refetchInterval: REFRESH_MS,
+    refetchInterval: ({ state }) => !failedWith(state.error, 'not_found') && REFRESH_MS,
     gcTime: 0,
   });
-}
-
-/** The signed-in account's order with this number, or null. Tracking itself reveals no id. */
-export async function findOwnOrder(number: string, cursor?: string): Promise<Order | null> {
-  const params = { cursor, limit: LIMITS.pageSize };
-  const { items, nextCursor } = await api.get<Page<Order>>('/orders', { params });
-  const order = items.find((own) => own.number === number);
-  return order ?? (nextCursor ? findOwnOrder(number, nextCursor) : null);
 }

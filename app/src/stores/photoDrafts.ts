@@ -11,6 +11,8 @@ export interface PhotoTarget {
   kind: PhotoKind;
   /** A guest uploads with this order's token. */
   orderId?: string;
+  /** Someone asked to pay uploads with their link's. */
+  payToken?: string;
 }
 
 export interface DraftPhoto {

@@ -3,7 +3,14 @@ import type { FieldProblem } from '../errors';
 import { LIMITS } from '../limits';
 import { parseAmount } from '../money';
 import { parseDiallable, parseMobile } from '../phone';
-import { cleanDigits, compactCode, parseOrderNumber, parseReference, stripMarks } from '../typed';
+import {
+  cleanDigits,
+  compactCode,
+  holdsTwoReferences,
+  parseOrderNumber,
+  parseReference,
+  stripMarks,
+} from '../typed';
 
 // Every issue's message is a FieldProblem, which the app words in the reader's language.
 z.config({
@@ -57,7 +64,9 @@ const matching = (pattern: RegExp) => (typed: string) => {
 
 export const mobile = parsed(parseMobile, 'phone');
 export const diallable = parsed(parseDiallable, 'phone');
-export const reference = parsed(parseReference, 'reference');
+export const reference = name
+  .refine((typed) => !holdsTwoReferences(typed), 'twoReferences')
+  .pipe(parsed(parseReference, 'reference'));
 export const orderNumber = parsed(parseOrderNumber, 'orderNumber');
 export const signInCode = parsed(matching(/^\d{6}$/), 'code');
 export const inviteCode = parsed(matching(/^[A-Z0-9]{8}$/), 'unknown');

@@ -9,6 +9,7 @@ const { id, cents, instant } = field;
 export const NOTIFICATION_KINDS = [
   'order', // The status changed.
   'order_update', // A step that keeps the status, such as a refund sent.
+  'order_moved', // A guest's order had this phone by mistake, and has it no more.
   'payment_reminder',
   'payment_account_changed',
   'price_drop',

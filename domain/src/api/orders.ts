@@ -304,6 +304,10 @@ export const order = trackedOrder.extend({
   contactName: z.string(),
   contactPhone: z.string(),
   placedAsGuest: z.boolean(),
+  detailsHidden: z
+    .boolean()
+    .describe("The account holds only a guest's phone: their details are blank"),
+  phoneCorrectable: z.boolean().describe("The caller's order token may still correct the phone"),
   address: addressCopy.nullable(),
   showroom: showroomCopy.nullable(),
   paymentDeadline: instant,

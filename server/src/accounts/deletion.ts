@@ -5,10 +5,10 @@ import { cartLines } from '../cart/tables';
 import type { Sql } from '../database';
 import { favourites } from '../favourites/tables';
 import { notifications } from '../notifications/tables';
-import { readOrders, wrongStatus, type WholeOrder } from '../orders';
+import { attachGuestOrders, readOrders, wrongStatus, type WholeOrder } from '../orders';
 import { orders } from '../orders/tables';
 import { requireAnotherOwner } from './members';
-import { addresses, sessions, users } from './tables';
+import { addresses, sessions, users, type UserRow } from './tables';
 import { lockAccount } from './users';
 
 function isUnfinished(order: WholeOrder): boolean {
@@ -21,10 +21,12 @@ function isUnfinished(order: WholeOrder): boolean {
 }
 
 /** Orders stay, as the shop's books; the account that they point to is left blank. */
-export async function deleteAccount(tx: Sql, userId: string): Promise<void> {
+export async function deleteAccount(tx: Sql, { id: userId, phone }: UserRow): Promise<void> {
   await requireAnotherOwner(tx, userId);
   // The update also locks the orders, so none can be reopened between the check and the commit.
   await tx.update(orders).set({ accessTokenHash: null }).where(eq(orders.userId, userId));
+  // Or the number's next holder would get them. They keep their tokens: the phone may be mistyped.
+  if (phone) await attachGuestOrders(tx, userId, phone);
   // Second, as in every action on an order: the other way round, the two could deadlock.
   await lockAccount(tx, userId);
   const unfinished = (await readOrders(tx, eq(orders.userId, userId))).find(isUnfinished);

@@ -1,10 +1,12 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { LIMITS } from '@showroom/domain/limits';
+import { payLinkHasEnded } from '@showroom/domain/paying';
 import { and, eq, gt, getTableColumns, or, sql, type Column, type SQL } from 'drizzle-orm';
-import { nowDate } from '../clock';
+import { now, nowDate } from '../clock';
 import { isAnyOf, prepared, type Sql } from '../database';
 import { orders } from '../orders/tables';
-import { invalid, Refusal } from '../refusal';
+import { payLinks } from '../payLinks/tables';
+import { found, invalid, Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
 import { sessions, users, type UserRow } from './tables';
 
@@ -12,6 +14,8 @@ import { sessions, users, type UserRow } from './tables';
 export interface Viewer {
   user: UserRow | null;
   tokenOrderIds: string[];
+  /** Set only on routes that take a pay link, whose holder is then nobody else. */
+  linkedOrderId?: string;
 }
 
 const userOfSession = prepared('user_of_session', (db) =>
@@ -62,6 +66,23 @@ export async function viewerOf(db: Sql, headers: IncomingHttpHeaders): Promise<V
   return viewer;
 }
 
+/** A link that is unknown and one that has ended are answered alike. */
+export async function payerOf(db: Sql, headers: IncomingHttpHeaders): Promise<Viewer> {
+  const token = String(headers['x-pay-token'] ?? '').trim();
+  if (!token) throw new Refusal('unauthenticated', "Send the pay link's token in X-Pay-Token");
+  const [order] = await db
+    .select({ id: orders.id, settledAt: orders.settledAt })
+    .from(payLinks)
+    .innerJoin(orders, eq(orders.id, payLinks.orderId))
+    .where(eq(payLinks.tokenHash, fingerprint(token)));
+  const { id } = found(order && !payLinkHasEnded(order, now()) ? order : null, 'Pay link');
+  return { user: null, tokenOrderIds: [], linkedOrderId: id };
+}
+
+export function linkedOrderIdOf({ viewer }: { viewer: Viewer }): string {
+  return found(viewer.linkedOrderId, 'Pay link');
+}
+
 export function accountOf({ viewer }: { viewer: Viewer }): UserRow {
   if (!viewer.user) throw signInNeeded();
   return viewer.user;
@@ -77,6 +98,29 @@ export function ownsOrder(viewer: Viewer, order: { userId: string | null }): boo
 
 export function isBuyerOf(viewer: Viewer, order: { id: string; userId: string | null }): boolean {
   return ownsOrder(viewer, order) || viewer.tokenOrderIds.includes(order.id);
+}
+
+interface MaybeGuestOrder {
+  id: string;
+  userId: string | null;
+  placedAsGuest: boolean;
+}
+
+/** A guest may have mistyped their phone, so the account that owns it could be a stranger's. */
+export function holdsOnlyPhone(viewer: Viewer, order: MaybeGuestOrder): boolean {
+  return (
+    order.placedAsGuest && ownsOrder(viewer, order) && !viewer.tokenOrderIds.includes(order.id)
+  );
+}
+
+/** The buyer, as far as their name, address and photos go. */
+export function isTrustedBuyerOf(viewer: Viewer, order: MaybeGuestOrder): boolean {
+  return isBuyerOf(viewer, order) && !holdsOnlyPhone(viewer, order);
+}
+
+export function requireTrusted(viewer: Viewer, order: MaybeGuestOrder): void {
+  if (!holdsOnlyPhone(viewer, order)) return;
+  throw new Refusal('forbidden', 'Only the device that placed this order may do this');
 }
 
 /** `isBuyerOf` as a condition, for a table's user and order columns. */

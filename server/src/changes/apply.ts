@@ -11,6 +11,7 @@ import type * as z from 'zod';
 import { lockAccount } from '../accounts/users';
 import type { Viewer } from '../accounts/viewer';
 import { moveLockedStock, type Catalogue, type VariantForSale } from '../catalogue';
+import { correctContact } from '../guests';
 import { limitOf, spendAttempt } from '../limits';
 import {
   requireOwner,
@@ -24,7 +25,7 @@ import { orderLines } from '../orders/tables';
 import { invalid, Refusal } from '../refusal';
 import { addPoints } from '../rewards';
 import type { Place } from './place';
-import { requireChangeable, workOut, type WorkedOut } from './plan';
+import { namesOnlyContact, requireChangeable, workOut, type WorkedOut } from './plan';
 
 type ChangeRequest = z.output<typeof changeInput>;
 type Line = WholeOrder['lines'][number];
@@ -130,9 +131,14 @@ export async function changeOrder(
 ): Promise<void> {
   if (order.staff && !request.reason) throw invalid('reason', 'required', 'Staff give a reason');
   requireChangeable(viewer, order, request);
+  if (namesOnlyContact(request)) {
+    if (!order.staff) await spendAttempt(order.tx, changesOf(order.id));
+    return correctContact(order, viewer, request);
+  }
   if (!order.staff && !guestMayCancel(order)) requireOwner(viewer, order);
   if ((request.revision ?? revisionOf(order.events)) !== revisionOf(order.events)) {
     throw new Refusal('price_changed', 'The order has changed since it was read');
   }
   await changeGoodsAndPlace(order, catalogue, viewer, request);
+  await correctContact(order, viewer, request);
 }

@@ -1,6 +1,6 @@
 import type { ChangeWish } from '@showroom/domain/api/changes';
 import { planChange } from '@showroom/domain/orderChange';
-import type { Viewer } from '../accounts/viewer';
+import { requireTrusted, type Viewer } from '../accounts/viewer';
 import { variantsForSale } from '../catalogue';
 import type { Sql } from '../database';
 import { actsAsStaff, requireStep, type WholeOrder } from '../orders';
@@ -8,10 +8,14 @@ import { invalid, quantityUnavailable, Refusal } from '../refusal';
 import { namesPlace, placeAfter } from './place';
 
 /** A request may correct the contact alone, which has rights of its own. */
-export const namesGoodsOrPlace = (wish: ChangeWish) => !!wish.lines?.length || namesPlace(wish);
+export const namesOnlyContact = (wish: ChangeWish) =>
+  !!(wish.contactName ?? wish.contactPhone) && !wish.lines?.length && !namesPlace(wish);
 
 export function requireChangeable(viewer: Viewer, order: WholeOrder, wish: ChangeWish): void {
-  if (actsAsStaff(viewer, order)) return requireStep(order, 'changed_by_staff');
+  const byStaff = actsAsStaff(viewer, order);
+  if (!byStaff) requireTrusted(viewer, order);
+  if (namesOnlyContact(wish)) return;
+  if (byStaff) return requireStep(order, 'changed_by_staff');
   requireStep(order, 'changed_by_buyer');
   if (wish.lines?.some(({ restock }) => restock === false)) {
     throw new Refusal('forbidden', 'Only staff may keep units off sale');

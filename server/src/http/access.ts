@@ -1,13 +1,24 @@
 import type { FastifyRequest } from 'fastify';
-import { accountOf, isStaff, signInNeeded, viewerOf } from '../accounts/viewer';
+import { accountOf, isStaff, payerOf, signInNeeded, viewerOf } from '../accounts/viewer';
 import type { Sql } from '../database';
 import { Refusal } from '../refusal';
 import type { Access, Api } from './api';
 
+const ACCOUNT = { account: [] };
+const ORDER_TOKEN = { orderToken: [] };
+const PAY_TOKEN = { payToken: [] };
+
+const SECURITY: Partial<Record<Access, Record<string, string[]>[]>> = {
+  anyone: [ACCOUNT, ORDER_TOKEN, {}],
+  buyer: [ACCOUNT, ORDER_TOKEN],
+  payer: [PAY_TOKEN],
+  uploader: [ACCOUNT, ORDER_TOKEN, PAY_TOKEN],
+};
+
 function check(access: Access, request: FastifyRequest): void {
   const { viewer } = request;
-  if (access === 'anyone') return;
-  if (access === 'buyer') {
+  if (access === 'anyone' || viewer.linkedOrderId) return;
+  if (access === 'buyer' || access === 'uploader') {
     if (viewer.user || viewer.tokenOrderIds.length > 0) return;
     // A wrong token is answered like another person's order.
     const wrongToken = request.headers['x-order-token'] && 'id' in (request.params as object);
@@ -26,12 +37,11 @@ export function guardRoutes(api: Api, db: Sql): void {
     if (!access) return;
     route.config = { ...route.config, access };
     route.onRequest = async (request) => {
-      request.viewer = await viewerOf(db, request.headers);
+      const byLink =
+        access === 'payer' || (access === 'uploader' && request.headers['x-pay-token']);
+      request.viewer = await (byLink ? payerOf : viewerOf)(db, request.headers);
       check(access, request);
     };
-    const security: Record<string, string[]>[] = [{ account: [] }];
-    if (access === 'buyer' || access === 'anyone') security.push({ orderToken: [] });
-    if (access === 'anyone') security.push({});
-    route.schema = { ...route.schema, security };
+    route.schema = { ...route.schema, security: SECURITY[access] ?? [ACCOUNT] };
   });
 }

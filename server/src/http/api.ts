@@ -21,10 +21,11 @@ export type Api = FastifyInstance<
 export type Routes<Needs = unknown> = (api: Api, shop: Storage & Needs) => void;
 
 /**
- * `anyone` reads credentials if there are any; `buyer` needs an account or an order token.
+ * `anyone` reads credentials if there are any; `buyer` needs an account or an order token;
+ * `payer` needs a pay link's token; `uploader` is either of those two.
  * A route that names none reads no credentials, unless it is under /staff.
  */
-export type Access = 'anyone' | 'buyer' | 'account' | 'staff' | 'owner';
+export type Access = 'anyone' | 'buyer' | 'payer' | 'uploader' | 'account' | 'staff' | 'owner';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

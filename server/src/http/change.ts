@@ -75,10 +75,10 @@ export async function answerOrCloseKey<Answer>(
 function repeatOf(request: FastifyRequest) {
   if (request.headers['idempotency-key'] === undefined) return undefined;
   const { method, routeOptions } = request;
-  const { user, tokenOrderIds } = request.viewer;
+  const { user, tokenOrderIds, linkedOrderId } = request.viewer;
   const { id = '' } = request.params as { id?: string };
   // A guest's answer is repeated only to a holder of that order's token.
-  const caller = user?.id ?? (tokenOrderIds.includes(id) ? id : null);
+  const caller = user?.id ?? linkedOrderId ?? (tokenOrderIds.includes(id) ? id : null);
   return {
     keyHash: keyHashOf({
       method,

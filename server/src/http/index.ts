@@ -5,5 +5,7 @@ export const OK = { ok: true } as const;
 
 export const forAnyone = { access: 'anyone' } as const;
 export const forBuyer = { access: 'buyer' } as const;
+export const forPayer = { access: 'payer' } as const;
+export const forUploader = { access: 'uploader' } as const;
 export const forAccount = { access: 'account' } as const;
 export const forOwner = { access: 'owner' } as const;

@@ -99,6 +99,7 @@ export async function buildServer(shop: Shop, proxies = 0): Promise<FastifyInsta
         securitySchemes: {
           account: { type: 'http', scheme: 'bearer' },
           orderToken: { type: 'apiKey', in: 'header', name: 'X-Order-Token' },
+          payToken: { type: 'apiKey', in: 'header', name: 'X-Pay-Token' },
         },
       },
     },

@@ -1,13 +1,15 @@
 import { eq } from 'drizzle-orm';
-import { isBuyerOf, isStaff, type Viewer } from '../accounts/viewer';
+import { isStaff, isTrustedBuyerOf, type Viewer } from '../accounts/viewer';
 import { isAnyOf, type Sql } from '../database';
 import { orders } from '../orders/tables';
 import { invalid } from '../refusal';
 import { media, orderPhotos } from './tables';
 
+const buyerOfOrder = { id: orders.id, userId: orders.userId, placedAsGuest: orders.placedAsGuest };
+
 function pictureRows(db: Sql, keys: string[]) {
   return db
-    .select({ picture: media, guestOrder: { id: orders.id, userId: orders.userId } })
+    .select({ picture: media, uploadedFor: buyerOfOrder })
     .from(media)
     .leftJoin(orders, eq(orders.id, media.uploadedFor))
     .where(isAnyOf(media.key, keys));
@@ -15,9 +17,11 @@ function pictureRows(db: Sql, keys: string[]) {
 
 type PictureRow = Awaited<ReturnType<typeof pictureRows>>[number];
 
-/** A guest's uploads follow their order to the account that it is attached to. */
-function isUploader(viewer: Viewer, { picture, guestOrder }: PictureRow): boolean {
-  return picture.uploadedBy === viewer.user?.id || (!!guestOrder && isBuyerOf(viewer, guestOrder));
+/** What was uploaded with an order's token or pay link belongs to that order. */
+function isUploader(viewer: Viewer, { picture, uploadedFor }: PictureRow): boolean {
+  if (picture.uploadedBy === viewer.user?.id) return true;
+  if (!uploadedFor) return false;
+  return uploadedFor.id === viewer.linkedOrderId || isTrustedBuyerOf(viewer, uploadedFor);
 }
 
 export async function visibilityOf(db: Sql, viewer: Viewer, key: string) {
@@ -26,11 +30,11 @@ export async function visibilityOf(db: Sql, viewer: Viewer, key: string) {
   if (row.picture.isPublic) return 'public';
   if (isStaff(viewer) || isUploader(viewer, row)) return 'private';
   const shownOn = await db
-    .select({ id: orders.id, userId: orders.userId })
+    .select(buyerOfOrder)
     .from(orderPhotos)
     .innerJoin(orders, eq(orders.id, orderPhotos.orderId))
     .where(eq(orderPhotos.key, key));
-  return shownOn.some((order) => isBuyerOf(viewer, order)) ? 'private' : undefined;
+  return shownOn.some((order) => isTrustedBuyerOf(viewer, order)) ? 'private' : undefined;
 }
 
 async function claim(tx: Sql, keys: string[], field: string, may: (row: PictureRow) => boolean) {

@@ -55,7 +55,7 @@ export async function storeUpload({ db, files }: Storage, viewer: Viewer, bytes:
     blurhash,
     isPublic: false,
     uploadedBy: viewer.user?.id,
-    uploadedFor: viewer.tokenOrderIds[0],
+    uploadedFor: viewer.linkedOrderId ?? viewer.tokenOrderIds[0],
     discardAt: new Date(now() + DAY),
   });
   await files.write(fileName(key), webp);

@@ -3,7 +3,7 @@ import { upload } from '@showroom/domain/api/shop';
 import { HOUR } from '@showroom/domain/time';
 import * as z from 'zod';
 import { isStaff } from '../accounts/viewer';
-import { forAnyone, forBuyer, type Routes } from '../http';
+import { forAnyone, forUploader, type Routes } from '../http';
 import { uploadedFile } from '../http/upload';
 import { FOREVER } from '../http/web';
 import { limitOf, spendAttempt } from '../limits';
@@ -16,11 +16,14 @@ const uploadsByBuyer = limitOf('uploads', 60, HOUR);
 export const mediaRoutes: Routes = (api, shop) => {
   api.post(
     '/media',
-    { config: forBuyer, schema: { consumes: ['multipart/form-data'], response: { 201: upload } } },
+    {
+      config: forUploader,
+      schema: { consumes: ['multipart/form-data'], response: { 201: upload } },
+    },
     async (request, reply) => {
       const { viewer } = request;
       if (!isStaff(viewer)) {
-        const buyer = viewer.user?.id ?? String(viewer.tokenOrderIds[0]);
+        const buyer = viewer.user?.id ?? viewer.linkedOrderId ?? String(viewer.tokenOrderIds[0]);
         await shop.db.transaction((tx) => spendAttempt(tx, uploadsByBuyer(buyer)));
       }
       const { bytes } = await uploadedFile(request);

@@ -13,7 +13,7 @@ export const media = pgTable(
     /** Catalogue and QR pictures. Any other is a buyer's own. */
     isPublic: boolean().notNull(),
     uploadedBy: uuid().references(() => users.id),
-    /** The order whose token a guest uploaded it with. */
+    /** The order whose token or pay link it was uploaded with. */
     uploadedFor: uuid().references(() => orders.id),
     /** Cleared when the picture is put to use. */
     discardAt: instant(),

@@ -10,11 +10,13 @@ export interface Notice {
   facts: NotificationFacts;
   at: Date;
   alsoBySms?: boolean;
+  /** For a notice that has no order to take the phone from. */
+  smsTo?: string;
 }
 
 const addNotification = prepared('add_notification', (db) =>
   db.insert(notifications).values({
-    ...placeholders('kind', 'userId', 'orderId', 'facts', 'at'),
+    ...placeholders('kind', 'userId', 'orderId', 'facts', 'at', 'smsTo'),
     // Bare, because drizzle's timestamp encoder throws on a null argument.
     smsDueAt: sql`${sql.placeholder('smsDueAt')}`,
   }),
@@ -23,7 +25,7 @@ const addNotification = prepared('add_notification', (db) =>
 /** Written in the transaction of its cause; open apps are woken when that commits. */
 export function notify(tx: Sql, notice: Notice): void {
   const smsDueAt = notice.alsoBySms ? notice.at : null;
-  sendAhead(tx, addNotification(tx).execute({ ...notice, smsDueAt }));
+  sendAhead(tx, addNotification(tx).execute({ smsTo: null, ...notice, smsDueAt }));
   announce(
     tx,
     'inbox',

@@ -9,7 +9,7 @@ export {
   actsAsStaff,
   type StaffHeldOrder,
 } from './actions';
-export { attachGuestOrders } from './attach';
+export { attachGuestOrders, detachGuestOrder } from './attach';
 export { cancelOrder } from './cancel';
 export { keepDeadlines, overdueAt } from './deadlines';
 export { chosenAddress, destinationOf } from './destination';
@@ -31,4 +31,4 @@ export {
   type HeldOrder,
 } from './steps';
 export { requireStock, takeUnits } from './units';
-export { accountsShownOn, orderView, proofView, refundView, returnView } from './view';
+export { accountsShownOn, orderView, paymentOf, proofView, refundView, returnView } from './view';

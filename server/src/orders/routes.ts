@@ -1,11 +1,13 @@
 import { pageOf, pageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/orders';
 import { staffOrdersQuery } from '@showroom/domain/api/staff';
+import { tracking } from '@showroom/domain/api/tracking';
 import { and, eq } from 'drizzle-orm';
 import type { WithCatalogue } from '../catalogue';
 import { belongsTo } from '../accounts/viewer';
 import { change, forAnyone, forBuyer, requiredKeyOf, type Routes } from '../http';
 import { buyerAction, onOrder, visibleTo } from './actions';
+import { collectGuestOrders } from './attach';
 import { cancelAsBuyer } from './cancel';
 import { deliveryFeeOf } from './destination';
 import { upToDate } from './hold';
@@ -53,15 +55,17 @@ export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
 
   api.post(
     '/orders/track',
-    { schema: { body: schemas.trackRequest, response: { 200: schemas.trackedOrder } } },
-    (request) => trackOrder(db, request.ip, request.body),
+    { schema: { body: schemas.trackRequest, response: { 200: tracking } } },
+    (request) => trackOrder(db, request, request.body),
   );
 
   api.get(
     '/orders',
     { config: forBuyer, schema: { querystring: pageQuery, response: orderPage } },
-    ({ viewer, query }) =>
-      listOrders(db, viewer, belongsTo(viewer, orders.userId, orders.id), query),
+    async ({ viewer, query }) => {
+      await collectGuestOrders(db, viewer);
+      return listOrders(db, viewer, belongsTo(viewer, orders.userId, orders.id), query);
+    },
   );
 
   api.get('/orders/:id', { config: forBuyer, schema: onOrder }, async ({ viewer, params }) => {

@@ -20,6 +20,8 @@ export interface HeldOrder extends WholeOrder {
   readonly tx: Sql;
   /** Who is acting for the shop. Null: the buyer, or the clock. */
   readonly staff: Staff | null;
+  /** Someone else is acting for the buyer, to whom it is news. */
+  readonly byPayLink?: boolean;
 }
 
 const BUYER_STEPS = new Set<OrderStep>([
@@ -28,6 +30,7 @@ const BUYER_STEPS = new Set<OrderStep>([
   'late_proof_sent',
   'balance_proof_sent',
   'refund_account_named',
+  'contact_corrected',
   'changed_by_buyer',
   'cancelled_by_buyer',
   'return_requested',
@@ -98,7 +101,7 @@ export function recordStep(order: HeldOrder, step: OrderStep, facts: StepFacts) 
     amountCents: amountCents ?? null,
     staffName: order.staff?.name ?? null,
   };
-  const byBuyer = BUYER_STEPS.has(step) && !order.staff;
+  const byBuyer = BUYER_STEPS.has(step) && !order.staff && !order.byPayLink;
   sendAhead(order.tx, addEvent(order.tx).execute({ ...event, orderId: order.id }));
   order.events.push(event);
   const status = STEP_RULES[step].to;

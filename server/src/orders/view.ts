@@ -19,9 +19,10 @@ import {
 import { revisionOf } from '@showroom/domain/orderChange';
 import { STEP_RULES } from '@showroom/domain/orderSteps';
 import { planReturn } from '@showroom/domain/returns';
-import { isStaff, type Viewer } from '../accounts/viewer';
+import { holdsOnlyPhone, isStaff, type Viewer } from '../accounts/viewer';
 import { isoOrNull, now } from '../clock';
 import { isOpen } from '../returns/tables';
+import { withoutGuestDetails } from './guestView';
 import type { WholeOrder } from './read';
 
 type Part<Name extends 'lines' | 'events' | 'proofs' | 'refunds' | 'returns'> =
@@ -91,7 +92,7 @@ function timelineEntry(event: Part<'events'>, viewer?: Viewer): TimelineEntry {
 }
 
 /** The shop's current account while money is due; after that, the one that was paid into. */
-function paymentOf(order: WholeOrder): PaymentAccount {
+export function paymentOf(order: WholeOrder): PaymentAccount {
   const { method, holder, accountNumber, instructions, qrImageKey, active } = order.account;
   const paidInto = order.proofs.at(-1)?.account;
   if (order.dueCents === 0 && paidInto) {
@@ -129,8 +130,7 @@ export function trackedView(order: WholeOrder): TrackedOrder {
   };
 }
 
-/** Every answer that holds an order leaves through here. No viewer: the buyer who just placed it. */
-export function orderView(order: WholeOrder, viewer?: Viewer): Order {
+function wholeView(order: WholeOrder, viewer?: Viewer): Order {
   const { dueCents, shortfallCents } = settle(order);
   return {
     id: order.id,
@@ -139,6 +139,11 @@ export function orderView(order: WholeOrder, viewer?: Viewer): Order {
     contactName: order.contactName,
     contactPhone: order.contactPhone,
     placedAsGuest: order.placedAsGuest,
+    detailsHidden: false,
+    phoneCorrectable:
+      order.placedAsGuest &&
+      !order.phoneCorrected &&
+      (viewer?.tokenOrderIds.includes(order.id) ?? true),
     address: order.address,
     showroom: order.showroom,
     paymentDeadline: order.paymentDeadline.toISOString(),
@@ -170,4 +175,11 @@ export function orderView(order: WholeOrder, viewer?: Viewer): Order {
     timeline: order.events.map((event) => timelineEntry(event, viewer)),
     actions: actionsAt(order, now()),
   };
+}
+
+/** Every answer that holds an order leaves through here. No viewer: the buyer who just placed it. */
+export function orderView(order: WholeOrder, viewer?: Viewer): Order {
+  const view = wholeView(order, viewer);
+  const untrusted = viewer && !isStaff(viewer) && holdsOnlyPhone(viewer, order);
+  return untrusted ? withoutGuestDetails(view, order) : view;
 }

@@ -1,3 +1,8 @@
 export { addPoints, payBonusOnce, spendPoints } from './points';
-export { rewardPurchase, syncPurchasePoints, takeBackPurchase } from './purchases';
+export {
+  releasePurchasePoints,
+  rewardPurchase,
+  syncPurchasePoints,
+  takeBackPurchase,
+} from './purchases';
 export { rewardRoutes } from './routes';

@@ -6,13 +6,25 @@ import { orderLines, orders } from '../orders/tables';
 import { addPoints, claimHashOf, payBonusOnce } from './points';
 import { bonusClaims, pointsEntries } from './tables';
 
+/** What an account has from a guest's order. Those are placed with no points, so all was earned. */
+async function pointsFrom(tx: Sql, userId: string, orderId: string): Promise<number> {
+  const { points } = only(
+    await tx
+      .select({ points: sum(pointsEntries.delta).mapWith(Number) })
+      .from(pointsEntries)
+      .where(and(eq(pointsEntries.userId, userId), eq(pointsEntries.refId, orderId))),
+  );
+  return points ?? 0;
+}
+
 /** Brings an order's purchase points to what its delivered and kept goods earn. It must be locked. */
 export async function syncPurchasePoints(tx: Sql, orderId: string): Promise<void> {
   const { unitPriceCents, qty, returnedQty } = orderLines;
-  const { userId, deliveredAt, pointsEarned, keptCents } = only(
+  const { userId, placedAsGuest, deliveredAt, pointsEarned, keptCents } = only(
     await tx
       .select({
         userId: orders.userId,
+        placedAsGuest: orders.placedAsGuest,
         deliveredAt: orders.deliveredAt,
         pointsEarned: orders.pointsEarned,
         keptCents: sum(sql`${unitPriceCents}::bigint * (${qty} - ${returnedQty})`).mapWith(Number),
@@ -23,10 +35,15 @@ export async function syncPurchasePoints(tx: Sql, orderId: string): Promise<void
       .groupBy(orders.id),
   );
   const earned = deliveredAt ? purchasePoints(keptCents) : 0;
-  const delta = earned - pointsEarned;
-  if (!userId || delta === 0) return;
+  if (!userId || earned === pointsEarned) return;
+  // What the holder of a mistyped phone spent is never taken from the true buyer.
+  const least = placedAsGuest ? -(await pointsFrom(tx, userId, orderId)) : -Infinity;
+  const delta = Math.max(earned - pointsEarned, least);
   await addPoints(tx, { userId, delta, kind: delta > 0 ? 'purchase' : 'reversal', refId: orderId });
-  await tx.update(orders).set({ pointsEarned: earned }).where(eq(orders.id, orderId));
+  await tx
+    .update(orders)
+    .set({ pointsEarned: pointsEarned + delta })
+    .where(eq(orders.id, orderId));
 }
 
 /** Locked, so that one order's delivery and the undoing of another's take turns. */
@@ -38,6 +55,14 @@ export async function rewardPurchase(tx: Sql, userId: string, order: { id: strin
   await syncPurchasePoints(tx, order.id);
   const buyer = await accountById(tx, userId);
   if (buyer.invitedBy) await payBonusOnce(tx, 'invite', buyer, buyer.invitedBy);
+}
+
+/** For a guest's order that leaves the account. Resolves to its points that were still unspent. */
+export async function releasePurchasePoints(tx: Sql, userId: string, orderId: string) {
+  const { pointsBalance } = await accountById(tx, userId);
+  const unspent = Math.max(0, Math.min(pointsBalance, await pointsFrom(tx, userId, orderId)));
+  await addPoints(tx, { userId, delta: -unspent, kind: 'reversal', refId: orderId });
+  return unspent;
 }
 
 /** For a delivery that was undone. The invite bonus stays if another delivery has earned it. */

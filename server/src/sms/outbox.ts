@@ -2,12 +2,12 @@ import { MINUTE, SECOND } from '@showroom/domain/time';
 import { and, asc, eq, isNotNull, lt, lte, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { now, nowDate } from '../clock';
-import type { Sql } from '../database';
+import { only, type Sql } from '../database';
 import { notifications } from '../notifications/tables';
 import { orders } from '../orders/tables';
 import type { Storage } from '../storage';
 import { SMS_TIMEOUT, type SmsOutcome, type WithMode } from './kannel';
-import { stepText } from './texts';
+import { movedText, stepText } from './texts';
 
 // No other server takes a claimed message until a send must have ended.
 const CLAIM = SMS_TIMEOUT + 2 * SECOND;
@@ -38,17 +38,17 @@ async function claimNext(db: Sql) {
   const [claimed] = await db
     .update(notifications)
     .set({ smsDueAt: new Date(now() + CLAIM) })
-    .from(orders)
     // Not `in`, which the planner may run again for each row, claiming more than one.
-    .where(and(eq(orders.id, notifications.orderId), eq(notifications.seq, sql`${next}`)))
-    .returning({
-      seq: notifications.seq,
-      at: notifications.at,
-      facts: notifications.facts,
-      number: orders.number,
-      phone: orders.contactPhone,
-    });
+    .where(eq(notifications.seq, sql`${next}`))
+    .returning();
   return claimed;
+}
+
+/** An order's phone is read at the last moment, since it may have been corrected. */
+async function recipientOf(db: Sql, { smsTo, orderId }: typeof notifications.$inferSelect) {
+  if (!orderId) return smsTo;
+  const ofOrder = db.select({ phone: orders.contactPhone }).from(orders);
+  return only(await ofOrder.where(eq(orders.id, orderId))).phone;
 }
 
 /** No message is given up. One that keeps being refused is tried less often as it ages. */
@@ -65,9 +65,11 @@ export async function sendOrderMessages(
   if (mode.kind !== 'real') return;
   while (!stop?.aborted) {
     const message = await claimNext(db.sql);
-    if (!message?.facts.step) return;
-    const text = stepText(message.number, message.facts.step, message.facts.amountCents);
-    const outcome = await mode.sms.send(message.phone, text);
+    const phone = message && (await recipientOf(db.sql, message));
+    if (!phone) return;
+    const { orderNumber = '', step, amountCents } = message.facts;
+    const text = step ? stepText(orderNumber, step, amountCents) : movedText(orderNumber);
+    const outcome = await mode.sms.send(phone, text);
     await db.sql
       .update(notifications)
       .set({ smsDueAt: nextTry(outcome, message.at) })

@@ -14,7 +14,7 @@ const STEP_TEXTS: Partial<Record<OrderStep, (amount: string) => string>> = {
   proof_rejected: notAccepted,
   late_proof_rejected: notAccepted,
   approval_taken_back: notAccepted,
-  payment_short: (amount) => `وصلتنا حوالتك ناقصة. المتبقي ${amount}`,
+  payment_short: (amount) => `وصلتنا دفعتك. المتبقي ${amount}`,
   payment_confirmed: () => 'وصلتنا حوالتك وتم تأكيد الطلب. شكراً لك.',
   balance_proof_rejected: notAccepted,
   awaiting_balance: stillDue,
@@ -37,4 +37,8 @@ export function goesBySms(step: OrderStep): boolean {
 
 export function stepText(orderNumber: string, step: OrderStep, amountCents = 0): string {
   return `الطلب ${orderNumber}: ${STEP_TEXTS[step]?.(formatCents(amountCents))}`;
+}
+
+export function movedText(orderNumber: string): string {
+  return `الطلب ${orderNumber}: نُقل إلى رقم آخر. إن كان طلبك فاتصل بالصالة.`;
 }

@@ -10,7 +10,7 @@ import { requireSignIn } from '@/stores/signInRequest';
 
 /** The two ways to an order that this device does not hold. */
 export function FindOrderLinks() {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'tracking']);
   const navigation = useNavigation();
   return (
     <Row gap="lg" wrap>
@@ -19,7 +19,7 @@ export function FindOrderLinks() {
       )}
       <Button
         variant="link"
-        label={t('track.title')}
+        label={t('tracking:title')}
         onPress={() => navigation.navigate('Track')}
       />
     </Row>

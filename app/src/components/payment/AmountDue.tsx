@@ -1,4 +1,3 @@
-import type { Order } from '@showroom/domain/api/orders';
 import { plainAmount } from '@showroom/domain/money';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
@@ -9,35 +8,53 @@ import { CopyButton } from '@/components/ui/CopyRow';
 import { Countdown } from '@/components/ui/Countdown';
 import { Hint } from '@/components/ui/Hint';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
+import { useHasPassed } from '@/hooks/useServerTime';
+import { useShop } from '@/services/shop';
 import { money } from '@/utils/format';
 
-export function AmountDue({ order }: { order: Order }) {
+import type { Bill } from './stage';
+
+function Deadline({ bill: { paymentDeadline, progress } }: { bill: Bill }) {
   const { t } = useTranslation(['payment', 'common']);
-  const { dateTime } = useDates();
-  const label = t(order.paidCents > 0 ? 'remainder' : 'amount');
+  const at = useDates().dateTime(paymentDeadline);
+  const passed = useHasPassed(paymentDeadline);
+  if (!progress.cancelsAtDeadline)
+    return <Hint>{passed ? t('stillOpen') : t('payBy', { at })}</Hint>;
   return (
-    <Card tone="action" gap="sm">
-      <Stack gap="none">
-        <AppText color="quiet">{label}</AppText>
-        <Row spread wrap>
-          <AppText variant="amount" maxFontSizeMultiplier={1.3} selectable testID="amount-due">
-            {money(order.dueCents)}
-          </AppText>
-          <CopyButton label={label} value={plainAmount(order.dueCents)} />
-        </Row>
-        <Hint>{t('inDollars')}</Hint>
-      </Stack>
-      <Divider />
-      <Stack gap="none">
-        <Row wrap>
-          <Icon icon={Clock} size={18} color="warning" />
-          <AppText color="warning">{t('common:timeLeft')}</AppText>
-          <Countdown endsAt={order.paymentDeadline} color="warning" testID="time-left" />
-        </Row>
-        <Hint>{t('deadline', { at: dateTime(order.paymentDeadline) })}</Hint>
-      </Stack>
-    </Card>
+    <Stack gap="none">
+      <Row wrap>
+        <Icon icon={Clock} size={18} color="warning" />
+        <AppText color="warning">{t('common:timeLeft')}</AppText>
+        <Countdown endsAt={paymentDeadline} color="warning" testID="time-left" />
+      </Row>
+      <Hint>{t('deadline', { at })}</Hint>
+    </Stack>
+  );
+}
+
+export function AmountDue({ bill }: { bill: Bill }) {
+  const { t } = useTranslation('payment');
+  const demo = useShop().data?.demo;
+  return (
+    <>
+      {demo && <Notice tone="warning" text={t('demo')} testID="demo-warning" />}
+      <Card tone="action" gap="sm">
+        <Stack gap="none">
+          <AppText color="quiet">{t('amount')}</AppText>
+          <Row spread wrap>
+            <AppText variant="amount" maxFontSizeMultiplier={1.3} selectable testID="amount-due">
+              {money(bill.dueCents)}
+            </AppText>
+            <CopyButton label={t('amount')} value={plainAmount(bill.dueCents)} />
+          </Row>
+          <Hint>{t('inDollars')}</Hint>
+        </Stack>
+        <Divider />
+        <Deadline bill={bill} />
+      </Card>
+    </>
   );
 }

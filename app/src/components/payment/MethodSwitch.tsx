@@ -1,5 +1,4 @@
-import type { Order } from '@showroom/domain/api/orders';
-import type { PaymentMethod } from '@showroom/domain/orderSteps';
+import type { PaymentAccount } from '@showroom/domain/api/shop';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,19 +7,16 @@ import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/ErrorState';
 import { OptionSheet } from '@/components/ui/Select';
 import { Row, Stack } from '@/components/ui/Stack';
-import { useOrderAction } from '@/services/orders';
+import { type Payer, useSwitchMethod } from '@/services/paying';
 import { useShop } from '@/services/shop';
 
 /** The order's method, and the way to another that the shop offers. */
-export function MethodSwitch({ order }: { order: Order }) {
-  const { t } = useTranslation(['payment', 'checkout']);
+export function MethodSwitch({ payer, payment }: { payer: Payer; payment: PaymentAccount }) {
+  const { t } = useTranslation('payment');
   const [open, setOpen] = useState(false);
   const shop = useShop();
-  const change = useOrderAction<{ paymentMethod: PaymentMethod }>(
-    order.id,
-    `/orders/${order.id}/payment-method`,
-  );
-  const { method: current, active } = order.payment;
+  const change = useSwitchMethod(payer);
+  const { method: current, active } = payment;
   const methods = (shop.data?.paymentMethods ?? []).filter(
     (method) => active || method !== current,
   );
@@ -52,7 +48,7 @@ export function MethodSwitch({ order }: { order: Order }) {
       )}
       <InlineError error={change.error} />
       <OptionSheet
-        title={t('checkout:method')}
+        title={t('method')}
         visible={open}
         onClose={() => setOpen(false)}
         value={current}

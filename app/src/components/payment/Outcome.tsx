@@ -1,63 +1,51 @@
-import type { Order, Proof } from '@showroom/domain/api/orders';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PrivatePicture } from '@/components/photos/PrivatePicture';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { CallShopButton } from '@/components/account/CallShopButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Stack';
-import { ValueRow } from '@/components/ui/ValueRow';
-import { useDates } from '@/hooks/useDates';
-import { space } from '@/theme';
-import { ltr } from '@/utils/ltr';
+import { Stack } from '@/components/ui/Stack';
 
-const ICONS = { review: Hourglass, paid: CircleCheck, overdue: Clock, closed: CircleX };
-const RECEIPT_WIDTH = 64;
+import { AnswerTime } from './AnswerTime';
+import type { Ending } from './stage';
 
-function SentProof({ order, proof }: { order: Order; proof: Proof }) {
-  const { t } = useTranslation('payment');
-  const { dateTime } = useDates();
-  const { reference, receiptKey, senderName } = proof;
-  return (
-    <Card gap="sm" style={styles.proof}>
-      <ValueRow label={t('orderNumber')} value={ltr(order.number)} />
-      {!!reference && <ValueRow label={t('reference')} value={ltr(reference)} />}
-      {!!senderName && <ValueRow label={t('sender')} value={senderName} />}
-      <ValueRow label={t('review.sentAt')} value={dateTime(proof.submittedAt)} />
-      {!!receiptKey && (
-        <Row spread>
-          <AppText color="quiet">{t('receipt')}</AppText>
-          <PrivatePicture
-            imageKey={receiptKey}
-            orderId={order.id}
-            label={t('receipt')}
-            width={RECEIPT_WIDTH}
-          />
-        </Row>
-      )}
-    </Card>
-  );
+const ICONS = {
+  review: Hourglass,
+  paid: CircleCheck,
+  overdue: Clock,
+  closed: CircleX,
+  exhausted: Phone,
+};
+
+interface Props {
+  stage: Ending;
+  /** Takes the place of the stage's usual words. */
+  text?: string;
+  children?: ReactNode;
 }
 
-/** Where the payment stands when there is nothing for the buyer to do. */
-export function Outcome({ order, stage }: { order: Order; stage: keyof typeof ICONS }) {
+/** Where the payment stands when there is no proof to send. */
+export function Outcome({ stage, text, children }: Props) {
   const { t } = useTranslation('payment');
-  const pending = order.proofs.find(({ result }) => result === 'pending');
   return (
     <EmptyState
       icon={ICONS[stage]}
       title={t(`${stage}.title`)}
-      text={pending && order.status === 'cancelled' ? t('review.lateText') : t(`${stage}.text`)}
-      testID={pending ? 'under-review' : `payment-${stage}`}
+      text={text ?? t(`${stage}.text`)}
+      testID={stage === 'review' ? 'under-review' : `payment-${stage}`}
     >
-      {pending && <SentProof order={order} proof={pending} />}
+      <Stack gap="ms" style={styles.details}>
+        {stage === 'review' && <AnswerTime />}
+        {children}
+        {stage !== 'review' && stage !== 'paid' && <CallShopButton />}
+      </Stack>
     </EmptyState>
   );
 }
 
-const styles = StyleSheet.create({ proof: { alignSelf: 'stretch', marginTop: space.ms } });
+const styles = StyleSheet.create({ details: { alignSelf: 'stretch' } });

@@ -1,22 +1,10 @@
 import type { Order } from '@showroom/domain/api/orders';
-import { useEffect } from 'react';
+import { settle } from '@showroom/domain/books';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useReasonText } from '@/i18n/presets';
-import { changeProofDraft, proofDraftOf, useProofDrafts } from '@/stores/proofDrafts';
 import { money } from '@/utils/format';
-
-/** Whether this method showed another account earlier, which the buyer may have copied. */
-function useAccountChanged({ id, payment: { method, holder, accountNumber } }: Order): boolean {
-  const account = JSON.stringify([holder, accountNumber]);
-  const seen = useProofDrafts(({ byOrderId }) => byOrderId[id]?.accountsSeen?.[method]);
-  useEffect(() => {
-    const { accountsSeen } = proofDraftOf(id);
-    changeProofDraft(id, { accountsSeen: { [method]: account, ...accountsSeen } });
-  }, [id, method, account]);
-  return seen !== undefined && seen !== account;
-}
 
 export function Rejection({ order }: { order: Order }) {
   const { t } = useTranslation('payment');
@@ -27,34 +15,24 @@ export function Rejection({ order }: { order: Order }) {
     <Notice
       tone="error"
       title={t('rejected.title')}
-      text={t('rejected.text', { reason: reasonText(last.rejectReason ?? '') })}
+      text={last.rejectReason ? t('rejected.text', { reason: reasonText(last.rejectReason) }) : ''}
       testID="proof-rejected"
     />
   );
 }
 
-/** What has happened since the buyer last looked, while money is still due. */
-export function PaymentNews({ order }: { order: Order }) {
+/** What already counts towards the order: earlier parts, or the pieces given in exchange. */
+export function PaidSoFar({ order }: { order: Order }) {
   const { t } = useTranslation('payment');
-  const accountChanged = useAccountChanged(order);
+  const { heldCents, owedCents } = settle(order);
+  if (heldCents <= 0) return null;
+  const waits = order.status === 'pending_payment';
   return (
-    <>
-      <Rejection order={order} />
-      {order.paidCents > 0 && (
-        <Notice
-          title={t('short.title', { paid: money(order.paidCents), total: money(order.totalCents) })}
-          text={t('short.text')}
-          testID="short-payment"
-        />
-      )}
-      {accountChanged && order.payment.active && (
-        <Notice
-          tone="warning"
-          title={t('accountChanged.title')}
-          text={t('accountChanged.text')}
-          testID="account-changed"
-        />
-      )}
-    </>
+    <Notice
+      tone="good"
+      title={t('part.title', { paid: money(heldCents), total: money(owedCents) })}
+      text={t(waits ? 'part.text' : 'part.goesOn')}
+      testID="short-payment"
+    />
   );
 }

@@ -1,17 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Picture } from '@/components/catalogue/Picture';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/ErrorState';
 import { Hint } from '@/components/ui/Hint';
-import { saveQr } from '@/services/photos/saveQr';
+import { useOnline } from '@/hooks/useOnline';
+import { mediaUrl } from '@/services/api';
+import { QR_PIXELS, saveQr } from '@/services/photos/saveQr';
 import { colors, radius, space } from '@/theme';
 
-const SIDE = 184;
+const SIDE = 208;
 
 interface Props {
   imageKey: string;
@@ -21,16 +23,18 @@ interface Props {
 
 export function QrCode({ imageKey, methodName, fileName }: Props) {
   const { t } = useTranslation('payment');
+  const online = useOnline();
   const save = useMutation({ mutationFn: () => saveQr(imageKey, fileName) });
   return (
     <Card>
       <View style={styles.paper}>
-        <Picture
-          imageKey={imageKey}
-          width={SIDE}
-          height={SIDE}
+        <Image
+          // One that failed is asked for again when the line is back.
+          key={String(online)}
+          source={mediaUrl(imageKey, QR_PIXELS)}
           contentFit="contain"
-          label={t('qr', { method: methodName })}
+          cachePolicy="memory-disk"
+          accessibilityLabel={t('qr', { method: methodName })}
           style={styles.code}
           testID="payment-qr"
         />
@@ -57,5 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     backgroundColor: colors.paper,
   },
-  code: { backgroundColor: colors.paper },
+  code: { width: SIDE, height: SIDE },
 });

@@ -11,7 +11,10 @@ type Options = Partial<Omit<PhotoTarget, 'draftId'>>;
  * The photos of one form. Each is shrunk and uploaded as soon as it is picked, and stays on the
  * device under `draftId` until `clear`.
  */
-export function usePhotos(draftId: string, { max = 1, kind = 'document', orderId }: Options = {}) {
+export function usePhotos(
+  draftId: string,
+  { max = 1, kind = 'document', ...uploader }: Options = {},
+) {
   const { name, params } = useRoute();
   const { byPhoto, byDraft } = usePhotoActivity();
   const items = photosOf(draftId, usePhotoDrafts()).map(({ id, uploaded }) => ({
@@ -31,7 +34,7 @@ export function usePhotos(draftId: string, { max = 1, kind = 'document', orderId
     busy: byDraft[draftId] === 'preparing' || items.some(({ key, error }) => !key && !error),
     failure: items.find(({ key, error }) => !key && error)?.error,
     pick: (source: PhotoSource) =>
-      void pickPhotos(source, { draftId, max, kind, orderId }, { name, params }),
+      void pickPhotos(source, { draftId, max, kind, ...uploader }, { name, params }),
     retry: () => void resumeUploads(draftId),
     uploadAgain: () => void uploadAgain(draftId),
     remove: (photoId: string) => discardPhotos(({ id }) => id === photoId),

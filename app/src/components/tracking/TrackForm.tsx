@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function TrackForm({ number = '', onFound }: Props) {
-  const { t } = useTranslation(['orders', 'errors']);
+  const { t } = useTranslation(['tracking', 'errors']);
   const track = useMutation({ mutationFn: trackOrder, onSuccess: onFound });
   const form = useForm({
     resolver: zodResolver(trackRequest),
@@ -31,12 +31,12 @@ export function TrackForm({ number = '', onFound }: Props) {
   });
 
   return (
-    <Screen title={t('track.title')}>
-      <AppText color="quiet">{t('track.intro')}</AppText>
+    <Screen title={t('title')}>
+      <AppText color="quiet">{t('intro')}</AppText>
       <FormField
         control={form.control}
         name="number"
-        label={t('track.number')}
+        label={t('number')}
         ltr
         autoCapitalize="characters"
         placeholder="A-240517"
@@ -47,22 +47,18 @@ export function TrackForm({ number = '', onFound }: Props) {
       <PhoneField
         control={form.control}
         name="phone"
-        label={t('track.phone')}
+        label={t('phone')}
         returnKeyType="search"
         onSubmitEditing={() => void submit()}
         testID="track-phone"
       />
       {failedWith(track.error, 'not_found') ? (
-        <Notice
-          tone="error"
-          title={t('errors:failures.not_found')}
-          text={t('track.notFoundText')}
-        />
+        <Notice tone="error" title={t('errors:failures.not_found')} text={t('notFoundText')} />
       ) : (
         <InlineError error={track.error} />
       )}
       <Button
-        label={t('track.submit')}
+        label={t('submit')}
         busy={track.isPending}
         onPress={() => void submit()}
         testID="track"

@@ -19,6 +19,7 @@ export default {
     Cart: 'السلة',
     Checkout: 'إتمام الطلب',
     Payment: 'الدفع',
+    PayLink: 'دفع قيمة طلب',
     Orders: 'طلباتي',
     Order: 'الطلب',
     Change: 'تعديل الطلب',

@@ -147,6 +147,8 @@ export default {
       refund_due: 'We will refund you {{amount}}.',
       refund_sent: 'We sent you {{amount}}.',
       payment_reminder: 'Only a few hours are left to pay. Send the transfer to keep your order.',
+      order_moved:
+        'It was placed with your number by mistake, and has moved to its buyer. If it is yours, call the shop.',
       payment_account_changed: 'The payment account has changed. Check it before you transfer.',
       code_ceiling:
         'Sign-in codes to new phones have reached the daily limit. Accounts sign in as usual, and guests can still order.',

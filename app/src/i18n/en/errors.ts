@@ -33,6 +33,7 @@ const fields = {
   email: 'Enter an e-mail address, such as name@example.com',
   code: 'The code has 6 digits',
   reference: 'A reference has 4 to 40 letters and digits',
+  twoReferences: 'This looks like two references. Send them one at a time, each with its amount',
   referenceOrReceipt: 'Enter the reference or attach the receipt',
   orderNumber: 'An order number looks like A-240517',
   amount: 'Enter an amount in dollars, such as 1250.00',

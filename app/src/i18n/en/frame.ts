@@ -19,6 +19,7 @@ export default {
     Cart: 'Cart',
     Checkout: 'Checkout',
     Payment: 'Payment',
+    PayLink: 'Pay for an order',
     Orders: 'My orders',
     Order: 'Order',
     Change: 'Change the order',

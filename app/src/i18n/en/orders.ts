@@ -278,16 +278,4 @@ export default {
     withdrawConfirm: 'Yes, withdraw it',
     withdrawn: 'The return is withdrawn.',
   },
-  track: {
-    title: 'Track an order',
-    intro: 'Enter the order number and the mobile number it was placed with. No sign-in needed.',
-    number: 'Order number',
-    phone: 'Mobile number',
-    submit: 'Track the order',
-    notFoundText: 'Check both numbers. After five wrong tries, tracking pauses for ten minutes.',
-    another: 'Track another order',
-    readOnly: 'To pay, cancel or return, sign in with the order’s mobile number.',
-    signIn: 'Sign in to manage it',
-    otherAccount: 'This order was placed from another account. Sign in to that one to manage it.',
-  },
 } as const;

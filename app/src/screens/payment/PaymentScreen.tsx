@@ -1,98 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Order } from '@showroom/domain/api/orders';
-import { useEffect, useRef } from 'react';
+import { SECOND } from '@showroom/domain/time';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
 import { AmountDue } from '@/components/payment/AmountDue';
+import { AskToPay, useSharedPayToken } from '@/components/payment/AskToPay';
 import { Instructions } from '@/components/payment/Instructions';
+import { NotYourPhone } from '@/components/payment/NotYourPhone';
 import { Outcome } from '@/components/payment/Outcome';
-import { PaymentNews, Rejection } from '@/components/payment/PaymentNews';
-import { hasStartedProof, ProofForm } from '@/components/payment/ProofForm';
-import { type PaymentStage, stageOf } from '@/components/payment/stage';
-import { Step } from '@/components/payment/Step';
+import { PaidSoFar, Rejection } from '@/components/payment/PaymentNews';
+import { type Frame, ProofPage } from '@/components/payment/ProofPage';
+import { ReceiptButton } from '@/components/payment/ReceiptButton';
+import { SentProof } from '@/components/payment/SentProof';
+import { ShopContacts } from '@/components/payment/ShopContacts';
+import { billOf, stageOf } from '@/components/payment/stage';
+import { useSpentDraft } from '@/components/payment/useProofForm';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { useHasPassed } from '@/hooks/useServerTime';
-import type { ScreenProps } from '@/navigation/routes';
+import type { Navigation, ScreenProps } from '@/navigation/routes';
 import { useOrder } from '@/services/orders';
-import { useShop } from '@/services/shop';
 
-function Pay({ order }: { order: Order }) {
-  const { t } = useTranslation('payment');
-  const demo = useShop().data?.demo;
-  return (
-    <>
-      {demo && <Notice tone="warning" text={t('demo')} testID="demo-warning" />}
-      <PaymentNews order={order} />
-      <AmountDue order={order} />
-      <Instructions order={order} />
-      <Step number={order.payment.active ? 3 : undefined} title={t('proofStep')}>
-        <ProofForm orderId={order.id} />
-      </Step>
-    </>
-  );
-}
+/** A change of method by someone with the link is the one thing that sends no notification. */
+const SHARED_REFRESH_MS = 20 * SECOND;
 
-function LateProof({ order }: { order: Order }) {
+function Payment({ order, ...frame }: Frame & { order: Order }) {
   const { t } = useTranslation('payment');
   const { dateTime } = useDates();
-  const at = order.lateProofDeadline ? dateTime(order.lateProofDeadline) : '';
+  const navigation = useNavigation<Navigation>();
+  const payer = { orderId: order.id };
+  const bill = billOf(order);
+  const stage = stageOf(bill, useHasPassed(order.paymentDeadline));
+  const contacts = <ShopContacts orderNumber={order.number} />;
+  const openOrder = { onPress: () => navigation.popTo('Order', payer), testID: 'open-order' };
+  const page = { ...frame, payer, bill, after: contacts };
+
+  if (stage === 'pay') {
+    return (
+      <ProofPage
+        {...page}
+        actions={<Button variant="link" label={t('orderDetails')} {...openOrder} />}
+      >
+        <Rejection order={order} />
+        <PaidSoFar order={order} />
+        <Stack gap="sm">
+          <AmountDue bill={bill} />
+          <AskToPay order={order} />
+          <NotYourPhone order={order} />
+        </Stack>
+        <Instructions payer={payer} bill={bill} />
+      </ProofPage>
+    );
+  }
+
+  if (order.actions.includes('late_proof') && order.lateProofDeadline) {
+    const at = dateTime(order.lateProofDeadline);
+    return (
+      <ProofPage {...page} key="late" title={t('lateTitle')}>
+        <Notice tone="warning" title={t('late.title')} text={t('late.text', { at })} />
+        <Rejection order={order} />
+      </ProofPage>
+    );
+  }
+
+  const pending = order.proofs.find(({ result }) => result === 'pending');
+  const forRefund = pending && order.status === 'cancelled';
   return (
-    <>
-      <Notice tone="warning" title={t('late.title')} text={t('late.text', { at })} />
-      <Rejection order={order} />
-      <Step title={t('proofStep')}>
-        <ProofForm orderId={order.id} />
-      </Step>
-    </>
+    <Screen {...frame} footer={<Button label={t('openOrder')} {...openOrder} />}>
+      <Outcome stage={stage} text={forRefund ? t('review.lateText') : undefined}>
+        {pending && <SentProof order={order} proof={pending} />}
+        {stage === 'exhausted' && <Rejection order={order} />}
+        {stage === 'paid' && <ReceiptButton order={order} />}
+        <NotYourPhone order={order} />
+      </Outcome>
+      {contacts}
+    </Screen>
   );
 }
 
-function Payment({ order, stage }: { order: Order; stage: PaymentStage }) {
-  if (stage === 'pay') return <Pay order={order} />;
-  return stage === 'late' ? <LateProof order={order} /> : <Outcome order={order} stage={stage} />;
-}
-
-export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
+export function PaymentScreen({ route }: ScreenProps<'Payment'>) {
   const { t } = useTranslation('payment');
   const { orderId } = route.params;
-  const query = useOrder(orderId);
-  const deadlinePassed = useHasPassed(query.data?.paymentDeadline);
-  const stage = query.data && stageOf(query.data, deadlinePassed);
-  const hasForm = stage === 'pay' || stage === 'late';
-
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (stage === 'pay' && hasStartedProof(orderId))
-      scroll.current?.scrollToEnd({ animated: false });
-  }, [stage, orderId]);
-
-  const orderButton = (
-    <Button
-      variant={hasForm ? 'link' : 'primary'}
-      label={t(hasForm ? 'orderDetails' : 'openOrder')}
-      onPress={() => navigation.popTo('Order', { orderId })}
-      testID="open-order"
-    />
-  );
-
+  const query = useOrder(orderId, useSharedPayToken(orderId) ? SHARED_REFRESH_MS : false);
+  const order = query.data;
+  const clearing = useSpentDraft({ orderId }, order?.proofs.length);
+  const frame = { title: t('title'), onRefresh: query.refetch, testID: 'payment-screen' };
+  // Each new proof starts the page again, from its top and with a form of its own.
+  if (order && !clearing)
+    return <Payment key={`${orderId} ${order.proofs.length}`} order={order} {...frame} />;
   return (
-    <Screen
-      // Each stage starts at its top.
-      key={`${orderId} ${stage}`}
-      title={t(stage === 'late' ? 'lateTitle' : 'title')}
-      actions={stage === 'pay' && orderButton}
-      footer={stage && !hasForm && orderButton}
-      scrollRef={scroll}
-      onRefresh={query.refetch}
-      testID="payment-screen"
-    >
-      <QueryView query={query}>
-        {(order) => <Payment order={order} stage={stageOf(order, deadlinePassed)} />}
-      </QueryView>
+    <Screen {...frame}>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }

@@ -7,6 +7,6 @@ import { formPart } from './files';
 export async function postPhoto(uri: string, type: string, options: RequestOptions) {
   const form = new FormData();
   form.append('file', await formPart(uri, type), 'photo');
-  const headers = { 'Content-Type': 'multipart/form-data' };
+  const headers = { ...options.headers, 'Content-Type': 'multipart/form-data' };
   return (await api.post<Upload>('/media', form, { ...options, headers })).key;
 }

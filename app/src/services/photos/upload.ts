@@ -4,6 +4,7 @@ import debounce from 'lodash/debounce';
 import { type DraftPhoto, noteActivity, noteUploaded } from '@/stores/photoDrafts';
 
 import { ApiFailure } from '../api';
+import { asPayer } from '../paying';
 import { serverNow } from '../serverClock';
 import { postPhoto } from './postPhoto';
 import { mimeTypeOf } from './shrink';
@@ -18,7 +19,7 @@ async function send({ id, target }: DraftPhoto, uri: string, control: AbortContr
   try {
     giveUpLater();
     const key = await postPhoto(uri, mimeTypeOf(target.kind), {
-      orderId: target.orderId,
+      ...asPayer(target),
       timeout: 0,
       signal: control.signal,
       onUploadProgress: ({ progress = 0 }) => {

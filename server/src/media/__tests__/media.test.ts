@@ -48,15 +48,24 @@ test('what is not a whole, modest JPEG or PNG is refused', async () => {
   expect(await buyer.refusal('/media', {})).toBe('unsupported_media');
 });
 
-test('a receipt is for its owner and staff, and follows its order to the account', async () => {
+test('a receipt is for its owner and staff, not for an account that has only its phone', async () => {
   const [order, other] = [await placeOrder(shop), await placeOrder(shop)];
   const { key } = (await order.buyer.upload(await photo())).body;
   await expect(other.prove({ receiptKey: key })).rejects.toThrow('invalid');
   const account = await shop.signIn(order.contactPhone);
-  await account.post(`${order.path}/proof`, { receiptKey: key });
-  const readers = [order.buyer, account, shop.staff, other.buyer, await shop.signIn(), shop.anyone];
+  const buyer = account.with({ 'x-order-token': order.accessToken });
+  await buyer.post(`${order.path}/proof`, { receiptKey: key });
+  const readers = [
+    order.buyer,
+    buyer,
+    shop.staff,
+    account,
+    other.buyer,
+    await shop.signIn(),
+    shop.anyone,
+  ];
   expect(await Promise.all(readers.map((reader) => statusFor(reader, key)))).toEqual([
-    200, 200, 200, 404, 404, 404,
+    200, 200, 200, 404, 404, 404, 404,
   ]);
 
   const asQr = { holder: 'صالة', accountNumber: '1234', active: true, qrImageKey: key };

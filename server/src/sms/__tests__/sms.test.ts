@@ -6,7 +6,7 @@ import { newPhone, signInAt } from '../../__tests__/client';
 import { passTime, useShop } from '../../__tests__/harness';
 import { furnishHere, RUG } from '../../__tests__/realShop';
 import { kannelGateway } from '..';
-import { goesBySms, signInText, stepText } from '../texts';
+import { goesBySms, movedText, signInText, stepText } from '../texts';
 import { GATEWAY_PASSWORD, startGateway } from './standIn';
 
 const gateway = await startGateway();
@@ -56,7 +56,9 @@ describe('the gateway', () => {
     const steps = ORDER_STEPS.filter(goesBySms);
     expect(steps).toContain('payment_short');
     const texts = steps.map((step) => stepText('A-240517', step, Number.MAX_SAFE_INTEGER));
-    expect([signInText('123456'), ...texts].filter((text) => text.length > 70)).toEqual([]);
+    expect(
+      [signInText('123456'), movedText('A-240517'), ...texts].filter((text) => text.length > 70),
+    ).toEqual([]);
   });
 });
 
@@ -103,7 +105,7 @@ describe('order messages', () => {
     await shop.sweep();
     await sweepAfter(MINUTE);
     expect(gateway.textsTo(placed.contactPhone)).toEqual([
-      `الطلب ${placed.number}: وصلتنا حوالتك ناقصة. المتبقي $25.50`,
+      `الطلب ${placed.number}: وصلتنا دفعتك. المتبقي $25.50`,
       stepText(placed.number, 'payment_confirmed'),
       stepText(placed.number, 'ready_for_pickup'),
     ]);
@@ -140,4 +142,16 @@ describe('order messages', () => {
     await sweepAfter(30 * SECOND);
     expect(gateway.tries).toHaveLength(tries);
   });
+});
+
+it("tells the old phone when a guest's order moves, and the new one from then on", async () => {
+  const placed = await order();
+  const phone = newPhone();
+  await placed.buyer.post(`${placed.path}/change`, { contactPhone: phone });
+  await placed.pay();
+  await sweepAfter(SECOND);
+  expect(gateway.taken.filter(({ text }) => text.includes(placed.number))).toMatchObject([
+    { to: placed.contactPhone, text: movedText(placed.number) },
+    { to: phone, text: stepText(placed.number, 'payment_confirmed') },
+  ]);
 });

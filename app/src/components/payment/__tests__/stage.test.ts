@@ -1,16 +1,15 @@
 import { stageOf } from '../stage';
 
 test.each([
-  ['pending_payment', ['pay'], 'rejected', false, 'pay'],
-  ['pending_payment', ['pay'], 'rejected', true, 'overdue'],
-  ['payment_review', [], 'pending', true, 'review'],
-  ['preparing', [], 'approved', true, 'paid'],
-  ['cancelled', ['late_proof'], 'rejected', false, 'late'],
-  ['cancelled', [], 'pending', true, 'review'],
-  ['cancelled', [], 'approved', true, 'closed'],
-])(
-  '%s, allowing %j, last proof %s, past the deadline %s: %s',
-  (status, actions, result, late, stage) => {
-    expect(stageOf({ status, actions, proofs: [{ result }] }, late)).toBe(stage);
-  },
-);
+  ['pending_payment', 100, { cancelsAtDeadline: true }, false, 'pay'],
+  ['pending_payment', 100, { cancelsAtDeadline: true }, true, 'overdue'],
+  ['pending_payment', 100, {}, true, 'pay'],
+  ['pending_payment', 100, { proofsExhausted: true }, false, 'exhausted'],
+  ['payment_review', 100, { underReview: true }, true, 'review'],
+  ['preparing', 0, {}, true, 'paid'],
+  ['preparing', 100, {}, true, 'pay'],
+  ['cancelled', 0, { underReview: true }, true, 'review'],
+  ['cancelled', 0, {}, true, 'closed'],
+])('%s with %i due, %j, past the deadline %s: %s', (status, dueCents, progress, late, stage) => {
+  expect(stageOf({ status, dueCents, progress }, late)).toBe(stage);
+});

@@ -1,0 +1,1 @@
+export { correctContact } from './contact';

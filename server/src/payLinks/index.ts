@@ -1,0 +1,1 @@
+export { payLinkRoutes } from './routes';
