@@ -22,13 +22,16 @@ test('staff sell from the floor, change a price, run a sale and archive', async 
   await button(page, 'بعنا قطعة في الصالة').click();
   await expect(row).toContainText('المتاح 8');
 
-  // An order placed while the form is open is not undone by it.
+  // An order placed while the form is open is shown before it is overwritten.
   await row.click();
   await fill(page, { 'السعر بالدولار': '1,250', 'العدد المتاح': '١٠' });
   await pressSave(page);
   await expect(field(page, 'السعر بالدولار')).toHaveAttribute('aria-invalid', 'true');
   await shop.placeOrder({ items: { 'SOF-01-01': 1 }, takeStock: true });
-  await save(page, { 'السعر بالدولار': '٤٩٩٫٥٠' });
+  await fill(page, { 'السعر بالدولار': '٤٩٩٫٥٠' });
+  await pressSave(page);
+  await expect(page.getByText(/تغيّر العدد .* وصار 7/)).toBeVisible();
+  await save(page, { 'العدد المتاح': '9' });
   expect(await shop.variant('SOF-01-01')).toMatchObject({ priceCents: 49950, stock: 9 });
 
   await button(page, 'تعديل: كنبة الياسمين').click();

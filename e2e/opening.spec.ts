@@ -112,7 +112,7 @@ test('an owner goes from an empty database to a delivered order, by taps alone',
     'العدد المتاح': '3',
     المقاس: 'مقعدان',
     'العرض (سم)': '160',
-    'الطول (سم)': '90',
+    'العمق (سم)': '90',
   });
   await back();
   await expect(shown(owner, 'variant-GH-1-01')).toContainText('المتاح 3');

@@ -38,6 +38,9 @@ export const FIELD_PROBLEMS = [
   'amount',
   'unknown',
   'alreadyUsed',
+  'notAbovePrice',
+  'hours',
+  'mapPlace',
 ] as const;
 
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];

@@ -6,7 +6,12 @@ export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as con
 export type Weekday = (typeof WEEKDAYS)[number];
 
 /** Times are `HH:mm`. A shift that closes at or before its opening time runs past midnight. */
-export type OpeningHours = Partial<Record<Weekday, { open: string; close: string }[]>>;
+export interface Shift {
+  open: string;
+  close: string;
+}
+
+export type OpeningHours = Partial<Record<Weekday, Shift[]>>;
 
 function shiftsOn(hours: OpeningHours, at: number) {
   const weekday = WEEKDAYS[damascusClock(at).getUTCDay()];

@@ -1,17 +1,20 @@
 import * as z from 'zod';
 import { DEPARTMENTS, PILES } from '../labels';
 import { LIMITS } from '../limits';
+import { tidyName } from '../spelling';
 import { variant } from './catalogue';
 import * as field from './fields';
 
 const { id, cents, instant, name, optionalName } = field;
 
-const centimetres = z.int().min(1).max(LIMITS.centimetres);
+export const centimetres = z.int().min(1).max(LIMITS.centimetres);
+export const units = z.int().min(0).max(LIMITS.stock);
+const code = name.overwrite(tidyName);
 const photos = z.array(field.mediaKey).max(LIMITS.variantPhotos);
 
 /** POST /staff/products/:id/variants answers StaffProduct. Photos are keys from POST /media. */
 export const variantInput = z.object({
-  sku: name,
+  sku: code,
   colour: optionalName,
   sizeLabel: optionalName,
   fabric: optionalName,
@@ -20,23 +23,42 @@ export const variantInput = z.object({
   heightCm: centimetres.nullish(),
   priceCents: field.priceCents,
   compareAtCents: field.priceCents.nullish(),
-  stock: z.int().min(0).max(LIMITS.stock),
+  stock: units.default(0),
   imageKeys: photos.optional(),
   roomImageKeys: photos.optional(),
 });
 
-/** PATCH /staff/variants/:id answers StaffVariant. Stock moves only by a delta. */
+export type VariantInput = z.output<typeof variantInput>;
+
+export const MOST_VARIANTS_AT_ONCE = 200;
+
+/** POST /staff/products/:id/variants/batch answers StaffProduct. It adds all of them or none. */
+export const variantBatch = z.object({
+  variants: z.array(variantInput).min(1).max(MOST_VARIANTS_AT_ONCE),
+});
+
+/** PATCH /staff/variants/:id answers StaffVariant. Stock has its own route. */
 export const variantPatch = variantInput
   .omit({ stock: true })
   .extend({ archived: z.boolean() })
   .partial();
 
-/** POST /staff/variants/:id/stock answers StaffVariant. Below zero: `quantity_unavailable`. */
-export const stockChange = z.object({ delta: z.int().min(-LIMITS.stock).max(LIMITS.stock) });
+/**
+ * POST /staff/variants/:id/stock answers StaffVariant. A `delta` that goes below zero, or a `from`
+ * that is no longer true, is `quantity_unavailable` with the true figure.
+ */
+export const stockChange = z.union([
+  z.object({ delta: z.int().min(-LIMITS.stock).max(LIMITS.stock) }),
+  z.object({
+    from: z.int().min(0),
+    to: units,
+    onShelf: z.boolean().optional().describe('The figures count the shelf, held units included'),
+  }),
+]);
 
 /** POST /staff/products answers StaffProduct. Buyers see it once it has a variant. */
 export const productInput = z.object({
-  code: name,
+  code,
   department: z.enum(DEPARTMENTS),
   collection: optionalName,
   category: name,
@@ -54,9 +76,13 @@ export const productInput = z.object({
 export const productPatch = productInput.extend({ archived: z.boolean() }).partial();
 
 /** A variant as stored: its listed price and its own photos. */
-export const staffVariant = variant
-  .omit({ saleEndsAt: true })
-  .extend({ productId: id, priceCents: cents, archived: z.boolean() });
+export const staffVariant = variant.omit({ saleEndsAt: true }).extend({
+  productId: id,
+  priceCents: cents,
+  archived: z.boolean(),
+  held: z.int().describe('Units promised to open orders and exchanges, beside `stock`'),
+  missing: z.int().describe('Held units that the last count did not find'),
+});
 export type StaffVariant = z.infer<typeof staffVariant>;
 
 /** GET /staff/products/:id, and the items of GET /staff/products. */
@@ -113,6 +139,7 @@ export const flashSale = z.object({
   salePriceCents: cents,
   startsAt: instant,
   endsAt: instant,
+  priceWithoutCents: cents.describe('What the variant would cost now without this sale'),
 });
 export type FlashSale = z.infer<typeof flashSale>;
 

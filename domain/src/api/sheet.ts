@@ -8,7 +8,6 @@ export const SHEET_LIMITS = {
   unpackedBytes: 200 * 1024 * 1024,
   pictureBytes: 25 * 1024 * 1024,
   listedProblems: 100,
-  listedChanges: 50,
 } as const;
 
 export const SHEET_FORMATS = ['csv', 'xlsx'] as const;
@@ -32,6 +31,7 @@ const SHEET_PROBLEMS = [
   'outOfRange',
   'ambiguous',
   'notAnAmount',
+  'otherCurrency',
   'notWhole',
   'notADepartment',
   'notAPile',
@@ -39,7 +39,12 @@ const SHEET_PROBLEMS = [
   'dateCell',
   'roundedCode',
   'brokenFormula',
+  'damagedMarks',
   // A row beside the others, or beside the catalogue
+  'notAbovePrice',
+  'editedTwice',
+  'lookAlike',
+  'unknownSku',
   'disagrees',
   'repeatedSku',
   'skuOfOtherProduct',
@@ -52,29 +57,54 @@ export type SheetProblemKind = (typeof SHEET_PROBLEMS)[number];
 
 const sheetProblem = z.object({
   kind: z.enum(SHEET_PROBLEMS),
+  /** Absent when the file has one tab. */
+  tab: z.string().optional(),
   /** As the spreadsheet numbers it. Absent when the whole file is at fault. */
   row: z.int().optional(),
   column: z.string().optional(),
   value: z.string().optional(),
-  /** The earlier row or the other product that this one clashes with. */
+  /** The row, code or value that this one clashes with, or the headings that were wanted. */
   other: z.string().optional(),
 });
 export type SheetProblem = z.infer<typeof sheetProblem>;
 
 const tally = z.object({ added: z.int(), changed: z.int(), unchanged: z.int() });
 
+/** `code` is a product code or a SKU. */
+const cellChange = z.object({
+  code: z.string(),
+  column: z.string(),
+  from: z.string(),
+  to: z.string(),
+});
+
 const sheetSummary = z.object({
   products: tally,
   variants: tally,
-  /** The first few changes to what is already stored. `code` is a product code or a SKU. */
-  changes: z.array(
-    z.object({ code: z.string(), column: z.string(), from: z.string(), to: z.string() }),
+  /** Every change to what is already stored. */
+  changes: z.array(cellChange),
+  newRows: z.array(
+    z.object({
+      sku: z.string(),
+      nameAr: z.string(),
+      options: z.string(),
+      priceCents: z.int(),
+      stock: z.int(),
+    }),
   ),
+  /** Changes made in the shop since the file was exported, which the file leaves alone. */
+  newerKept: z.array(cellChange),
+  /** The SKUs that buyers will not see, since they or their products are archived. */
+  archived: z.array(z.string()),
   /** Stored variants whose stock the sheet contradicts, left alone for want of `setStock`. */
   stockKept: z.int(),
   /** With `setStock`: variants counted at fewer units than open orders hold. */
   oversold: z.int(),
   ignoredColumns: z.array(z.string()),
+  /** Visible tabs with no header. */
+  ignoredTabs: z.array(z.string()),
+  /** Rows skipped as headings between products. */
+  headingRows: z.array(z.object({ tab: z.string().optional(), row: z.int(), text: z.string() })),
   pictureNames: z.array(z.string()),
 });
 export type SheetSummary = z.infer<typeof sheetSummary>;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { WEEKDAYS } from '../hours';
 import { PAYMENT_METHODS } from '../orderSteps';
 import { cleanDigits } from '../typed';
+import { readShifts } from '../typedHours';
 import * as field from './fields';
 
 const { id, cents } = field;
@@ -83,8 +84,16 @@ export const timeOfDay = field.parsed((typed) => {
   return hour ? `${String(Number(hour) % 24).padStart(2, '0')}:${minute}` : null;
 }, 'invalid');
 
-const weekly = <Time extends z.ZodType>(time: Time) =>
-  z.partialRecord(z.enum(WEEKDAYS), z.array(z.object({ open: time, close: time })).max(3));
+const shifts = (time: z.ZodString) => z.array(z.object({ open: time, close: time })).max(3);
+
+/** Times as people give them: `9` to `5` is 09:00 to 17:00. */
+export const typedShifts = shifts(field.name).transform((typed, context) => {
+  const read = readShifts(typed, 'api');
+  if (!read) context.addIssue({ code: 'custom', message: 'hours' });
+  return read ?? z.NEVER;
+});
+
+const weekly = <Day extends z.ZodType>(day: Day) => z.partialRecord(z.enum(WEEKDAYS), day);
 
 /** GET /showrooms lists the active ones, GET /staff/showrooms all. A day with no shift is closed. */
 export const showroom = z.object({
@@ -95,14 +104,14 @@ export const showroom = z.object({
   addressEn: z.string().nullable(),
   lat: z.number(),
   lng: z.number(),
-  hours: weekly(z.string()),
+  hours: weekly(shifts(z.string())),
   phone: z.string(),
   active: z.boolean(),
   openNow: z.boolean(),
 });
 export type Showroom = z.infer<typeof showroom>;
 
-/** POST /staff/showrooms, and any part of it for PATCH /staff/showrooms/:id. */
+/** POST /staff/showrooms. */
 export const showroomInput = z.object({
   nameAr: field.name,
   nameEn: field.optionalName,
@@ -110,10 +119,13 @@ export const showroomInput = z.object({
   addressEn: field.optionalText,
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
-  hours: weekly(timeOfDay),
+  hours: weekly(typedShifts),
   phone: field.diallable,
   active: z.boolean().optional(),
 });
+
+/** PATCH /staff/showrooms/:id. `hours` replaces the week; `dayHours` only the days that it names. */
+export const showroomPatch = showroomInput.extend({ dayHours: weekly(typedShifts) }).partial();
 
 /** GET /staff/payment-accounts lists those set; PUT /staff/payment-accounts/:method answers one. */
 export const paymentAccount = z.object({

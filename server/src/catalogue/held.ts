@@ -1,20 +1,10 @@
 import { HOLDING_STATUSES } from '@showroom/domain/orderSteps';
+import type { Units } from '@showroom/domain/stock';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Sql } from '../database';
 import { orderLines, orders } from '../orders/tables';
 import { unitsHeldForExchanges } from '../returns/tables';
 import { variants } from './tables';
-
-/** A variant's units. The shelf has `forSale + held - missing`. */
-export interface Units {
-  forSale: number;
-  /** Promised to open orders and exchanges. */
-  held: number;
-  /** Those of `held` that the last count did not find. */
-  missing: number;
-}
-
-export const onShelf = ({ forSale, held, missing }: Units) => forSale + held - missing;
 
 const HOLDS = sql`
   select ${orderLines.variantId} as variant_id, ${orderLines.qty} as qty
@@ -26,7 +16,7 @@ const held = sql<number>`coalesce(held.units, 0)::int`;
 
 /** To select from `variants` with a left join of `HELD` on `IS_HELD`. */
 export const unitColumns = {
-  forSale: variants.stock,
+  stock: variants.stock,
   held,
   // A missing unit that was delivered all the same has been found.
   missing: sql<number>`least(${variants.stockMissing}, ${held})`,

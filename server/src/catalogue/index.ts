@@ -12,7 +12,7 @@ export { type Catalogue, openCatalogue, type WithCatalogue } from './catalogue';
 export { type VariantForSale, variantsForSale } from './forSale';
 export { announceStartedSales } from './staff/flashSales';
 export { ValueLists } from './valueLists';
-export { HELD, IS_HELD, onShelf, unitColumns } from './held';
+export { HELD, IS_HELD, unitColumns } from './held';
 export { lockVariants, moveLockedStock, moveShelf, moveStock } from './stock';
 
 export const catalogueRoutes: Routes<WithCatalogue> = (api, shop) => {

@@ -1,8 +1,9 @@
+import { onShelf, shareShelf } from '@showroom/domain/stock';
 import { asc, sql } from 'drizzle-orm';
 import { announce, isAnyOf, listArgument, prepared, type Sql } from '../database';
 import { quantityUnavailable } from '../refusal';
 import { alertBackInStock } from './alerts';
-import { onShelf, unitsOf } from './held';
+import { unitsOf } from './held';
 import { variants } from './tables';
 
 // Units that were held but are not on the shelf do not go back on sale.
@@ -58,16 +59,14 @@ export async function moveStock(tx: Sql, deltas: ReadonlyMap<string, number>): P
   await moveLockedStock(tx, deltas);
 }
 
-/**
- * For units that reach or leave the shelf itself: a count, a supplier's delivery, a return. Open
- * orders have the first claim on the shelf, and what they lack is remembered.
- */
+/** For units that reach or leave the shelf itself: a count, a supplier's delivery, a return. */
 export async function moveShelf(tx: Sql, deltas: ReadonlyMap<string, number>): Promise<void> {
   if (deltas.size === 0) return;
   await lockVariants(tx, [...deltas.keys()]);
   const moves = [...(await unitsOf(tx, [...deltas.keys()]))].map(([id, units]) => {
-    const spare = Math.max(onShelf(units) + (deltas.get(id) ?? 0), 0) - units.held;
-    return { id, missing: Math.max(-spare, 0), delta: Math.max(spare, 0) - units.forSale };
+    const shelf = Math.max(onShelf(units) + (deltas.get(id) ?? 0), 0);
+    const { stock, missing } = shareShelf(shelf, units.held);
+    return { id, missing, delta: stock - units.stock };
   });
   const ids = moves.map(({ id }) => id);
   const missing = moves.map((move) => move.missing);

@@ -1,6 +1,6 @@
 import { idParams, listOf } from '@showroom/domain/api/fields';
 import type { ShowroomCopy } from '@showroom/domain/api/orders';
-import { showroom, showroomInput, type Showroom } from '@showroom/domain/api/shop';
+import { showroom, showroomInput, showroomPatch, type Showroom } from '@showroom/domain/api/shop';
 import { isOpenAt } from '@showroom/domain/hours';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { now } from '../clock';
@@ -52,13 +52,15 @@ export const showroomRoutes: Routes = (api, shop) => {
 
   api.patch(
     '/staff/showrooms/:id',
-    { schema: { params: idParams, body: showroomInput.partial(), response: { 200: showroom } } },
+    { schema: { params: idParams, body: showroomPatch, response: { 200: showroom } } },
     (request) =>
       change(shop, request, async (tx) => {
         const { id } = request.params;
+        const { hours, dayHours = {}, ...fields } = request.body;
+        const week = hours ? sql`${JSON.stringify(hours)}::text::jsonb` : showrooms.hours;
         const [row] = await tx
           .update(showrooms)
-          .set({ ...request.body, id })
+          .set({ ...fields, hours: sql`${week} || ${JSON.stringify(dayHours)}::text::jsonb` })
           .where(eq(showrooms.id, id))
           .returning();
         return showroomView(found(row, 'Showroom'));

@@ -1,8 +1,11 @@
 import type { SheetProblemKind } from '@showroom/domain/api/sheet';
 import { labelOf } from '@showroom/domain/labels';
+import type { ParsedWhole } from '@showroom/domain/measures';
 import { parseAmount } from '@showroom/domain/money';
-import { cleanDigits, stripMarks } from '@showroom/domain/typed';
+import { spellingKey, tidyName } from '@showroom/domain/spelling';
+import { stripMarks } from '@showroom/domain/typed';
 import type { ZodType } from 'zod';
+import type { Progress } from './pace';
 
 /** Why a cell has no usable value. */
 export class Fault {
@@ -12,8 +15,29 @@ export class Fault {
   ) {}
 }
 
+export interface NumberFormat {
+  decimals: number | undefined;
+  /** The letters and signs that it adds: a currency, a unit of length or `%`. */
+  unit: string;
+  show(value: number): string;
+}
+
+/** A number cell that the spreadsheet shows in a format. */
+export class ShownNumber {
+  constructor(
+    readonly value: number,
+    readonly format: NumberFormat,
+  ) {}
+
+  toString(): string {
+    return this.format.show(this.value);
+  }
+}
+
+type Filled = string | number | ShownNumber;
+
 /** Only XLSX has number cells, and cells that are faulty in themselves. */
-export type Cell = string | number | Fault;
+export type Cell = Filled | Fault;
 
 export interface Row {
   /** As the spreadsheet numbers it. */
@@ -21,12 +45,22 @@ export interface Row {
   cells: (Cell | undefined)[];
   /** Its cells are placed by counting delimiters, so one stray comma moves all that follow. */
   delimited?: boolean;
+  /** The first and last position of cells that are merged across. The first has the value. */
+  spans?: [number, number][];
 }
 
-export type Reader<Value> = (cell: string | number) => Value | Fault;
+export interface Tab {
+  /** Absent when the file has no other. */
+  name?: string;
+  read(take: (row: Row) => void, progress: Progress): Promise<void>;
+}
 
+export type Reader<Value> = (cell: Filled) => Value | Fault;
+
+/** A dash is how people write "none". */
 export function isBlank(cell: Cell | undefined): boolean {
-  return cell === undefined || (typeof cell === 'string' && !stripMarks(cell).trim());
+  if (typeof cell !== 'string') return cell === undefined;
+  return cell === '' || /^[\s\p{Pd}−ـ]*$/u.test(stripMarks(cell));
 }
 
 // A spreadsheet runs a CSV cell that starts so. A leading apostrophe keeps it text.
@@ -34,9 +68,7 @@ const FORMULA = /^'*[=+\-@＝＋－＠]/;
 
 export const guardFormula = (text: string) => (FORMULA.test(text) ? `'${text}` : text);
 
-const DIRECTION_MARKS = /[\p{Bidi_Control}\u200b]/gu;
-
-function textOf(cell: string | number): string {
+function textOf(cell: Filled): string {
   const text = String(cell).trim().replace(/\r\n?/g, '\n');
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
@@ -52,64 +84,71 @@ function obeying<Value>(rule: ZodType<Value>, value: unknown): Value | Fault {
 export const text =
   (rule: ZodType<string>): Reader<string> =>
   (cell) =>
-    obeying(rule, textOf(cell));
+    obeying(rule, textOf(cell).normalize('NFC'));
 
 /** A pasted name carries odd spaces and direction marks, which would make one colour two. */
 export const singleLine =
   (rule: ZodType<string>): Reader<string> =>
   (cell) =>
-    obeying(rule, textOf(cell).replace(DIRECTION_MARKS, '').replace(/\s+/g, ' '));
+    obeying(rule, tidyName(textOf(cell)));
 
-/** A spreadsheet saves a long barcode as `6.21123E+12`, with its last digits lost. */
+const valueOf = (cell: number | ShownNumber) => (typeof cell === 'number' ? cell : cell.value);
+
+/** A spreadsheet keeps 15 digits of a number, and saves a long one to CSV as `6.21123E+12`. */
+function lostDigits(cell: Filled): boolean {
+  if (typeof cell !== 'string') return Math.abs(valueOf(cell)) >= 1e15;
+  return /^\d(?:[.,]\d+)?E\+\d+$/i.test(cell);
+}
+
 export const unrounded =
   (read: Reader<string>): Reader<string> =>
   (cell) =>
-    /^\d(?:[.,]\d+)?E\+\d+$/i.test(String(cell)) ? new Fault('roundedCode') : read(cell);
+    lostDigits(cell) ? new Fault('roundedCode') : read(cell);
 
-/** Codes match whatever their case or digits. */
-export const comparableCode = (code: string) => cleanDigits(code).toUpperCase();
-
-function hundredthsOf(cell: string | number): number | Fault {
-  if (typeof cell === 'number') {
-    const hundredths = Math.round(cell * 100);
-    return Math.abs(cell * 100 - hundredths) < 1e-6 ? hundredths : new Fault('notAnAmount');
-  }
-  if (/^\s*[-−(]\s*\$?[\d٠-٩]/.test(cell)) return new Fault('outOfRange');
-  const amount = parseAmount(cell);
-  if ('cents' in amount) return amount.cents;
-  return new Fault(amount.problem === 'ambiguous' ? 'ambiguous' : 'notAnAmount');
+/** A number cell as someone who reads it off the screen would type it. */
+function asTyped(cell: Filled, mostDecimals: number): string {
+  if (typeof cell === 'string') return cell;
+  const format = typeof cell === 'number' ? undefined : cell.format;
+  const scale = 10 ** Math.min(format?.decimals ?? mostDecimals, mostDecimals);
+  const rounded = Math.round(Number((valueOf(cell) * scale).toPrecision(15))) / scale;
+  return `${rounded}${format?.unit ?? ''}`;
 }
+
+const isNegative = (typed: string) => /^\s*[-−(]\s*\$?[\d٠-٩]/.test(typed);
 
 export const amount =
   (rule: ZodType<number>): Reader<number> =>
   (cell) => {
-    const cents = hundredthsOf(cell);
-    return cents instanceof Fault ? cents : obeying(rule, cents);
+    const typed = asTyped(cell, 2);
+    if (isNegative(typed)) return new Fault('outOfRange');
+    const read = parseAmount(typed);
+    if ('cents' in read) return obeying(rule, read.cents);
+    return new Fault(read.problem === 'ambiguous' ? 'ambiguous' : 'notAnAmount');
   };
 
 export const whole =
-  (rule: ZodType<number>, unit?: RegExp): Reader<number> =>
+  (rule: ZodType<number>, parse: (typed: string) => ParsedWhole): Reader<number> =>
   (cell) => {
-    const bare = typeof cell === 'string' && unit ? cell.replace(unit, '') : cell;
-    // Money in a column of counts means that the cells have slipped.
-    const hundredths = /\$|USD|دولار/i.test(String(bare)) ? NaN : hundredthsOf(bare);
-    if (hundredths instanceof Fault) {
-      return hundredths.kind === 'notAnAmount' ? new Fault('notWhole') : hundredths;
-    }
-    return hundredths % 100 === 0 ? obeying(rule, hundredths / 100) : new Fault('notWhole');
+    const typed = asTyped(cell, 6);
+    if (isNegative(typed)) return new Fault('outOfRange');
+    const read = parse(typed);
+    return 'value' in read ? obeying(rule, read.value) : new Fault(read.problem);
   };
 
-/** One of a few keys, written as the key or as its label in either language. */
+/** One of a few keys, written as the key, as its label in either language, or in other words. */
 export function oneOf<Key extends string>(
-  keys: readonly Key[],
+  otherWords: Record<Key, string[]>,
   otherwise: SheetProblemKind,
 ): Reader<Key> {
   const spellings = new Map(
-    keys.flatMap((key) =>
-      [key, labelOf(key, 'ar'), labelOf(key, 'en')].map((name) => [comparableCode(name), key]),
+    (Object.keys(otherWords) as Key[]).flatMap((key) =>
+      [key, labelOf(key, 'ar'), labelOf(key, 'en'), ...otherWords[key]].map((name) => [
+        spellingKey(name),
+        key,
+      ]),
     ),
   );
-  return (cell) => spellings.get(comparableCode(String(cell))) ?? new Fault(otherwise);
+  return (cell) => spellings.get(spellingKey(String(cell))) ?? new Fault(otherwise);
 }
 
 export const LIST_MARK = '|';

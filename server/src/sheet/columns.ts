@@ -1,8 +1,10 @@
 import * as field from '@showroom/domain/api/fields';
-import { variantInput } from '@showroom/domain/api/manage-catalogue';
-import { DEPARTMENTS, PILES, type Department, type Pile } from '@showroom/domain/labels';
+import { centimetres as size, units } from '@showroom/domain/api/manage-catalogue';
+import type { Department, Pile } from '@showroom/domain/labels';
 import { LIMITS } from '@showroom/domain/limits';
+import { parseCentimetres, parseCount } from '@showroom/domain/measures';
 import { plainAmount } from '@showroom/domain/money';
+import { readMarks } from './asExported';
 import {
   amount,
   list,
@@ -43,6 +45,7 @@ export interface VariantCells {
   stock: number | null;
   images: string[] | null;
   roomImages: string[] | null;
+  asExported: string | null;
 }
 
 export type Cells = ProductCells & VariantCells;
@@ -59,14 +62,23 @@ export interface Column<Value> {
 const name = singleLine(field.name);
 const code = unrounded(name);
 const prose = text(field.text());
-const centimetres = whole(variantInput.shape.widthCm.unwrap().unwrap(), /(?:cm|سم)\s*$/i);
+const centimetres = whole(size, parseCentimetres);
+const count = whole(units, parseCount);
 const dollars = amount(field.priceCents);
+const department = oneOf<Department>(
+  {
+    furniture: ['أثاث', 'الأثاث', 'مفروشات', 'المفروشات', 'أثاث ومفروشات'],
+    rugs: ['سجاد', 'rug', 'carpets'],
+  },
+  'notADepartment',
+);
+const pile = oneOf<Pile>({ low: ['قصير'], medium: ['متوسط'], high: ['طويل'] }, 'notAPile');
 const pictures = list(LIMITS.variantPhotos);
 
 /** The sheet's columns, in the order of an export. */
 export const COLUMNS: { [Name in Field]: Column<Cells[Name]> } = {
   code: { header: 'product_code', of: 'product', read: code },
-  department: { header: 'department', of: 'product', read: oneOf(DEPARTMENTS, 'notADepartment') },
+  department: { header: 'department', of: 'product', read: department },
   collection: { header: 'collection', of: 'product', read: name, blank: null },
   category: { header: 'category', of: 'product', read: name },
   nameAr: { header: 'name_ar', of: 'product', read: name },
@@ -75,23 +87,30 @@ export const COLUMNS: { [Name in Field]: Column<Cells[Name]> } = {
   material: { header: 'material', of: 'product', read: name, blank: '' },
   origin: { header: 'rug_origin', of: 'product', read: name, blank: null },
   weave: { header: 'rug_weave', of: 'product', read: name, blank: null },
-  pile: { header: 'rug_pile', of: 'product', read: oneOf(PILES, 'notAPile'), blank: null },
+  pile: { header: 'rug_pile', of: 'product', read: pile, blank: null },
   sku: { header: 'sku', of: 'variant', read: code },
-  colour: { header: 'colour', of: 'variant', read: name },
-  sizeLabel: { header: 'size_label', of: 'variant', read: name },
-  widthCm: { header: 'width_cm', of: 'variant', read: centimetres },
-  lengthCm: { header: 'length_cm', of: 'variant', read: centimetres },
+  colour: { header: 'colour', of: 'variant', read: name, blank: null },
+  sizeLabel: { header: 'size_label', of: 'variant', read: name, blank: null },
+  widthCm: { header: 'width_cm', of: 'variant', read: centimetres, blank: null },
+  lengthCm: { header: 'length_cm', of: 'variant', read: centimetres, blank: null },
   heightCm: { header: 'height_cm', of: 'variant', read: centimetres, blank: null },
   fabric: { header: 'fabric', of: 'variant', read: name, blank: null },
   priceCents: { header: 'price_usd', of: 'variant', read: dollars },
   compareAtCents: { header: 'compare_at_usd', of: 'variant', read: dollars, blank: null },
-  stock: { header: 'stock', of: 'variant', read: whole(variantInput.shape.stock), blank: null },
+  stock: { header: 'stock', of: 'variant', read: count, blank: null },
   images: { header: 'images', of: 'variant', read: pictures, blank: null },
   roomImages: { header: 'room_images', of: 'variant', read: pictures, blank: null },
   related: { header: 'related', of: 'product', read: list(LIMITS.relatedProducts), blank: [] },
+  asExported: { header: 'as_exported', of: 'variant', read: readMarks, blank: null },
 };
 
 export const FIELDS = Object.keys(COLUMNS) as Field[];
+
+/** What a new piece cannot do without. */
+export const REQUIRED_FIELDS = FIELDS.filter((name) => COLUMNS[name].blank === undefined);
+
+export const isNumber = (name: Field) =>
+  [dollars, centimetres, count].some((read) => read === COLUMNS[name].read);
 
 export const isMoney = (name: Field) => COLUMNS[name].read === dollars;
 

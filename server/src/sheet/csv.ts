@@ -5,7 +5,7 @@ import { parse as parseAll } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { guardFormula, type Row } from './cells';
 import { COLUMNS, FIELDS, spelled, type Cells } from './columns';
-import { HEADER_DEPTH, isHeader } from './header';
+import { HEADER_DEPTH, isHeader, refuseHeadless } from './header';
 import { inParts, type Progress } from './pace';
 import { refuse } from './problems';
 
@@ -28,7 +28,7 @@ function delimiterOf(bytes: Buffer): string {
   const delimiter = [',', ';', '\t', '؛', '،'].find((candidate) =>
     parseAll(top, { ...options, delimiter: candidate }).some(isHeader),
   );
-  return delimiter ?? refuse({ kind: 'noHeader' });
+  return delimiter ?? refuseHeadless();
 }
 
 export async function readCsv(bytes: Buffer, take: (row: Row) => void, progress: Progress) {

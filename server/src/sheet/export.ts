@@ -1,9 +1,11 @@
 import { Readable } from 'node:stream';
 import type { SheetFormat } from '@showroom/domain/api/sheet';
+import { onShelf } from '@showroom/domain/stock';
 import { not } from 'drizzle-orm';
 import { products } from '../catalogue/tables';
 import type { Sql } from '../database';
-import type { Cells } from './columns';
+import { markRow } from './asExported';
+import { spelled, type Cells } from './columns';
 import { writeCsv } from './csv';
 import { inParts } from './pace';
 import { liveVariantsOf, storedProducts, storedVariants } from './stored';
@@ -21,8 +23,11 @@ async function* catalogueRows(db: Sql): AsyncGenerator<Cells[]> {
     const groups = new Map(stored.map((product) => [product.id, { product, rows: [] as Cells[] }]));
     for (const variant of await storedVariants(db, liveVariantsOf(ids))) {
       const group = groups.get(variant.productId);
-      const stock = variant.forSale + variant.held;
-      group?.rows.push({ ...group.product, ...variant, stock, images: null, roomImages: null });
+      if (!group) continue;
+      const unnamed = { images: null, roomImages: null, asExported: null };
+      const row: Cells = { ...group.product, ...variant, stock: onShelf(variant), ...unnamed };
+      row.asExported = markRow((name) => spelled(name, row[name]));
+      group.rows.push(row);
     }
     yield [...groups.values()].flatMap(({ rows }) => rows);
   }

@@ -1,53 +1,65 @@
-import { stripMarks } from '@showroom/domain/typed';
+import type { SheetProblem } from '@showroom/domain/api/sheet';
 import { isBlank, type Row } from './cells';
-import { COLUMNS, FIELDS, type Field } from './columns';
-import { Problems, shortened } from './problems';
+import { COLUMNS, REQUIRED_FIELDS, type Field } from './columns';
+import { arabicHeading, fieldOf, namesCurrency, ownField } from './headings';
+import { Problems, refuse, shortened, type Place } from './problems';
 
 /** How far down the header is looked for, past titles and empty rows. */
 export const HEADER_DEPTH = 50;
 
 const NUMBERS = ['priceCents', 'compareAtCents', 'stock'] as const;
 
-const comparable = (header: string) =>
-  stripMarks(header)
-    .toLowerCase()
-    .replace(/[\s_\-.()*:]/g, '')
-    .replace(/^color$/, 'colour');
-
-const BY_HEADER = new Map(FIELDS.map((name) => [comparable(COLUMNS[name].header), name]));
-
-const fieldOf = (cell: Row['cells'][number]) =>
-  typeof cell === 'string' ? BY_HEADER.get(comparable(cell)) : undefined;
-
-/** Three known names make a header, so that a missing column can be named. */
+/** The SKU and one more name make a header. So do any three, so that the SKU can be asked for. */
 export function isHeader(cells: Row['cells']): boolean {
-  return cells.filter(fieldOf).length >= 3;
+  const named = new Set(cells.flatMap((cell) => fieldOf(cell) ?? []));
+  return named.size >= (named.has('sku') ? 2 : 3);
 }
 
-export interface Header {
-  row: number;
+export interface Header extends Place {
   positions: Map<Field, number>;
+  /** Of a column that says which currency a row's prices are in. */
+  currency: number;
   ignored: string[];
   width: number;
 }
 
-export function readHeader({ number: row, cells }: Row): Header {
+export const missingColumn = ({ tab, row }: Place, name: Field): SheetProblem => ({
+  kind: 'missingColumn',
+  tab,
+  row,
+  column: COLUMNS[name].header,
+  other: arabicHeading(name),
+});
+
+export function refuseHeadless(): never {
+  const wanted = REQUIRED_FIELDS.map((name) => `${COLUMNS[name].header} (${arabicHeading(name)})`);
+  refuse({ kind: 'noHeader', other: wanted.join(', ') });
+}
+
+export function readHeader({ number: row, cells }: Row, tab: string | undefined): Header {
   const problems = new Problems();
-  const header: Header = { row, positions: new Map(), ignored: [], width: cells.length };
+  const positions = new Map<Field, number>();
+  const currency = cells.findIndex(namesCurrency);
+  const ignored: string[] = [];
+  const own = new Set(cells.map(ownField));
   cells.forEach((cell, position) => {
-    const name = fieldOf(cell);
-    if (name && header.positions.has(name)) {
-      problems.add({ kind: 'repeatedColumn', row, column: COLUMNS[name].header });
-    } else if (name) header.positions.set(name, position);
-    else if (typeof cell === 'string' && !isBlank(cell)) header.ignored.push(shortened(cell));
+    // Beside `price_usd`, a column called "price" is the shop's own.
+    const name = own.has(fieldOf(cell)) ? ownField(cell) : fieldOf(cell);
+    if (name && positions.has(name)) {
+      const column = COLUMNS[name].header;
+      problems.add({ kind: 'repeatedColumn', tab, row, column, value: String(cell) });
+    } else if (name) positions.set(name, position);
+    else if (typeof cell === 'string' && !isBlank(cell) && position !== currency) {
+      ignored.push(shortened(cell));
+    }
   });
-  for (const name of FIELDS) {
-    if (COLUMNS[name].blank === undefined && !header.positions.has(name)) {
-      problems.add({ kind: 'missingColumn', row, column: COLUMNS[name].header });
+  if (!positions.has('sku')) {
+    for (const name of REQUIRED_FIELDS) {
+      if (!positions.has(name)) problems.add(missingColumn({ tab, row }, name));
     }
   }
   problems.refuseIfAny();
-  return header;
+  return { tab, row, positions, currency, ignored, width: cells.length };
 }
 
 /** Some programs drop a row's last empty cells, but a row that stops before its numbers is cut. */

@@ -1,10 +1,14 @@
 import type { SheetOutcome } from '@showroom/domain/api/sheet';
-import { lockNames, type Database, type Sql } from '../database';
+import { ValueLists } from '../catalogue';
+import type { Database, Sql } from '../database';
+import { missingColumn } from './header';
 import { stretch, type Progress } from './pace';
 import type { Pictures, PictureSource } from './pictures';
 import { Plan } from './plan';
 import { SheetRefusal } from './problems';
-import { readSheet, type Sheet } from './read';
+import { readSheet } from './read';
+import type { Sheet } from './rows';
+import { storedCodes } from './stored';
 import { writePlan } from './write';
 
 export interface LoadOptions {
@@ -21,8 +25,13 @@ const unwatched: Progress = () => undefined;
 /** All of the sheet or, by throwing, none of it. */
 export async function saveSheet(tx: Sql, sheet: Sheet, pictures: Pictures, options: LoadOptions) {
   const { setStock = false, progress = unwatched } = options;
-  await lockNames(tx, 'catalogue sheet');
-  const plan = await Plan.make(tx, sheet, pictures, setStock, stretch(progress, 0.5, 0.6));
+  const lists = await ValueLists.lock(tx);
+  const plan = await Plan.make(
+    tx,
+    { sheet, pictures, lists, setStock },
+    stretch(progress, 0.5, 0.6),
+  );
+  await lists.save(tx);
   await options.pictures.keep(tx);
   await writePlan(tx, plan, stretch(progress, 0.6, 0.95));
   await options.record?.(tx);
@@ -36,13 +45,17 @@ export async function loadSheet(
 ): Promise<SheetOutcome> {
   const { setStock = false, dryRun, progress = unwatched } = options;
   try {
-    const sheet = await readSheet(bytes, stretch(progress, 0, 0.4));
-    if (setStock && !sheet.header.positions.has('stock')) {
-      sheet.problems.add({ kind: 'missingColumn', row: sheet.header.row, column: 'stock' });
+    const sheet = await readSheet(bytes, stretch(progress, 0, 0.4), await storedCodes(db.sql));
+    if (setStock && !sheet.headers.some(({ positions }) => positions.has('stock'))) {
+      for (const header of sheet.headers) sheet.problems.add(missingColumn(header, 'stock'));
     }
     const pictures = await options.pictures.find(sheet.pictureNames(), stretch(progress, 0.4, 0.5));
     const plan = dryRun
-      ? await Plan.make(db.sql, sheet, pictures, setStock, stretch(progress, 0.5, 1))
+      ? await Plan.make(
+          db.sql,
+          { sheet, pictures, lists: await ValueLists.read(db.sql), setStock },
+          stretch(progress, 0.5, 1),
+        )
       : await db.longTransaction((tx) => saveSheet(tx, sheet, pictures, options));
     return { summary: plan.summary() };
   } catch (error) {

@@ -1,6 +1,8 @@
 import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
 import type { SheetProblem, SheetProblemKind, SheetSummary } from '@showroom/domain/api/sheet';
 import { LIMITS } from '@showroom/domain/limits';
+import { formatCents } from '@showroom/domain/money';
+import type { Place } from './problems';
 
 const megabytes = (bytes: number) => `${bytes / 1024 / 1024} MB`;
 const SPLIT = 'Split it: rows missing from a sheet stay as they are.';
@@ -13,9 +15,9 @@ const WORDING: Record<SheetProblemKind, string> = {
   notASheet:
     'The file is damaged, has a password or is in another format. Save it as XLSX or "CSV UTF-8".',
   noHeader:
-    'No row names the columns (product_code, sku, price_usd and so on). "showroom export" writes a sheet to start from.',
-  missingColumn: 'the header lacks this column',
-  repeatedColumn: 'the header has this column twice',
+    'No row names the columns. New pieces need {other}; stored ones need sku and any other column. "showroom export" writes a sheet to start from.',
+  missingColumn: 'the header lacks this column, which may also be called {other}',
+  repeatedColumn: 'is a second heading for this column',
   openQuote: 'a quotation mark is opened and never closed, or the row is far too long',
   wrongCellCount:
     'the cells do not line up with the header; put quotation marks around a cell that has a comma',
@@ -25,6 +27,14 @@ const WORDING: Record<SheetProblemKind, string> = {
   ambiguous:
     'is ambiguous: the mark may separate thousands or decimals; write it like 1250 or 1.25',
   notAnAmount: 'is not an amount in dollars with at most two decimals',
+  otherCurrency: 'is not US dollars; prices are in dollars only',
+  notAbovePrice: 'must be above the price, {other}; raise it or empty the cell',
+  damagedMarks: 'is not as the export wrote it; empty the cell, or start from a new export',
+  editedTwice:
+    "clashes with {other}, which the shop has had since this file was exported; type that, or empty the row's as_exported cell to overwrite it",
+  lookAlike:
+    'is new but looks like {other}; correct it, or add the piece in the staff area if it really is another',
+  unknownSku: 'is not a SKU of the shop; a new piece needs its product_code',
   notWhole: 'is not a whole number',
   notADepartment: 'is not furniture or rugs',
   notAPile: 'is not low, medium or high',
@@ -44,11 +54,16 @@ const WORDING: Record<SheetProblemKind, string> = {
 
 // Quoted as JSON, so that a cell's control characters cannot act on the terminal.
 const quoted = (text: string) => JSON.stringify(text);
+const plain = (text: string) => quoted(text).slice(1, -1);
 
-function describeProblem({ kind, row, column, value, other = '' }: SheetProblem): string {
-  const wording = WORDING[kind].replace('{other}', () => other);
+const rowName = ({ tab, row }: Place) => `${tab ? `Tab ${quoted(tab)}: ` : ''}Row ${row}`;
+
+function describeProblem({ kind, tab, row, column, value, other = '' }: SheetProblem): string {
+  const wording = WORDING[kind].replace('{other}', () =>
+    kind === 'editedTwice' ? quoted(other) : plain(other),
+  );
   if (row === undefined) return wording;
-  return `Row ${row}${column ? `, column ${column}` : ''}: ${value ? `${quoted(value)} ` : ''}${wording}.`;
+  return `${rowName({ tab, row })}${column ? `, column ${column}` : ''}: ${value === undefined ? '' : `${quoted(value)} `}${wording}.`;
 }
 
 export function describeProblems(problems: SheetProblem[], count = problems.length): string {
@@ -57,19 +72,44 @@ export function describeProblems(problems: SheetProblem[], count = problems.leng
   return [...problems.map(describeProblem), ...more, 'Nothing was changed.'].join('\n');
 }
 
+const LINES_AFTER_IMPORT = 50;
+
+/** A dry run lists everything; an import, the first lines of each list. */
 export function describeSummary(
   summary: SheetSummary,
   options: { setStock?: boolean; dryRun?: boolean },
 ) {
-  const { changes, stockKept, oversold, ignoredColumns } = summary;
+  const { changes, stockKept, oversold, ignoredColumns, ignoredTabs } = summary;
   const tally = ({ added, changed, unchanged }: SheetSummary['products']) =>
     `${added} added, ${changed} changed, ${unchanged} unchanged`;
+  function lines<Item>(items: Item[], line: (item: Item) => string): string[] {
+    const shown = options.dryRun ? items : items.slice(0, LINES_AFTER_IMPORT);
+    const rest = items.length - shown.length;
+    return [
+      ...shown.map(line),
+      ...(rest > 0 ? [`(And ${rest} more; --dry-run lists them all.)`] : []),
+    ];
+  }
   return [
-    ...changes.map(
-      ({ code, column, from, to }) => `${code} ${column}: ${quoted(from)} -> ${quoted(to)}`,
+    ...lines(
+      changes,
+      ({ code, column, from, to }) => `${plain(code)} ${column}: ${quoted(from)} -> ${quoted(to)}`,
     ),
-    changes.length === SHEET_LIMITS.listedChanges &&
-      `(Only the first ${changes.length} changes are listed.)`,
+    ...lines(
+      summary.newRows,
+      ({ sku, nameAr, options, priceCents, stock }) =>
+        `New ${plain(sku)}: ${[nameAr, options].filter(Boolean).map(quoted).join(' ')}, ${formatCents(priceCents)}, stock ${stock}`,
+    ),
+    ...lines(
+      summary.newerKept,
+      ({ code, column, from, to }) =>
+        `${plain(code)} ${column} stays ${quoted(to)}: it was ${quoted(from)} when this file was exported`,
+    ),
+    ...lines(summary.archived, (sku) => `${plain(sku)} is archived: buyers will not see it`),
+    ...lines(
+      summary.headingRows,
+      (heading) => `${rowName(heading)} is skipped as a heading: ${quoted(heading.text)}`,
+    ),
     `Products: ${tally(summary.products)}`,
     `Variants: ${tally(summary.variants)}`,
     options.setStock
@@ -78,6 +118,8 @@ export function describeSummary(
     stockKept > 0 && `Variants that kept a stock other than the sheet's: ${stockKept}`,
     oversold > 0 && `Variants counted at fewer units than open orders hold, now at 0: ${oversold}`,
     ignoredColumns.length > 0 && `Columns not read: ${ignoredColumns.map(quoted).join(', ')}`,
+    ignoredTabs.length > 0 &&
+      `Tabs with no header, not read: ${ignoredTabs.map(quoted).join(', ')}`,
     options.dryRun && 'This was a dry run: nothing was changed.',
   ]
     .filter(Boolean)

@@ -1,26 +1,42 @@
-import { HOLDING_STATUSES } from '@showroom/domain/orderSteps';
-import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import { HELD, IS_HELD, unitColumns } from '../catalogue';
 import { collections, products, variants } from '../catalogue/tables';
 import { isAnyOf, type Sql } from '../database';
-import { orderLines, orders } from '../orders/tables';
-import { comparableCode } from './cells';
+import { CatalogueCodes, StoredCodes, type StoredCode } from './codes';
 import { BATCH } from './pace';
 
-/** Every stored product's or variant's id, by its comparable code. */
-export async function idsByCode(db: Sql, of: 'product' | 'variant'): Promise<Map<string, string>> {
-  const [table, code] = of === 'product' ? [products, products.code] : [variants, variants.sku];
-  const ids = new Map<string, string>();
+const PAGE = BATCH * 4;
+
+async function inPages(pageAfter: (code: string) => Promise<StoredCode[]>): Promise<StoredCodes> {
+  const all: StoredCode[] = [];
   for (let after: string | undefined = ''; after !== undefined;) {
-    const page: { id: string; code: string }[] = await db
-      .select({ id: table.id, code })
-      .from(table)
-      .where(gt(code, after))
-      .orderBy(code)
-      .limit(BATCH * 4);
-    for (const row of page) ids.set(comparableCode(row.code), row.id);
+    const page = await pageAfter(after);
+    all.push(...page);
     after = page.at(-1)?.code;
   }
-  return ids;
+  return new StoredCodes(all);
+}
+
+export async function storedCodes(db: Sql): Promise<CatalogueCodes> {
+  const { id, sku, productId } = variants;
+  return new CatalogueCodes(
+    await inPages((after) =>
+      db
+        .select({ id: products.id, code: products.code, kin: products.nameAr })
+        .from(products)
+        .where(gt(products.code, after))
+        .orderBy(products.code)
+        .limit(PAGE),
+    ),
+    await inPages((after) =>
+      db
+        .select({ id, code: sku, kin: productId })
+        .from(variants)
+        .where(gt(sku, after))
+        .orderBy(sku)
+        .limit(PAGE),
+    ),
+  );
 }
 
 const relatedCodes = (condition: SQL) => sql<string[]>`(
@@ -46,6 +62,7 @@ export function storedProducts(db: Sql, ids: string[]) {
       origin: products.origin,
       weave: products.weave,
       pile: products.pile,
+      archived: products.archived,
       related: relatedCodes(PIECE_IS_EXPORTED),
       relatedWithArchived: relatedCodes(sql`true`),
     })
@@ -63,15 +80,7 @@ const contentOf = (keys: typeof variants.imageKeys | typeof variants.roomImageKe
     from unnest(${keys}) with ordinality as picture(key, position)
     join media on media.key = picture.key)`;
 
-/** Stock and held units are read in one statement, so an order cannot slip between them. */
 export function storedVariants(db: Sql, which: SQL | undefined) {
-  const held = db
-    .select({ variantId: orderLines.variantId, units: sql`sum(${orderLines.qty})`.as('units') })
-    .from(orderLines)
-    .innerJoin(orders, eq(orders.id, orderLines.orderId))
-    .where(inArray(orders.status, [...HOLDING_STATUSES]))
-    .groupBy(orderLines.variantId)
-    .as('held');
   return db
     .select({
       id: variants.id,
@@ -86,14 +95,16 @@ export function storedVariants(db: Sql, which: SQL | undefined) {
       fabric: variants.fabric,
       priceCents: variants.priceCents,
       compareAtCents: variants.compareAtCents,
-      forSale: variants.stock,
-      held: sql<number>`coalesce(${held.units}, 0)::int`,
-      imageContent: contentOf(variants.imageKeys),
-      roomImageContent: contentOf(variants.roomImageKeys),
+      archived: variants.archived,
+      ...unitColumns,
+      content: {
+        images: contentOf(variants.imageKeys),
+        roomImages: contentOf(variants.roomImageKeys),
+      },
     })
     .from(variants)
     .innerJoin(products, eq(products.id, variants.productId))
-    .leftJoin(held, eq(held.variantId, variants.id))
+    .leftJoin(HELD, IS_HELD)
     .where(which)
     .orderBy(variants.seq);
 }

@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { labelOf } from '@showroom/domain/labels';
 import { sql } from 'drizzle-orm';
-import { lockVariants, moveLockedStock } from '../catalogue/stock';
+import { alertPriceDrops, lockVariants, moveShelf } from '../catalogue';
 import { collections, products, related, variants } from '../catalogue/tables';
 import { nowDate } from '../clock';
 import { announce, isAnyOf, type Sql } from '../database';
-import { alertPriceDrops } from '../catalogue';
 import { insertAll, patchAll } from './bulk';
-import type { VariantCells } from './columns';
+import type { ProductCells, VariantCells } from './columns';
 import { inParts, type Progress } from './pace';
 import type { Plan } from './plan';
-import type { SheetProduct, SheetVariant } from './read';
+import type { SheetProduct, SheetVariant } from './rows';
 
 /** Adds the collections that these products name, and gives each product's collection id. */
-async function addCollections(tx: Sql, named: SheetProduct[]) {
+async function addCollections(tx: Sql, named: { cells: Partial<ProductCells> }[]) {
   const stored = await tx.select().from(collections);
   const ids = new Map(stored.map(({ id, department, nameAr }) => [`${department} ${nameAr}`, id]));
   const added = [];
@@ -25,12 +24,12 @@ async function addCollections(tx: Sql, named: SheetProduct[]) {
     added.push({ id, department, nameAr, nameEn: labelOf(nameAr, 'en') });
   }
   for await (const batch of inParts(added)) await insertAll(tx, collections, batch);
-  return ({ cells: { department, collection } }: SheetProduct) =>
+  return ({ department, collection }: Partial<ProductCells>) =>
     collection && ids.get(`${department} ${collection}`);
 }
 
 async function relink(tx: Sql, plan: Plan, batch: SheetProduct[]): Promise<void> {
-  const ids = batch.flatMap(({ cells }) => plan.productIdOf(cells.code) ?? []);
+  const ids = batch.map((product) => plan.ownerOf(product).id);
   await tx.delete(related).where(isAnyOf(related.productId, ids));
   const links = batch.flatMap(({ cells }, at) => {
     const pieces = new Set(cells.related?.map((code) => plan.productIdOf(code)));
@@ -50,24 +49,20 @@ function variantValues(plan: Plan, cells: Partial<VariantCells>) {
 }
 
 async function changeVariants(tx: Sql, plan: Plan, batch: Plan['changedVariants']): Promise<void> {
-  const ids = batch.map(({ id }) => id);
-  const locked = await lockVariants(tx, ids);
-  const patches = batch
-    .filter(({ fields }) => fields.length > 0)
-    .map(({ id, variant, fields }) => {
-      const changed = Object.entries(variant.cells).filter(([name]) =>
-        fields.some((one) => one === name),
-      );
-      return { id, ...variantValues(plan, Object.fromEntries(changed)) };
-    });
-  await patchAll(tx, variants, patches);
-  // An order placed since the plan was made may have taken units that the count writes off.
-  const moves = locked.flatMap(({ id, stock }) => {
-    const move = plan.stockMoves.get(id);
-    return move ? [[id, Math.max(move, -stock)] as const] : [];
-  });
-  if (moves.length > 0) await moveLockedStock(tx, new Map(moves));
-  const repriced = batch.filter(({ fields }) => fields.includes('priceCents'));
+  await lockVariants(
+    tx,
+    batch.map(({ id }) => id),
+  );
+  const edited = batch.filter(({ cells }) => Object.keys(cells).length > 0);
+  await patchAll(
+    tx,
+    variants,
+    edited.map(({ id, cells }) => ({ id, ...variantValues(plan, cells) })),
+  );
+  // A move and not a figure, so that a sale made since the plan still counts.
+  const counted = batch.filter(({ shelfMove }) => shelfMove !== 0);
+  await moveShelf(tx, new Map(counted.map(({ id, shelfMove }) => [id, shelfMove])));
+  const repriced = batch.filter(({ cells }) => 'priceCents' in cells);
   await alertPriceDrops(
     tx,
     repriced.map(({ id }) => id),
@@ -94,26 +89,28 @@ export async function writePlan(tx: Sql, plan: Plan, progress: Progress): Promis
     }
   }
 
-  const touched = new Set([...newProducts, ...changedProducts]);
-  const collectionIdOf = await addCollections(tx, [...touched]);
-  const idOf = ({ cells }: SheetProduct) => plan.productIdOf(cells.code);
-  const productValues = (product: SheetProduct) => ({
-    ...product.cells,
-    id: idOf(product),
-    collectionId: collectionIdOf(product),
+  const collectionIdOf = await addCollections(tx, [...newProducts, ...changedProducts]);
+  const idOf = (product: SheetProduct) => plan.ownerOf(product).id;
+  const productValues = ({ id, cells }: Plan['changedProducts'][number]) => ({
+    ...cells,
+    id,
+    collectionId: collectionIdOf(cells),
   });
   const createdAt = nowDate();
-  const newProduct = (product: SheetProduct) => ({ ...productValues(product), createdAt });
-  const productPatch = (product: SheetProduct) => ({ ...productValues(product), code: undefined });
-  const newVariant = (variant: SheetVariant) => ({
-    ...variantValues(plan, variant.cells),
+  const newProduct = (product: SheetProduct) => ({
+    ...productValues({ id: idOf(product), cells: product.cells }),
+    createdAt,
+  });
+  const newVariant = ({ product, cells }: SheetVariant) => ({
+    ...variantValues(plan, cells),
     id: randomUUID(),
-    productId: idOf(variant.product),
+    productId: idOf(product),
+    stock: cells.stock ?? 0,
   });
 
   await inBatches(newProducts, (batch) => insertAll(tx, products, batch.map(newProduct)));
   await noteGrowth(tx, newProducts);
-  await inBatches(changedProducts, (batch) => patchAll(tx, products, batch.map(productPatch)));
+  await inBatches(changedProducts, (batch) => patchAll(tx, products, batch.map(productValues)));
   await inBatches(relinked, (batch) => relink(tx, plan, batch));
   await inBatches(newVariants, (batch) => insertAll(tx, variants, batch.map(newVariant)));
   await noteGrowth(tx, newVariants);
@@ -121,12 +118,11 @@ export async function writePlan(tx: Sql, plan: Plan, progress: Progress): Promis
   const inIdOrder = changedVariants.toSorted((a, b) => (a.id < b.id ? -1 : 1));
   await inBatches(inIdOrder, (batch) => changeVariants(tx, plan, batch));
 
-  for (const { product } of newVariants) touched.add(product);
-  for (const { variant } of changedVariants) touched.add(variant.product);
-  if (touched.size > 0)
-    announce(
-      tx,
-      'product',
-      [...touched].flatMap((product) => idOf(product) ?? []),
-    );
+  const touched = [
+    ...newProducts.map(idOf),
+    ...changedProducts.map(({ id }) => id),
+    ...newVariants.map(({ product }) => idOf(product)),
+    ...changedVariants.map(({ productId }) => productId),
+  ];
+  if (touched.length > 0) announce(tx, 'product', touched);
 }

@@ -11,6 +11,7 @@ import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { useOptionsText } from '@/i18n/language';
+import { addFlashSale } from '@/services/manage/catalogue';
 import { serverNow } from '@/services/serverClock';
 import { money } from '@/utils/format';
 
@@ -57,7 +58,7 @@ export function FlashSaleSheet({ name, variant, onClose }: Props) {
       form={form}
       onClose={onClose}
       save={(send, { startsAt = new Date(openedAt).toISOString(), ...sale }) =>
-        send.post('/staff/flash-sales', { ...sale, startsAt, variantId: variant.id })
+        addFlashSale(send, { ...sale, startsAt, variantId: variant.id })
       }
     >
       <Row>

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/ErrorState';
+import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
-import { useWrite } from '@/services/manage/writes';
+import { useDates } from '@/hooks/useDates';
+import { useFloorSale } from '@/services/manage/stock';
 
 interface Props {
   variant: StaffVariant;
@@ -16,12 +18,11 @@ interface Props {
 /** Takes one unit off sale. */
 export function FloorSaleButton({ variant, disabled, onSold }: Props) {
   const { t } = useTranslation('manage');
-  const sell = useWrite((send, delta: number) =>
-    send.post<StaffVariant>(`/staff/variants/${variant.id}/stock`, { delta }),
-  );
+  const { dateTime } = useDates();
+  const { sell, unansweredAt } = useFloorSale(variant.id);
 
   function finish({ stock }: StaffVariant) {
-    showToast(t('variant.sold', { stock }), { tone: 'good' });
+    showToast(t(unansweredAt ? 'variant.soldOnce' : 'variant.sold', { stock }), { tone: 'good' });
     onSold();
   }
 
@@ -31,11 +32,17 @@ export function FloorSaleButton({ variant, disabled, onSold }: Props) {
         label={t('variant.floorSale')}
         variant="secondary"
         icon={Store}
-        disabled={disabled || variant.stock === 0}
+        disabled={disabled || (variant.stock === 0 && !unansweredAt)}
         busy={sell.isPending}
-        onPress={() => sell.mutate(-1, { onSuccess: finish })}
+        onPress={() => sell.mutate(undefined, { onSuccess: finish })}
       />
       <InlineError error={sell.error} />
+      {!!unansweredAt && (
+        <Notice
+          tone="warning"
+          text={t('variant.saleUnanswered', { at: dateTime(new Date(unansweredAt).toISOString()) })}
+        />
+      )}
     </>
   );
 }

@@ -15,15 +15,20 @@ import { showToast } from '@/components/ui/Toast';
 import { failedWith } from '@/services/api';
 import { useWrite, type Writer } from '@/services/manage/writes';
 
+import { changedPaths } from './edits';
+
 interface Props<Values extends FieldValues, Output, Answer> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
-  save: (send: Writer, values: Output) => Promise<Answer>;
+  /** Sending only what is `edited` keeps a colleague's changes to the other fields. */
+  save: (send: Writer, values: Output, edited: ReadonlySet<string>) => Promise<Answer>;
   /** Takes the place of `onClose` after a save. */
   onSaved?: (answer: Answer) => void;
   onClose: () => void;
   /** Something that the save needs, such as a photo, is still on its way. */
   waiting?: boolean;
+  /** Takes the place of the usual words for a failure, when it gives any. */
+  explain?: (error: unknown) => string | undefined;
   children: ReactNode;
 }
 
@@ -35,12 +40,19 @@ export function FormSheet<Values extends FieldValues, Output, Answer>({
   onClose,
   onSaved = onClose,
   waiting = false,
+  explain,
   children,
 }: Props<Values, Output, Answer>) {
   const { t } = useTranslation(['common', 'account']);
   const { isDirty, errors } = useFormState({ control: form.control });
   const [askedToClose, setAskedToClose] = useState(false);
-  const write = useWrite(save);
+  // A field stays edited once sent: that save may have gone through though its reply was lost.
+  const [edited] = useState(() => new Set<string>());
+  const write = useWrite((send, values: Output) => {
+    for (const path of changedPaths(form.formState.defaultValues, form.getValues()))
+      edited.add(path);
+    return save(send, values, edited);
+  });
 
   function markFields(error: unknown) {
     if (!failedWith(error, 'invalid')) return;
@@ -60,6 +72,7 @@ export function FormSheet<Values extends FieldValues, Output, Answer>({
     write.mutate(values, { onSuccess: finish, onError: markFields }),
   );
 
+  const explained = explain?.(write.error);
   const footer = (
     <>
       {askedToClose && (
@@ -69,7 +82,11 @@ export function FormSheet<Values extends FieldValues, Output, Answer>({
           action={{ label: t('account:unsaved.discard'), onPress: onClose }}
         />
       )}
-      <InlineError error={Object.keys(errors).length > 0 ? 'invalid' : write.error} />
+      {explained ? (
+        <Notice tone="warning" text={explained} />
+      ) : (
+        <InlineError error={Object.keys(errors).length > 0 ? 'invalid' : write.error} />
+      )}
       <Button label={t('save')} busy={waiting || write.isPending} onPress={() => void submit()} />
     </>
   );

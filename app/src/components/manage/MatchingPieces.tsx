@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { useLocalName } from '@/i18n/language';
-import { useWrite } from '@/services/manage/writes';
+import { useMatchingPieces } from '@/services/manage/catalogue';
 import { ltr } from '@/utils/ltr';
 
 import { ProductPicker } from './ProductPicker';
@@ -21,14 +21,12 @@ export function MatchingPieces({ product }: { product: StaffProduct }) {
   const { t } = useTranslation('manage');
   const nameOf = useLocalName();
   const [picking, setPicking] = useState(false);
-  const save = useWrite((send, relatedIds: string[]) =>
-    send.patch(`/staff/products/${product.id}`, { relatedIds }),
-  );
+  const save = useMatchingPieces(product.id);
   const ids = product.related.map(({ id }) => id);
 
   function add(id: string) {
     setPicking(false);
-    save.mutate([...ids, id]);
+    save.mutate({ add: id });
   }
 
   return (
@@ -41,7 +39,7 @@ export function MatchingPieces({ product }: { product: StaffProduct }) {
             label={nameOf(piece)}
             removable
             disabled={save.isPending}
-            onPress={() => save.mutate(ids.filter((id) => id !== piece.id))}
+            onPress={() => save.mutate({ remove: piece.id })}
           />
         ))}
       </Row>

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { mediaKey } from '@showroom/domain/api/fields';
 import { type PaymentAccount, paymentAccountInput } from '@showroom/domain/api/shop';
 import type { PaymentMethod } from '@showroom/domain/orderSteps';
-import { useIsMutating } from '@tanstack/react-query';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -12,7 +11,8 @@ import { Notice } from '@/components/ui/Notice';
 
 import { CodeField, FormSwitch } from './fields';
 import { FormSheet } from './FormSheet';
-import { PHOTO_UPLOADS, PhotosField } from './PhotosField';
+import { PhotosField } from './PhotosField';
+import { useUploading } from './usePhotoQueue';
 
 interface Props {
   title: string;
@@ -37,7 +37,7 @@ export function PaymentAccountSheet({ method, account, ...sheet }: Props) {
   });
   const { control } = form;
   const { dirtyFields } = useFormState({ control });
-  const uploading = useIsMutating({ mutationKey: PHOTO_UPLOADS }) > 0;
+  const uploading = useUploading();
 
   return (
     <FormSheet
@@ -63,7 +63,7 @@ export function PaymentAccountSheet({ method, account, ...sheet }: Props) {
         optional
         multiline
       />
-      <PhotosField control={control} name="qr" label={t('accounts.qr')} most={1} />
+      <PhotosField control={control} name="qr" label={t('accounts.qr')} most={1} kind="qr" />
       <FormSwitch control={control} name="active" title={t('accounts.active')} />
     </FormSheet>
   );

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaffProduct } from '@showroom/domain/api/manage-catalogue';
-import { DEPARTMENTS, KNOWN_CATEGORIES, PILES } from '@showroom/domain/labels';
+import { DEPARTMENTS, PILES } from '@showroom/domain/labels';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/ui/FormField';
-import { useCollections } from '@/services/manage/queries';
+import { addProduct, changeProduct } from '@/services/manage/catalogue';
 
+import { onlyEdited } from './edits';
 import { CodeField, FormChips, SuggestedField } from './fields';
 import { productForm } from './forms';
 import { FormSheet } from './FormSheet';
@@ -39,20 +40,18 @@ export function ProductSheet({ product, ...props }: Props) {
   const form = useForm({ resolver: zodResolver(productForm), defaultValues: product ?? BLANK });
   const { control } = form;
   const department = useWatch({ control, name: 'department' });
-  const collections = (useCollections().data ?? [])
-    .filter((collection) => collection.department === department)
-    .map(({ nameAr }) => nameAr);
 
   return (
     <FormSheet
       {...props}
       title={t(product ? 'product.editDetails' : 'product.add')}
       form={form}
-      save={(send, typed) => {
-        const values = typed.department === 'rugs' ? typed : { ...typed, ...NOT_A_RUG };
+      save={(send, typed, edited) => {
+        const cleared = typed.department !== 'rugs' && (!product || edited.has('department'));
+        const rug = cleared ? NOT_A_RUG : {};
         return product
-          ? send.patch<StaffProduct>(`/staff/products/${product.id}`, values)
-          : send.post<StaffProduct>('/staff/products', values);
+          ? changeProduct(send, product.id, { ...onlyEdited(typed, edited), ...rug })
+          : addProduct(send, { ...typed, ...rug });
       }}
     >
       <FormField control={control} name="nameAr" label={t('nameAr')} />
@@ -68,20 +67,38 @@ export function ProductSheet({ product, ...props }: Props) {
         control={control}
         name="category"
         label={t('product.category')}
-        suggestions={KNOWN_CATEGORIES}
+        kind="category"
       />
       <SuggestedField
         control={control}
         name="collection"
         label={t('product.collection')}
-        suggestions={collections}
+        kind="collection"
         optional
       />
-      <FormField control={control} name="material" label={t('product.material')} optional />
+      <SuggestedField
+        control={control}
+        kind="material"
+        name="material"
+        label={t('product.material')}
+        optional
+      />
       {department === 'rugs' && (
         <>
-          <FormField control={control} name="origin" label={t('product.origin')} optional />
-          <FormField control={control} name="weave" label={t('product.weave')} optional />
+          <SuggestedField
+            control={control}
+            kind="origin"
+            name="origin"
+            label={t('product.origin')}
+            optional
+          />
+          <SuggestedField
+            control={control}
+            kind="weave"
+            name="weave"
+            label={t('product.weave')}
+            optional
+          />
           <FormChips
             control={control}
             name="pile"

@@ -3,10 +3,9 @@ import { LIMITS } from '@showroom/domain/limits';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Stack } from '@/components/ui/Stack';
 import { isolate, ltr } from '@/utils/ltr';
 
 export const SHEET_LIMIT_TEXTS = {
@@ -23,8 +22,13 @@ export function ProblemList({
   problemCount: number;
 }) {
   const { t } = useTranslation('manage');
-  const placeOf = ({ row, column, value }: SheetProblem) =>
-    [row && t('sheet.row', { row }), column && ltr(column), value && `«${isolate(value)}»`]
+  const placeOf = ({ tab, row, column, value }: SheetProblem) =>
+    [
+      tab && isolate(tab),
+      row && t('sheet.row', { row }),
+      column && ltr(column),
+      value && `«${isolate(value)}»`,
+    ]
       .filter(Boolean)
       .join(' – ');
   return (
@@ -41,7 +45,7 @@ export function ProblemList({
             <AppText>
               {t(`sheet.problems.${problem.kind}`, {
                 ...SHEET_LIMIT_TEXTS,
-                other: ltr(problem.other ?? ''),
+                other: isolate(problem.other || '—'),
               })}
             </AppText>
           </Stack>
@@ -53,12 +57,14 @@ export function ProblemList({
 
 export function SummaryCard({ summary }: { summary: SheetSummary }) {
   const { t } = useTranslation('manage');
-  const { stockKept, oversold, ignoredColumns } = summary;
+  const { stockKept, oversold, ignoredColumns, ignoredTabs } = summary;
   const warnings = [
     stockKept > 0 && t('sheet.stockKept', { variants: stockKept }),
     oversold > 0 && t('sheet.oversold', { variants: oversold }),
     ignoredColumns.length > 0 &&
       t('sheet.ignoredColumns', { columns: ignoredColumns.map(isolate).join(' · ') }),
+    ignoredTabs.length > 0 &&
+      t('sheet.ignoredTabs', { tabs: ignoredTabs.map(isolate).join(' · ') }),
   ];
   return (
     <>
@@ -72,26 +78,5 @@ export function SummaryCard({ summary }: { summary: SheetSummary }) {
       </Card>
       {warnings.map((text) => text && <Notice key={text} tone="warning" text={text} />)}
     </>
-  );
-}
-
-export function ChangeList({ changes }: Pick<SheetSummary, 'changes'>) {
-  const { t } = useTranslation('manage');
-  if (changes.length === 0) return null;
-  const shown = (value: string) => isolate(value || '—');
-  return (
-    <Card>
-      <AppText strong>
-        {t(changes.length < SHEET_LIMITS.listedChanges ? 'sheet.changes' : 'sheet.firstChanges')}
-      </AppText>
-      {changes.map(({ code, column, from, to }) => (
-        <Row key={`${code} ${column}`}>
-          <Caption
-            title={t('sheet.change', { from: shown(from), to: shown(to) })}
-            detail={`${ltr(code)} · ${ltr(column)}`}
-          />
-        </Row>
-      ))}
-    </Card>
   );
 }

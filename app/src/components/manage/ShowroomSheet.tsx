@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Showroom } from '@showroom/domain/api/shop';
 import { type Weekday, WEEKDAYS } from '@showroom/domain/hours';
-import { useForm } from 'react-hook-form';
+import { parseShifts, shiftsText } from '@showroom/domain/typedHours';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,11 +10,13 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Section } from '@/components/ui/Section';
 import { useDates } from '@/hooks/useDates';
+import { addShowroom, changeShowroom } from '@/services/manage/catalogue';
 import { ltr } from '@/utils/ltr';
 import { WEEK } from '@/utils/weekHours';
 
+import { onlyEdited } from './edits';
 import { CodeField, FormSwitch } from './fields';
-import { shiftsText, showroomForm } from './forms';
+import { showroomForm } from './forms';
 import { FormSheet } from './FormSheet';
 
 const USUAL_HOURS = '10:00-21:00';
@@ -46,6 +49,16 @@ export function ShowroomSheet({ showroom, onClose }: { showroom?: Showroom; onCl
   });
   const { control } = form;
 
+  const typedHours = useWatch({ control, name: 'hours' });
+
+  /** How a day's hours will be saved, when that is not how they were typed. */
+  function readingOf(day: Weekday) {
+    const hours = shiftsText(parseShifts(typedHours[day]) ?? []);
+    return hours && hours !== typedHours[day]
+      ? t('showrooms.readAs', { hours: ltr(hours) })
+      : undefined;
+  }
+
   function copySaturday() {
     const saturday = form.getValues('hours.sat');
     for (const day of WEEK.filter((other) => other !== 'fri')) {
@@ -58,11 +71,15 @@ export function ShowroomSheet({ showroom, onClose }: { showroom?: Showroom; onCl
       title={t(showroom ? 'showrooms.edit' : 'showrooms.add')}
       form={form}
       onClose={onClose}
-      save={(send, values) =>
-        showroom
-          ? send.patch(`/staff/showrooms/${showroom.id}`, values)
-          : send.post('/staff/showrooms', values)
-      }
+      save={(send, values, edited) => {
+        if (!showroom) return addShowroom(send, values);
+        const { hours, lat, lng, ...others } = values;
+        return changeShowroom(send, showroom.id, {
+          ...onlyEdited(others, edited),
+          ...(edited.has('location') && { lat, lng }),
+          dayHours: onlyEdited(hours, edited, 'hours.'),
+        });
+      }}
     >
       <FormField control={control} name="nameAr" label={t('nameAr')} />
       <FormField control={control} name="addressAr" label={t('showrooms.addressAr')} />
@@ -86,6 +103,7 @@ export function ShowroomSheet({ showroom, onClose }: { showroom?: Showroom; onCl
             control={control}
             name={`hours.${day}`}
             label={dates.weekday(WEEKDAYS.indexOf(day))}
+            hint={readingOf(day)}
             placeholder={t('showrooms.closed')}
           />
         ))}

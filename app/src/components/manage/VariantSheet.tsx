@@ -1,24 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaffProduct, StaffVariant } from '@showroom/domain/api/manage-catalogue';
-import { KNOWN_COLOURS } from '@showroom/domain/labels';
+import { suggestSkus } from '@showroom/domain/codes';
 import { LIMITS } from '@showroom/domain/limits';
-import { useIsMutating } from '@tanstack/react-query';
+import { isFairComparison } from '@showroom/domain/price';
+import { onShelf } from '@showroom/domain/stock';
 import { useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import { AppText } from '@/components/ui/AppText';
 import { FormField } from '@/components/ui/FormField';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLocalName, useOptionsText } from '@/i18n/language';
+import { addVariant, changeVariant } from '@/services/manage/catalogue';
+import { trueStock, useStockSetter } from '@/services/manage/stock';
 import type { Writer } from '@/services/manage/writes';
 
+import { onlyEdited } from './edits';
 import { AmountField, CodeField, CountField, FormSwitch, SuggestedField } from './fields';
 import { FloorSaleButton } from './FloorSaleButton';
 import { amountText, variantForm } from './forms';
 import { FormSheet } from './FormSheet';
-import { PHOTO_UPLOADS, PhotosField } from './PhotosField';
+import { PhotosField } from './PhotosField';
 import { SideBySide } from './SideBySide';
+import { useUploading } from './usePhotoQueue';
 
 interface Props {
   product: StaffProduct;
@@ -27,14 +33,19 @@ interface Props {
   onClose: () => void;
 }
 
-const schema = variantForm.safeExtend({ archived: z.boolean() });
-type Values = z.output<typeof schema>;
+type Values = z.output<typeof variantForm>;
 
 /** A new variant starts from the product's last one, since most of it will be the same. */
 function typedValues({ code, variants }: StaffProduct, variant?: StaffVariant) {
   const model = variant ?? variants.at(-1);
   return {
-    sku: variant?.sku ?? `${code}-${String(variants.length + 1).padStart(2, '0')}`,
+    sku:
+      variant?.sku ??
+      suggestSkus(
+        code,
+        variants.map(({ sku }) => sku),
+        1,
+      ).join(),
     colour: variant?.colour ?? '',
     sizeLabel: model?.sizeLabel ?? '',
     fabric: model?.fabric ?? '',
@@ -42,11 +53,15 @@ function typedValues({ code, variants }: StaffProduct, variant?: StaffVariant) {
     lengthCm: String(model?.lengthCm ?? ''),
     heightCm: String(model?.heightCm ?? ''),
     priceCents: amountText(model?.priceCents),
-    compareAtCents: amountText(variant?.compareAtCents),
+    // One that the price has passed is not shown to buyers, nor here.
+    compareAtCents: amountText(
+      variant && isFairComparison(variant) ? variant.compareAtCents : null,
+    ),
     stock: String(variant?.stock ?? ''),
     imageKeys: variant?.imageKeys ?? [],
     roomImageKeys: variant?.roomImageKeys ?? [],
     archived: variant?.archived ?? false,
+    onShelf: false,
   };
 }
 
@@ -56,22 +71,26 @@ export function VariantSheet({ product, variant: current, onClose }: Props) {
   const optionsText = useOptionsText();
   const [variant] = useState(current);
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(variantForm),
     defaultValues: typedValues(product, variant),
   });
   const { control } = form;
-  const { dirtyFields, isDirty } = useFormState({ control });
-  const uploading = useIsMutating({ mutationKey: PHOTO_UPLOADS }) > 0;
+  const { isDirty } = useFormState({ control });
+  const countsShelf = useWatch({ control, name: 'onShelf' });
+  const uploading = useUploading();
+  const setStock = useStockSetter(variant);
 
-  // Only what was edited is sent, and stock as a difference: a colleague's change or a sale made
-  // while the sheet was open is not undone.
-  async function save(send: Writer, values: Values) {
-    if (!variant) return send.post(`/staff/products/${product.id}/variants`, values);
-    const { stock, ...fields } = values;
-    const edited = Object.entries(fields).filter(([name]) => name in dirtyFields);
-    const path = `/staff/variants/${variant.id}`;
-    if (edited.length > 0) await send.patch(path, Object.fromEntries(edited));
-    if (stock !== variant.stock) await send.post(`${path}/stock`, { delta: stock - variant.stock });
+  async function save(send: Writer, values: Values, edited: ReadonlySet<string>) {
+    const { stock, onShelf: counted, ...fields } = values;
+    if (!variant) return addVariant(send, product.id, { ...fields, stock: stock ?? 0 });
+    const patch = onlyEdited(fields, edited);
+    if (Object.keys(patch).length > 0) await changeVariant(send, variant.id, patch);
+    if (typeof stock === 'number') await setStock?.(send, stock, counted);
+  }
+
+  function explain(error: unknown) {
+    const stock = trueStock(error);
+    return stock === undefined ? undefined : t('variant.stockMoved', { stock });
   }
 
   const photos = { control, most: LIMITS.variantPhotos };
@@ -82,6 +101,7 @@ export function VariantSheet({ product, variant: current, onClose }: Props) {
       save={save}
       onClose={onClose}
       waiting={uploading}
+      explain={explain}
     >
       {variant && (
         <>
@@ -91,8 +111,23 @@ export function VariantSheet({ product, variant: current, onClose }: Props) {
       )}
       <SideBySide>
         <AmountField control={control} name="priceCents" label={t('variant.price')} />
-        <CountField control={control} name="stock" label={t('variant.stock')} />
+        <CountField
+          control={control}
+          name="stock"
+          label={t(countsShelf ? 'variant.shelf' : 'variant.stock')}
+        />
       </SideBySide>
+      {variant && variant.held > 0 && (
+        <SwitchRow
+          title={t('variant.countShelf')}
+          detail={t(variant.missing > 0 ? 'variant.heldAndMissing' : 'variant.held', variant)}
+          value={countsShelf}
+          onChange={(counts) => {
+            form.setValue('onShelf', counts);
+            form.setValue('stock', String(counts ? onShelf(variant) : variant.stock));
+          }}
+        />
+      )}
       <AmountField
         control={control}
         name="compareAtCents"
@@ -104,18 +139,31 @@ export function VariantSheet({ product, variant: current, onClose }: Props) {
         control={control}
         name="colour"
         label={t('variant.colour')}
-        suggestions={KNOWN_COLOURS}
+        kind="colour"
+        optional
       />
       <FormField
         control={control}
         name="sizeLabel"
         label={t('variant.size')}
         hint={t('variant.sizeHint')}
+        optional
       />
-      <FormField control={control} name="fabric" label={t('variant.fabric')} optional />
+      <SuggestedField
+        control={control}
+        kind="fabric"
+        name="fabric"
+        label={t('variant.fabric')}
+        optional
+      />
       <SideBySide>
-        <CountField control={control} name="widthCm" label={t('variant.width')} />
-        <CountField control={control} name="lengthCm" label={t('variant.length')} />
+        <CountField control={control} name="widthCm" label={t('variant.width')} optional />
+        <CountField
+          control={control}
+          name="lengthCm"
+          label={t(`variant.second.${product.department}`)}
+          optional
+        />
       </SideBySide>
       <CountField control={control} name="heightCm" label={t('variant.height')} optional />
       <CodeField control={control} name="sku" label={t('variant.sku')} />

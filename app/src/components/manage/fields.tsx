@@ -1,14 +1,15 @@
-import { cleanDigits } from '@showroom/domain/typed';
+import type { ValueKind } from '@showroom/domain/values';
 import type { ComponentProps } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import type { CaptionProps } from '@/components/ui/Caption';
-import { Chip } from '@/components/ui/Chip';
 import { ChipChoice } from '@/components/ui/ChipChoice';
 import { FormField } from '@/components/ui/FormField';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLabel } from '@/i18n/language';
+
+import { Suggestions } from './Suggestions';
 
 export interface Bound<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -49,28 +50,16 @@ export function FormChips<Values extends FieldValues, Output>({
   );
 }
 
-const MOST_SUGGESTED = 7;
-
-/** Free text with the usual values a tap away, so that one colour is not spelled three ways. */
+/** Free text, with the shop's own values a tap away. */
 export function SuggestedField<Values extends FieldValues, Output>({
-  suggestions,
+  kind,
   ...props
-}: FieldProps<Values, Output> & { suggestions: readonly string[] }) {
+}: FieldProps<Values, Output> & { kind: ValueKind }) {
   const { value, onChange } = useController({ control: props.control, name: props.name }).field;
-  const labelOf = useLabel();
-  const typed = cleanDigits(String(value ?? '')).toLowerCase();
-  const matches = (option: string) => `${option} ${labelOf(option)}`.toLowerCase().includes(typed);
-  const offered = suggestions.includes(typed) ? [] : suggestions.filter(matches);
   return (
     <Stack gap="sm">
       <FormField {...props} />
-      {offered.length > 0 && (
-        <Row wrap>
-          {offered.slice(0, MOST_SUGGESTED).map((option) => (
-            <Chip key={option} label={labelOf(option)} onPress={() => onChange(option)} />
-          ))}
-        </Row>
-      )}
+      <Suggestions kind={kind} typed={String(value ?? '')} onPick={onChange} />
     </Stack>
   );
 }

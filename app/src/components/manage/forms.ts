@@ -1,10 +1,20 @@
 import * as field from '@showroom/domain/api/fields';
-import { productInput, variantInput } from '@showroom/domain/api/manage-catalogue';
-import { showroomInput, timeOfDay } from '@showroom/domain/api/shop';
-import { type OpeningHours, type Weekday, WEEKDAYS } from '@showroom/domain/hours';
+import {
+  centimetres,
+  productInput,
+  units,
+  variantInput,
+} from '@showroom/domain/api/manage-catalogue';
+import { showroomInput, timeOfDay, typedShifts } from '@showroom/domain/api/shop';
+import type { FieldProblem } from '@showroom/domain/errors';
+import { WEEKDAYS } from '@showroom/domain/hours';
+import { parseMapPlace } from '@showroom/domain/mapPlace';
+import { parseCentimetres, parseCount, type ParsedWhole } from '@showroom/domain/measures';
 import { plainAmount } from '@showroom/domain/money';
+import { isFairComparison } from '@showroom/domain/price';
 import { damascusInstant } from '@showroom/domain/time';
 import { cleanDigits } from '@showroom/domain/typed';
+import { parseShifts } from '@showroom/domain/typedHours';
 import * as z from 'zod';
 
 // The API's own rules, behind readers for what is typed into a text field.
@@ -15,26 +25,38 @@ export const typedWhole = field.parsed((typed) => {
 }, 'invalid');
 
 const price = field.typedAmount.pipe(field.priceCents);
-const centimetres = typedWhole.pipe(variantInput.shape.widthCm.unwrap().unwrap());
+const wholeBy = (parse: (typed: string) => ParsedWhole) =>
+  field.parsed((typed) => {
+    const read = parse(typed);
+    return 'value' in read ? read.value : null;
+  }, 'invalid');
+
+const dimension = field.optional(wholeBy(parseCentimetres).pipe(centimetres));
+const count = field.optional(wholeBy(parseCount).pipe(units));
 
 export const amountText = (cents: number | null | undefined) =>
   typeof cents === 'number' ? plainAmount(cents) : '';
 
 export const productForm = productInput.omit({ relatedIds: true });
 
-export const variantForm = variantInput
-  .extend({
-    widthCm: centimetres,
-    lengthCm: centimetres,
-    heightCm: field.optional(centimetres),
-    priceCents: price,
-    compareAtCents: field.optional(price),
-    stock: typedWhole.pipe(variantInput.shape.stock),
-  })
-  .refine(({ priceCents, compareAtCents }) => !compareAtCents || compareAtCents > priceCents, {
-    path: ['compareAtCents'],
-    message: 'outOfRange',
-  });
+export const variantFields = variantInput.extend({
+  widthCm: dimension,
+  lengthCm: dimension,
+  heightCm: dimension,
+  priceCents: price,
+  compareAtCents: field.optional(price),
+  stock: count,
+});
+
+export const variantForm = variantFields
+  .extend({ archived: z.boolean(), onShelf: z.boolean() })
+  .refine(
+    ({ priceCents, compareAtCents = null }) => isFairComparison({ priceCents, compareAtCents }),
+    {
+      path: ['compareAtCents'],
+      message: 'notAbovePrice',
+    },
+  );
 
 const damascusTime = (day: string, time: string) =>
   new Date(damascusInstant(day, time)).toISOString();
@@ -55,42 +77,17 @@ export const flashSaleForm = z
     endsAt: damascusTime(endDay, endsAt === '00:00' ? '24:00' : endsAt),
   }));
 
-/** `33.5138, 36.2765`, as a maps app copies it or as its links hold it. */
-export function parseLocation(typed: string): { lat: number; lng: number } | null {
-  const pair = /(-?\d+\.\d+)°?(?:\s*(?:[,،;]|%2C)\s*|\s+)(-?\d+\.\d+)/i;
-  const [, lat, lng] = pair.exec(cleanDigits(typed).replaceAll('٫', '.')) ?? [];
-  const place = { lat: Number(lat), lng: Number(lng) };
-  return showroomInput.pick({ lat: true, lng: true }).safeParse(place).data ?? null;
-}
-
-type Shifts = NonNullable<OpeningHours[Weekday]>;
-
-/** `09:00-14:00, 16:00-21:00`. Nothing at all is a closed day. */
-export function parseShifts(typed: string): Shifts | null {
-  const shifts = cleanDigits(typed)
-    .split(/[,،]/)
-    .filter((shift) => shift.trim())
-    .map((shift) => {
-      const [open, close, extra] = shift.split(/[-–—]/);
-      return extra === undefined ? { open, close } : null;
-    });
-  return showroomInput.shape.hours.safeParse({ sun: shifts }).data?.sun ?? null;
-}
-
-export const shiftsText = (shifts: Shifts = []) =>
-  shifts.map(({ open, close }) => `${open}-${close}`).join(', ');
-
-const readWith = <Value>(parse: (typed: string) => Value | null) =>
+const readWith = <Value>(parse: (typed: string) => Value | null, problem: FieldProblem) =>
   z.string().transform((typed, context) => {
     const value = parse(typed);
-    if (!value) context.addIssue({ code: 'custom', message: typed ? 'invalid' : 'required' });
+    if (!value) context.addIssue({ code: 'custom', message: typed ? problem : 'required' });
     return value ?? z.NEVER;
   });
 
 export const showroomForm = showroomInput
   .omit({ lat: true, lng: true })
   .extend({
-    location: readWith(parseLocation),
-    hours: z.record(z.enum(WEEKDAYS), readWith(parseShifts)),
+    location: readWith(parseMapPlace, 'mapPlace'),
+    hours: z.record(z.enum(WEEKDAYS), readWith(parseShifts, 'hours').pipe(typedShifts)),
   })
   .transform(({ location, ...showroom }) => ({ ...showroom, ...location }));

@@ -39,6 +39,9 @@ const fields = {
   amount: 'Enter an amount in dollars, such as 1250.00',
   unknown: 'We do not recognise this',
   alreadyUsed: 'This has already been used',
+  notAbovePrice: 'This must be above the price. Raise it or leave it empty',
+  hours: 'Write when you open and close, such as 9-5 or 09:00-17:00. 05:00 is before dawn',
+  mapPlace: 'This holds no coordinates, as short links do not. Open it and copy the two numbers',
 } as const satisfies Record<FieldProblem, string>;
 
 export default {

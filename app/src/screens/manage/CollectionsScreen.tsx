@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { onlyEdited } from '@/components/manage/edits';
 import { FormSwitch } from '@/components/manage/fields';
 import { FormSheet } from '@/components/manage/FormSheet';
 import { AppText } from '@/components/ui/AppText';
@@ -16,6 +17,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useLabel, useLocalName } from '@/i18n/language';
+import { changeCollection } from '@/services/manage/catalogue';
 import { useCollections } from '@/services/manage/queries';
 
 function CollectionSheet({ collection, onClose }: { collection: Collection; onClose: () => void }) {
@@ -25,7 +27,9 @@ function CollectionSheet({ collection, onClose }: { collection: Collection; onCl
     <FormSheet
       title={collection.nameAr}
       form={form}
-      save={(send, values) => send.patch(`/staff/collections/${collection.id}`, values)}
+      save={(send, values, edited) =>
+        changeCollection(send, collection.id, onlyEdited(values, edited))
+      }
       onClose={onClose}
     >
       <FormSwitch control={form.control} name="featured" title={t('collections.feature')} />

@@ -23,19 +23,27 @@ import { Row } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 import { useHasPassed } from '@/hooks/useServerTime';
 import { useLocalName } from '@/i18n/language';
+import { useEndFlashSale } from '@/services/manage/catalogue';
 import { useFlashSales } from '@/services/manage/queries';
-import { useWrite } from '@/services/manage/writes';
+import { money } from '@/utils/format';
 import { ltr } from '@/utils/ltr';
 
-function SaleCard({ sale }: { sale: FlashSale }) {
+function SaleCard({ sale, onAsk }: { sale: FlashSale; onAsk: () => void }) {
   const { t } = useTranslation('manage');
   const nameOf = useLocalName();
   const { dateTime } = useDates();
   const started = useHasPassed(sale.startsAt);
   const ended = useHasPassed(sale.endsAt);
   const [asking, setAsking] = useState(false);
-  const end = useWrite((send, id: string) => send.delete(`/staff/flash-sales/${id}`));
+  const end = useEndFlashSale();
+  function ask() {
+    onAsk();
+    setAsking(true);
+  }
+
   if (ended) return null;
+  const afterIt = sale.priceWithoutCents < sale.priceCents ? 'endToOtherSale' : 'endToUsual';
+  const outcome = started ? afterIt : 'endUnstarted';
   return (
     <Card gap="xs" testID={`sale-${sale.sku}`}>
       <Row>
@@ -49,12 +57,12 @@ function SaleCard({ sale }: { sale: FlashSale }) {
       <AppText>{t('sales.ends', { at: dateTime(sale.endsAt) })}</AppText>
       <Row spread wrap>
         <Price cents={sale.salePriceCents} compareAtCents={sale.priceCents} />
-        <Button variant="link" label={t('sales.end')} onPress={() => setAsking(true)} />
+        <Button variant="link" label={t('sales.end')} onPress={ask} />
       </Row>
       <ConfirmSheet
         visible={asking}
         title={nameOf(sale)}
-        text={t('sales.endQuestion')}
+        text={t(`sales.${outcome}`, { price: money(sale.priceWithoutCents) })}
         confirmLabel={t('sales.end')}
         danger
         busy={end.isPending}
@@ -84,7 +92,7 @@ export function FlashSalesScreen() {
           <CardList
             {...endlessProps(query)}
             data={sales}
-            renderItem={({ item }) => <SaleCard sale={item} />}
+            renderItem={({ item }) => <SaleCard sale={item} onAsk={() => void query.refetch()} />}
             ListEmptyComponent={
               <EmptyState icon={Zap} title={t('sales.empty')} text={t('sales.emptyHint')} />
             }

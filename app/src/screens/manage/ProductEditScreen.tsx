@@ -18,8 +18,8 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLabel, useLocalName } from '@/i18n/language';
 import type { ScreenProps } from '@/navigation/routes';
+import { useArchiveProduct } from '@/services/manage/catalogue';
 import { useStaffProduct } from '@/services/manage/queries';
-import { useWrite } from '@/services/manage/writes';
 import { ltr } from '@/utils/ltr';
 
 function Details({ product }: { product: StaffProduct }) {
@@ -27,9 +27,7 @@ function Details({ product }: { product: StaffProduct }) {
   const nameOf = useLocalName();
   const labelOf = useLabel();
   const [editing, setEditing] = useState(false);
-  const archive = useWrite((send, archived: boolean) =>
-    send.patch(`/staff/products/${product.id}`, { archived }),
-  );
+  const archive = useArchiveProduct(product.id);
   const { code, category, collection, material } = product;
   const facts = [category, collection, material].flatMap((fact) => (fact ? labelOf(fact) : []));
   return (

@@ -4,12 +4,8 @@ import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ChangeList,
-  ProblemList,
-  SHEET_LIMIT_TEXTS,
-  SummaryCard,
-} from '@/components/manage/SheetReport';
+import { SheetDetails } from '@/components/manage/SheetDetails';
+import { ProblemList, SHEET_LIMIT_TEXTS, SummaryCard } from '@/components/manage/SheetReport';
 import { SideBySide } from '@/components/manage/SideBySide';
 import { useSheetImport } from '@/components/manage/useSheetImport';
 import { AppText } from '@/components/ui/AppText';
@@ -114,7 +110,7 @@ export function SheetScreen() {
               />
             )}
             <SummaryCard summary={summary} />
-            <ChangeList changes={summary.changes} />
+            <SheetDetails summary={summary} />
           </>
         )}
       </Section>

@@ -14,9 +14,10 @@ function unreadable(): never {
   throw new ApiFailure('unsupported_media');
 }
 
-/** Resolves to the key. A PNG is encoded as a QR is, which keeps a transparent ground. */
-export async function uploadPicked(asset: ImagePickerAsset): Promise<string> {
-  const kind = asset.mimeType === 'image/png' ? 'qr' : 'catalogue';
+export type PictureKind = 'catalogue' | 'qr';
+
+/** Resolves to the key. */
+export async function uploadPicked(asset: ImagePickerAsset, kind: PictureKind): Promise<string> {
   return upload(await shrink(asset, kind).catch(unreadable), mimeTypeOf(kind));
 }
 
@@ -27,5 +28,5 @@ export async function uploadFile({ uri, mimeType = '', size }: DocumentPickerAss
   const image = await ImageManipulator.manipulate(uri).renderAsync().catch(unreadable);
   const { width, height } = image;
   image.release();
-  return uploadPicked({ uri, mimeType, width, height });
+  return uploadPicked({ uri, mimeType, width, height }, 'catalogue');
 }

@@ -28,5 +28,7 @@ export function useWrite<Input, Answer>(write: (send: Writer, input: Input) => P
       forgetKeys();
       return refreshAfterWrite();
     },
+    // The change may have been made though its reply was lost, or refused for a stale screen.
+    onError: () => void refreshQueries('staff'),
   });
 }

@@ -1,7 +1,8 @@
 import { done, idParams, pageOf, pageQuery } from '@showroom/domain/api/fields';
 import * as contract from '@showroom/domain/api/manage-catalogue';
-import { and, eq, gt, lte, not, type SQL } from 'drizzle-orm';
-import { nowDate } from '../../clock';
+import { priceAt, type Sale } from '@showroom/domain/price';
+import { and, eq, gt, lte, not, sql, type SQL } from 'drizzle-orm';
+import { now, nowDate } from '../../clock';
 import { announce, only, paging, type Sql } from '../../database';
 import { alertPriceDrops } from '../alerts';
 import { change, OK, type Routes } from '../../http';
@@ -9,6 +10,14 @@ import { found, invalid } from '../../refusal';
 import type { Storage } from '../../storage';
 import { flashSales, products, variants } from '../tables';
 import { staffVariant } from './views';
+
+const otherSales = sql<Sale[]>`(
+  select coalesce(json_agg(json_build_object(
+    'salePriceCents', other.sale_price_cents,
+    'startsAt', extract(epoch from other.starts_at) * 1000,
+    'endsAt', extract(epoch from other.ends_at) * 1000)), '[]')
+  from ${flashSales} as other
+  where other.variant_id = ${variants.id} and other.id <> ${flashSales.id})`;
 
 const selectSales = (db: Sql, where: SQL | undefined) =>
   db
@@ -24,6 +33,7 @@ const selectSales = (db: Sql, where: SQL | undefined) =>
       salePriceCents: flashSales.salePriceCents,
       startsAt: flashSales.startsAt,
       endsAt: flashSales.endsAt,
+      otherSales,
     })
     .from(flashSales)
     .innerJoin(variants, eq(variants.id, flashSales.variantId))
@@ -32,8 +42,9 @@ const selectSales = (db: Sql, where: SQL | undefined) =>
 
 type SaleRow = Awaited<ReturnType<typeof selectSales>>[number];
 
-const view = ({ seq, startsAt, endsAt, ...sale }: SaleRow): contract.FlashSale => ({
+const view = ({ seq, startsAt, endsAt, otherSales, ...sale }: SaleRow): contract.FlashSale => ({
   ...sale,
+  priceWithoutCents: priceAt({ ...sale, compareAtCents: null }, otherSales, now()).priceCents,
   startsAt: startsAt.toISOString(),
   endsAt: endsAt.toISOString(),
 });

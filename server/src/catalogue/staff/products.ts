@@ -11,10 +11,10 @@ import { invalid } from '../../refusal';
 import type { Storage } from '../../storage';
 import type { WithCatalogue } from '../catalogue';
 import { products, related, variants } from '../tables';
-import { inShopSpelling } from '../valueLists';
+import { inShopSpelling, lockValueLists } from '../valueLists';
 import { collectionIdFor } from './collections';
 import { staffProduct, staffProducts } from './views';
-import { refuseIfTaken } from './writes';
+import { refuseTakenCodes } from './writes';
 
 type Fields = Omit<z.output<typeof contract.productPatch>, 'collection' | 'relatedIds'>;
 
@@ -92,12 +92,13 @@ export const productRoutes: Routes<WithCatalogue> = (api, shop) => {
     async (request, reply) => {
       const product = await change(shop, request, async (tx) => {
         const { collection, relatedIds = [], ...fields } = await inShopSpelling(tx, request.body);
+        await refuseTakenCodes(tx, products.code, new Map([['code', fields.code]]));
         const collectionId = await collectionIdFor(tx, fields.department, collection);
         const { id } = await tx
           .insert(products)
           .values({ ...columnsOf(fields), collectionId, createdAt: nowDate() })
           .returning({ id: products.id })
-          .then(only, refuseIfTaken('code'));
+          .then(only);
         await setRelated(tx, id, relatedIds);
         announce(tx, 'product', [id]);
         return staffProduct(tx, id);
@@ -119,10 +120,14 @@ export const productRoutes: Routes<WithCatalogue> = (api, shop) => {
       change(shop, request, async (tx) => {
         const { id } = request.params;
         const body = await inShopSpelling(tx, request.body);
+        if (body.code) await lockValueLists(tx);
         const itself = eq(products.id, id);
         await tx.select({ id: products.id }).from(products).where(itself).for('no key update');
         const before = await staffProduct(tx, id);
         const { collection = before.collection, relatedIds, ...fields } = body;
+        if (fields.code && fields.code !== before.code) {
+          await refuseTakenCodes(tx, products.code, new Map([['code', fields.code]]), before.code);
+        }
         const department = fields.department ?? before.department;
         await tx
           .update(products)
@@ -130,8 +135,7 @@ export const productRoutes: Routes<WithCatalogue> = (api, shop) => {
             ...columnsOf(fields),
             collectionId: await collectionIdFor(tx, department, collection),
           })
-          .where(itself)
-          .catch(refuseIfTaken('code'));
+          .where(itself);
         if (relatedIds) await setRelated(tx, id, relatedIds);
         if (before.archived) {
           const variantIds = before.variants.map((variant) => variant.id);

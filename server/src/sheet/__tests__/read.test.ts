@@ -125,13 +125,13 @@ describe('a wrong sheet', () => {
       newRow('A-1', { size_label: new Date('2027-03-02') }),
       newRow('A-2', { price_usd: { formula: '1/0', result: { error: '#DIV/0!' } } }),
       newRow('A-3', { compare_at_usd: { formula: 'S4*2' } }),
-      newRow('A-4', { price_usd: 1.255 }),
+      newRow('A-4', { sku: 6211234567890120 }),
     ];
     expect(await problemsOf(await xlsxOf(rows))).toEqual([
       [2, 'size_label', 'dateCell'],
       [3, 'price_usd', 'brokenFormula'],
       [4, 'compare_at_usd', 'brokenFormula'],
-      [5, 'price_usd', 'notAnAmount'],
+      [5, 'sku', 'roundedCode'],
     ]);
   });
 
@@ -150,10 +150,10 @@ describe('a wrong sheet', () => {
     ],
     ['notUtf8', () => Buffer.from(`\ufeff${DEMO_CSV}`, 'utf16le')],
     ['noHeader', () => ''],
-    ['missingColumn', () => DEMO_CSV.replace('price_usd', 'prise_usd')],
+    ['missingColumn', () => DEMO_CSV.replace('sku', 'skew')],
     ['repeatedColumn', () => DEMO_CSV.replace('fabric', 'Colour')],
     ['notASheet', async () => (await xlsxOf(demo)).subarray(0, 5000)],
-    ['tooManyRows', () => DEMO_CSV + 'x\n'.repeat(SHEET_LIMITS.rows)],
+    ['tooManyRows', () => DEMO_CSV + '1\n'.repeat(SHEET_LIMITS.rows)],
   ])('refuses a whole file as %s', async (kind, save) => {
     expect((await problemsOf(await save())).map((place) => place[2])).toEqual([kind]);
   });

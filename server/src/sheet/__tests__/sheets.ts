@@ -28,3 +28,33 @@ export async function xlsxOf(rows, edit?) {
 }
 
 export const placesOf = (problems) => problems.map(({ row, column, kind }) => [row, column, kind]);
+
+/** The routes, as a staff member calls them. A file is bytes, or rows to send as CSV. */
+export function importing(shop) {
+  function post(action, file, options = {}, as = shop.staff) {
+    const body = new FormData();
+    body.set('options', JSON.stringify(options));
+    body.set('file', new Blob([Array.isArray(file) ? csvOf(file) : file]), 'sheet');
+    return fetch(`${shop.url}/api/staff/sheet/${action}`, {
+      method: 'POST',
+      body,
+      headers: as.headers,
+    });
+  }
+
+  async function send(action, file, options?) {
+    const text = await (await post(action, file, options)).text();
+    const lines = text
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line));
+    return { ...lines.pop(), progress: lines.map(({ progress }) => progress) };
+  }
+
+  const load = (file, options?) => send('import', file, options);
+  const exported = (format = 'csv') => shop.staff.get(`/staff/sheet?format=${format}`);
+  return { post, send, load, exported };
+}
+
+const NOTHING = { added: 0, changed: 0 };
+export const UNCHANGED = { products: NOTHING, variants: NOTHING, changes: [] };

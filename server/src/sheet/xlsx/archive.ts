@@ -17,12 +17,14 @@ export interface Visitor {
 
 const MOST_PARTS = 10_000;
 const MOST_DEPTH = 64;
+const LONGEST_TAG = 200;
 
 const unprefixed = (name: string) => name.slice(name.indexOf(':') + 1);
 
 /** The XML parts of an XLSX file, read as streams: a large sheet is never in memory whole. */
 export class Archive {
   private unpacked = 0;
+  private readonly opened = new Set<string>();
 
   private constructor(
     private readonly zip: yauzl.ZipFile,
@@ -38,12 +40,31 @@ export class Archive {
     return new Archive(zip, parts);
   }
 
-  async visit(path: string, visitor: Visitor, progress?: Progress): Promise<void> {
-    const entry = this.parts.get(path) ?? refuse({ kind: 'notASheet' });
-    // yauzl fails a part that outgrows the size it declares, so the declared size can be trusted.
-    this.unpacked += entry.uncompressedSize;
-    if (this.unpacked > SHEET_LIMITS.unpackedBytes) refuse({ kind: 'unpacksTooLarge' });
+  /** yauzl fails a part that outgrows the size it declares, so the declared size can be trusted. */
+  sizeOf(path: string): number {
+    return this.parts.get(path)?.uncompressedSize ?? 0;
+  }
 
+  private async bytesOf(path: string): Promise<AsyncIterable<Buffer>> {
+    const entry = this.parts.get(path) ?? refuse({ kind: 'notASheet' });
+    if (!this.opened.has(path)) this.unpacked += entry.uncompressedSize;
+    if (this.unpacked > SHEET_LIMITS.unpackedBytes) refuse({ kind: 'unpacksTooLarge' });
+    this.opened.add(path);
+    return promisify(this.zip.openReadStream.bind(this.zip))(entry);
+  }
+
+  /** Matches of a pattern that lies within one short tag of ASCII. */
+  async *tagsMatching(path: string, pattern: RegExp): AsyncGenerator<RegExpMatchArray> {
+    let unfinished = '';
+    for await (const chunk of await this.bytesOf(path)) {
+      const text = unfinished + chunk.toString('latin1');
+      const end = text.lastIndexOf('>') + 1;
+      yield* text.slice(0, end).matchAll(pattern);
+      unfinished = text.slice(end).slice(-LONGEST_TAG);
+    }
+  }
+
+  async visit(path: string, visitor: Visitor, progress?: Progress): Promise<void> {
     const parser = new SaxesParser<{ xmlns: false; position: false }>({
       xmlns: false,
       position: false,
@@ -62,9 +83,9 @@ export class Archive {
 
     const decoder = new TextDecoder();
     let done = 0;
-    for await (const chunk of await promisify(this.zip.openReadStream.bind(this.zip))(entry)) {
+    for await (const chunk of await this.bytesOf(path)) {
       parser.write(decoder.decode(chunk, { stream: true }));
-      progress?.((done += chunk.length) / entry.uncompressedSize);
+      progress?.((done += chunk.length) / this.sizeOf(path));
     }
     parser.close();
   }

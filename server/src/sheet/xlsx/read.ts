@@ -1,11 +1,10 @@
 import { LIMITS } from '@showroom/domain/limits';
-import { Fault, type Cell, type Row } from '../cells';
+import { Fault, type Cell, type Row, type Tab } from '../cells';
 import type { Progress } from '../pace';
 import { refuse, SheetRefusal } from '../problems';
 import { Archive, type Visitor } from './archive';
-
-// Far more than a catalogue has. Cells to the right of them are not read.
-const MOST_COLUMNS = 256;
+import { readStyles, type Styles } from './formats';
+import { MOST_COLUMNS, positionOf, withMerges } from './merges';
 
 /** Gathers a string's runs or a cell's value, leaving out formulas and phonetic hints. */
 class CellText {
@@ -56,39 +55,7 @@ async function readStrings(archive: Archive, path: string): Promise<Cell[]> {
   return strings;
 }
 
-const BUILT_IN_DATE_FORMATS = [14, 15, 16, 17, 18, 19, 20, 21, 22, 45, 46, 47];
-
-/** For each cell style, whether it shows a number as a date. */
-async function readDateStyles(archive: Archive, path: string): Promise<boolean[]> {
-  const dateFormats = new Set(BUILT_IN_DATE_FORMATS);
-  const styles: boolean[] = [];
-  let inCellStyles = false;
-  await archive.visit(path, {
-    open(element, { numFmtId, formatCode = '' }) {
-      if (element === 'cellXfs') inCellStyles = true;
-      if (element === 'xf' && inCellStyles) styles.push(dateFormats.has(Number(numFmtId)));
-      const pattern = formatCode.slice(0, 255).replace(/"[^"]*"|\[[^\]]*\]|[\\_*]./g, '');
-      if (element === 'numFmt' && /^[^0#]*[dmyh][^0#]*$/i.test(pattern)) {
-        dateFormats.add(Number(numFmtId));
-      }
-    },
-    close(element) {
-      if (element === 'cellXfs') inCellStyles = false;
-    },
-  });
-  return styles;
-}
-
-/** `A1` is 0, `AB7` is 27. */
-function positionOf(reference: string): number {
-  let position = 0;
-  for (let at = 0; reference.charCodeAt(at) >= 65; at++) {
-    position = position * 26 + (reference.charCodeAt(at) % 32);
-  }
-  return position - 1;
-}
-
-function rowVisitor(strings: Cell[], dateStyles: boolean[], take: (row: Row) => void): Visitor {
+function rowVisitor(strings: Cell[], styles: Styles, take: (row: Row) => void): Visitor {
   const content = new CellText();
   let row: Row = { number: 0, cells: [] };
   let cell = { position: -1, type: 'n', style: 0, hasFormula: false };
@@ -99,9 +66,9 @@ function rowVisitor(strings: Cell[], dateStyles: boolean[], take: (row: Row) => 
     if (raw === '') return cell.hasFormula ? new Fault('brokenFormula') : '';
     if (cell.type === 's') return strings[Number(raw)] ?? refuse({ kind: 'notASheet' });
     if (cell.type === 'b') return raw === '1' ? 'TRUE' : 'FALSE';
-    if (cell.type === 'd' || dateStyles[cell.style]) return new Fault('dateCell');
+    if (cell.type === 'd') return new Fault('dateCell');
     // A spreadsheet shows 15 digits; the rest is binary noise.
-    return Number(Number(raw).toPrecision(15));
+    return styles(cell.style)(Number(Number(raw).toPrecision(15)));
   }
 
   return {
@@ -138,13 +105,14 @@ async function openWorkbook(bytes: Buffer) {
   if (!workbook) refuse({ kind: 'notASheet' });
   const links = await archive.linksOf(workbook.path);
   const paths = new Map(links.map(({ id, path }) => [id, path]));
-  const tabs: string[] = [];
+  // By path, so that no part is read twice.
+  const names = new Map<string, string>();
   await archive.visit(workbook.path, {
     open(element, attributes) {
       if (element !== 'sheet' || (attributes.state ?? 'visible') !== 'visible') return;
       const [, id] = Object.entries(attributes).find(([name]) => name.endsWith(':id')) ?? [];
       const path = paths.get(id);
-      if (path) tabs.push(path);
+      if (path) names.set(path, attributes.name ?? '');
     },
   });
   const [strings, styles] = ['sharedStrings', 'styles'].map((wanted) =>
@@ -152,17 +120,21 @@ async function openWorkbook(bytes: Buffer) {
   );
   return {
     archive,
-    tabs,
+    names,
     strings: strings ? await readStrings(archive, strings.path) : [],
-    dateStyles: styles ? await readDateStyles(archive, styles.path) : [],
+    styles: await readStyles(archive, styles?.path),
   };
 }
 
-/** A reader for each visible tab, in the workbook's order. */
-export async function* tabsOf(bytes: Buffer) {
-  const { archive, tabs, strings, dateStyles } = await openWorkbook(bytes).catch(damaged);
-  for (const path of tabs) {
-    yield (take: (row: Row) => void, progress: Progress) =>
-      archive.visit(path, rowVisitor(strings, dateStyles, take), progress).catch(damaged);
+/** The visible tabs, in the workbook's order. */
+export async function tabsOf(bytes: Buffer): Promise<Tab[]> {
+  const { archive, names, strings, styles } = await openWorkbook(bytes).catch(damaged);
+  async function read(path: string, take: (row: Row) => void, progress: Progress) {
+    const visitor = rowVisitor(strings, styles, await withMerges(archive, path, take));
+    await archive.visit(path, visitor, progress);
   }
+  return [...names].map(([path, name]) => ({
+    name: names.size > 1 ? name : undefined,
+    read: (take, progress) => read(path, take, progress).catch(damaged),
+  }));
 }

@@ -1,0 +1,111 @@
+import type { SheetSummary } from '@showroom/domain/api/sheet';
+import { foldText } from '@showroom/domain/spelling';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Stack';
+import { useSettled } from '@/hooks/useSettled';
+import { money } from '@/utils/format';
+import { isolate, ltr } from '@/utils/ltr';
+
+import { ProductSearchBox } from './ProductSearchBox';
+
+const FIRST_LINES = 20;
+const MORE_LINES = 200;
+
+interface Props<Item> {
+  title: string;
+  items: Item[];
+  search: string;
+  lineOf: (item: Item) => { title: string; detail?: string };
+}
+
+function Lines<Item>({ title, items, search, lineOf }: Props<Item>) {
+  const { t } = useTranslation('manage');
+  const [shown, setShown] = useState(FIRST_LINES);
+  const holds = (item: Item) => foldText(Object.values(lineOf(item)).join(' ')).includes(search);
+  const found = search ? items.filter(holds) : items;
+  if (found.length === 0) return null;
+  return (
+    <Card role="group" aria-label={title}>
+      <AppText strong>{`${title} (${found.length})`}</AppText>
+      {found.slice(0, shown).map((item, position) => (
+        <Row key={position}>
+          <Caption {...lineOf(item)} />
+        </Row>
+      ))}
+      {found.length > shown && (
+        <Button
+          variant="link"
+          label={t('sheet.more', { lines: found.length - shown })}
+          onPress={() => setShown(shown + MORE_LINES)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const cellText = (value: string) => isolate(value || '—');
+
+/** Every change and new row of an import, and every row that does less than it seems to. */
+export function SheetDetails({ summary }: { summary: SheetSummary }) {
+  const { t } = useTranslation('manage');
+  const { changes, newRows, newerKept, archived, headingRows } = summary;
+  const [typed, setTyped] = useState('');
+  const search = foldText(useSettled(typed));
+  const cellLine =
+    (wording: 'sheet.change' | 'sheet.kept') =>
+    ({ code, column, from, to }: SheetSummary['changes'][number]) => ({
+      title: t(wording, { from: cellText(from), to: cellText(to) }),
+      detail: `${ltr(code)} · ${ltr(column)}`,
+    });
+  return (
+    <>
+      {changes.length + newRows.length > FIRST_LINES && (
+        <ProductSearchBox value={typed} onChangeText={setTyped} />
+      )}
+      <Lines
+        title={t('sheet.archived')}
+        items={archived}
+        search={search}
+        lineOf={(sku) => ({ title: ltr(sku) })}
+      />
+      <Lines
+        title={t('sheet.changes')}
+        items={changes}
+        search={search}
+        lineOf={cellLine('sheet.change')}
+      />
+      <Lines
+        title={t('sheet.newRows')}
+        items={newRows}
+        search={search}
+        lineOf={({ sku, nameAr, options, priceCents, stock }) => ({
+          title: `${isolate(nameAr)} · ${money(priceCents)}`,
+          detail: [ltr(sku), options && isolate(options), t('variant.available', { stock })]
+            .filter(Boolean)
+            .join(' · '),
+        })}
+      />
+      <Lines
+        title={t('sheet.newerKept')}
+        items={newerKept}
+        search={search}
+        lineOf={cellLine('sheet.kept')}
+      />
+      <Lines
+        title={t('sheet.headingRows')}
+        items={headingRows}
+        search={search}
+        lineOf={({ tab, row, text }) => ({
+          title: isolate(text),
+          detail: [tab && isolate(tab), t('sheet.row', { row })].filter(Boolean).join(' – '),
+        })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { SheetSummary } from '@showroom/domain/api/sheet';
+import { editedIn } from './asExported';
+import { guardFormula, isBlank } from './cells';
+import { COLUMNS, type Field } from './columns';
+import { sideBySide, type Place, type Problems } from './problems';
+
+/** The product or variant that a cell belongs to. */
+export interface Subject {
+  code: string;
+  marks: string | undefined;
+  placeOf(name: Field): Place;
+}
+
+/** Reading tidies text, so a stored value that reads as the file's is the same value. */
+const readsAs = (name: Field, shop: string, file: string) =>
+  shop === file ||
+  (file === '' && isBlank(shop)) ||
+  COLUMNS[name].read(guardFormula(shop)) === file;
+
+/** Decides each cell on which the file and the shop differ, and keeps the record of it. */
+export class Differences {
+  readonly changes: SheetSummary['changes'] = [];
+  readonly newerKept: SheetSummary['newerKept'] = [];
+
+  constructor(private readonly problems: Problems) {}
+
+  /** Whether the file's value is to be stored. */
+  takes(subject: Subject, name: Field, file: string, shop: string): boolean {
+    if (readsAs(name, shop, file)) return false;
+    const side = editedIn(subject.marks, name, file, shop);
+    if (side === 'file') this.note(subject.code, name, shop, file);
+    else {
+      const column = COLUMNS[name].header;
+      const [value, other] = sideBySide(file, shop);
+      if (side === 'shop')
+        this.newerKept.push({ code: subject.code, column, from: value, to: other });
+      else
+        this.problems.add({ kind: 'editedTwice', ...subject.placeOf(name), column, value, other });
+    }
+    return side === 'file';
+  }
+
+  note(code: string, name: Field, before: string, after: string): void {
+    const [from, to] = sideBySide(before, after);
+    this.changes.push({ code, column: COLUMNS[name].header, from, to });
+  }
+}
