@@ -194,7 +194,7 @@ test("a mistyped phone's owner sees no details, and the guest takes the order ba
   const stranger = await newBrowser();
   await keepSession(stranger, account);
   await stranger.goto('/orders');
-  await stranger.getByText(order.number).click();
+  await stranger.getByText(order.number).filter({ visible: true }).click();
   await expect(shown(stranger, 'order-status').first()).toBeVisible();
   await expect(stranger.locator('body')).not.toContainText(/Private Name|الشارع الرئيسي/);
 

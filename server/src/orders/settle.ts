@@ -89,12 +89,14 @@ export async function settleOrder(order: HeldOrder, occasion: Occasion): Promise
     await withdrawRefunds(order, unclaimedCents - refundCents, occasion);
   }
 
+  // An expiry is dated by its deadline, however late it is noticed.
+  const dueEndedAt = order.status === 'cancelled' ? order.statusAt : nowDate();
   const soonest = getsTime ? now() + PAYMENT_GRACE : 0;
   await updateOrder(order, {
     dueCents,
     heldCents,
     paymentDeadline: new Date(Math.max(order.paymentDeadline.getTime(), soonest)),
     wasConfirmed: order.wasConfirmed || order.status === 'confirmed',
-    settledAt: dueCents > 0 ? null : (order.settledAt ?? nowDate()),
+    settledAt: dueCents > 0 ? null : (order.settledAt ?? dueEndedAt),
   });
 }

@@ -50,10 +50,10 @@ export function ProofPage({ payer, bill, children, after, ...frame }: Props) {
   }
 
   function press() {
-    if (!form.isEmpty) return form.submit();
+    // Also before sending, so that a field's error is in view.
     showForm();
     setLed(true);
-    return led ? form.submit() : form.focus();
+    return led || !form.isEmpty ? form.submit() : form.focus();
   }
 
   const label = photos.busy
