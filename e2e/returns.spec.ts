@@ -38,7 +38,7 @@ test('a guest’s return survives a reload, and is rejected, withdrawn, then ref
   const queued = shown(staffPage, 'queued-return');
   async function returnSofa() {
     await chooseOption(page, 'return-piece');
-    await cushions.click();
+    await page.getByRole('checkbox', { name: /الياسمين/ }).click();
     await chooseReason(page, 'وصلت متضررة');
   }
 
@@ -48,7 +48,7 @@ test('a guest’s return survives a reload, and is rejected, withdrawn, then ref
   await attachPhoto(page, await photoOf(900, 600));
   await expect(shown(page, 'photo-uploaded')).toBeVisible();
   await page.reload();
-  await expect(shown(page, 'reason')).toHaveValue('وصلت متضررة');
+  await expect(page.getByRole('radio', { name: 'وصلت متضررة' })).toBeChecked();
   await expect(cushions).not.toBeChecked();
   await expect(shown(page, 'photo-uploaded')).toBeVisible();
   await expect(shown(page, 'return-refund')).toContainText('$520.00');
@@ -89,6 +89,7 @@ test('a guest’s return survives a reload, and is rejected, withdrawn, then ref
   await expect(shown(staffPage, 'refund-due')).toContainText('$535.00');
   await confirmAction(staffPage);
   await expect(shown(page, 'refund')).toHaveText(/\$535\.00.*بانتظار الإعادة/);
+  await expect(shown(page, 'fee-refunded')).toContainText('$15.00');
   await expect(shown(page, 'returned-mark')).toHaveText(['أُرجعت']);
   expect((await shop.variant('SOF-01-01')).stock).toBe(stock);
 
@@ -115,7 +116,7 @@ test('part returns add up to the whole, in money and in points', async ({
   }
   async function chooseOneOf(left: number) {
     await chooseOption(page, 'return-piece');
-    for (let qty = left; qty > 1; qty--) await button(page, 'One fewer').click();
+    if (left > 1) await page.getByRole('checkbox').click();
     await chooseReason(page, 'I changed my mind');
   }
   async function sendAndReceive() {

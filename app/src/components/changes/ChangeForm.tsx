@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PhoneField } from '@/components/account/PhoneField';
 import { TotalsSummary } from '@/components/checkout/TotalsSummary';
 import { CodeNeeded } from '@/components/orders/CodeNeeded';
+import { NotYourPhone } from '@/components/payment/NotYourPhone';
 import { Divider } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
@@ -59,8 +60,10 @@ function Contact({ order, draft: { form }, forStaff }: PartProps) {
         label={t('contact.name')}
         autoComplete="name"
       />
-      {(forStaff || !order.placedAsGuest) && (
+      {forStaff || !order.placedAsGuest ? (
         <PhoneField control={form.control} name="contactPhone" label={t('contact.phone')} />
+      ) : (
+        <NotYourPhone order={order} />
       )}
     </Stack>
   );

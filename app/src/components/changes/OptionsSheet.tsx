@@ -93,6 +93,7 @@ export function OptionsSheet({ order, text, onAsk, onClose }: Props) {
   return (
     <Sheet visible title={t('entry.title')} onClose={onClose}>
       <AppText color="quiet">{text}</AppText>
+      {order.detailsHidden && allowed('cancel') && <AppText>{t('entry.otherPhone')}</AppText>}
       {options.length > 0 ? (
         <Card gap="sm">
           {options.map((option) => (

@@ -27,7 +27,7 @@ function useFee(order: Order, { fulfilment, address }: TypedChange['place']): nu
 
 /** A change being written, priced at each tap by the plan that the server will run. */
 export function useChangeForm(order: Order, forStaff: boolean) {
-  const saved = fieldsOf(order);
+  const [saved] = useState(() => fieldsOf(order));
   const form = useForm({ resolver: zodResolver(changeFields(forStaff)), defaultValues: saved });
   const [place, contactName, contactPhone] = useWatch({
     control: form.control,
@@ -44,7 +44,8 @@ export function useChangeForm(order: Order, forStaff: boolean) {
       ? undefined
       : planChange(order, { lines, deliveryFeeCents }, variants);
   const moves = placeDiffers(order, place);
-  const renamed = contactName !== saved.contactName || contactPhone !== saved.contactPhone;
+  const newName = contactName !== saved.contactName;
+  const newPhone = contactPhone !== saved.contactPhone;
 
   return {
     form,
@@ -52,7 +53,7 @@ export function useChangeForm(order: Order, forStaff: boolean) {
     draftOf,
     setDraft: (line: OrderLine, draft: LineDraft) =>
       setDrafts((before) => ({ ...before, [line.id]: draft })),
-    touched: lines.length > 0 || moves || renamed,
+    touched: lines.length > 0 || moves || newName || newPhone,
     restockUnsaid:
       forStaff &&
       order.lines.some(
@@ -62,8 +63,8 @@ export function useChangeForm(order: Order, forStaff: boolean) {
     wishOf: (checked: CheckedChange): ChangeInput => ({
       lines,
       ...(moves && checked.place),
-      ...(checked.contactName !== order.contactName && { contactName: checked.contactName }),
-      ...(checked.contactPhone !== order.contactPhone && { contactPhone: checked.contactPhone }),
+      ...(newName && { contactName: checked.contactName }),
+      ...(newPhone && { contactPhone: checked.contactPhone }),
       reason: checked.reason,
       revision: order.revision,
     }),

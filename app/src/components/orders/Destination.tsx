@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAddressText } from '@/components/account/addressText';
 import { Card } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useLocalName } from '@/i18n/language';
@@ -35,11 +36,15 @@ export function Destination({ order, children }: { order: Order; children?: Reac
             detail={localName({ nameAr: showroom.addressAr, nameEn: showroom.addressEn })}
           />
         )}
-        <ListRow
-          icon={User}
-          title={isolate(order.contactName)}
-          detail={phoneText(order.contactPhone)}
-        />
+        {order.detailsHidden ? (
+          <Hint testID="details-hidden">{t('detailsHidden')}</Hint>
+        ) : (
+          <ListRow
+            icon={User}
+            title={isolate(order.contactName)}
+            detail={phoneText(order.contactPhone)}
+          />
+        )}
         {children}
       </Card>
     </Section>

@@ -15,6 +15,7 @@ import { situationOf } from './progress';
 import { StageTrack } from './StageTrack';
 import { StatusLine } from './StatusLine';
 import { useRefundRemark } from './useRefundRemark';
+import { WhenExpected } from './WhenExpected';
 
 /** Where the order stands and what happens next. */
 export function NextStepCard({ order }: { order: Order }) {
@@ -31,6 +32,7 @@ export function NextStepCard({ order }: { order: Order }) {
       </AppText>
       {note && <Quoted label={t(note.label)} text={note.text} />}
       <StageTrack order={order} />
+      <WhenExpected order={order} />
       {!!refundRemark && <Notice icon={HandCoins} title={refundRemark} />}
       <MoneyDue order={order} />
       {order.status === 'cancelled' && <OrderAgain lines={order.lines} />}

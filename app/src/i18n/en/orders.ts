@@ -53,6 +53,13 @@ export default {
   reason: 'Reason',
   ownWords: 'Or write in your own words',
   instructions: 'From the showroom',
+  when: {
+    usual: 'Delivery once the payment is confirmed: {{days}}.',
+    delivery: 'Delivery on {{day}}',
+    pickup: 'Pickup on {{day}}',
+  },
+  detailsHidden:
+    'This order was placed on another phone, so its name and address are not shown here. Change it from that phone, or call us.',
   timeToPay: 'Time left to pay',
   balance: '{{amount}} is left to pay',
   callToPay: 'We could not confirm your transfers. Call us and we will check them with you.',

@@ -13,6 +13,8 @@ import { OrderQueryView } from '@/components/orders/OrderQueryView';
 import { stepsAhead } from '@/components/orders/progress';
 import { ReachShop } from '@/components/orders/ReachShop';
 import { OrderTimeline } from '@/components/orders/Timeline';
+import { AskToPay } from '@/components/payment/AskToPay';
+import { NotYourPhone } from '@/components/payment/NotYourPhone';
 import { ReceiptButton } from '@/components/payment/ReceiptButton';
 import { OrderReturns } from '@/components/returns/ReturnDetails';
 import { TermsLink } from '@/components/shop/TermsLink';
@@ -31,17 +33,20 @@ function OrderPage({ order }: { order: Order }) {
         <OrderPhotos lines={order.lines} />
         <NextStepCard order={order} />
         <ChangeEntry order={order} />
+        {order.actions.includes('pay') && <AskToPay order={order} />}
         <ReachShop order={order} />
       </Stack>
       {moneyFirst && <MoneyCard order={order} />}
       <OrderReturns order={order} />
       <OrderContents order={order} totals={false} />
       {!moneyFirst && <MoneyCard order={order} />}
-      <Destination order={order} />
+      <Destination order={order}>
+        {order.phoneCorrectable && <NotYourPhone order={order} />}
+      </Destination>
       <OrderTimeline order={order} folded />
       {newsExpected && <PermissionBanner />}
       <Stack gap="xs">
-        <ReceiptButton order={order} />
+        <ReceiptButton small order={order} />
         <TermsLink />
       </Stack>
     </>
