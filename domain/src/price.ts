@@ -75,6 +75,9 @@ export function priceLater(price: ShownPrice, at: number): ShownPrice {
   return priceLater({ ...next, afterSale: rest.length > 0 ? rest : undefined }, at);
 }
 
-/** What staff may enter, in a form or a sheet: a struck-through price is above the price. */
+/**
+ * A struck-through price that staff enter, in a form or a sheet, is above the price. A price may
+ * later rise past it, which only ends the discount.
+ */
 export const isFairComparison = ({ priceCents, compareAtCents }: ListedPrice) =>
   compareAtCents === null || compareAtCents > priceCents;

@@ -8,10 +8,11 @@ export const demoFile = (path: string) =>
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name });
 
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const field = (page: Page | Locator, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
 
 /** Types into fields by their labels. */
-export async function fill(page: Page, values: Record<string, string>) {
+export async function fill(page: Page | Locator, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }
 

@@ -16,7 +16,7 @@ import { returnRoutes } from './returns';
 import { reviewRoutes } from './reviews';
 import { rewardRoutes } from './rewards';
 import { settingsRoutes } from './settings';
-import { sheetRoutes } from './sheet';
+import { spreadsheetRoutes } from './spreadsheet';
 import type { Shop } from './shop';
 import { sendOrderMessages } from './sms';
 import type { Job } from './timedWork';
@@ -39,7 +39,7 @@ export const ROUTES: Routes<Shop>[] = [
   changeRoutes,
   returnRoutes,
   notificationRoutes,
-  sheetRoutes,
+  spreadsheetRoutes,
 ];
 
 export const JOBS: Job[] = [

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaffProduct, StaffVariant } from '@showroom/domain/api/manage-catalogue';
 import { suggestSkus } from '@showroom/domain/codes';
 import { LIMITS } from '@showroom/domain/limits';
-import { isFairComparison } from '@showroom/domain/price';
 import { onShelf } from '@showroom/domain/stock';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
@@ -53,10 +52,7 @@ function typedValues({ code, variants }: StaffProduct, variant?: StaffVariant) {
     lengthCm: String(model?.lengthCm ?? ''),
     heightCm: String(model?.heightCm ?? ''),
     priceCents: amountText(model?.priceCents),
-    // One that the price has passed is not shown to buyers, nor here.
-    compareAtCents: amountText(
-      variant && isFairComparison(variant) ? variant.compareAtCents : null,
-    ),
+    compareAtCents: amountText(variant?.compareAtCents),
     stock: String(variant?.stock ?? ''),
     imageKeys: variant?.imageKeys ?? [],
     roomImageKeys: variant?.roomImageKeys ?? [],

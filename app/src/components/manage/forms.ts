@@ -11,7 +11,6 @@ import { WEEKDAYS } from '@showroom/domain/hours';
 import { parseMapPlace } from '@showroom/domain/mapPlace';
 import { parseCentimetres, parseCount, type ParsedWhole } from '@showroom/domain/measures';
 import { plainAmount } from '@showroom/domain/money';
-import { isFairComparison } from '@showroom/domain/price';
 import { damascusInstant } from '@showroom/domain/time';
 import { cleanDigits } from '@showroom/domain/typed';
 import { parseShifts } from '@showroom/domain/typedHours';
@@ -48,15 +47,7 @@ export const variantFields = variantInput.extend({
   stock: count,
 });
 
-export const variantForm = variantFields
-  .extend({ archived: z.boolean(), onShelf: z.boolean() })
-  .refine(
-    ({ priceCents, compareAtCents = null }) => isFairComparison({ priceCents, compareAtCents }),
-    {
-      path: ['compareAtCents'],
-      message: 'notAbovePrice',
-    },
-  );
+export const variantForm = variantFields.extend({ archived: z.boolean(), onShelf: z.boolean() });
 
 const damascusTime = (day: string, time: string) =>
   new Date(damascusInstant(day, time)).toISOString();

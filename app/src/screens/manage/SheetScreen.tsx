@@ -1,13 +1,17 @@
-import { SHEET_FORMATS } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_FORMATS } from '@showroom/domain/api/spreadsheet';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 
-import { SheetDetails } from '@/components/manage/SheetDetails';
-import { ProblemList, SHEET_LIMIT_TEXTS, SummaryCard } from '@/components/manage/SheetReport';
+import { ImportDetails } from '@/components/manage/spreadsheet/ImportDetails';
+import {
+  ProblemList,
+  SPREADSHEET_LIMIT_TEXTS,
+  SummaryCard,
+} from '@/components/manage/spreadsheet/ImportReport';
 import { SideBySide } from '@/components/manage/SideBySide';
-import { useSheetImport } from '@/components/manage/useSheetImport';
+import { useImport } from '@/components/manage/spreadsheet/useImport';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/ErrorState';
@@ -16,7 +20,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { saveExport } from '@/services/manage/sheet';
+import { saveExport } from '@/services/manage/spreadsheet';
 import { isolate } from '@/utils/ltr';
 
 const NAMES_SHOWN = 10;
@@ -28,7 +32,7 @@ function ExportSection() {
     <Section title={t('sheet.export')}>
       <AppText color="quiet">{t('sheet.exportHint')}</AppText>
       <SideBySide>
-        {SHEET_FORMATS.map((format) => (
+        {SPREADSHEET_FORMATS.map((format) => (
           <Button
             key={format}
             variant="secondary"
@@ -46,7 +50,7 @@ function ExportSection() {
 
 export function SheetScreen() {
   const { t } = useTranslation('manage');
-  const sheet = useSheetImport();
+  const sheet = useImport();
   const { choice, outcome, busy, applied, missingPictures } = sheet;
   const summary = outcome && 'summary' in outcome ? outcome.summary : undefined;
   const doing = t(sheet.applying ? 'sheet.importing' : 'sheet.checking');
@@ -72,7 +76,7 @@ export function SheetScreen() {
       {!choice && <ExportSection />}
       <Section title={t('sheet.import')}>
         <AppText color="quiet">
-          {choice ? isolate(choice.file.name) : t('sheet.importHint', SHEET_LIMIT_TEXTS)}
+          {choice ? isolate(choice.file.name) : t('sheet.importHint', SPREADSHEET_LIMIT_TEXTS)}
         </AppText>
         <Button
           variant={choice ? 'secondary' : 'primary'}
@@ -110,7 +114,7 @@ export function SheetScreen() {
               />
             )}
             <SummaryCard summary={summary} />
-            <SheetDetails summary={summary} />
+            <ImportDetails summary={summary} />
           </>
         )}
       </Section>

@@ -101,10 +101,7 @@ export const variantRoutes: Routes = (api, shop) => {
         const { sku = before.sku, priceCents = before.priceCents, compareAtCents } = body;
         if (sku !== before.sku)
           await refuseTakenCodes(tx, variants.sku, new Map([['sku', sku]]), before.sku);
-        if (
-          compareAtCents &&
-          (compareAtCents !== before.compareAtCents || priceCents !== before.priceCents)
-        ) {
+        if (compareAtCents && compareAtCents !== before.compareAtCents) {
           checkPrices({ priceCents, compareAtCents });
         }
         if (setsAnything(body)) await tx.update(variants).set(body).where(itself);

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
-import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 
 import { demoFile } from './support/manage';
 import { COMMAND } from './support/server';
@@ -36,7 +36,7 @@ test('the command line imports, refuses and exports a sheet', () => {
   );
   expect(unmarked).toEqual(lines(demo));
 
-  truncateSync(sheet, SHEET_LIMITS.fileBytes + 1);
+  truncateSync(sheet, SPREADSHEET_LIMITS.fileBytes + 1);
   expect(showroom('import', sheet)).toMatch(/^exit 1\n.*limit of 40 MB/);
   expect(showroom('import', path('absent.csv'))).toMatch(/^exit 1\n.*Cannot read/);
 });

@@ -2,17 +2,17 @@ import { createWriteStream } from 'node:fs';
 import { readFile, rename, rm, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { SHEET_FORMATS, SHEET_LIMITS } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_FORMATS, SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import type { Command } from 'commander';
 import type { FileStore } from '../media';
 import { CommandRefusal } from '../refusal';
 import {
   describeProblems,
   describeSummary,
-  exportSheet,
-  loadSheet,
+  exportSpreadsheet,
+  loadSpreadsheet,
   picturesInFolder,
-} from '../sheet';
+} from '../spreadsheet';
 import { dataOption, withDatabase, withStorage } from './storage';
 
 interface ImportOptions {
@@ -27,7 +27,7 @@ const cannot = (doing: string) => (error: NodeJS.ErrnoException) => {
 };
 
 async function readWithinLimit(file: string): Promise<Buffer> {
-  if ((await stat(file)).size <= SHEET_LIMITS.fileBytes) return readFile(file);
+  if ((await stat(file)).size <= SPREADSHEET_LIMITS.fileBytes) return readFile(file);
   throw new CommandRefusal(describeProblems([{ kind: 'fileTooLarge' }]));
 }
 
@@ -38,19 +38,19 @@ async function importCommand(file: string, options: ImportOptions): Promise<void
   const outcome = await withStorage({ ...options, mayCreate: true }, async ({ db, files }) => {
     const store = options.dryRun ? unwritten(files) : files;
     const pictures = await picturesInFolder(store, options.images).catch(cannot('read --images'));
-    return loadSheet(db, bytes, { ...options, pictures });
+    return loadSpreadsheet(db, bytes, { ...options, pictures });
   });
   if ('summary' in outcome) return console.log(describeSummary(outcome.summary, options));
   throw new CommandRefusal(describeProblems(outcome.problems, outcome.problemCount));
 }
 
 async function exportCommand(file: string, options: { data?: string }): Promise<void> {
-  const format = SHEET_FORMATS.find((known) => extname(file).toLowerCase() === `.${known}`);
+  const format = SPREADSHEET_FORMATS.find((known) => extname(file).toLowerCase() === `.${known}`);
   if (!format) throw new CommandRefusal('The name of the file must end in .csv or .xlsx');
   // Written aside and renamed, so that a failure leaves an earlier export whole.
   const unfinished = `${file}.${process.pid}.part`;
   await withDatabase(options, async (db) => {
-    await pipeline(await exportSheet(db.sql, format), createWriteStream(unfinished))
+    await pipeline(await exportSpreadsheet(db.sql, format), createWriteStream(unfinished))
       .then(() => rename(unfinished, file))
       .catch(cannot(`write ${file}`))
       .finally(() => rm(unfinished, { force: true }));
@@ -58,7 +58,7 @@ async function exportCommand(file: string, options: { data?: string }): Promise<
   console.log(`Wrote ${file}`);
 }
 
-export function addSheetCommands(program: Command): void {
+export function addSpreadsheetCommands(program: Command): void {
   program
     .command('import')
     .description('add to and update the catalogue from a CSV or XLSX sheet')

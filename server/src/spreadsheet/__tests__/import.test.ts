@@ -1,12 +1,12 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import ExcelJS from 'exceljs';
 import { expect, it, onTestFinished } from 'vitest';
 import { photo, placeOrder, setStock } from '../../__tests__/buying';
 import { useShop } from '../../__tests__/harness';
-import { loadSheet, picturesInFolder } from '..';
+import { loadSpreadsheet, picturesInFolder } from '..';
 import { csvOf, DEMO_CSV, demoRow, importing, newRow, placesOf, rowsOf, UNCHANGED } from './sheets';
 
 const shop = useShop();
@@ -109,7 +109,7 @@ it('takes pictures by file name, from a folder or from uploads', async () => {
   await writeFile(join(folder, 'Front.JPG'), await photo('#123456'));
   await writeFile(join(folder, 'notes.jpg'), 'not a picture');
   const fromFolder = async (images) =>
-    loadSheet(shop.db, Buffer.from(csvOf([newRow('PIC-1', { images })])), {
+    loadSpreadsheet(shop.db, Buffer.from(csvOf([newRow('PIC-1', { images })])), {
       pictures: await picturesInFolder(shop.files, folder),
     });
   const refused = await fromFolder(`notes.jpg|${join(folder, 'Front.JPG')}`);
@@ -167,5 +167,5 @@ it('is for staff only, and within the size limit', async () => {
   expect((await post('import', DEMO_CSV, {}, await shop.signIn())).status).toBe(403);
   expect((await shop.anyone.call('GET', '/staff/sheet')).status).toBe(401);
   expect((await post('import', DEMO_CSV, { setStock: 'yes' })).status).toBe(400);
-  expect((await post('preview', Buffer.alloc(SHEET_LIMITS.fileBytes + 1))).status).toBe(413);
+  expect((await post('preview', Buffer.alloc(SPREADSHEET_LIMITS.fileBytes + 1))).status).toBe(413);
 });

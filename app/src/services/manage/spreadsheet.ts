@@ -1,10 +1,10 @@
 import {
   comparableFileName,
-  type SheetFormat,
-  type SheetLine,
-  type SheetOptions,
-  type SheetOutcome,
-} from '@showroom/domain/api/sheet';
+  type SpreadsheetFormat,
+  type SpreadsheetLine,
+  type SpreadsheetOptions,
+  type SpreadsheetOutcome,
+} from '@showroom/domain/api/spreadsheet';
 import { MINUTE } from '@showroom/domain/time';
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import attempt from 'lodash/attempt';
@@ -16,7 +16,8 @@ import { saveFile } from '../saveFile';
 export type ChosenFile = DocumentPickerAsset;
 
 // Phones label CSV in too many ways to filter by type.
-export const chooseSheet = async () => (await getDocumentAsync({ base64: false })).assets?.[0];
+export const chooseSpreadsheet = async () =>
+  (await getDocumentAsync({ base64: false })).assets?.[0];
 
 export const choosePictures = async () =>
   (await getDocumentAsync({ type: 'image/*', multiple: true, base64: false })).assets ?? [];
@@ -38,24 +39,24 @@ export function pairPictures(names: string[], files: ChosenFile[]) {
 }
 
 /** The last line that has arrived whole. */
-function lastLine(text: string): SheetLine | undefined {
-  const line: SheetLine | Error = attempt(JSON.parse, text.split('\n').at(-2));
+function lastLine(text: string): SpreadsheetLine | undefined {
+  const line: SpreadsheetLine | Error = attempt(JSON.parse, text.split('\n').at(-2));
   return line instanceof Error ? undefined : line;
 }
 
 const PATIENCE = 10 * MINUTE;
 const UPLOAD_SHARE = 0.3;
 
-export async function sendSheet(
+export async function sendSpreadsheet(
   action: 'preview' | 'import',
   file: ChosenFile,
-  options: SheetOptions,
+  options: SpreadsheetOptions,
   onProgress: (done: number) => void,
-): Promise<SheetOutcome> {
+): Promise<SpreadsheetOutcome> {
   const form = new FormData();
   form.append('options', JSON.stringify(options));
   form.append('file', await formPart(file.uri, 'application/octet-stream'), 'sheet');
-  const line = await api.post<SheetLine>(`/staff/sheet/${action}`, form, {
+  const line = await api.post<SpreadsheetLine>(`/staff/sheet/${action}`, form, {
     timeout: PATIENCE,
     // A refusal before the work begins is one line of JSON, with no line break.
     transformResponse: (text) => lastLine(`${text}`.replace(/\n?$/, '\n')),
@@ -72,7 +73,7 @@ export async function sendSheet(
   return line;
 }
 
-export async function saveExport(format: SheetFormat): Promise<void> {
+export async function saveExport(format: SpreadsheetFormat): Promise<void> {
   const options = { params: { format }, responseType: 'arraybuffer', timeout: PATIENCE } as const;
   await saveFile(`catalogue.${format}`, await api.get<ArrayBuffer>('/staff/sheet', options));
 }

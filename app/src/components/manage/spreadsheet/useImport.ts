@@ -1,15 +1,15 @@
-import { SHEET_LIMITS, type SheetOutcome } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS, type SpreadsheetOutcome } from '@showroom/domain/api/spreadsheet';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import { uploadFile } from '@/services/manage/pictures';
 import {
   choosePictures,
-  chooseSheet,
+  chooseSpreadsheet,
   type ChosenFile,
   pairPictures,
-  sendSheet,
-} from '@/services/manage/sheet';
+  sendSpreadsheet,
+} from '@/services/manage/spreadsheet';
 import { refreshAfterWrite } from '@/services/manage/writes';
 
 interface Choice {
@@ -17,10 +17,10 @@ interface Choice {
   setStock: boolean;
 }
 
-const TOO_LARGE: SheetOutcome = { problems: [{ kind: 'fileTooLarge' }], problemCount: 1 };
+const TOO_LARGE: SpreadsheetOutcome = { problems: [{ kind: 'fileTooLarge' }], problemCount: 1 };
 
 /** The steps of an import: choose a sheet, preview it, add its pictures, apply it. */
-export function useSheetImport() {
+export function useImport() {
   const [progress, setProgress] = useState(0);
   const [pictureFiles, setPictureFiles] = useState<ChosenFile[]>([]);
   // Kept across attempts, so that a dropped line does not send every picture again.
@@ -29,9 +29,9 @@ export function useSheetImport() {
   const preview = useMutation({
     onMutate: () => setProgress(0),
     mutationFn: async ({ file, setStock }: Choice) =>
-      (file.size ?? 0) > SHEET_LIMITS.fileBytes
+      (file.size ?? 0) > SPREADSHEET_LIMITS.fileBytes
         ? TOO_LARGE
-        : sendSheet('preview', file, { setStock }, setProgress),
+        : sendSpreadsheet('preview', file, { setStock }, setProgress),
   });
   const choice = preview.variables;
   const summary = preview.data && 'summary' in preview.data ? preview.data.summary : undefined;
@@ -49,7 +49,7 @@ export function useSheetImport() {
         pictures[name] = key;
         setProgress((done + 1) / steps);
       }
-      return sendSheet('import', file, { setStock, pictures }, (done) =>
+      return sendSpreadsheet('import', file, { setStock, pictures }, (done) =>
         setProgress((pairs.length + done) / steps),
       );
     },
@@ -71,7 +71,7 @@ export function useSheetImport() {
     error: apply.error ?? preview.error,
     missingPictures: pairs.filter(({ file }) => !file).map(({ name }) => name),
     async chooseFile() {
-      const file = await chooseSheet();
+      const file = await chooseSpreadsheet();
       if (file) check({ file, setStock: false });
     },
     async addPictures() {

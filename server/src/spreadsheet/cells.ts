@@ -1,4 +1,4 @@
-import type { SheetProblemKind } from '@showroom/domain/api/sheet';
+import type { SpreadsheetProblemKind } from '@showroom/domain/api/spreadsheet';
 import { labelOf } from '@showroom/domain/labels';
 import type { ParsedWhole } from '@showroom/domain/measures';
 import { parseAmount } from '@showroom/domain/money';
@@ -10,7 +10,7 @@ import type { Progress } from './pace';
 /** Why a cell has no usable value. */
 export class Fault {
   constructor(
-    readonly kind: SheetProblemKind,
+    readonly kind: SpreadsheetProblemKind,
     readonly value?: string,
   ) {}
 }
@@ -138,7 +138,7 @@ export const whole =
 /** One of a few keys, written as the key, as its label in either language, or in other words. */
 export function oneOf<Key extends string>(
   otherWords: Record<Key, string[]>,
-  otherwise: SheetProblemKind,
+  otherwise: SpreadsheetProblemKind,
 ): Reader<Key> {
   const spellings = new Map(
     (Object.keys(otherWords) as Key[]).flatMap((key) =>

@@ -9,7 +9,7 @@ import { insertAll, patchAll } from './bulk';
 import type { ProductCells, VariantCells } from './columns';
 import { inParts, type Progress } from './pace';
 import type { Plan } from './plan';
-import type { SheetProduct, SheetVariant } from './rows';
+import type { SpreadsheetProduct, SpreadsheetVariant } from './rows';
 
 /** Adds the collections that these products name, and gives each product's collection id. */
 async function addCollections(tx: Sql, named: { cells: Partial<ProductCells> }[]) {
@@ -28,7 +28,7 @@ async function addCollections(tx: Sql, named: { cells: Partial<ProductCells> }[]
     collection && ids.get(`${department} ${collection}`);
 }
 
-async function relink(tx: Sql, plan: Plan, batch: SheetProduct[]): Promise<void> {
+async function relink(tx: Sql, plan: Plan, batch: SpreadsheetProduct[]): Promise<void> {
   const ids = batch.map((product) => plan.ownerOf(product).id);
   await tx.delete(related).where(isAnyOf(related.productId, ids));
   const links = batch.flatMap(({ cells }, at) => {
@@ -90,18 +90,18 @@ export async function writePlan(tx: Sql, plan: Plan, progress: Progress): Promis
   }
 
   const collectionIdOf = await addCollections(tx, [...newProducts, ...changedProducts]);
-  const idOf = (product: SheetProduct) => plan.ownerOf(product).id;
+  const idOf = (product: SpreadsheetProduct) => plan.ownerOf(product).id;
   const productValues = ({ id, cells }: Plan['changedProducts'][number]) => ({
     ...cells,
     id,
     collectionId: collectionIdOf(cells),
   });
   const createdAt = nowDate();
-  const newProduct = (product: SheetProduct) => ({
+  const newProduct = (product: SpreadsheetProduct) => ({
     ...productValues({ id: idOf(product), cells: product.cells }),
     createdAt,
   });
-  const newVariant = ({ product, cells }: SheetVariant) => ({
+  const newVariant = ({ product, cells }: SpreadsheetVariant) => ({
     ...variantValues(plan, cells),
     id: randomUUID(),
     productId: idOf(product),

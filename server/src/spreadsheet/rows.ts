@@ -1,4 +1,4 @@
-import type { SheetSummary } from '@showroom/domain/api/sheet';
+import type { SpreadsheetSummary } from '@showroom/domain/api/spreadsheet';
 import { comparableCode } from '@showroom/domain/codes';
 import { spellingKey } from '@showroom/domain/spelling';
 import { VALUE_KINDS } from '@showroom/domain/values';
@@ -16,7 +16,7 @@ interface Line {
 }
 
 /** A field is absent when its column is absent, or when its cell was faulty. */
-export interface SheetProduct extends Line {
+export interface SpreadsheetProduct extends Line {
   cells: Partial<ProductCells> & Pick<ProductCells, 'code'>;
   /** See `asExported.ts`. */
   marks?: string;
@@ -26,15 +26,15 @@ export interface SheetProduct extends Line {
   otherHeaders?: Set<Header>;
 }
 
-export interface SheetVariant extends Line {
-  product: SheetProduct;
+export interface SpreadsheetVariant extends Line {
+  product: SpreadsheetProduct;
   cells: Partial<VariantCells> & Pick<VariantCells, 'sku'>;
 }
 
-export const placeOfCell = (product: SheetProduct, name: Field) =>
+export const placeOfCell = (product: SpreadsheetProduct, name: Field) =>
   product.later?.[name] ?? placeOf(product);
 
-export const headersOf = ({ header, otherHeaders = new Set() }: SheetProduct) => [
+export const headersOf = ({ header, otherHeaders = new Set() }: SpreadsheetProduct) => [
   header,
   ...otherHeaders,
 ];
@@ -49,14 +49,14 @@ function agree(name: Field, one: string, other: string): boolean {
 }
 
 /** A sheet's rows, gathered into products and checked against each other. */
-export class Sheet {
+export class Spreadsheet {
   /** By `StoredCodes.keyOf`. */
-  readonly products = new Map<string, SheetProduct>();
-  readonly variants = new Map<string, SheetVariant>();
+  readonly products = new Map<string, SpreadsheetProduct>();
+  readonly variants = new Map<string, SpreadsheetVariant>();
   readonly problems = new Problems();
   readonly headers: Header[] = [];
   readonly ignoredTabs: string[] = [];
-  readonly headingRows: SheetSummary['headingRows'] = [];
+  readonly headingRows: SpreadsheetSummary['headingRows'] = [];
   private readonly unreadable = new Set<string>();
   private readonly askedFor = new Map<Header, Set<Field>>();
 
@@ -185,7 +185,7 @@ export class Sheet {
     } else into[name] = value;
   }
 
-  private mergeProduct(cells: SheetProduct['cells'], line: Line): SheetProduct {
+  private mergeProduct(cells: SpreadsheetProduct['cells'], line: Line): SpreadsheetProduct {
     const key = this.codes.products.keyOf(cells.code);
     const product = this.products.get(key) ?? { ...line, cells };
     this.products.set(key, product);
@@ -205,7 +205,7 @@ export class Sheet {
     return product;
   }
 
-  private addVariant(variant: SheetVariant): void {
+  private addVariant(variant: SpreadsheetVariant): void {
     const { sku: value } = variant.cells;
     const key = this.codes.skus.keyOf(value);
     const first = this.variants.get(key);

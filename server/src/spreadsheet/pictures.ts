@@ -1,6 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { comparableFileName, SHEET_LIMITS } from '@showroom/domain/api/sheet';
+import { comparableFileName, SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import type { Viewer } from '../accounts/viewer';
 import { isAnyOf, type Sql } from '../database';
 import { publishPictures, registerPictures, storePublicPicture } from '../media';
@@ -56,7 +56,7 @@ export async function picturesInFolder(files: FileStore, folder?: string): Promi
     if (!folder || !listed) return new Fault('unknownPicture');
     const path = join(folder, listed);
     const file = await stat(path);
-    if (!file.isFile() || file.size > SHEET_LIMITS.pictureBytes)
+    if (!file.isFile() || file.size > SPREADSHEET_LIMITS.pictureBytes)
       return new Fault('unreadablePicture');
     return storePublicPicture(files, await readFile(path)).catch((error: unknown) => {
       if (!(error instanceof Refusal) || error.code === 'unavailable') throw error;

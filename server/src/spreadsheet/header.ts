@@ -1,4 +1,4 @@
-import type { SheetProblem } from '@showroom/domain/api/sheet';
+import type { SpreadsheetProblem } from '@showroom/domain/api/spreadsheet';
 import { isBlank, type Row } from './cells';
 import { COLUMNS, REQUIRED_FIELDS, type Field } from './columns';
 import { arabicHeading, fieldOf, namesCurrency, ownField } from './headings';
@@ -23,7 +23,7 @@ export interface Header extends Place {
   width: number;
 }
 
-export const missingColumn = ({ tab, row }: Place, name: Field): SheetProblem => ({
+export const missingColumn = ({ tab, row }: Place, name: Field): SpreadsheetProblem => ({
   kind: 'missingColumn',
   tab,
   row,

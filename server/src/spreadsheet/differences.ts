@@ -1,4 +1,4 @@
-import type { SheetSummary } from '@showroom/domain/api/sheet';
+import type { SpreadsheetSummary } from '@showroom/domain/api/spreadsheet';
 import { editedIn } from './asExported';
 import { guardFormula, isBlank } from './cells';
 import { COLUMNS, type Field } from './columns';
@@ -19,8 +19,8 @@ const readsAs = (name: Field, shop: string, file: string) =>
 
 /** Decides each cell on which the file and the shop differ, and keeps the record of it. */
 export class Differences {
-  readonly changes: SheetSummary['changes'] = [];
-  readonly newerKept: SheetSummary['newerKept'] = [];
+  readonly changes: SpreadsheetSummary['changes'] = [];
+  readonly newerKept: SpreadsheetSummary['newerKept'] = [];
 
   constructor(private readonly problems: Problems) {}
 

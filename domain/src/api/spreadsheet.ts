@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { ErrorBody } from '../errors';
 import { mediaKey } from './fields';
 
-export const SHEET_LIMITS = {
+export const SPREADSHEET_LIMITS = {
   rows: 100_000,
   fileBytes: 40 * 1024 * 1024,
   unpackedBytes: 200 * 1024 * 1024,
@@ -10,10 +10,10 @@ export const SHEET_LIMITS = {
   listedProblems: 100,
 } as const;
 
-export const SHEET_FORMATS = ['csv', 'xlsx'] as const;
-export type SheetFormat = (typeof SHEET_FORMATS)[number];
+export const SPREADSHEET_FORMATS = ['csv', 'xlsx'] as const;
+export type SpreadsheetFormat = (typeof SPREADSHEET_FORMATS)[number];
 
-const SHEET_PROBLEMS = [
+const SPREADSHEET_PROBLEMS = [
   // The file
   'fileTooLarge',
   'unpacksTooLarge',
@@ -53,10 +53,10 @@ const SHEET_PROBLEMS = [
   'unknownPicture',
   'unreadablePicture',
 ] as const;
-export type SheetProblemKind = (typeof SHEET_PROBLEMS)[number];
+export type SpreadsheetProblemKind = (typeof SPREADSHEET_PROBLEMS)[number];
 
-const sheetProblem = z.object({
-  kind: z.enum(SHEET_PROBLEMS),
+const spreadsheetProblem = z.object({
+  kind: z.enum(SPREADSHEET_PROBLEMS),
   /** Absent when the file has one tab. */
   tab: z.string().optional(),
   /** As the spreadsheet numbers it. Absent when the whole file is at fault. */
@@ -66,7 +66,7 @@ const sheetProblem = z.object({
   /** The row, code or value that this one clashes with, or the headings that were wanted. */
   other: z.string().optional(),
 });
-export type SheetProblem = z.infer<typeof sheetProblem>;
+export type SpreadsheetProblem = z.infer<typeof spreadsheetProblem>;
 
 const tally = z.object({ added: z.int(), changed: z.int(), unchanged: z.int() });
 
@@ -78,7 +78,7 @@ const cellChange = z.object({
   to: z.string(),
 });
 
-const sheetSummary = z.object({
+const spreadsheetSummary = z.object({
   products: tally,
   variants: tally,
   /** Every change to what is already stored. */
@@ -107,29 +107,31 @@ const sheetSummary = z.object({
   headingRows: z.array(z.object({ tab: z.string().optional(), row: z.int(), text: z.string() })),
   pictureNames: z.array(z.string()),
 });
-export type SheetSummary = z.infer<typeof sheetSummary>;
+export type SpreadsheetSummary = z.infer<typeof spreadsheetSummary>;
 
-export const sheetOutcome = z.union([
-  z.object({ summary: sheetSummary }),
-  z.object({ problems: z.array(sheetProblem), problemCount: z.int() }),
+export const spreadsheetOutcome = z.union([
+  z.object({ summary: spreadsheetSummary }),
+  z.object({ problems: z.array(spreadsheetProblem), problemCount: z.int() }),
 ]);
-export type SheetOutcome = z.infer<typeof sheetOutcome>;
+export type SpreadsheetOutcome = z.infer<typeof spreadsheetOutcome>;
 
 /**
  * POST /staff/sheet/preview and /staff/sheet/import take multipart: these as JSON in the field
  * `options`, and the sheet in `file`.
  */
-export const sheetOptions = z.object({
+export const spreadsheetOptions = z.object({
   setStock: z.boolean().default(false),
   /** Keys from POST /media, by the file names in the sheet. A preview needs none. */
   pictures: z.record(z.string(), mediaKey).default({}),
 });
-export type SheetOptions = z.input<typeof sheetOptions>;
+export type SpreadsheetOptions = z.input<typeof spreadsheetOptions>;
 
 /** Both answer in lines of JSON: progress from 0 to 1, then an outcome or an error. */
-export type SheetLine = { progress: number } | SheetOutcome | ErrorBody;
+export type SpreadsheetLine = { progress: number } | SpreadsheetOutcome | ErrorBody;
 
-export const sheetExportQuery = z.object({ format: z.enum(SHEET_FORMATS).default('xlsx') });
+export const spreadsheetExportQuery = z.object({
+  format: z.enum(SPREADSHEET_FORMATS).default('xlsx'),
+});
 
 /** Picture names match whatever their case, and however the system composes their letters. */
 export function comparableFileName(name: string): string {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@showroom/domain/limits';
 import { Fault, type Cell, type Row, type Tab } from '../cells';
 import type { Progress } from '../pace';
-import { refuse, SheetRefusal } from '../problems';
+import { refuse, SpreadsheetRefusal } from '../problems';
 import { Archive, type Visitor } from './archive';
 import { readStyles, type Styles } from './formats';
 import { MOST_COLUMNS, positionOf, withMerges } from './merges';
@@ -95,7 +95,7 @@ function rowVisitor(strings: Cell[], styles: Styles, take: (row: Row) => void): 
 }
 
 function damaged(error: unknown): never {
-  if (error instanceof SheetRefusal) throw error;
+  if (error instanceof SpreadsheetRefusal) throw error;
   refuse({ kind: 'notASheet' });
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SheetProblem, SheetSummary } from '@showroom/domain/api/sheet';
+import type { SpreadsheetProblem, SpreadsheetSummary } from '@showroom/domain/api/spreadsheet';
 import { isFairComparison } from '@showroom/domain/price';
 import { onShelf } from '@showroom/domain/stock';
 import type { ValueLists } from '../catalogue';
@@ -14,12 +14,18 @@ import { Differences, type Subject } from './differences';
 import { inParts, stretch, type Progress } from './pace';
 import type { Picture, Pictures } from './pictures';
 import { placeOf } from './problems';
-import { headersOf, placeOfCell, type Sheet, type SheetProduct, type SheetVariant } from './rows';
+import {
+  headersOf,
+  placeOfCell,
+  type Spreadsheet,
+  type SpreadsheetProduct,
+  type SpreadsheetVariant,
+} from './rows';
 import { storedCodes, storedProducts, storedVariants } from './stored';
 import type { StoredProduct, StoredVariant } from './stored';
 
 export interface PlanInput {
-  sheet: Sheet;
+  sheet: Spreadsheet;
   pictures: Pictures;
   lists: ValueLists;
   setStock: boolean;
@@ -39,21 +45,21 @@ const optionsKey = (productId: string, cells: Partial<VariantCells>) =>
 
 /** What a sheet would add and change. Making it writes nothing. */
 export class Plan {
-  readonly newProducts: SheetProduct[] = [];
+  readonly newProducts: SpreadsheetProduct[] = [];
   readonly changedProducts: { id: string; cells: Partial<ProductCells> }[] = [];
   /** Products whose matching pieces are to be written. */
-  readonly relinked: SheetProduct[] = [];
-  readonly newVariants: SheetVariant[] = [];
+  readonly relinked: SpreadsheetProduct[] = [];
+  readonly newVariants: SpreadsheetVariant[] = [];
   readonly changedVariants: {
     id: string;
     productId: string;
     cells: Partial<VariantCells>;
     shelfMove: number;
   }[] = [];
-  private readonly owners = new Map<SheetProduct, Owner>();
+  private readonly owners = new Map<SpreadsheetProduct, Owner>();
   private readonly differences: Differences;
   private readonly notes = { stockKept: 0, oversold: 0, archived: [] as string[] };
-  private readonly sheet: Sheet;
+  private readonly sheet: Spreadsheet;
 
   private constructor(
     private readonly input: PlanInput,
@@ -77,7 +83,7 @@ export class Plan {
     return plan;
   }
 
-  ownerOf(product: SheetProduct): Owner {
+  ownerOf(product: SpreadsheetProduct): Owner {
     const owner = this.owners.get(product);
     if (!owner) throw new Error('The product is of another sheet');
     return owner;
@@ -95,7 +101,7 @@ export class Plan {
     });
   }
 
-  summary(): SheetSummary {
+  summary(): SpreadsheetSummary {
     const { products, variants, headers, ignoredTabs, headingRows } = this.sheet;
     const tally = (all: number, { length: added }: unknown[], { length: changed }: unknown[]) => ({
       added,
@@ -122,7 +128,7 @@ export class Plan {
     };
   }
 
-  private problem(variant: SheetVariant, name: Field, problem: SheetProblem): void {
+  private problem(variant: SpreadsheetVariant, name: Field, problem: SpreadsheetProblem): void {
     this.sheet.problems.add({ ...problem, ...placeOf(variant), column: COLUMNS[name].header });
   }
 
@@ -154,7 +160,7 @@ export class Plan {
     }
   }
 
-  private planNewProduct(product: SheetProduct): void {
+  private planNewProduct(product: SpreadsheetProduct): void {
     const { code: value, nameAr, related } = product.cells;
     const other = this.codes.products.lookAlike(value, nameAr);
     const absent = (name: Field) =>
@@ -167,7 +173,7 @@ export class Plan {
     if (related?.length) this.relink(product);
   }
 
-  private planStoredProduct(product: SheetProduct, stored: StoredProduct): void {
+  private planStoredProduct(product: SpreadsheetProduct, stored: StoredProduct): void {
     const { code, related, ...others } = product.cells;
     const listKey = (codes: string[]) =>
       codes.map((one) => this.codes.products.keyOf(one)).join(LIST_MARK);
@@ -200,7 +206,7 @@ export class Plan {
     });
   }
 
-  private relink(product: SheetProduct): void {
+  private relink(product: SpreadsheetProduct): void {
     for (const value of product.cells.related ?? []) {
       const id = this.productIdOf(value);
       if (id && id !== this.ownerOf(product).id) continue;
@@ -233,7 +239,7 @@ export class Plan {
     }
   }
 
-  private planNewVariant(variant: SheetVariant, owner: Owner): void {
+  private planNewVariant(variant: SpreadsheetVariant, owner: Owner): void {
     const { sku: value, priceCents, compareAtCents = null } = variant.cells;
     const other = this.codes.skus.lookAlike(value, owner.id);
     if (other) this.problem(variant, 'sku', { kind: 'lookAlike', value, other });
@@ -245,7 +251,7 @@ export class Plan {
     this.newVariants.push(variant);
   }
 
-  private planStoredVariant(variant: SheetVariant, stored: StoredVariant): void {
+  private planStoredVariant(variant: SpreadsheetVariant, stored: StoredVariant): void {
     const { sku, stock, images, roomImages, asExported, ...others } = variant.cells;
     const subject = {
       code: stored.sku,
@@ -253,7 +259,7 @@ export class Plan {
       placeOf: () => placeOf(variant),
     };
     const cells: Partial<VariantCells> = this.edited(subject, others, stored);
-    if ('compareAtCents' in others && ('priceCents' in cells || 'compareAtCents' in cells)) {
+    if ('compareAtCents' in cells) {
       const { priceCents, compareAtCents } = { ...stored, ...cells };
       this.checkPrices(variant, priceCents, compareAtCents);
     }
@@ -267,7 +273,11 @@ export class Plan {
     }
   }
 
-  private checkPrices(variant: SheetVariant, priceCents: number, compareAtCents: number | null) {
+  private checkPrices(
+    variant: SpreadsheetVariant,
+    priceCents: number,
+    compareAtCents: number | null,
+  ) {
     if (isFairComparison({ priceCents, compareAtCents })) return;
     const [value, other] = [compareAtCents, priceCents].map((cents) =>
       spelled('priceCents', cents),
@@ -276,7 +286,7 @@ export class Plan {
   }
 
   /** The lists of pictures that the row replaces. */
-  private newPictures(variant: SheetVariant, stored?: StoredVariant) {
+  private newPictures(variant: SpreadsheetVariant, stored?: StoredVariant) {
     return (['images', 'roomImages'] as const).filter((name) => {
       const fileNames = variant.cells[name];
       if (!fileNames?.length) return false;

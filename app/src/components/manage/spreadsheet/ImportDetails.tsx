@@ -1,4 +1,4 @@
-import type { SheetSummary } from '@showroom/domain/api/sheet';
+import type { SpreadsheetSummary } from '@showroom/domain/api/spreadsheet';
 import { foldText } from '@showroom/domain/spelling';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useSettled } from '@/hooks/useSettled';
 import { money } from '@/utils/format';
 import { isolate, ltr } from '@/utils/ltr';
 
-import { ProductSearchBox } from './ProductSearchBox';
+import { ProductSearchBox } from '../ProductSearchBox';
 
 const FIRST_LINES = 20;
 const MORE_LINES = 200;
@@ -52,14 +52,14 @@ function Lines<Item>({ title, items, search, lineOf }: Props<Item>) {
 const cellText = (value: string) => isolate(value || '—');
 
 /** Every change and new row of an import, and every row that does less than it seems to. */
-export function SheetDetails({ summary }: { summary: SheetSummary }) {
+export function ImportDetails({ summary }: { summary: SpreadsheetSummary }) {
   const { t } = useTranslation('manage');
   const { changes, newRows, newerKept, archived, headingRows } = summary;
   const [typed, setTyped] = useState('');
   const search = foldText(useSettled(typed));
   const cellLine =
     (wording: 'sheet.change' | 'sheet.kept') =>
-    ({ code, column, from, to }: SheetSummary['changes'][number]) => ({
+    ({ code, column, from, to }: SpreadsheetSummary['changes'][number]) => ({
       title: t(wording, { from: cellText(from), to: cellText(to) }),
       detail: `${ltr(code)} · ${ltr(column)}`,
     });

@@ -146,6 +146,12 @@ describe('a partial sheet', () => {
   it("holds a price before discount to the form's rule", async () => {
     const { problems } = await load('sku,price_usd,compare_at_usd\nSOF-02-01,800,790');
     expect(problems).toMatchObject([{ kind: 'notAbovePrice', value: '790.00', other: '800.00' }]);
+    await load('sku,price_usd,compare_at_usd\nSOF-02-01,700,790');
+    await load('sku,price_usd,compare_at_usd\nSOF-02-01,800,790');
+    expect(await shop.variant('SOF-02-01')).toMatchObject({
+      priceCents: 80_000,
+      compareAtCents: null,
+    });
   });
 
   it('remembers a count below what is held', async () => {

@@ -1,17 +1,17 @@
-import { SHEET_LIMITS, type SheetProblem } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS, type SpreadsheetProblem } from '@showroom/domain/api/spreadsheet';
 
 /** A sheet that cannot be loaded. Thrown inside a transaction, it undoes all of it. */
-export class SheetRefusal extends Error {
+export class SpreadsheetRefusal extends Error {
   constructor(
-    readonly problems: SheetProblem[],
+    readonly problems: SpreadsheetProblem[],
     readonly count = problems.length,
   ) {
     super('The sheet has problems');
   }
 }
 
-export function refuse(problem: SheetProblem): never {
-  throw new SheetRefusal([problem]);
+export function refuse(problem: SpreadsheetProblem): never {
+  throw new SpreadsheetRefusal([problem]);
 }
 
 export interface Place {
@@ -48,11 +48,11 @@ export function sideBySide(one: string, other: string): [string, string] {
 
 /** Counts every problem and keeps the first ones, so that one run shows what to mend. */
 export class Problems {
-  private readonly listed: SheetProblem[] = [];
+  private readonly listed: SpreadsheetProblem[] = [];
   private count = 0;
 
-  add(problem: SheetProblem): void {
-    if (this.count++ >= SHEET_LIMITS.listedProblems) return;
+  add(problem: SpreadsheetProblem): void {
+    if (this.count++ >= SPREADSHEET_LIMITS.listedProblems) return;
     this.listed.push({ ...problem, value: problem.value && shortened(problem.value) });
   }
 
@@ -62,6 +62,6 @@ export class Problems {
     const inRowOrder = this.listed.toSorted(
       (a, b) => tabs.indexOf(a.tab) - tabs.indexOf(b.tab) || (a.row ?? 0) - (b.row ?? 0),
     );
-    throw new SheetRefusal(inRowOrder, this.count);
+    throw new SpreadsheetRefusal(inRowOrder, this.count);
   }
 }

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import type { SheetFormat } from '@showroom/domain/api/sheet';
+import type { SpreadsheetFormat } from '@showroom/domain/api/spreadsheet';
 import { onShelf } from '@showroom/domain/stock';
 import { not } from 'drizzle-orm';
 import { products } from '../catalogue/tables';
@@ -33,7 +33,7 @@ async function* catalogueRows(db: Sql): AsyncGenerator<Cells[]> {
   }
 }
 
-export async function exportSheet(db: Sql, format: SheetFormat): Promise<Readable> {
+export async function exportSpreadsheet(db: Sql, format: SpreadsheetFormat): Promise<Readable> {
   if (format === 'xlsx') return (await import('./xlsx/write')).writeXlsx(catalogueRows(db));
   return Readable.from(writeCsv(catalogueRows(db)), { objectMode: false });
 }

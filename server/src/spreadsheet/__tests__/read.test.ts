@@ -1,14 +1,14 @@
 import { buffer } from 'node:stream/consumers';
-import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import { formatCents, plainAmount } from '@showroom/domain/money';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { ZipFile } from 'yazl';
-import { readSheet } from '../read';
+import { readSpreadsheet } from '../read';
 import { csvOf, DEMO_CSV, newRow, placesOf, rowsOf, xlsxOf } from './sheets';
 
 async function read(file) {
-  const sheet = await readSheet(Buffer.from(file), () => undefined);
+  const sheet = await readSpreadsheet(Buffer.from(file), () => undefined);
   sheet.problems.refuseIfAny();
   return [...sheet.variants.values()].map(({ product, cells }) => ({ ...product.cells, ...cells }));
 }
@@ -153,13 +153,13 @@ describe('a wrong sheet', () => {
     ['missingColumn', () => DEMO_CSV.replace('sku', 'skew')],
     ['repeatedColumn', () => DEMO_CSV.replace('fabric', 'Colour')],
     ['notASheet', async () => (await xlsxOf(demo)).subarray(0, 5000)],
-    ['tooManyRows', () => DEMO_CSV + '1\n'.repeat(SHEET_LIMITS.rows)],
+    ['tooManyRows', () => DEMO_CSV + '1\n'.repeat(SPREADSHEET_LIMITS.rows)],
   ])('refuses a whole file as %s', async (kind, save) => {
     expect((await problemsOf(await save())).map((place) => place[2])).toEqual([kind]);
   });
 
   it.each([
-    ['unpacksTooLarge', SHEET_LIMITS.unpackedBytes + 1],
+    ['unpacksTooLarge', SPREADSHEET_LIMITS.unpackedBytes + 1],
     ['notASheet', 100],
   ])('gives %s for a workbook part that declares %i bytes', async (kind, declared) => {
     const zip = new ZipFile();

@@ -1,13 +1,13 @@
-import type { SheetOutcome } from '@showroom/domain/api/sheet';
+import type { SpreadsheetOutcome } from '@showroom/domain/api/spreadsheet';
 import { ValueLists } from '../catalogue';
 import type { Database, Sql } from '../database';
 import { missingColumn } from './header';
 import { stretch, type Progress } from './pace';
 import type { Pictures, PictureSource } from './pictures';
 import { Plan } from './plan';
-import { SheetRefusal } from './problems';
-import { readSheet } from './read';
-import type { Sheet } from './rows';
+import { SpreadsheetRefusal } from './problems';
+import { readSpreadsheet } from './read';
+import type { Spreadsheet } from './rows';
 import { storedCodes } from './stored';
 import { writePlan } from './write';
 
@@ -23,7 +23,12 @@ export interface LoadOptions {
 const unwatched: Progress = () => undefined;
 
 /** All of the sheet or, by throwing, none of it. */
-export async function saveSheet(tx: Sql, sheet: Sheet, pictures: Pictures, options: LoadOptions) {
+export async function saveSpreadsheet(
+  tx: Sql,
+  sheet: Spreadsheet,
+  pictures: Pictures,
+  options: LoadOptions,
+) {
   const { setStock = false, progress = unwatched } = options;
   const lists = await ValueLists.lock(tx);
   const plan = await Plan.make(
@@ -38,14 +43,18 @@ export async function saveSheet(tx: Sql, sheet: Sheet, pictures: Pictures, optio
   return plan;
 }
 
-export async function loadSheet(
+export async function loadSpreadsheet(
   db: Database,
   bytes: Buffer,
   options: LoadOptions,
-): Promise<SheetOutcome> {
+): Promise<SpreadsheetOutcome> {
   const { setStock = false, dryRun, progress = unwatched } = options;
   try {
-    const sheet = await readSheet(bytes, stretch(progress, 0, 0.4), await storedCodes(db.sql));
+    const sheet = await readSpreadsheet(
+      bytes,
+      stretch(progress, 0, 0.4),
+      await storedCodes(db.sql),
+    );
     if (setStock && !sheet.headers.some(({ positions }) => positions.has('stock'))) {
       for (const header of sheet.headers) sheet.problems.add(missingColumn(header, 'stock'));
     }
@@ -56,10 +65,10 @@ export async function loadSheet(
           { sheet, pictures, lists: await ValueLists.read(db.sql), setStock },
           stretch(progress, 0.5, 1),
         )
-      : await db.longTransaction((tx) => saveSheet(tx, sheet, pictures, options));
+      : await db.longTransaction((tx) => saveSpreadsheet(tx, sheet, pictures, options));
     return { summary: plan.summary() };
   } catch (error) {
-    if (!(error instanceof SheetRefusal)) throw error;
+    if (!(error instanceof SpreadsheetRefusal)) throw error;
     return { problems: error.problems, problemCount: error.count };
   }
 }

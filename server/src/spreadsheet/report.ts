@@ -1,5 +1,9 @@
-import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
-import type { SheetProblem, SheetProblemKind, SheetSummary } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
+import type {
+  SpreadsheetProblem,
+  SpreadsheetProblemKind,
+  SpreadsheetSummary,
+} from '@showroom/domain/api/spreadsheet';
 import { LIMITS } from '@showroom/domain/limits';
 import { formatCents } from '@showroom/domain/money';
 import type { Place } from './problems';
@@ -7,10 +11,10 @@ import type { Place } from './problems';
 const megabytes = (bytes: number) => `${bytes / 1024 / 1024} MB`;
 const SPLIT = 'Split it: rows missing from a sheet stay as they are.';
 
-const WORDING: Record<SheetProblemKind, string> = {
-  fileTooLarge: `The file is larger than the limit of ${megabytes(SHEET_LIMITS.fileBytes)}. ${SPLIT}`,
-  unpacksTooLarge: `The workbook unpacks larger than the limit of ${megabytes(SHEET_LIMITS.unpackedBytes)}. ${SPLIT}`,
-  tooManyRows: `The sheet has more than the limit of ${SHEET_LIMITS.rows} rows. ${SPLIT}`,
+const WORDING: Record<SpreadsheetProblemKind, string> = {
+  fileTooLarge: `The file is larger than the limit of ${megabytes(SPREADSHEET_LIMITS.fileBytes)}. ${SPLIT}`,
+  unpacksTooLarge: `The workbook unpacks larger than the limit of ${megabytes(SPREADSHEET_LIMITS.unpackedBytes)}. ${SPLIT}`,
+  tooManyRows: `The sheet has more than the limit of ${SPREADSHEET_LIMITS.rows} rows. ${SPLIT}`,
   notUtf8: 'The file is not UTF-8. Save it as "CSV UTF-8" or as XLSX.',
   notASheet:
     'The file is damaged, has a password or is in another format. Save it as XLSX or "CSV UTF-8".',
@@ -35,7 +39,7 @@ const WORDING: Record<SheetProblemKind, string> = {
   lookAlike:
     'is new but looks like {other}; correct it, or add the piece in the staff area if it really is another',
   unknownSku: 'is not a SKU of the shop; a new piece needs its product_code',
-  notWhole: 'is not a whole number',
+  notWhole: 'is not a whole number; a length in metres is written like 2.8 m',
   notADepartment: 'is not furniture or rugs',
   notAPile: 'is not low, medium or high',
   tooManyItems: `lists more than ${LIMITS.variantPhotos} items`,
@@ -49,7 +53,7 @@ const WORDING: Record<SheetProblemKind, string> = {
   unknownRelated: 'is not a product code in the sheet or the catalogue',
   relatedToItself: "is the product's own code",
   unknownPicture: 'is not a file in the folder given by --images',
-  unreadablePicture: `is not a whole JPEG, PNG or WebP picture within ${megabytes(SHEET_LIMITS.pictureBytes)} and 50 megapixels`,
+  unreadablePicture: `is not a whole JPEG, PNG or WebP picture within ${megabytes(SPREADSHEET_LIMITS.pictureBytes)} and 50 megapixels`,
 };
 
 // Quoted as JSON, so that a cell's control characters cannot act on the terminal.
@@ -58,7 +62,14 @@ const plain = (text: string) => quoted(text).slice(1, -1);
 
 const rowName = ({ tab, row }: Place) => `${tab ? `Tab ${quoted(tab)}: ` : ''}Row ${row}`;
 
-function describeProblem({ kind, tab, row, column, value, other = '' }: SheetProblem): string {
+function describeProblem({
+  kind,
+  tab,
+  row,
+  column,
+  value,
+  other = '',
+}: SpreadsheetProblem): string {
   const wording = WORDING[kind].replace('{other}', () =>
     kind === 'editedTwice' ? quoted(other) : plain(other),
   );
@@ -66,7 +77,7 @@ function describeProblem({ kind, tab, row, column, value, other = '' }: SheetPro
   return `${rowName({ tab, row })}${column ? `, column ${column}` : ''}: ${value === undefined ? '' : `${quoted(value)} `}${wording}.`;
 }
 
-export function describeProblems(problems: SheetProblem[], count = problems.length): string {
+export function describeProblems(problems: SpreadsheetProblem[], count = problems.length): string {
   const unlisted = count - problems.length;
   const more = unlisted > 0 ? [`And ${unlisted} more.`] : [];
   return [...problems.map(describeProblem), ...more, 'Nothing was changed.'].join('\n');
@@ -76,11 +87,11 @@ const LINES_AFTER_IMPORT = 50;
 
 /** A dry run lists everything; an import, the first lines of each list. */
 export function describeSummary(
-  summary: SheetSummary,
+  summary: SpreadsheetSummary,
   options: { setStock?: boolean; dryRun?: boolean },
 ) {
   const { changes, stockKept, oversold, ignoredColumns, ignoredTabs } = summary;
-  const tally = ({ added, changed, unchanged }: SheetSummary['products']) =>
+  const tally = ({ added, changed, unchanged }: SpreadsheetSummary['products']) =>
     `${added} added, ${changed} changed, ${unchanged} unchanged`;
   function lines<Item>(items: Item[], line: (item: Item) => string): string[] {
     const shown = options.dryRun ? items : items.slice(0, LINES_AFTER_IMPORT);

@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 import { promisify } from 'node:util';
-import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
 import type { Progress } from '../pace';
@@ -48,7 +48,7 @@ export class Archive {
   private async bytesOf(path: string): Promise<AsyncIterable<Buffer>> {
     const entry = this.parts.get(path) ?? refuse({ kind: 'notASheet' });
     if (!this.opened.has(path)) this.unpacked += entry.uncompressedSize;
-    if (this.unpacked > SHEET_LIMITS.unpackedBytes) refuse({ kind: 'unpacksTooLarge' });
+    if (this.unpacked > SPREADSHEET_LIMITS.unpackedBytes) refuse({ kind: 'unpacksTooLarge' });
     this.opened.add(path);
     return promisify(this.zip.openReadStream.bind(this.zip))(entry);
   }

@@ -1,4 +1,8 @@
-import { SHEET_LIMITS, type SheetProblem, type SheetSummary } from '@showroom/domain/api/sheet';
+import {
+  SPREADSHEET_LIMITS,
+  type SpreadsheetProblem,
+  type SpreadsheetSummary,
+} from '@showroom/domain/api/spreadsheet';
 import { LIMITS } from '@showroom/domain/limits';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +12,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { isolate, ltr } from '@/utils/ltr';
 
-export const SHEET_LIMIT_TEXTS = {
-  rows: ltr(SHEET_LIMITS.rows.toLocaleString('en')),
-  megabytes: SHEET_LIMITS.fileBytes / 1024 / 1024,
+export const SPREADSHEET_LIMIT_TEXTS = {
+  rows: ltr(SPREADSHEET_LIMITS.rows.toLocaleString('en')),
+  megabytes: SPREADSHEET_LIMITS.fileBytes / 1024 / 1024,
   items: LIMITS.variantPhotos,
 };
 
@@ -18,11 +22,11 @@ export function ProblemList({
   problems,
   problemCount,
 }: {
-  problems: SheetProblem[];
+  problems: SpreadsheetProblem[];
   problemCount: number;
 }) {
   const { t } = useTranslation('manage');
-  const placeOf = ({ tab, row, column, value }: SheetProblem) =>
+  const placeOf = ({ tab, row, column, value }: SpreadsheetProblem) =>
     [
       tab && isolate(tab),
       row && t('sheet.row', { row }),
@@ -44,7 +48,7 @@ export function ProblemList({
             {!!problem.row && <AppText strong>{placeOf(problem)}</AppText>}
             <AppText>
               {t(`sheet.problems.${problem.kind}`, {
-                ...SHEET_LIMIT_TEXTS,
+                ...SPREADSHEET_LIMIT_TEXTS,
                 other: isolate(problem.other || '—'),
               })}
             </AppText>
@@ -55,7 +59,7 @@ export function ProblemList({
   );
 }
 
-export function SummaryCard({ summary }: { summary: SheetSummary }) {
+export function SummaryCard({ summary }: { summary: SpreadsheetSummary }) {
   const { t } = useTranslation('manage');
   const { stockKept, oversold, ignoredColumns, ignoredTabs } = summary;
   const warnings = [

@@ -1,4 +1,4 @@
-import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import type { Row, Tab } from './cells';
 import { CatalogueCodes } from './codes';
 import { readCsv } from './csv';
@@ -6,7 +6,7 @@ import { HEADER_DEPTH, isHeader, readHeader, refuseHeadless, type Header } from 
 import { fieldOf } from './headings';
 import { stretch, type Progress } from './pace';
 import { refuse } from './problems';
-import { Sheet } from './rows';
+import { Spreadsheet } from './rows';
 
 const startsWith = (bytes: Buffer, hex: string) => bytes.toString('hex', 0, 4) === hex;
 const ZIP = '504b0304';
@@ -32,8 +32,12 @@ function startsHeader(header: Header | undefined, { number, cells }: Row): boole
 }
 
 /** Reads CSV or XLSX, whatever the file is called. */
-export async function readSheet(bytes: Buffer, progress: Progress, codes = new CatalogueCodes()) {
-  const sheet = new Sheet(codes);
+export async function readSpreadsheet(
+  bytes: Buffer,
+  progress: Progress,
+  codes = new CatalogueCodes(),
+) {
+  const sheet = new Spreadsheet(codes);
   const tabs = await tabsOf(bytes);
   let rows = 0;
   for (const [done, { name, read }] of tabs.entries()) {
@@ -43,7 +47,7 @@ export async function readSheet(bytes: Buffer, progress: Progress, codes = new C
       filled = true;
       if (startsHeader(header, row)) sheet.headers.push((header = readHeader(row, name)));
       else if (!header || !sheet.take(header, row)) return;
-      if (++rows > SHEET_LIMITS.rows + tabs.length) refuse({ kind: 'tooManyRows' });
+      if (++rows > SPREADSHEET_LIMITS.rows + tabs.length) refuse({ kind: 'tooManyRows' });
     };
     await read(take, stretch(progress, done / tabs.length, (done + 1) / tabs.length));
     if (!header && filled && name) sheet.ignoredTabs.push(name);

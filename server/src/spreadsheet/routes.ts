@@ -1,14 +1,18 @@
 import { PassThrough } from 'node:stream';
 import type { MultipartFields } from '@fastify/multipart';
-import { SHEET_LIMITS, sheetExportQuery, sheetOptions } from '@showroom/domain/api/sheet';
-import type { SheetLine } from '@showroom/domain/api/sheet';
+import {
+  SPREADSHEET_LIMITS,
+  spreadsheetExportQuery,
+  spreadsheetOptions,
+} from '@showroom/domain/api/spreadsheet';
+import type { SpreadsheetLine } from '@showroom/domain/api/spreadsheet';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { logStaffAction, type Routes } from '../http';
 import { errorBodyOf } from '../http/errors';
 import { uploadedFile } from '../http/upload';
 import { invalid } from '../refusal';
-import { exportSheet } from './export';
-import { loadSheet } from './load';
+import { exportSpreadsheet } from './export';
+import { loadSpreadsheet } from './load';
 import { picturesToCome, uploadedPictures } from './pictures';
 
 const CONTENT_TYPES = {
@@ -22,22 +26,26 @@ const OPTIONS_BYTES = 1024 * 1024;
 function optionsOf(field: MultipartFields[string]) {
   const json = field && 'value' in field ? String(field.value) : '{}';
   try {
-    return sheetOptions.parse(JSON.parse(json));
+    return spreadsheetOptions.parse(JSON.parse(json));
   } catch {
     throw invalid('options', 'invalid', 'The field "options" is not the JSON that is expected');
   }
 }
 
-export const sheetRoutes: Routes = (api, shop) => {
+export const spreadsheetRoutes: Routes = (api, shop) => {
   // One sheet at a time, so that a server never holds the rows of several.
   let turn = Promise.resolve();
 
   /** Progress travels in the answer itself, so it needs no state that other servers would lack. */
   async function answerInLines(request: FastifyRequest, reply: FastifyReply, dryRun: boolean) {
-    const { bytes, fields } = await uploadedFile(request, SHEET_LIMITS.fileBytes, OPTIONS_BYTES);
+    const { bytes, fields } = await uploadedFile(
+      request,
+      SPREADSHEET_LIMITS.fileBytes,
+      OPTIONS_BYTES,
+    );
     const { setStock, pictures } = optionsOf(fields.options);
     const lines = new PassThrough();
-    const send = (line: SheetLine) => lines.write(`${JSON.stringify(line)}\n`);
+    const send = (line: SpreadsheetLine) => lines.write(`${JSON.stringify(line)}\n`);
     let shown = -1;
     const progress = (done: number) => {
       const percent = Math.floor(done * 100);
@@ -45,7 +53,7 @@ export const sheetRoutes: Routes = (api, shop) => {
     };
     progress(0);
     const load = () =>
-      loadSheet(shop.db, bytes, {
+      loadSpreadsheet(shop.db, bytes, {
         pictures: dryRun ? picturesToCome : uploadedPictures(shop.db.sql, request.viewer, pictures),
         record: (tx) => logStaffAction(tx, request),
         setStock,
@@ -66,10 +74,13 @@ export const sheetRoutes: Routes = (api, shop) => {
   api.post('/staff/sheet/preview', upload, (request, reply) => answerInLines(request, reply, true));
   api.post('/staff/sheet/import', upload, (request, reply) => answerInLines(request, reply, false));
 
-  api.get('/staff/sheet', { schema: { querystring: sheetExportQuery } }, async ({ query }, reply) =>
-    reply
-      .type(CONTENT_TYPES[query.format])
-      .header('content-disposition', `attachment; filename="catalogue.${query.format}"`)
-      .send(await exportSheet(shop.db.sql, query.format)),
+  api.get(
+    '/staff/sheet',
+    { schema: { querystring: spreadsheetExportQuery } },
+    async ({ query }, reply) =>
+      reply
+        .type(CONTENT_TYPES[query.format])
+        .header('content-disposition', `attachment; filename="catalogue.${query.format}"`)
+        .send(await exportSpreadsheet(shop.db.sql, query.format)),
   );
 };

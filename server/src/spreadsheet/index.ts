@@ -1,0 +1,7 @@
+export { Fault } from './cells';
+export { exportSpreadsheet } from './export';
+export { loadSpreadsheet, saveSpreadsheet } from './load';
+export { loadedPictures, picturesInFolder } from './pictures';
+export { readSpreadsheet } from './read';
+export { describeProblems, describeSummary } from './report';
+export { spreadsheetRoutes } from './routes';
