@@ -33,6 +33,16 @@ describe('a text longer than one SMS', () => {
   });
 });
 
+it('a Kannel that queues while its operator is away has not sent a code', async () => {
+  const queuing = await startKannel((settings) => settings.replace(/^sms-outgoing.*\n/m, ''));
+  const [gateway, phone] = [kannelGateway(queuing.url), newPhone()];
+  await queuing.loseOperator();
+  expect(await gateway.sendNow(newPhone(), signInText('123456'))).toBe(false);
+  expect(await gateway.send(phone, 'لاحقاً')).toBe('accepted');
+  await queuing.linkOperator();
+  await expect.poll(() => queuing.textsTo(phone)).toEqual(['لاحقاً']);
+});
+
 describe('a real shop', () => {
   let shop, server, counter;
   beforeAll(async () => {
@@ -74,6 +84,20 @@ describe('a real shop', () => {
     await server.printed(/The SMS gateway is not answering/);
     await kannel.startSmsbox();
     await expectConfirmation(placed);
+  });
+
+  it('with the operator away says to try again, spends nothing, and sends no old code', async () => {
+    const [phone, placed] = [newPhone(), await order()];
+    await kannel.loseOperator();
+    for (let tries = 0; tries < 7; tries++) {
+      expect(await server.anyone.refusal('/auth/otp', { phone })).toBe('unavailable');
+    }
+    await placed.pay();
+    await kannel.linkOperator();
+    await expectConfirmation(placed);
+    expect(kannel.textsTo(phone)).toEqual([]);
+    await signInAt(server.url, phone, {}, kannel.codeFor);
+    expect(kannel.textsTo(phone)).toHaveLength(1);
   });
 
   it('keeps a message while its password is wrong, and logs that', async () => {

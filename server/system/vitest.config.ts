@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
-// These tests run the built command as real processes. They need PostgreSQL's programs, Kannel
-// and kannel-extras installed, and start their own of each on loopback.
+// These tests run the built command as real processes. They need PostgreSQL's programs, Kannel,
+// kannel-extras, nginx and openssl installed, and start their own of each on loopback.
 export default defineConfig({
   test: {
     root: import.meta.dirname,

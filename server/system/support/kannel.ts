@@ -1,8 +1,7 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { MANUAL } from './manual';
 import { freePorts, launch, newFolder, until } from './processes';
-
-const MANUAL = readFileSync(new URL('../../../docs/running-a-shop.md', import.meta.url), 'utf8');
 
 /** Real Kannel, set up as the manual says, with its fake SMS centre in place of an operator. */
 export async function startKannel(edit = (settings) => settings) {
@@ -22,12 +21,21 @@ export async function startKannel(edit = (settings) => settings) {
   const bearerbox = launch('/usr/sbin/bearerbox', [file]);
   await bearerbox.printed(/Start-up done/);
   const centreArgs = ['-H', '127.0.0.1', '-r', String(centre), '-m', '0', '1 2 text unused'];
-  const phones = launch('/usr/lib/kannel/test/fakesmsc', centreArgs);
-  await bearerbox.printed(/Fakesmsc client connected/);
+  let phones;
 
   const kannel = {
     url: `http://127.0.0.1:${sendsms}/cgi-bin/sendsms?username=shop&password=SMS_PASSWORD`,
     smsbox: undefined,
+    async linkOperator() {
+      bearerbox.output = '';
+      phones = launch('/usr/lib/kannel/test/fakesmsc', centreArgs);
+      await bearerbox.printed(/Fakesmsc client connected/);
+    },
+    async loseOperator() {
+      await phones.stop('SIGKILL');
+      const status = `http://127.0.0.1:${admin}/status.txt?password=ADMIN_PASSWORD`;
+      await until(async () => !/FAKE.*online/.test(await (await fetch(status)).text()));
+    },
     async startSmsbox() {
       kannel.smsbox = launch('/usr/sbin/smsbox', [file]);
       await kannel.smsbox.printed(/Connected to bearerbox/);
@@ -37,6 +45,7 @@ export async function startKannel(edit = (settings) => settings) {
     textsTo: (phone) => kannel.partsTo(phone).map(({ text }) => text),
     codeFor: async (phone) => /\d{6}/.exec(await until(() => kannel.textsTo(phone).at(-1)))[0],
   };
+  await kannel.linkOperator();
   await kannel.startSmsbox();
   return kannel;
 }

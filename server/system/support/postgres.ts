@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll } from 'vitest';
+import pg from 'pg';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { runSql } from '../../src/__tests__/databases';
 import { freePorts, launch } from './processes';
 
@@ -17,7 +18,15 @@ const program = (name) => (newest ? join(DEBIAN, String(newest), 'bin', name) : 
 const idOf = (flag) => Number(execFileSync('id', [flag, 'postgres']));
 const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
 
-/** A PostgreSQL server of the test file's own, which it may crash. */
+/** A connection for the length of a test, which can hold a transaction open. */
+export async function connectTo(url) {
+  const client = new pg.Client(url);
+  await client.connect();
+  onTestFinished(() => client.end());
+  return client;
+}
+
+/** A PostgreSQL server of the test file's own, which it may crash or freeze. */
 export function useCluster() {
   let folder, port, server;
   let databases = 0;
@@ -35,6 +44,21 @@ export function useCluster() {
     },
     /** Every process dies at once with no checkpoint, so the next start recovers from the log. */
     crash: () => server?.stop('SIGQUIT'),
+    /** Stops its every process, with the connections left open. Returns how to let it go on. */
+    async freeze() {
+      const admin = await connectTo(urlOf('postgres', 'postgres'));
+      server.child.kill('SIGSTOP');
+      const { rows } = await admin.query(
+        'select pid from pg_stat_activity where pid <> pg_backend_pid()',
+      );
+      // A stopped server reaps no child, so each of these ids is still that child's.
+      let stopped = [...rows.map(({ pid }) => pid), server.child.pid];
+      for (const pid of stopped) process.kill(pid, 'SIGSTOP');
+      return () => {
+        for (const pid of stopped) process.kill(pid, 'SIGCONT');
+        stopped = [];
+      };
+    },
     log: () => server.output,
     /** Its address, for a user who owns it and is no superuser. */
     async newDatabase(options = 'owner shop') {
