@@ -65,10 +65,10 @@ export const hasPendingProof = ({ proofs }: Pick<Books, 'proofs'>) =>
 export const isUnclaimed = (refund: { claimedAt: unknown; sentAt: unknown }) =>
   !refund.claimedAt && !refund.sentAt;
 
-function owedOn(books: Books): number {
-  if (books.status === 'cancelled') return 0;
+/** What the goods and the delivery that are kept come to. Below 0, an allowance is to spare. */
+export function chargeFor(books: Books): number {
   const goodsCents = sum(books.lines, valueKept) - pointsOnKept(books);
-  return Math.max(0, goodsCents + feeKept(books) - allowanceOn(books));
+  return goodsCents + feeKept(books) - allowanceOn(books);
 }
 
 function statusWith(books: Books, missingCents: number): OrderStatus {
@@ -78,7 +78,7 @@ function statusWith(books: Books, missingCents: number): OrderStatus {
 }
 
 export function settle(books: Books): Settlement {
-  const owedCents = owedOn(books);
+  const owedCents = books.status === 'cancelled' ? 0 : Math.max(0, chargeFor(books));
   const goneCents = sum(books.refunds, (refund) => (isUnclaimed(refund) ? 0 : refund.amountCents));
   const heldCents = books.paidCents - books.creditOutCents - goneCents;
   const missingCents = Math.max(0, owedCents - heldCents);

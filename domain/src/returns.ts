@@ -2,9 +2,9 @@
  * What a return moves: the buyer's preview, the quote and the receipt are all this one plan.
  * Exchanged units take their money, points and allowances to a new order instead of to the buyer.
  */
-import { allowanceLeaving } from './allowances';
+import { allowanceLeaving, withAllowance } from './allowances';
 import type { ReturnQuote } from './api/orders';
-import { pointsOnKept, settle, valueKept, type BookLine, type Books } from './books';
+import { chargeFor, pointsOnKept, settle, valueKept, type BookLine, type Books } from './books';
 import { sum } from './money';
 import { pointsCap, purchasePoints } from './points';
 
@@ -31,7 +31,7 @@ export function exchangePrice(line: Wanted, variantId: string, priceNowCents: nu
 
 /** Takes the parts out of the order one by one, each with its share of points and allowance. */
 function takeOut<Line extends ReturnableLine, Variant extends Wanted>(
-  order: { lines: readonly Line[]; pointsUsed: number },
+  order: Omit<Books, 'lines'> & { lines: readonly Line[] },
   parts: readonly ReturnPart<Variant>[],
 ) {
   const lines = order.lines.map((line) => ({ ...line }));
@@ -51,11 +51,20 @@ function takeOut<Line extends ReturnableLine, Variant extends Wanted>(
         return { line, qty, exchange, points, allowanceCents, moneyCents };
       }),
   );
-  return { lines, leaving };
+  // An allowance beyond what stays forgave the exchanged units, and follows them.
+  const spareCents = Math.max(0, -chargeFor({ ...order, lines }));
+  let movedCents = 0;
+  for (const part of leaving.filter(({ exchange }) => exchange)) {
+    const cents = Math.min(spareCents - movedCents, part.moneyCents);
+    part.allowanceCents += cents;
+    part.moneyCents -= cents;
+    movedCents += cents;
+  }
+  return { lines: withAllowance({ lines }, -movedCents), leaving };
 }
 
 export function planReturn<Line extends ReturnableLine, Variant extends Wanted>(
-  order: Books & { lines: readonly Line[] },
+  order: Omit<Books, 'lines'> & { lines: readonly Line[] },
   parts: readonly ReturnPart<Variant>[],
   { refundFee = false } = {},
 ) {

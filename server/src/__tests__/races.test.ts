@@ -1,7 +1,14 @@
 import { HOUR } from '@showroom/domain/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { expectBooksToBalance } from './books';
-import { balanceOf, buyerWithPoints, checkoutFor, placeOrder, setStock } from './buying';
+import {
+  balanceOf,
+  buyerWithPoints,
+  checkoutFor,
+  newReference,
+  placeOrder,
+  setStock,
+} from './buying';
 import { newPhone, withKey } from './client';
 import { passTime, POSTGRES, setTime, startShop, useShop } from './harness';
 
@@ -159,5 +166,59 @@ test(
     const { events } = await order.read();
     expect(events.map(({ status }) => status)).toEqual(['pending_payment', 'cancelled']);
     await expect.poll(() => shop.stockOf('MAT-01-01')).toBe(9);
+  },
+);
+
+/** Each round, the other request is sent first. */
+let rounds = 0;
+async function raceEitherWay(one, another) {
+  return rounds++ % 2 ? race(one, another) : (await race(another, one)).toReversed();
+}
+
+test('a correction against a claim has one winner', { repeats: ROUNDS - 1 }, async () => {
+  const order = await placeOrder(shop);
+  const { proofs, refunds } = await order.pay(4000);
+  const [correction, claim] = await raceEitherWay(
+    [shop.staff, `/staff/proofs/${proofs[0].id}/correct`, { receivedCents: 3200, reason: 'خطأ' }],
+    [shop.staff, `/staff/refunds/${refunds[0].id}/claim`, { amountCents: 1000 }],
+  );
+  const [{ amountCents, claimedAt }] = (await order.read()).refunds;
+  expect([correction, claim, amountCents, claimedAt !== null]).toEqual(
+    claim === 'ok' ? ['wrong_status', 'ok', 1000, true] : ['ok', 'price_changed', 200, false],
+  );
+});
+
+test(
+  "a recorded payment against its own proof's approval counts once",
+  { repeats: ROUNDS - 1 },
+  async () => {
+    const order = await placeOrder(shop);
+    const reference = newReference();
+    const codes = await raceEitherWay(
+      [
+        shop.staff,
+        `/staff${order.path}/payments`,
+        { amountCents: 3000, method: 'sham_cash', reference },
+      ],
+      [shop.staff, `${await order.prove({ reference })}/approve`, { receivedCents: 3000 }],
+    );
+    expect(codes).toEqual(codes[0] === 'ok' ? ['ok', 'wrong_status'] : ['invalid', 'ok']);
+    expect(await order.read()).toMatchObject({ paidCents: 3000, proofs: [{}], refunds: [] });
+  },
+);
+
+test(
+  'a reopening against a buyer for the last unit has one winner',
+  { repeats: ROUNDS - 1 },
+  async () => {
+    const order = await placeOrder(shop, { buy: { 'RUG-04-01': 1 } });
+    await order.buyer.post(`${order.path}/cancel`);
+    await setStock(shop, 'RUG-04-01', 1);
+    const codes = await raceEitherWay(
+      [shop.staff, `/staff${order.path}/reopen`, { reason: 'دفع متأخراً' }],
+      [shop.anyone, '/orders', await checkoutFor(shop, shop.anyone, { 'RUG-04-01': 1 }), withKey()],
+    );
+    expect(tally(codes)).toEqual({ ok: 1, quantity_unavailable: 1 });
+    await expect.poll(() => shop.stockOf('RUG-04-01')).toBe(0);
   },
 );

@@ -14,7 +14,7 @@ const WEIGHTS = {
   ...{ allow: 4, extend: 1, advance: 36, stepBack: 2, cancel: 2, cancelAsStaff: 1, reopen: 2 },
   ...{ claim: 3, release: 3, sendRefund: 4, unsend: 2, nameAccount: 2 },
   ...{ askReturn: 10, openReturnAsStaff: 3, withdrawReturn: 2, approveReturn: 16 },
-  ...{ rejectReturn: 2, receiveReturn: 20 },
+  ...{ rejectReturn: 2, receiveReturn: 20, change: 5, changeAsStaff: 4 },
 };
 const MOVES = Object.entries(WEIGHTS).flatMap(([move, weight]) => Array(weight).fill(move));
 

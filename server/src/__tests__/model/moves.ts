@@ -15,3 +15,10 @@ export const around = (dice, cents) =>
 
 export const mayActAlone = (order, paid) =>
   order.attached || (order.status === 'pending_payment' && paid === 0);
+
+/** By weights, each part being a step of the running total. */
+export function split(cents, weights) {
+  const upTo = (end) => weights.slice(0, end).reduce((sum, weight) => sum + weight, 0);
+  const through = (end) => Math.floor((cents * upTo(end)) / upTo(weights.length));
+  return weights.map((_, index) => through(index + 1) - through(index));
+}

@@ -10,7 +10,7 @@ import {
   refundsIn,
   WEEK,
 } from './ledger';
-import { around, METHODS, reason } from './moves';
+import { around, METHODS, reason, split } from './moves';
 
 const rejections = (order) => order.proofs.filter(({ result }) => result === 'rejected').length;
 const counted = (order, reference, besides?) =>
@@ -45,13 +45,6 @@ function correct(ledger, order, proof, received, method = proof.method) {
   Object.assign(proof, { result: received > 0 ? 'approved' : 'rejected', received, method });
   recallCredit(ledger, order, lost);
   ledger.settle(order, { time: true });
-}
-
-/** By weights, each part being a step of the running total. */
-function split(cents, weights) {
-  const upTo = (end) => weights.slice(0, end).reduce((sum, weight) => sum + weight, 0);
-  const through = (end) => Math.floor((cents * upTo(end)) / upTo(weights.length));
-  return weights.map((_, index) => through(index + 1) - through(index));
 }
 
 export const PAYMENT_MOVES = {

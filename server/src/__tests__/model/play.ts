@@ -16,6 +16,7 @@ import {
   total,
   UNPAID,
 } from './ledger';
+import { CHANGE_MOVES } from './changeMoves';
 import { METHODS } from './moves';
 import { ORDER_MOVES } from './orderMoves';
 import { PAYMENT_MOVES } from './paymentMoves';
@@ -23,7 +24,13 @@ import { REFUND_MOVES } from './refundMoves';
 import { RETURN_MOVES } from './returnMoves';
 
 const SKUS = ['VAS-01-01', 'VAS-01-02', 'CUR-01-01', 'CUR-01-02', 'CSH-01-01', 'CSH-01-02'];
-const MOVES = { ...ORDER_MOVES, ...PAYMENT_MOVES, ...REFUND_MOVES, ...RETURN_MOVES };
+const MOVES = {
+  ...ORDER_MOVES,
+  ...PAYMENT_MOVES,
+  ...REFUND_MOVES,
+  ...RETURN_MOVES,
+  ...CHANGE_MOVES,
+};
 
 /** Plays one shop's buyers and staff against the real server and the ledger side by side. */
 export class Play {
@@ -152,7 +159,7 @@ export class Play {
     const checkout = {
       ...{ lines, contactName: 'زبون', contactPhone: phone, paymentMethod: method, ...place },
       pointsUsed: points,
-      expectedTotalCents: subtotal({ lines }) + fee - points,
+      expectedTotalCents: Math.max(0, subtotal({ lines }) + fee - points),
     };
     const buyer = this.accounts.get(phone) ?? this.shop.anyone;
     const { status, body } = await buyer.call('POST', '/orders', checkout, withKey());

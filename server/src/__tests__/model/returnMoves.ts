@@ -1,5 +1,5 @@
-import { excess, goods, kept, openReturn, pointsOn, total, WEEK } from './ledger';
-import { reason, someAccount } from './moves';
+import { allowance, excess, goods, kept, openReturn, pointsOn, total, WEEK } from './ledger';
+import { reason, someAccount, split } from './moves';
 
 function closeReturn(ledger, order, status) {
   openReturn(order).status = status;
@@ -16,6 +16,22 @@ function takeOut(order, part) {
   const allowance = Math.min(share, line.price * qty - points);
   line.allowance -= allowance;
   return { ...part, points, allowance, money: line.price * qty - points - allowance };
+}
+
+function moveSpareAllowance(order, exchanged) {
+  const spare = Math.max(0, allowance(order) - (goods(order) - pointsOn(order) + order.feeKept));
+  let moved = 0;
+  for (const part of exchanged) {
+    const cents = Math.min(spare - moved, part.money);
+    Object.assign(part, { allowance: part.allowance + cents, money: part.money - cents });
+    moved += cents;
+  }
+  if (moved === 0) return;
+  const parts = split(
+    moved,
+    order.lines.map((line) => line.allowance),
+  );
+  order.lines.forEach((line, index) => (line.allowance -= parts[index]));
 }
 
 function placeExchange(ledger, first, exchanged, account) {
@@ -52,11 +68,12 @@ function receive(ledger, order, { restock, lines, refundDeliveryFee }) {
     ledger.supply(line.variantId, forSale - back);
     return parts.map((part) => takeOut(order, part));
   });
+  const exchanged = leaving.filter(({ wanted }) => wanted);
+  moveSpareAllowance(order, exchanged);
   if (refundDeliveryFee) order.feeKept = 0;
   request.status = 'received';
   ledger.move(order, goods(order) > 0 ? 'delivered' : 'returned');
   const to = request.refundTo ?? order.account;
-  const exchanged = leaving.filter(({ wanted }) => wanted);
   if (exchanged.length > 0) request.exchange = placeExchange(ledger, order, exchanged, to);
   ledger.settle(order, { to });
 }
