@@ -8,7 +8,7 @@ import type { PlacedOrder } from '@showroom/domain/api/orders';
 import { DEMO_CODE, type Shop } from './api';
 
 /** Writes one of the app's stores as an earlier visit would have left it. It leaves the app. */
-async function leaveOnDevice(page: Page, store: string, state: unknown) {
+export async function leaveOnDevice(page: Page, store: string, state: unknown) {
   await page.goto('/api/health');
   const stored = JSON.stringify({ state, version: 0 });
   await page.evaluate((item) => localStorage.setItem(item.store, item.stored), { store, stored });

@@ -1,25 +1,58 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { hasUnansweredOrder } from '@/services/checkout';
+import { showToast } from '@/components/ui/Toast';
+import { i18n } from '@/i18n';
 import { recoverPick } from '@/services/photos/pick';
+import { moveCheckout, useCheckout } from '@/stores/checkout';
+import type { CheckoutState } from '@/stores/checkoutMachine';
+import { ltr } from '@/utils/ltr';
 
 import { navigationRef } from './navigationRef';
 
-async function resume() {
-  const unanswered = hasUnansweredOrder() && { name: 'Checkout', params: undefined };
-  const route = (await recoverPick()) ?? unanswered;
-  // A link or a notice that opened the app comes first.
-  if (route && navigationRef.getCurrentRoute()?.name === 'Home') {
-    navigationRef.dispatch(CommonActions.navigate(route.name, route.params));
+const isOn = (name: string) => navigationRef.getCurrentRoute()?.name === name;
+
+/** Tells a buyer who has walked away from checkout what became of their order. */
+function tellOutcome({ outcome }: CheckoutState) {
+  if (!outcome || isOn('Checkout')) return;
+  if (outcome.kind !== 'placed') {
+    const action = {
+      label: i18n.t('checkout:title'),
+      onPress: () => navigationRef.navigate('Checkout'),
+    };
+    const text = outcome.kind === 'forgotten' ? 'refused.forgotten' : 'away.notPlaced';
+    return showToast(i18n.t(`checkout:${text}`), { tone: 'warning', action });
   }
+  const { id: orderId, number } = outcome.order;
+  showToast(i18n.t('checkout:away.placed', { number: ltr(number) }), {
+    action: {
+      label: i18n.t('checkout:earlier.open'),
+      onPress: () => navigationRef.navigate('Order', { orderId }),
+    },
+  });
+  // It now waits under "Pay now" on Home, and must not take over the next checkout.
+  if (!outcome.newCheckout) void moveCheckout({ type: 'outcomeRead' });
+}
+
+async function resume() {
+  const pick = await recoverPick();
+  const { attempt, outcome } = useCheckout.getState();
+  const route = pick ?? ((attempt ?? outcome) && { name: 'Checkout', params: undefined });
+  // A link or a notice that opened the app comes first.
+  if (route && isOn('Home'))
+    navigationRef.dispatch(CommonActions.navigate(route.name, route.params));
+  else tellOutcome(useCheckout.getState());
+  return useCheckout.subscribe((state, before) => before.attempt && tellOutcome(state));
 }
 
 /** Mounted once: goes back to the order or the photo that a killed app left half done. */
 export function useResume(): void {
   useEffect(() => {
-    if (!navigationRef.isReady()) return navigationRef.addListener('ready', () => void resume());
-    void resume();
-    return undefined;
+    const ready = new Promise((resolve) => {
+      if (navigationRef.isReady()) resolve(true);
+      else navigationRef.addListener('ready', resolve);
+    });
+    const watching = ready.then(resume);
+    return () => void watching.then((stop) => stop());
   }, []);
 }

@@ -1,13 +1,4 @@
-import type {
-  Address,
-  AddressInput,
-  Points,
-  ProfilePatch,
-  Session,
-  SignIn,
-  User,
-} from '@showroom/domain/api/account';
-import type { Page } from '@showroom/domain/api/fields';
+import type { Points, ProfilePatch, Session, SignIn, User } from '@showroom/domain/api/account';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import {
@@ -23,8 +14,6 @@ import { api, failedWith } from './api';
 import { byCursor } from './paging';
 import { forgetPrivateQueries, queryClient, refreshQueries } from './queryClient';
 import { leaveSession } from './signOut';
-
-const addressesKey = ['account', 'addresses'] as const;
 
 const userKey = ['account', 'user'] as const;
 
@@ -86,33 +75,6 @@ export const useDeleteAccount = (onDeleted: () => void) =>
       onDeleted();
       endSession();
     },
-  });
-
-/** Disabled for a guest. */
-export const useAddresses = () =>
-  useQuery({
-    queryKey: addressesKey,
-    queryFn: async ({ signal }) =>
-      (await api.get<Page<Address>>('/me/addresses', { signal })).items,
-    enabled: useUser() !== null,
-  });
-
-const refreshAddresses = () => queryClient.invalidateQueries({ queryKey: addressesKey });
-
-/** Adds an address, or changes the one with this id. */
-export const useSaveAddress = (id?: string) =>
-  useMutation({
-    mutationFn: (address: AddressInput) =>
-      id
-        ? api.patch<Address>(`/me/addresses/${id}`, address)
-        : api.post<Address>('/me/addresses', address),
-    onSuccess: refreshAddresses,
-  });
-
-export const useDeleteAddress = () =>
-  useMutation({
-    mutationFn: (id: string) => api.delete(`/me/addresses/${id}`),
-    onSuccess: refreshAddresses,
   });
 
 export const usePoints = () =>

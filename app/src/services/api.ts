@@ -4,7 +4,7 @@ import { SECOND } from '@showroom/domain/time';
 import { type AxiosError, type AxiosRequestConfig, create, isAxiosError, isCancel } from 'axios';
 import { getRandomValues } from 'expo-crypto';
 
-import { endSession, useOrderTokens, useSession } from '@/stores/session';
+import { expireSession, useOrderTokens, useSession } from '@/stores/session';
 
 import { ApiFailure } from './apiFailure';
 import { noteReachability } from './connectivity';
@@ -90,7 +90,7 @@ async function send<Answer>(
     const failure = toFailure(error);
     // A late refusal of an earlier token must not end the session that replaced it.
     const isCurrent = 'Authorization' in sent && sent.Authorization === authHeaders().Authorization;
-    if (failure.code === 'unauthenticated' && isCurrent) endSession();
+    if (failure.code === 'unauthenticated' && isCurrent) expireSession();
     throw failure;
   }
 }

@@ -7,40 +7,54 @@ import { changeCart, useCart } from '@/stores/cart';
 import { currentUser, useUser } from '@/stores/session';
 
 import { api, ApiFailure, failedWith, newIdempotencyKey } from './api';
+import { resolveAttempt } from './orderAttempt';
 import { fetchVariants, learnPrices } from './prices';
 
 const RETRY_MS = 5 * SECOND;
 
-/** Awaits a request, and stops the exchange if someone else has taken over the device meanwhile. */
-async function asOwner<Answer>(request: Promise<Answer>): Promise<Answer> {
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Exchanges and orders go one at a time, so that none sees the cart halfway through another. */
+export function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  return (lastTurn = lastTurn.then(work, work));
+}
+
+/** Makes a request for the cart's owner, and stops if someone else has the device before or after. */
+async function asOwner<Answer>(request: () => Promise<Answer>): Promise<Answer> {
   const { ownerId } = useCart.getState();
-  const answer = await request;
-  if (ownerId !== currentUser()?.id) throw new ApiFailure('unauthenticated');
+  const check = () => {
+    const isTheirs = ownerId === currentUser()?.id && ownerId === useCart.getState().ownerId;
+    if (!isTheirs) throw new ApiFailure('unauthenticated');
+  };
+  check();
+  const answer = await request();
+  check();
   return answer;
 }
 
-async function mergeGuestLines() {
-  const { merge } = useCart.getState();
-  if (!merge) return;
+async function tellShop(path: string, { key, ...body }: { key: string; [field: string]: unknown }) {
   try {
-    await asOwner(api.post('/cart/merge', { lines: merge.lines }, { idempotencyKey: merge.key }));
+    await asOwner(() => api.post(path, body, { idempotencyKey: key }));
   } catch (error) {
     // These would be refused again every time, and hold up all later changes.
     if (!failedWith(error, 'invalid', 'not_found', 'idempotency_conflict')) throw error;
   }
-  await changeCart({ type: 'merged' });
 }
 
-async function sendChanges() {
-  for (const [variantId, qty] of Object.entries(useCart.getState().unsent)) {
-    try {
-      await asOwner(api.put(`/cart/lines/${variantId}`, { qty }));
-    } catch (error) {
-      // The line stays on the device, where it shows red until the buyer lowers or removes it.
-      if (failedWith(error, 'quantity_unavailable')) continue;
-      if (!failedWith(error, 'invalid', 'not_found')) throw error;
-    }
-    await changeCart({ type: 'sent', variantId, qty });
+/** Tells the account's cart all that it has yet to hear. Call it in a turn. */
+export async function sendCartChanges(ownerId: string): Promise<void> {
+  await changeCart({ type: 'signedIn', ownerId, mergeKey: newIdempotencyKey() });
+  const { merge } = useCart.getState();
+  if (merge) {
+    await tellShop('/cart/merge', { ...merge, keepSoldOut: true });
+    await changeCart({ type: 'merged' });
+  }
+  for (;;) {
+    await changeCart({ type: 'sending', key: newIdempotencyKey() });
+    const { sending } = useCart.getState();
+    if (!sending) return;
+    await tellShop('/cart/changes', { ...sending });
+    await changeCart({ type: 'sent' });
   }
 }
 
@@ -50,33 +64,27 @@ async function describe(variantIds: string[]) {
 }
 
 async function exchange() {
+  // Until this is known, there is no telling which of the cart's pieces are still wanted.
+  await resolveAttempt();
   const user = currentUser();
-  if (!user) {
-    if (useCart.getState().ownerId) await changeCart({ type: 'signedOut' });
-    return describe(useCart.getState().lines.map((line) => line.variantId));
-  }
-  await changeCart({ type: 'signedIn', ownerId: user.id, mergeKey: newIdempotencyKey() });
-  await mergeGuestLines();
-  await sendChanges();
-  const { lines } = await asOwner(api.get<Cart>('/cart'));
+  if (!user) return describe(useCart.getState().lines.map((line) => line.variantId));
+  await sendCartChanges(user.id);
+  const { lines } = await asOwner(() => api.get<Cart>('/cart'));
   learnPrices(lines);
   await changeCart({ type: 'fetched', lines });
-  await describe(Object.keys(useCart.getState().unsent));
 }
 
-let running: Promise<void> = Promise.resolve();
 let waiting: Promise<void> | null = null;
 
 /**
- * Sends an account's queued changes, then brings every line's price and stock up to date.
- * One exchange runs at a time, and callers that arrive during it share the next.
+ * Settles an unanswered order, sends an account's queued changes, then brings every line's price
+ * and stock up to date. Callers that arrive during an exchange share the next.
  */
 export function syncCart(): Promise<void> {
-  const next = () => {
+  return (waiting ??= inTurn(() => {
     waiting = null;
-    return (running = exchange());
-  };
-  return (waiting ??= running.then(next, next));
+    return exchange();
+  }));
 }
 
 /** Syncs on mount, on returning to the app and on reconnecting, and retries while that fails. */
@@ -94,8 +102,8 @@ export function useCartReplay(): void {
   useEffect(
     () =>
       useCart.subscribe(({ unsent }, before) => {
-        const changed = Object.entries(unsent).some(([id, qty]) => before.unsent[id] !== qty);
-        if (changed) void syncCart().catch(() => refetch());
+        const changed = Object.entries(unsent).some(([id, delta]) => before.unsent[id] !== delta);
+        if (changed && currentUser()) void syncCart().catch(() => refetch());
       }),
     [refetch],
   );

@@ -1,94 +1,78 @@
-import type { PlacedOrder, Quote, QuoteRequest } from '@showroom/domain/api/orders';
-import { PAYMENT_WINDOW } from '@showroom/domain/orderActions';
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import type { PlacedOrder } from '@showroom/domain/api/orders';
+import { onlineManager } from '@tanstack/react-query';
 
-import { showToast } from '@/components/ui/Toast';
-import { i18n } from '@/i18n';
-import { removeOrderedLines, setCartQty } from '@/stores/cart';
-import { clearDraft } from '@/stores/checkoutDraft';
-import {
-  type OrderAttempt,
-  type OrderWish,
-  setOrderAttempt,
-  useOrderAttempt,
-} from '@/stores/orderAttempt';
-import { currentUser, useUser } from '@/stores/session';
+import { moveCheckout, useCheckout } from '@/stores/checkout';
+import type { OrderAttempt, OrderWish } from '@/stores/checkoutMachine';
+import { currentUser } from '@/stores/session';
 
-import { api, ApiFailure, isTransient, newIdempotencyKey } from './api';
+import { api, ApiFailure, failedWith, isTransient, newIdempotencyKey } from './api';
+import { inTurn, sendCartChanges, syncCart } from './cartSync';
+import { finishOrder, isCurrent } from './orderAttempt';
 import { storeOrder } from './orders';
 import { refreshQueries } from './queryClient';
 import { serverNow } from './serverClock';
 
-export const useQuote = (request: QuoteRequest) =>
-  useQuery({
-    queryKey: ['quote', useUser()?.id, request],
-    queryFn: ({ signal }) => api.post<Quote>('/orders/quote', request, { signal }),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+/** Fetches again all that checkout shows: the cart, what the shop offers, addresses and points. */
+export const refreshCheckout = () =>
+  Promise.allSettled([syncCart(), refreshQueries('shop', 'account')]);
 
-/** An attempt older than the time to pay is dropped: any order it made has lapsed or been paid. */
-export function hasUnansweredOrder(): boolean {
-  const { attempt } = useOrderAttempt.getState();
-  if (!attempt) return false;
-  const isFresh = serverNow() - attempt.at < PAYMENT_WINDOW;
-  if (!isFresh) void setOrderAttempt(null);
-  return isFresh;
-}
+/** A key that another tab has closed is a conflict, and asking about it says the rest. */
+const isVerdict = (error: unknown) =>
+  error instanceof ApiFailure && !isTransient(error) && !failedWith(error, 'idempotency_conflict');
 
-/** While an attempt has no verdict, it is the only thing that is ever sent. */
-async function send(wish: OrderWish): Promise<PlacedOrder> {
-  const attempt = useOrderAttempt.getState().attempt ?? {
-    ...wish,
-    idempotencyKey: newIdempotencyKey(),
-    asGuest: !currentUser(),
-    at: serverNow(),
+async function prepare(wish: OrderWish, accountId: string | undefined): Promise<OrderAttempt> {
+  const checkBuyer = () => {
+    if (accountId && currentUser()?.id !== accountId) throw new ApiFailure('unauthenticated');
   };
-  await setOrderAttempt(attempt);
+  // An order sent down a line known to be dead would be left in doubt for nothing.
+  if (!onlineManager.isOnline()) await api.get('/health');
+  checkBuyer();
+  // The shop takes the ordered units out of the account's cart, so that must hold them first.
+  if (accountId) await sendCartChanges(accountId);
+  const idempotencyKey = newIdempotencyKey();
+  const attempt = { ...wish, idempotencyKey, asGuest: !accountId, at: serverNow() };
   try {
-    const order = await api.post<PlacedOrder>('/orders', attempt.request, {
-      idempotencyKey: attempt.idempotencyKey,
-      headers: attempt.asGuest ? { Authorization: null } : {},
-    });
-    await storeOrder(order);
-    return order;
+    await moveCheckout({ type: 'sent', attempt });
+    checkBuyer();
   } catch (error) {
-    if (error instanceof ApiFailure && !isTransient(error)) {
-      // Whatever was refused, the screen should now show it as the shop sees it.
-      void refreshQueries('cart', 'shop', 'account');
-      await Promise.all([setOrderAttempt(null), refreshQueries('quote')]);
-    }
-    throw error;
+    const outcome = { kind: 'refused', error } as const;
+    await moveCheckout({ type: 'answered', key: idempotencyKey, outcome });
   }
+  return attempt;
 }
 
-function keepAddress({ request }: OrderAttempt) {
-  api.post('/me/addresses', request.address).then(
-    () => refreshQueries('account'),
-    () => showToast(i18n.t('checkout:addressNotSaved'), { tone: 'error' }),
-  );
+/** Resolves to the shop's refusal, if that is how it ended. */
+async function send(attempt: OrderAttempt) {
+  const { idempotencyKey: key, request, asGuest } = attempt;
+  try {
+    const order = await api.post<PlacedOrder>('/orders', request, {
+      idempotencyKey: key,
+      headers: asGuest ? { Authorization: null } : {},
+    });
+    if (isCurrent(attempt)) await storeOrder(order);
+    await finishOrder(attempt, order);
+  } catch (error) {
+    if (isVerdict(error)) return { key, error };
+    await moveCheckout({ type: 'lost', key });
+  }
+  return undefined;
 }
 
-async function tidyUp() {
-  const { attempt } = useOrderAttempt.getState();
-  if (!attempt) return;
-  const variantIds = attempt.request.lines.map(({ variantId }) => variantId);
-  // A guest who has signed in since has these lines in the account's cart, which must be told.
-  if (attempt.asGuest && currentUser()) variantIds.forEach((id) => setCartQty(id, 0));
-  else void removeOrderedLines(variantIds);
-  if (attempt.saveAddress) keepAddress(attempt);
-  clearDraft();
-  void refreshQueries('catalogue');
-  await setOrderAttempt(null);
+/** A press of Confirm. `accountId` is the account that the screen showed, if any. */
+export async function confirmOrder(wish: OrderWish, accountId?: string): Promise<void> {
+  if (useCheckout.getState().phase !== 'choosing') return;
+  void moveCheckout({ type: 'confirmed' });
+  const refusal = await inTurn(async () => {
+    const attempt = await prepare(wish, accountId);
+    return isCurrent(attempt) ? send(attempt) : undefined;
+  }).catch((error: unknown) => void moveCheckout({ type: 'stopped', error }));
+
+  if (refusal) {
+    // Whatever was refused, the screen shows it as the shop sees it before the button returns.
+    await refreshCheckout();
+    const { key, error } = refusal;
+    await moveCheckout({ type: 'answered', key, outcome: { kind: 'refused', error } });
+  }
+  // The cart's query asks about a lost answer, and goes on asking until it has one.
+  if (useCheckout.getState().phase === 'unanswered') await refreshQueries('cart');
 }
-
-export const usePlaceOrder = (onPlaced: (order: PlacedOrder) => void) =>
-  useMutation({
-    mutationFn: send,
-    onSuccess: (order) => {
-      onPlaced(order);
-      return tidyUp();
-    },
-  });
-
-export type Placing = ReturnType<typeof usePlaceOrder>;

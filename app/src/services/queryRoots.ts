@@ -8,7 +8,6 @@ export type QueryRoot =
   | 'account'
   | 'catalogue'
   | 'cart'
-  | 'quote'
   | 'tracking'
   | 'staff'
   | 'private-picture'

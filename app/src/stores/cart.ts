@@ -1,19 +1,30 @@
 import type { VariantSummary } from '@showroom/domain/api/catalogue';
 import { sum } from '@showroom/domain/money';
 
-import { type CartAction, cartReducer, emptyCart, lineOf } from './cartReducer';
+import {
+  type CartAction,
+  cartFromVersion0,
+  type CartLine,
+  cartReducer,
+  type CartState,
+  emptyCart,
+  lineOf,
+} from './cartReducer';
 import { deviceStore } from './deviceStore';
 
 export { type CartLine, maxQty } from './cartReducer';
 
-export const useCart = deviceStore(emptyCart, { name: 'cart' });
+export const useCart = deviceStore(emptyCart, {
+  name: 'cart',
+  outlastsExpiry: true,
+  version: 1,
+  migrate: (stored) => cartFromVersion0(stored as Partial<CartState>),
+});
 
 /** Applies the action at once, and resolves when the result is on disk. */
 export async function changeCart(action: CartAction): Promise<void> {
   await useCart.setState((state) => cartReducer(state, action));
 }
-
-export const useCartLines = () => useCart((state) => state.lines);
 
 export const useCartCount = () => useCart((state) => sum(state.lines, (line) => line.qty));
 
@@ -33,6 +44,6 @@ export function addToCart(variant: VariantSummary, qty = 1): boolean {
 export const setCartQty = (variantId: string, qty: number) =>
   void changeCart({ type: 'setQty', variantId, qty });
 
-/** The server takes ordered lines out of an account's cart itself. */
-export const removeOrderedLines = (variantIds: string[]) =>
-  changeCart({ type: 'ordered', variantIds });
+/** The buyer has been shown these lines, with whatever had changed in them, and went on. */
+export const acknowledgeCart = (lines: CartLine[]) =>
+  void changeCart({ type: 'acknowledged', lines });

@@ -1,76 +1,137 @@
+/**
+ * The cart on this device. An account's cart is shared with its other phones, so edits are kept as
+ * differences until the shop has them. `seen` is the cart as the buyer last knew it: whatever
+ * `lines` has that it lacks was somebody else's doing, and has to be said.
+ */
+import type { CartChanges } from '@showroom/domain/api/account';
 import type { VariantSummary } from '@showroom/domain/api/catalogue';
 import { LIMITS } from '@showroom/domain/limits';
+import { sum } from '@showroom/domain/money';
 
 export interface CartLine extends VariantSummary {
   qty: number;
 }
 
+type Quantity = Pick<CartLine, 'variantId' | 'qty'>;
+
 export interface CartState {
   lines: CartLine[];
-  /** The account whose cart this is; null for a guest. */
+  seen: CartLine[];
+  /** The account whose cart this is, also after its session has expired; null for a guest. */
   ownerId: string | null;
-  /** Quantities that the account's cart has yet to be told, by variant. Zero removes. */
+  /** What the account's cart has yet to be told, as units more or fewer, by variant. */
   unsent: Record<string, number>;
-  /** The guest's lines as they were at sign-in. Every retry sends this same key and body. */
-  merge: { key: string; lines: { variantId: string; qty: number }[] } | null;
+  /** Differences on their way. Every retry sends this same key and body. */
+  sending: ({ key: string } & CartChanges) | null;
+  /** The guest's lines as they were at sign-in, retried in the same way. */
+  merge: { key: string; lines: Quantity[] } | null;
+  /** Variants whose quantity here wins over the account's, since the difference is not known. */
+  overruling: string[];
+  /** The key of the last order to leave the cart, which a restart may report again. */
+  orderKey: string | null;
 }
 
 export type CartAction =
   | { type: 'add'; variant: VariantSummary; qty: number }
   | { type: 'setQty'; variantId: string; qty: number }
-  | { type: 'ordered'; variantIds: string[] }
+  | { type: 'acknowledged'; lines: CartLine[] }
+  | { type: 'ordered'; key: string; lines: Quantity[]; byAccount: boolean }
   | { type: 'described'; variantIds: string[]; variants: VariantSummary[] }
   | { type: 'repriced'; lines: CartLine[] }
   | { type: 'signedIn'; ownerId: string; mergeKey: string }
   | { type: 'merged' }
-  | { type: 'sent'; variantId: string; qty: number }
-  | { type: 'fetched'; lines: CartLine[] }
-  | { type: 'signedOut' };
+  | { type: 'sending'; key: string }
+  | { type: 'sent' }
+  | { type: 'fetched'; lines: CartLine[] };
 
-export const emptyCart: CartState = { lines: [], ownerId: null, unsent: {}, merge: null };
+export const emptyCart: CartState = {
+  lines: [],
+  seen: [],
+  ownerId: null,
+  unsent: {},
+  sending: null,
+  merge: null,
+  overruling: [],
+  orderKey: null,
+};
+
+/** Version 0 queued whole quantities in `unsent`, not differences. */
+export function cartFromVersion0(stored: Partial<CartState>): CartState {
+  const { lines = [], ownerId = null, merge = null, unsent = {} } = stored;
+  return { ...emptyCart, lines, seen: lines, ownerId, merge, overruling: Object.keys(unsent) };
+}
 
 export const maxQty = ({ stock }: { stock: number }) => Math.min(stock, LIMITS.lineQty);
+
+export const isShort = ({ qty, stock }: CartLine) => qty > stock;
+
+export const subtotalOf = (lines: CartLine[]) => sum(lines, (line) => line.priceCents * line.qty);
 
 export const lineOf = <Line extends { variantId: string }>(lines: Line[], variantId: string) =>
   lines.find((line) => line.variantId === variantId);
 
-function withLine(state: CartState, line: CartLine): CartState {
-  const lines = lineOf(state.lines, line.variantId)
-    ? state.lines.map((old) => (old.variantId === line.variantId ? line : old))
-    : [...state.lines, line];
-  return {
-    ...state,
-    lines: lines.filter(({ qty }) => qty > 0),
-    unsent: state.ownerId ? { ...state.unsent, [line.variantId]: line.qty } : state.unsent,
-  };
+const qtyIn = (lines: Quantity[], variantId: string) => lineOf(lines, variantId)?.qty ?? 0;
+
+/** In its old place if it had one. With no units it is left out. */
+function putLine(lines: CartLine[], line: CartLine): CartLine[] {
+  const all = lineOf(lines, line.variantId)
+    ? lines.map((old) => (old.variantId === line.variantId ? line : old))
+    : [...lines, line];
+  return all.filter(({ qty }) => qty > 0);
+}
+
+function withUnsent(state: CartState, variantId: string, delta: number): CartState {
+  const { [variantId]: _replaced, ...others } = state.unsent;
+  return { ...state, unsent: delta === 0 ? others : { ...others, [variantId]: delta } };
+}
+
+/** The buyer's own edit. */
+function edit(state: CartState, line: CartLine): CartState {
+  const { variantId, qty } = line;
+  const next = { ...state, lines: putLine(state.lines, line), seen: putLine(state.seen, line) };
+  const delta = (state.unsent[variantId] ?? 0) + qty - qtyIn(state.lines, variantId);
+  return state.ownerId ? withUnsent(next, variantId, delta) : next;
 }
 
 function add(state: CartState, variant: VariantSummary, more: number): CartState {
-  const held = lineOf(state.lines, variant.variantId)?.qty ?? 0;
+  const held = qtyIn(state.lines, variant.variantId);
   const qty = Math.min(held + more, maxQty(variant));
   const isFull = held === 0 && state.lines.length >= LIMITS.orderLines;
-  return qty <= held || isFull ? state : withLine(state, { ...variant, qty });
+  return qty <= held || isFull ? state : edit(state, { ...variant, qty });
 }
 
 function setQty(state: CartState, variantId: string, wanted: number): CartState {
   const line = lineOf(state.lines, variantId);
   // A sold-out line can only be removed on purpose, never by a press of the stepper.
   if (!line || (wanted > 0 && line.stock === 0)) return state;
-  return withLine(state, { ...line, qty: Math.max(0, Math.min(wanted, maxQty(line))) });
+  return edit(state, { ...line, qty: Math.max(0, Math.min(wanted, maxQty(line))) });
 }
 
-const without = (unsent: CartState['unsent'], variantIds: string[]) =>
-  Object.fromEntries(Object.entries(unsent).filter(([id]) => !variantIds.includes(id)));
+/** The shop takes an account's order out of its cart itself; a guest's is an edit like any other. */
+function takeOrdered(state: CartState, { variantId, qty }: Quantity, byAccount: boolean) {
+  const line = lineOf(state.lines, variantId);
+  const held = line?.qty ?? 0;
+  const left = Math.max(0, held - qty);
+  const next = line ? edit(state, { ...line, qty: left }) : state;
+  if (!byAccount) return next;
+  const leftAtShop = Math.max(0, held - (state.unsent[variantId] ?? 0) - qty);
+  return withUnsent(next, variantId, left - leftAtShop);
+}
 
 /** The account's cart, under the changes it has not been told yet. Lines keep their places. */
-function overlay({ lines, unsent }: CartState, fetched: CartLine[]): CartLine[] {
-  const known = lines.flatMap((line) => {
-    const theirs = lineOf(fetched, line.variantId);
-    if (line.variantId in unsent) return { ...line, ...theirs, qty: line.qty };
-    return theirs ?? [];
-  });
-  const added = fetched.filter(({ variantId: id }) => !(id in unsent) && !lineOf(lines, id));
-  return [...known, ...added];
+function overlay(state: CartState, fetched: CartLine[]): CartState {
+  const added = fetched.filter(({ variantId }) => !lineOf(state.lines, variantId));
+  let next: CartState = { ...state, lines: [], unsent: {}, overruling: [] };
+  for (const line of [...state.lines, ...added]) {
+    const { variantId } = line;
+    const theirs = qtyIn(fetched, variantId);
+    const qty = state.overruling.includes(variantId)
+      ? qtyIn(state.lines, variantId)
+      : Math.max(0, Math.min(theirs + (state.unsent[variantId] ?? 0), LIMITS.lineQty));
+    next = withUnsent(next, variantId, qty - theirs);
+    if (qty > 0) next.lines.push({ ...(lineOf(fetched, variantId) ?? line), qty });
+  }
+  return next;
 }
 
 export function cartReducer(state: CartState, action: CartAction): CartState {
@@ -79,16 +140,18 @@ export function cartReducer(state: CartState, action: CartAction): CartState {
       return add(state, action.variant, action.qty);
     case 'setQty':
       return setQty(state, action.variantId, action.qty);
-    case 'ordered':
-      return {
-        ...state,
-        lines: state.lines.filter(({ variantId }) => !action.variantIds.includes(variantId)),
-        unsent: without(state.unsent, action.variantIds),
-      };
+    case 'acknowledged':
+      return { ...state, seen: action.lines };
+    case 'ordered': {
+      const { key, lines, byAccount } = action;
+      if (state.orderKey === key) return state;
+      const take = (cart: CartState, line: Quantity) => takeOrdered(cart, line, byAccount);
+      return lines.reduce(take, { ...state, orderKey: key });
+    }
     case 'described': {
       const describe = (line: CartLine) =>
         action.variantIds.includes(line.variantId)
-          ? { ...line, ...(lineOf(action.variants, line.variantId) ?? { stock: 0 }) }
+          ? { ...(lineOf(action.variants, line.variantId) ?? { ...line, stock: 0 }), qty: line.qty }
           : line;
       return { ...state, lines: state.lines.map(describe) };
     }
@@ -96,19 +159,50 @@ export function cartReducer(state: CartState, action: CartAction): CartState {
       return { ...state, lines: action.lines };
     case 'signedIn': {
       const { ownerId, mergeKey: key } = action;
-      if (state.ownerId) return state.ownerId === ownerId ? state : { ...emptyCart, ownerId };
-      const lines = state.lines.map(({ variantId, qty }) => ({ variantId, qty }));
-      return { ...state, ownerId, merge: lines.length > 0 ? { key, lines } : null };
+      if (state.ownerId === ownerId) return state;
+      const { lines, seen, orderKey } = state;
+      const brought = lines
+        .slice(0, LIMITS.orderLines)
+        .map(({ variantId, qty }) => ({ variantId, qty }));
+      const merge = brought.length > 0 ? { key, lines: brought } : null;
+      return { ...emptyCart, lines, seen, orderKey, ownerId, merge };
     }
     case 'merged':
       return { ...state, merge: null };
+    case 'sending': {
+      const queue = Object.entries(state.unsent);
+      if (state.sending || queue.length === 0) return state;
+      const lines = queue
+        .slice(0, LIMITS.orderLines)
+        .map(([variantId, delta]) => ({ variantId, delta }));
+      const unsent = Object.fromEntries(queue.slice(LIMITS.orderLines));
+      return { ...state, unsent, sending: { key: action.key, lines } };
+    }
     case 'sent':
-      return state.unsent[action.variantId] === action.qty
-        ? { ...state, unsent: without(state.unsent, [action.variantId]) }
-        : state;
+      return { ...state, sending: null };
     case 'fetched':
-      return { ...state, lines: overlay(state, action.lines) };
-    case 'signedOut':
-      return emptyCart;
+      return overlay(state, action.lines);
   }
+}
+
+/** Something that happened to a line without the buyer: `line` is as it is now, or as it was. */
+export interface CartChange {
+  kind: 'price' | 'qty' | 'added' | 'removed';
+  line: CartLine;
+  before: number;
+}
+
+export function changesIn({ lines, seen }: Pick<CartState, 'lines' | 'seen'>): CartChange[] {
+  const changes: CartChange[] = [];
+  for (const line of lines) {
+    const was = lineOf(seen, line.variantId);
+    if (!was) changes.push({ kind: 'added', line, before: 0 });
+    if (was && was.priceCents !== line.priceCents)
+      changes.push({ kind: 'price', line, before: was.priceCents });
+    if (was && was.qty !== line.qty) changes.push({ kind: 'qty', line, before: was.qty });
+  }
+  for (const line of seen) {
+    if (!lineOf(lines, line.variantId)) changes.push({ kind: 'removed', line, before: line.qty });
+  }
+  return changes;
 }

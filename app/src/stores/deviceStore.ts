@@ -8,26 +8,30 @@ import { createJSONStorage, persist, type PersistOptions } from 'zustand/middlew
 
 import { secureStorage } from '@/services/secureStorage';
 
-/** A store with either flag must be named in `restore.ts`, so that it is loaded before any wipe. */
+/** A store with any flag must be named in `restore.ts`, so that it is loaded before any wipe. */
 interface Options<State> extends Omit<PersistOptions<State, unknown>, 'storage'> {
   /** In the keychain. */
   secure?: boolean;
   outlastsSignOut?: boolean;
+  /** Stays when the shop ends the session, which the person did not ask for. */
+  outlastsExpiry?: boolean;
 }
 
-const loaded = new Map<string, (() => void) | undefined>();
+const loaded = new Map<string, (expired: boolean) => void>();
 
 export function deviceStore<State>(initial: State, options: Options<State>) {
-  const { secure, outlastsSignOut, ...persisting } = options;
+  const { secure, outlastsSignOut, outlastsExpiry, ...persisting } = options;
   const storage = createJSONStorage(() => (secure ? secureStorage : AsyncStorage));
   const store = create(persist(() => initial, { ...persisting, storage }));
-  loaded.set(options.name, outlastsSignOut ? undefined : () => void store.setState(initial, true));
+  loaded.set(options.name, (expired) => {
+    if (!outlastsSignOut && !(expired && outlastsExpiry)) store.setState(initial, true);
+  });
   return store;
 }
 
 /** Also removes what no loaded store owns: the saved queries, and stores of unopened screens. */
-export async function wipeDevice(): Promise<void> {
-  loaded.forEach((wipe) => wipe?.());
+export async function wipeDevice(expired = false): Promise<void> {
+  loaded.forEach((wipe) => wipe(expired));
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => !loaded.has(key)));
 }

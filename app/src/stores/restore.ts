@@ -1,6 +1,6 @@
 import { useCart } from './cart';
+import { useCheckout } from './checkout';
 import { useCheckoutDraft } from './checkoutDraft';
-import { useOrderAttempt } from './orderAttempt';
 import { usePhotoDrafts } from './photoDrafts';
 import { usePreferences } from './preferences';
 import { useProofDrafts } from './proofDrafts';
@@ -18,7 +18,7 @@ const stores = [
   useSeenNotices,
   usePhotoDrafts,
   useCheckoutDraft,
-  useOrderAttempt,
+  useCheckout,
   useProofDrafts,
 ];
 

@@ -6,9 +6,11 @@ import { deviceStore, wipeDevice } from './deviceStore';
 interface SessionState {
   token: string | null;
   user: User | null;
+  /** The shop ended the last session, not the person. */
+  expired: boolean;
 }
 
-const signedOut: SessionState = { token: null, user: null };
+const signedOut: SessionState = { token: null, user: null, expired: false };
 
 export const useSession = deviceStore(signedOut, {
   name: 'session',
@@ -36,7 +38,7 @@ export const useHasOrderToken = (orderId: string) =>
   useOrderTokens((state) => orderId in state.byOrderId);
 
 export const startSession = ({ token, user }: Pick<Session, 'token' | 'user'>) =>
-  void useSession.setState({ token, user });
+  void useSession.setState({ token, user, expired: false });
 
 export function updateUser(user: User): void {
   if (currentUser()?.id === user.id) useSession.setState({ user });
@@ -46,6 +48,9 @@ export function endSession(): void {
   useOrderTokens.setState({ byOrderId: {} });
   useSession.setState(signedOut);
 }
+
+/** The purchase under way, and the orders that this device placed as a guest, stay. */
+export const expireSession = () => void useSession.setState({ ...signedOut, expired: true });
 
 const signOutListeners = new Set<() => void>();
 
@@ -58,7 +63,7 @@ export function onSignOut(forget: () => void): () => void {
 useSession.subscribe((now, before) => {
   if (!before.user || before.user.id === now.user?.id) return;
   signOutListeners.forEach((forget) => forget());
-  void wipeDevice();
+  void wipeDevice(now.expired);
 });
 
 /** Resolves once the token is on disk. The oldest go first; signing in brings their orders back. */

@@ -43,8 +43,13 @@ export const quote = z.object({
 });
 export type Quote = z.infer<typeof quote>;
 
+const checkoutLine = cartLines.element.extend({
+  unitPriceCents: cents.optional().describe('As the buyer saw it; another is `price_changed`'),
+});
+
 /** POST /orders */
 export const checkout = quoteRequest.extend({
+  lines: z.array(checkoutLine).min(1).max(LIMITS.orderLines),
   contactName: field.name,
   contactPhone: field.mobile,
   paymentMethod,

@@ -84,7 +84,9 @@ export const addressRoutes: Routes = (api, shop) => {
     (request) =>
       inTurn(request, async (tx, userId) => {
         const { isDefault, ...changes } = request.body;
-        if (changes.governorateId)
+        const [before] = await tx.select().from(addresses).where(own(userId, request.params.id));
+        // An address stays editable while its own governorate is switched off.
+        if (changes.governorateId && changes.governorateId !== before?.governorateId)
           await activeGovernorate(tx, changes.governorateId, 'governorateId');
         const [row] = await tx
           .update(addresses)

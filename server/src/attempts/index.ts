@@ -3,7 +3,7 @@ import type { Order } from '@showroom/domain/api/orders';
 import { HOUR } from '@showroom/domain/time';
 import { answerOrCloseKey, type Routes } from '../http';
 import { addressLimitOf, spendAttempt } from '../limits';
-import { orderTokenOf } from '../orders/place';
+import { orderTokenOf } from '../orders';
 
 // Closing a key stores a row for a stranger. A buyer needs one for each order that a bad line lost.
 const keysClosedFrom = addressLimitOf('closed keys', 300, HOUR);

@@ -12,19 +12,18 @@ import { and, eq } from 'drizzle-orm';
 import { lockAccount } from '../accounts/users';
 import { accountOf } from '../accounts/viewer';
 import { variantsForSale, type WithCatalogue } from '../catalogue';
-import { isAnyOf, type Sql } from '../database';
+import type { Sql } from '../database';
 import { change, forAccount, requiredKeyOf, type Routes } from '../http';
 import { found, quantityUnavailable } from '../refusal';
 import { cartLines } from './tables';
 
-export async function removeFromCart(tx: Sql, userId: string, variantIds: string[]): Promise<void> {
-  await tx
-    .delete(cartLines)
-    .where(and(eq(cartLines.userId, userId), isAnyOf(cartLines.variantId, variantIds)));
-}
-
 async function setQuantity(tx: Sql, userId: string, variantId: string, qty: number) {
-  if (qty === 0) return removeFromCart(tx, userId, [variantId]);
+  if (qty === 0) {
+    await tx
+      .delete(cartLines)
+      .where(and(eq(cartLines.userId, userId), eq(cartLines.variantId, variantId)));
+    return;
+  }
   await tx
     .insert(cartLines)
     .values({ userId, variantId, qty })

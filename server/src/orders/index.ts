@@ -16,6 +16,7 @@ export { chosenAddress, destinationOf } from './destination';
 export { addEntry } from './entries';
 export { holdOrder, upToDate } from './hold';
 export { insertOrder, untouchedOrder } from './insert';
+export { orderTokenOf } from './place';
 export { orderHeading, queuePage, type Queue } from './queue';
 export { partOf, readOrder, readOrders, type WholeOrder } from './read';
 export { checkRefundTo, requireOwner } from './rights';

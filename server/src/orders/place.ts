@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { checkout, Order, Quote } from '@showroom/domain/api/orders';
 import { PAYMENT_WINDOW } from '@showroom/domain/orderActions';
 import type * as z from 'zod';
-import { removeFromCart } from '../cart';
+import { takeFromCart } from '../cart';
 import { moveLockedStock, type Catalogue } from '../catalogue';
 import { nowDate } from '../clock';
 import { together, type Sql } from '../database';
@@ -42,8 +42,15 @@ function checkAgainst(quote: Quote, request: CheckoutRequest): void {
       maxPoints,
     });
   }
-  if (request.expectedTotalCents !== totalCents) {
-    throw new Refusal('price_changed', 'The total has changed', { lines, totalCents });
+  // Two prices can move and leave the total as it was, and a return refunds each line's own.
+  const repriced = request.lines.some(({ variantId, unitPriceCents: seen }) =>
+    lines.some(
+      (line) =>
+        line.variantId === variantId && line.unitPriceCents !== (seen ?? line.unitPriceCents),
+    ),
+  );
+  if (repriced || request.expectedTotalCents !== totalCents) {
+    throw new Refusal('price_changed', 'A price has changed', { lines, totalCents });
   }
 }
 
@@ -100,11 +107,7 @@ export async function placeOrder(
   recordStep({ ...order, tx, staff: null }, 'placed', { at });
   if (user) {
     await addPoints(tx, { userId: user.id, delta: -order.pointsUsed, kind: 'redeem', refId: id });
-    await removeFromCart(
-      tx,
-      user.id,
-      lines.map(({ variantId }) => variantId),
-    );
+    await takeFromCart(tx, user.id, lines);
   }
   return orderView(order);
 }

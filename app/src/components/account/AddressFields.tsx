@@ -1,5 +1,5 @@
 import type { DeliveryAddress } from '@showroom/domain/api/account';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { type Control, type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { InlineError } from '@/components/ui/ErrorState';
@@ -25,7 +25,7 @@ export function AddressFields<Values extends FieldValues, Output>({
   prefix = '',
   withPhone = false,
 }: Props<Values, Output>) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'checkout']);
   const localName = useLocalName();
   const { data: governorates, error, refetch } = useGovernorates();
   const field = (name: keyof DeliveryAddress) => ({
@@ -34,6 +34,8 @@ export function AddressFields<Values extends FieldValues, Output>({
     label: t(`address.${name}`),
     testID: `address-${name}`,
   });
+  const chosenId: string = useWatch(field('governorateId'));
+  const notServed = !!chosenId && governorates?.every(({ id }) => id !== chosenId);
   const options = (governorates ?? []).map((governorate) => ({
     value: governorate.id,
     label: localName(governorate),
@@ -43,7 +45,11 @@ export function AddressFields<Values extends FieldValues, Output>({
   return (
     <Stack>
       {!governorates && <InlineError error={error} onRetry={() => void refetch()} />}
-      <FormSelect {...field('governorateId')} options={options} />
+      <FormSelect
+        {...field('governorateId')}
+        options={options}
+        error={notServed ? t('checkout:chooseServed') : undefined}
+      />
       <FormField {...field('city')} />
       <FormField {...field('street')} autoComplete="street-address" />
       <FormField {...field('details')} optional placeholder={t('address.detailsExample')} />

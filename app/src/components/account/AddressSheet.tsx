@@ -10,13 +10,14 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useSaveAddress } from '@/services/account';
+import { useSaveAddress } from '@/services/addresses';
+import { failedWith } from '@/services/api';
 
 import { AddressFields, blankAddress } from './AddressFields';
 
 /** Edits `address`, or adds a new one. */
 export function AddressSheet({ address, onClose }: { address?: Address; onClose: () => void }) {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'checkout', 'common']);
   const save = useSaveAddress(address?.id);
   const [askedToClose, setAskedToClose] = useState(false);
   const { control, handleSubmit, formState } = useForm({
@@ -25,6 +26,9 @@ export function AddressSheet({ address, onClose }: { address?: Address; onClose:
   });
   const { isDirty } = formState;
   const submit = handleSubmit((typed) => save.mutate(typed, { onSuccess: onClose }));
+
+  const governorateRefused =
+    failedWith(save.error, 'invalid') && !!save.error.details.fields?.governorateId;
 
   const footer = (
     <>
@@ -35,7 +39,11 @@ export function AddressSheet({ address, onClose }: { address?: Address; onClose:
           action={{ label: t('unsaved.discard'), onPress: onClose }}
         />
       )}
-      <InlineError error={save.error} />
+      {governorateRefused ? (
+        <Notice tone="error" text={t('checkout:chooseServed')} />
+      ) : (
+        <InlineError error={save.error} />
+      )}
       <Button label={t('common:save')} busy={save.isPending} onPress={() => void submit()} />
     </>
   );

@@ -14,14 +14,16 @@ import { showToast } from '@/components/ui/Toast';
 import { useOpenProduct } from '@/hooks/useOpenProduct';
 import { useLocalName } from '@/i18n/language';
 import { addToCart, type CartLine, maxQty, setCartQty } from '@/stores/cart';
+import { type CartChange, isShort } from '@/stores/cartReducer';
 import { money } from '@/utils/format';
 
 import { LineHeading } from './LineHeading';
-import { isShort, Shortage } from './Shortage';
+import { LineNews } from './LineNews';
+import { Shortage } from './Shortage';
 
 const PICTURE_WIDTH = 112;
 
-export function CartLineCard({ line }: { line: CartLine }) {
+export function CartLineCard({ line, changes }: { line: CartLine; changes: CartChange[] }) {
   const { t } = useTranslation(['cart', 'common']);
   const openProduct = useOpenProduct();
   const name = useLocalName()(line);
@@ -35,6 +37,7 @@ export function CartLineCard({ line }: { line: CartLine }) {
   const heading = (
     <LineHeading line={line} pictureWidth={PICTURE_WIDTH}>
       <Price variant="body" cents={line.priceCents} compareAtCents={line.compareAtCents} />
+      <LineNews line={line} changes={changes} />
     </LineHeading>
   );
   return (

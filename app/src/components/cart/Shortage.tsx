@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { type CartLine, setCartQty } from '@/stores/cart';
-
-export const isShort = ({ qty, stock }: CartLine) => qty > stock;
+import { isShort } from '@/stores/cartReducer';
 
 /** Says that a line asks for more than is left, and mends it in one tap. */
 export function Shortage({ line }: { line: CartLine }) {

@@ -10,7 +10,7 @@ import { InlineError } from '@/components/ui/ErrorState';
 import { RadioCard, RadioGroup } from '@/components/ui/RadioCard';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useLocalName } from '@/i18n/language';
-import { useAddresses } from '@/services/account';
+import { useAddresses } from '@/services/addresses';
 import { useShowrooms } from '@/services/shop';
 
 import { type CheckedChange, typedAddress, type TypedChange } from './typedFields';

@@ -1,115 +1,80 @@
 import { useEffect, useRef } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { type FieldErrors, get } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
-import { isShort } from '@/components/cart/Shortage';
-import { Button } from '@/components/ui/Button';
-import { InlineError } from '@/components/ui/ErrorState';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
-import { useOnline } from '@/hooks/useOnline';
-import { failedWith } from '@/services/api';
-import type { Placing } from '@/services/checkout';
-import { useCheckoutDraft } from '@/stores/checkoutDraft';
-import { useUser } from '@/stores/session';
-import { money } from '@/utils/format';
+import { useCheckout } from '@/stores/checkout';
+import { changeDraft } from '@/stores/checkoutDraft';
 
-import { choicesOf, governorateIn, type Offered } from './choices';
+import type { Offered } from './choices';
+import type { FormPart } from './ChoiceSummary';
+import { ConfirmBar } from './ConfirmBar';
 import { ContactSection } from './ContactSection';
+import { EarlierOrder } from './EarlierOrder';
 import { FulfilmentSection } from './FulfilmentSection';
 import { MethodSection } from './MethodSection';
 import { PointsSection } from './PointsSection';
-import { Refusal } from './Refusal';
+import { confirmReview } from './reviewActions';
 import { SummarySection } from './SummarySection';
-import { usePricing } from './usePricing';
-import { useTypedFields } from './useTypedFields';
+import { useReview } from './useReview';
+import { TEXT_FIELDS, useTypedFields } from './useTypedFields';
 
-export function CheckoutForm({ offered, placing }: { offered: Offered; placing: Placing }) {
+export function CheckoutForm({ offered }: { offered: Offered }) {
   const { t } = useTranslation('checkout');
-  const user = useUser();
-  const online = useOnline();
+  const isSending = useCheckout((state) => state.phase !== 'choosing');
+  const review = useReview(offered);
+  const { choices, totals, short, user } = review;
+  const { control, handleSubmit, setFocus } = useTypedFields(offered, choices.typesAddress);
   const scroll = useRef<ScrollView>(null);
-  const choices = choicesOf(useCheckoutDraft(), offered);
-  const { control, handleSubmit, setFocus, setError } = useTypedFields(choices.typesAddress);
-  const { isSubmitting } = useFormState({ control });
-  const governorateId = useWatch({ control, name: 'address.governorateId' });
-  const pricing = usePricing(choices, governorateIn(offered, governorateId)?.id);
-  const { quote, lines, totals, feeUnknown } = pricing;
-  const short = lines.some(isShort);
-  const repricing = quote.isLoading || quote.isPlaceholderData;
+  const form = useRef<View>(null);
+  const methods = useRef<View>(null);
 
-  const linesNeedALook = short || failedWith(placing.error, 'price_changed', 'points_unavailable');
+  function show(part: FormPart) {
+    if (part === 'place' || !form.current) return scroll.current?.scrollTo({ y: 0 });
+    methods.current?.measureLayout(form.current, (_x, y) => scroll.current?.scrollTo({ y }));
+  }
+
   useEffect(() => {
-    if (linesNeedALook) scroll.current?.scrollToEnd();
-  }, [linesNeedALook]);
+    if (short) scroll.current?.scrollToEnd();
+  }, [short]);
 
-  // The governorate is no text field, so the form cannot bring it into view by focusing it.
-  const showGovernorate = () => scroll.current?.scrollTo({ y: 0 });
+  function showFirstError(errors: FieldErrors) {
+    const name = TEXT_FIELDS.find((field) => get(errors, field));
+    // The governorate is no text field, so it cannot be brought into view by focusing it.
+    if (!name || get(errors, 'address.governorateId')) show('place');
+    else setFocus(name);
+  }
 
   const confirm = () =>
-    handleSubmit(
-      async (typed) => {
-        const { fulfilment, showroomId, addressId, paymentMethod } = choices;
-        if (feeUnknown) {
-          setError('address.governorateId', { message: 'required' });
-          return showGovernorate();
-        }
-        // An order sent down a line known to be dead would lock the form for nothing.
-        if ((!online || quote.error) && (await quote.refetch()).error) return;
-        if (!totals || !paymentMethod) return;
-        const request = {
-          ...typed,
-          ...{ fulfilment, showroomId, addressId, paymentMethod },
-          lines: lines.map(({ variantId, qty }) => ({ variantId, qty })),
-          pointsUsed: totals.pointsUsed,
-          expectedTotalCents: totals.totalCents,
-        };
-        const saveAddress = !!user && choices.typesAddress && choices.saveAddress;
-        placing.mutate({ request, totals, saveAddress });
-      },
-      (errors) => errors.address?.governorateId && showGovernorate(),
-    )();
-
-  const footer = (
-    <>
-      {short && <Notice tone="error" text={t('refused.quantity')} />}
-      {!short &&
-        (quote.error ? (
-          <InlineError error={quote.error} />
-        ) : (
-          <Refusal placing={placing} totalCents={totals?.totalCents} />
-        ))}
-      <Button
-        label={
-          totals && !feeUnknown && !repricing
-            ? t('confirmFor', { amount: money(totals.totalCents) })
-            : t('confirm')
-        }
-        busy={isSubmitting || placing.isPending || repricing}
-        disabled={short || repricing}
-        onPress={() => void confirm()}
-        testID="confirm-order"
-      />
-    </>
-  );
+    handleSubmit((typed) => void confirmReview(review, typed), showFirstError)();
 
   return (
-    <Screen title={t('title')} footer={footer} scrollRef={scroll} testID="checkout-screen">
-      <Stack gap="lg" style={{ pointerEvents: placing.isPending ? 'none' : 'auto' }}>
-        <FulfilmentSection offered={offered} choices={choices} control={control} />
-        <ContactSection control={control} onNamed={() => setFocus('contactPhone')} />
-        <MethodSection methods={offered.paymentMethods} value={choices.paymentMethod} />
-        {totals && user && user.pointsBalance > 0 && (
-          <PointsSection
-            totals={totals}
-            balance={user.pointsBalance}
-            onChange={pricing.setPointsWanted}
-          />
-        )}
-        <SummarySection {...pricing} />
-      </Stack>
+    <Screen
+      title={t('title')}
+      footer={<ConfirmBar review={review} onConfirm={() => void confirm()} onShow={show} />}
+      scrollRef={scroll}
+      testID="checkout-screen"
+    >
+      <View ref={form} style={{ pointerEvents: isSending ? 'none' : 'auto' }}>
+        <Stack gap="lg">
+          <EarlierOrder />
+          <FulfilmentSection offered={offered} choices={choices} control={control} />
+          <ContactSection control={control} onNamed={() => setFocus('contactPhone')} />
+          <View ref={methods}>
+            <MethodSection methods={offered.paymentMethods} value={choices.paymentMethod} />
+          </View>
+          {user && user.pointsBalance > 0 && (
+            <PointsSection
+              totals={totals}
+              balance={user.pointsBalance}
+              onChange={(pointsWanted) => changeDraft({ pointsWanted })}
+            />
+          )}
+          <SummarySection review={review} />
+        </Stack>
+      </View>
     </Screen>
   );
 }

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/components/account/AddressFields';
 import { useAddressText } from '@/components/account/addressText';
+import { useDaysText } from '@/components/shop/useDaysText';
 import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { RadioCard, RadioGroup } from '@/components/ui/RadioCard';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLocalName } from '@/i18n/language';
 import { changeDraft } from '@/stores/checkoutDraft';
+import { rememberGovernorate } from '@/stores/preferences';
 import { useUser } from '@/stores/session';
 import { money } from '@/utils/format';
 
@@ -31,7 +34,7 @@ function Showrooms({ offered, choices }: Props) {
           key={id}
           title={localName(names)}
           detail={localName({ nameAr: addressAr, nameEn: addressEn })}
-          selected={id === choices.showroomId}
+          selected={id === choices.showroom?.id}
           onPress={() => changeDraft({ showroomId: id })}
         />
       ))}
@@ -42,7 +45,7 @@ function Showrooms({ offered, choices }: Props) {
 function SavedAddresses({ offered, choices }: Props) {
   const { t } = useTranslation('checkout');
   const addressText = useAddressText();
-  if (offered.addresses.length === 0) return null;
+  if (offered.addresses.length === 0 && choices.typesAddress) return null;
   return (
     <RadioGroup label={t('addresses')}>
       {offered.addresses.map((address) => {
@@ -54,8 +57,11 @@ function SavedAddresses({ offered, choices }: Props) {
             detail={governorate ? addressText(address) : t('notServed')}
             trailing={governorate && <AppText>{money(governorate.deliveryFeeCents)}</AppText>}
             disabled={!governorate}
-            selected={address.id === choices.addressId}
-            onPress={() => changeDraft({ addressId: address.id })}
+            selected={!!governorate && address.id === choices.saved?.id}
+            onPress={() => {
+              changeDraft({ addressId: address.id });
+              rememberGovernorate(address.governorateId);
+            }}
             testID="saved-address"
           />
         );
@@ -75,11 +81,14 @@ export function FulfilmentSection({ control, ...props }: Props & { control: Type
   const { t } = useTranslation('checkout');
   const user = useUser();
   const { offered, choices } = props;
+  const daysText = useDaysText();
+  const days = choices.governorate && daysText(choices.governorate);
   return (
     <Section title={t('receive')}>
       <FulfilmentTiles offered={offered} value={choices.fulfilment} />
       {choices.fulfilment === 'pickup' ? <Showrooms {...props} /> : <SavedAddresses {...props} />}
       {choices.typesAddress && <AddressFields control={control} prefix="address." />}
+      {days && <Hint testID="delivery-days">{t('days', { days })}</Hint>}
       {choices.typesAddress && user && (
         <SwitchRow
           title={t('saveAddress')}

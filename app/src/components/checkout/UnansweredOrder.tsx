@@ -7,31 +7,37 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { ValueRow } from '@/components/ui/ValueRow';
-import type { Placing } from '@/services/checkout';
-import type { OrderAttempt } from '@/stores/orderAttempt';
-import { money, phoneText } from '@/utils/format';
+import type { useCartSync } from '@/services/cartSync';
+import type { OrderAttempt } from '@/stores/checkoutMachine';
+import { phoneText } from '@/utils/format';
 
 import { TotalsSummary } from './TotalsSummary';
 
+interface Props {
+  attempt: OrderAttempt;
+  /** The cart's sync is what asks the shop. */
+  sync: ReturnType<typeof useCartSync>;
+}
+
 /** Takes the form's place while a sent order has no verdict: a changed one could be a second. */
-export function UnansweredOrder({ attempt, placing }: { attempt: OrderAttempt; placing: Placing }) {
+export function UnansweredOrder({ attempt, sync }: Props) {
   const { t } = useTranslation(['checkout', 'payment']);
   const { request, totals } = attempt;
   const footer = (
     <>
-      <InlineError error={placing.error} />
+      <InlineError error={sync.error} />
       <Button
-        label={t('confirmFor', { amount: money(totals.totalCents) })}
-        busy={placing.isPending}
-        onPress={() => placing.mutate(attempt)}
-        testID="confirm-order"
+        label={t('unanswered.ask')}
+        busy={sync.isFetching}
+        onPress={() => void sync.refetch()}
+        testID="ask-again"
       />
     </>
   );
   return (
     <Screen title={t('title')} footer={footer} testID="unanswered-order">
       <Notice tone="warning" title={t('unanswered.title')} text={t('unanswered.text')} />
-      <Section title={t('summary')}>
+      <Section title={t('unanswered.sent')}>
         <Stack gap="sm">
           <ValueRow label={t('name')} value={request.contactName} />
           <ValueRow label={t('phone')} value={phoneText(request.contactPhone)} />

@@ -1,6 +1,6 @@
 import type { Address } from '@showroom/domain/api/account';
 import type { Governorate, Showroom } from '@showroom/domain/api/shop';
-import type { Fulfilment, PaymentMethod } from '@showroom/domain/orderSteps';
+import type { PaymentMethod } from '@showroom/domain/orderSteps';
 
 import type { CheckoutDraft } from '@/stores/checkoutDraft';
 
@@ -12,33 +12,53 @@ export interface Offered {
   addresses: Address[];
 }
 
-export const governorateIn = ({ governorates }: Offered, governorateId: string) =>
+export const governorateIn = ({ governorates }: Offered, governorateId: string | undefined) =>
   governorates.find(({ id }) => id === governorateId);
 
-/** The buyer's choices where they are still offered, and the likeliest ones elsewhere. */
-export function choicesOf(draft: CheckoutDraft, offered: Offered) {
-  const { paymentMethods, showrooms, governorates } = offered;
+/**
+ * The likeliest answer to each question on the screen that the draft has none for. It goes into
+ * the draft once shown, so that nothing that happens later can move it.
+ */
+export function defaultsFor(draft: CheckoutDraft, offered: Offered): CheckoutDraft {
   const served = offered.addresses.filter((saved) => governorateIn(offered, saved.governorateId));
-  const likeliest =
-    served.find(({ id }) => id === draft.addressId) ??
-    served.find(({ isDefault }) => isDefault) ??
-    served[0];
+  const hasTyped = !!(draft.typed?.address.city || draft.typed?.address.street);
+  const likeliest = hasTyped ? undefined : (served.find(({ isDefault }) => isDefault) ?? served[0]);
+  const [showroom] = offered.showrooms;
+  const { fulfilment = likeliest || !showroom ? 'delivery' : 'pickup' } = draft;
 
-  let fulfilment: Fulfilment = draft.fulfilment ?? (likeliest ? 'delivery' : 'pickup');
-  if (governorates.length === 0) fulfilment = 'pickup';
-  if (showrooms.length === 0) fulfilment = 'delivery';
+  const defaults: CheckoutDraft = {};
+  if (!draft.fulfilment) defaults.fulfilment = fulfilment;
+  if (!draft.paymentMethod) defaults.paymentMethod = offered.paymentMethods[0];
+  if (fulfilment === 'pickup' && !draft.showroomId && showroom) defaults.showroomId = showroom.id;
+  if (fulfilment === 'delivery' && draft.addressId === undefined)
+    defaults.addressId = likeliest?.id ?? null;
+  return defaults;
+}
 
+/** A choice that is no longer offered. Nothing takes its place until the buyer chooses again. */
+export type Withdrawn = 'pickup' | 'delivery' | 'showroom' | 'address' | 'governorate' | 'method';
+
+export function choicesOf(chosen: CheckoutDraft, offered: Offered) {
+  const draft = { ...chosen, ...defaultsFor(chosen, offered) };
+  const { fulfilment = 'pickup', addressId } = draft;
   const delivered = fulfilment === 'delivery';
-  const addressId = delivered && draft.addressId !== null ? likeliest?.id : undefined;
-  const showroom = showrooms.find(({ id }) => id === draft.showroomId) ?? showrooms[0];
+  const typesAddress = delivered && !addressId;
+  const showroom = offered.showrooms.find(({ id }) => !delivered && id === draft.showroomId);
+  const saved = offered.addresses.find(({ id }) => delivered && id === addressId);
+  const governorateId = typesAddress ? draft.typed?.address.governorateId : saved?.governorateId;
+  const governorate = governorateIn(offered, governorateId);
+  const paymentMethod = offered.paymentMethods.find((method) => method === draft.paymentMethod);
+
+  const withdrawn: Withdrawn[] = [];
+  if (offered[delivered ? 'governorates' : 'showrooms'].length === 0) withdrawn.push(fulfilment);
+  else if (!delivered && !showroom) withdrawn.push('showroom');
+  else if (delivered && addressId && !saved) withdrawn.push('address');
+  else if (governorateId && !governorate) withdrawn.push('governorate');
+  if (!paymentMethod) withdrawn.push('method');
+
   return {
-    fulfilment,
-    showroomId: delivered ? undefined : showroom?.id,
-    addressId,
-    typesAddress: delivered && !addressId,
+    ...{ fulfilment, showroom, saved, typesAddress, governorate, paymentMethod, withdrawn },
     saveAddress: draft.saveAddress ?? true,
-    paymentMethod:
-      paymentMethods.find((method) => method === draft.paymentMethod) ?? paymentMethods[0],
   };
 }
 

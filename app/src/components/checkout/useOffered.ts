@@ -1,5 +1,6 @@
-import { useAddresses } from '@/services/account';
+import { useAddresses } from '@/services/addresses';
 import { useGovernorates, useShop, useShowrooms } from '@/services/shop';
+import { useCheckoutDraft } from '@/stores/checkoutDraft';
 import { useUser } from '@/stores/session';
 
 import type { Offered } from './choices';
@@ -10,11 +11,16 @@ export function useOffered() {
   const showrooms = useShowrooms();
   const governorates = useGovernorates();
   const addresses = useAddresses();
-  const queries = [shop, showrooms, governorates, ...(useUser() ? [addresses] : [])];
+  const signedIn = useUser() !== null;
+  const { fulfilment, addressId } = useCheckoutDraft();
+  const queries = [shop, showrooms, governorates, ...(signedIn ? [addresses] : [])];
 
-  // Without the saved addresses an order can still be placed; only their first load is awaited.
+  // The first choice is made from fresh addresses. If they fail, only an order to one is held up.
+  const awaited = !fulfilment && (addresses.isPending || addresses.isFetching);
+  const needed = fulfilment === 'delivery' && !!addressId && !addresses.data;
+  const lacksAddresses = signedIn && (awaited || needed);
   const data: Offered | undefined =
-    shop.data && showrooms.data && governorates.data && !addresses.isLoading
+    shop.data && showrooms.data && governorates.data && !lacksAddresses
       ? {
           paymentMethods: shop.data.paymentMethods,
           showrooms: showrooms.data,

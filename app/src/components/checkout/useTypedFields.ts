@@ -2,14 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type DeliveryAddress, deliveryAddress } from '@showroom/domain/api/account';
 import { checkout } from '@showroom/domain/api/orders';
 import { stripMarks } from '@showroom/domain/typed';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { blankAddress } from '@/components/account/AddressFields';
 import { changeDraft, useCheckoutDraft } from '@/stores/checkoutDraft';
+import { rememberedGovernorateId, rememberGovernorate } from '@/stores/preferences';
 import { useUser } from '@/stores/session';
 import { phoneText } from '@/utils/format';
+
+import { governorateIn, type Offered } from './choices';
 
 const ignoredAddress = z.custom<DeliveryAddress>().transform(() => undefined);
 
@@ -19,13 +22,24 @@ function schemaFor(typesAddress: boolean) {
   return checkout.pick({ contactName: true, contactPhone: true }).extend({ address });
 }
 
+/** From the top of the screen down. */
+export const TEXT_FIELDS = [
+  'address.city',
+  'address.street',
+  'address.details',
+  'contactName',
+  'contactPhone',
+] as const;
+
 const blank = { contactName: '', contactPhone: '', address: blankAddress };
 
 /** Checkout's typed fields. They are kept on the device as they are typed. */
-export function useTypedFields(typesAddress: boolean) {
+export function useTypedFields(offered: Offered, typesAddress: boolean) {
   const user = useUser();
   const form = useForm({
     resolver: zodResolver(schemaFor(typesAddress)),
+    // The form would go by the order in which fields first appeared, not by their order on screen.
+    shouldFocusError: false,
     defaultValues: useCheckoutDraft.getState().typed ?? blank,
   });
   const { subscribe, getValues, setValue } = form;
@@ -34,10 +48,20 @@ export function useTypedFields(typesAddress: boolean) {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => changeDraft({ typed: values }),
+        callback: ({ values, name }) => {
+          changeDraft({ typed: values });
+          if (name === 'address.governorateId') rememberGovernorate(values.address.governorateId);
+        },
       }),
     [subscribe],
   );
+
+  // An address that has been begun keeps its governorate.
+  const [startFrom] = useState(() => governorateIn(offered, rememberedGovernorateId())?.id);
+  useEffect(() => {
+    const { city, street } = getValues('address');
+    if (startFrom && !city && !street) setValue('address.governorateId', startFrom);
+  }, [startFrom, getValues, setValue]);
 
   const name = user?.name;
   const phone = user?.phone;

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Picture } from '@/components/catalogue/Picture';
+import { PriceNews } from '@/components/catalogue/PriceNews';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -86,6 +87,7 @@ export function SearchResults({ q, outdated, onSeeAll }: Props) {
                     from={card.pricesVary}
                     variant="body"
                   />
+                  <PriceNews variantId={card.variantId} priceCents={card.priceCents} />
                   {!card.inStock && <Badge label={t('common:soldOut')} />}
                 </Stack>
               </Tappable>

@@ -41,5 +41,6 @@ export default {
   photoFailed: 'تعذّر تحميل الصورة',
   timeLeft: 'الوقت المتبقي',
   offline: 'لا يوجد اتصال. نعرض لك ما حُفظ على جهازك.',
+  addressNotSaved: 'سجّلنا طلبك، لكن العنوان لم يُحفظ في حسابك.',
   brokenScreen: 'تعذّر عرض هذه الصفحة',
 } as const;

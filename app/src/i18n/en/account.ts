@@ -29,6 +29,8 @@ export default {
   signOut: {
     title: 'Sign out',
     text: 'Everything of yours leaves this device. Your account keeps its orders, addresses and cart for when you are back.',
+    strays:
+      'Orders placed under another phone number will not come back with your account. Note them, to track them with that number: {{numbers}}',
     confirm: 'Yes, sign out',
   },
   profile: {

@@ -17,4 +17,20 @@ export default {
   deliveryNote: 'Showroom pickup is free. Delivery is priced by governorate at the next step.',
   blocked: 'Adjust the items marked in red to continue.',
   checkout: 'Checkout · {{amount}}',
+  tooManyLines:
+    'One order takes up to {{most}} different items. Remove some from the cart to continue.',
+  news: {
+    price: 'The price of {{name}} changed from {{before}} to {{now}}.',
+    prices: 'Several prices have changed. Each item shows its old one.',
+    merged: 'This cart was merged with your account’s.',
+    added: 'Added: {{name}}.',
+    qty: 'New quantity: {{name}}.',
+    removed: 'Removed: {{name}}.',
+    andOthers: '{{name}} and more',
+  },
+  line: {
+    price: 'The price was {{before}} and is now {{now}}',
+    qty: 'The quantity was {{before}} and is now {{now}}',
+    added: 'From your account’s cart',
+  },
 } as const;

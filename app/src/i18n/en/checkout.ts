@@ -10,15 +10,16 @@ export default {
   addresses: 'Delivery address',
   newAddress: 'A new address',
   saveAddress: 'Save this address to my account',
-  addressNotSaved: 'Your order is placed, but the address was not added to your account.',
   notServed: 'We do not deliver to this governorate for now',
+  days: 'Delivery once your payment is confirmed: {{days}}',
+  chooseServed: 'We do not deliver to this address’s governorate for now. Choose another.',
   contact: 'Your details',
   name: 'Full name',
   phone: 'Mobile number',
   phoneHint: 'We reach you on it, and you track the order with it.',
   signIn: 'Sign in',
   method: 'Payment method',
-  methodHint: 'You transfer after confirming. We hold your items for 48 hours.',
+  methodHint: 'You transfer after confirming.',
   summary: 'Your order',
   editCart: 'Edit cart',
   confirm: 'Confirm order',
@@ -26,7 +27,6 @@ export default {
   noFees: 'Prices are in US dollars, with no hidden fees.',
   feeUnknown: 'Choose the governorate',
   lineQty: 'Quantity {{qty}}',
-  linePriceChanged: 'The price was {{before}} and is now {{now}}',
   points: {
     title: 'Your points',
     balance: 'Balance: {{balance}}',
@@ -49,21 +49,67 @@ export default {
     paymentAccount: 'No payment method has been set up. Your cart is kept for later.',
     fulfilment: 'Neither pickup nor delivery has been set up. Your cart is kept for later.',
   },
-  unanswered: {
-    title: 'We have not heard back about your order',
-    text: 'It may have reached us. Confirm again to open it: you will never get two orders, and you can still cancel it.',
-    open: 'Finish the order',
+  bar: {
+    promise: 'Held for 48 hours · 7-day returns',
+    terms: 'Terms',
+    pickup: 'Pickup at {{place}}',
+    delivery: 'Delivery to {{place}}',
+    choose: {
+      pickup: 'Choose a showroom',
+      delivery: 'Choose an address',
+      method: 'Choose how to pay',
+    },
   },
+  unanswered: {
+    title: 'We do not know yet whether your order arrived',
+    text: 'The line dropped before the answer came. We will check as soon as it is back, and will not send the order again. Your cart is kept.',
+    sent: 'The order you sent',
+    ask: 'Check now',
+    open: 'Check the order',
+  },
+  earlier: {
+    title: 'Your earlier order {{number}}, for {{amount}}, did arrive',
+    text: 'You can pay for it or cancel it on its page. What is in your cart now is not part of it.',
+    open: 'Open the order',
+  },
+  away: {
+    placed: 'Your order {{number}} has arrived.',
+    notPlaced: 'Your order was not placed. Your cart is kept.',
+  },
+  news: {
+    secondOrder: 'This is a new order, apart from your order {{number}}.',
+    place: 'The details of the address you chose have changed. Check it before you confirm.',
+    deliveryFeeCents: 'The delivery fee changed from {{before}} to {{now}}.',
+    pointsUsed: 'The points used on this order changed from {{before}} to {{now}}.',
+    totalCents: 'The total changed from {{before}} to {{now}}.',
+  },
+  withdrawn: {
+    pickup: 'Pickup is not offered for now. Choose delivery to continue.',
+    delivery: 'Delivery is not offered for now. Choose pickup to continue.',
+    showroom: 'The showroom you chose no longer offers pickup. Choose another.',
+    address: 'The address you chose is no longer saved. Choose another.',
+    governorate:
+      'We have stopped delivering to that governorate. Choose another address, or pickup.',
+    method: 'The payment method you chose is no longer offered. Choose another.',
+  },
+  sessionEnded:
+    'Your session has ended, and nothing was ordered. Sign in to finish; your cart is kept.',
   refused: {
-    price:
-      'The total changed from {{before}} to {{now}}. Nothing is ordered until you confirm again.',
+    neverArrived:
+      'Your order did not reach us, and nothing was ordered. Check it and confirm again.',
+    forgotten: 'Your last attempt was long ago. Look at your orders before you confirm again.',
+    changed: 'Nothing was ordered, because something had changed. Check it and confirm again.',
     quantity: 'Quantity no longer available. Adjust the marked item to continue.',
-    points: 'Your points balance has changed. Check the new total and confirm again.',
     signIn: 'An order of more than {{units}} units needs an account. Sign in, and your cart stays.',
+    busyNetwork:
+      'Many orders without an account have come from your network. Sign in to finish, and your cart stays.',
     signInAction: 'Sign in',
-    unpaid: 'You have several unpaid orders. Pay for or cancel one, then confirm this one.',
-    unpaidGuest: 'This number has several unpaid orders. Pay for or cancel one, or sign in.',
+    waiting:
+      'You have several orders waiting for payment or for our check of it. You can order once one is confirmed or cancelled.',
+    waitingGuest:
+      'This number has several orders waiting for payment or for our check of it. Sign in, or order once one is confirmed or cancelled.',
     myOrders: 'My orders',
-    withdrawn: 'One of your choices is no longer offered. Check them and confirm again.',
+    blocked:
+      'We cannot take orders from this number for now, and nothing was ordered. Call us if this is a mistake.',
   },
 } as const;

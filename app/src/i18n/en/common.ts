@@ -37,5 +37,6 @@ export default {
   photoFailed: 'Photo not loaded',
   timeLeft: 'Time left',
   offline: 'You are offline. Showing what was saved on this device.',
+  addressNotSaved: 'Your order is placed, but the address was not added to your account.',
   brokenScreen: 'This page could not be shown',
 } as const;

@@ -8,20 +8,17 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountCard } from '@/components/account/AccountCard';
 import { CallShopButton } from '@/components/account/CallShopButton';
 import { LanguageChoice } from '@/components/account/LanguageChoice';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import type { BuyerParamList, Navigation } from '@/navigation/routes';
-import { signOut } from '@/services/signOut';
 import { useUnreadCount } from '@/stores/seenNotices';
 import { useUser } from '@/stores/session';
 
@@ -29,24 +26,6 @@ type Destination = Exclude<
   keyof BuyerParamList,
   'Product' | 'Payment' | 'Order' | 'Change' | 'Return'
 >;
-
-function SignOutButton() {
-  const { t } = useTranslation('account');
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button variant="link" label={t('signOut.title')} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        visible={asking}
-        title={t('signOut.title')}
-        text={t('signOut.text')}
-        confirmLabel={t('signOut.confirm')}
-        onConfirm={signOut}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
-}
 
 export function AccountScreen() {
   const { t } = useTranslation(['account', 'frame']);

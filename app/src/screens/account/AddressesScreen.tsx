@@ -19,12 +19,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Row, Stack } from '@/components/ui/Stack';
-import { useAddresses, useDeleteAddress } from '@/services/account';
+import { useAddresses, useDeleteAddress } from '@/services/addresses';
+import { useGovernorates } from '@/services/shop';
 import { phoneText } from '@/utils/format';
 
 function AddressCard({ address }: { address: Address }) {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'checkout', 'common']);
   const text = useAddressText()(address);
+  const notServed = useGovernorates().data?.every(({ id }) => id !== address.governorateId);
   const deletion = useDeleteAddress();
   const [sheet, setSheet] = useState<'edit' | 'delete'>();
   const close = () => setSheet(undefined);
@@ -48,6 +50,7 @@ function AddressCard({ address }: { address: Address }) {
       </Row>
       <AppText color="quiet">{text}</AppText>
       {!!address.phone && <AppText color="quiet">{phoneText(address.phone)}</AppText>}
+      {notServed && <AppText color="warning">{t('checkout:notServed')}</AppText>}
       {sheet === 'edit' && <AddressSheet address={address} onClose={close} />}
       <ConfirmSheet
         visible={sheet === 'delete'}

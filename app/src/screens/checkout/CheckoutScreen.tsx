@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CallShopButton } from '@/components/account/CallShopButton';
@@ -10,11 +12,13 @@ import { useOffered } from '@/components/checkout/useOffered';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useWhileInFront } from '@/hooks/useWhileInFront';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCartSync } from '@/services/cartSync';
-import { usePlaceOrder } from '@/services/checkout';
+import { refreshCheckout } from '@/services/checkout';
 import { useCartCount } from '@/stores/cart';
-import { useOrderAttempt } from '@/stores/orderAttempt';
+import { moveCheckout, useCheckout } from '@/stores/checkout';
 
 function missingIn({ paymentMethods, showrooms, governorates }: Offered) {
   if (paymentMethods.length === 0) return 'paymentAccount';
@@ -26,41 +30,49 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
   const sync = useCartSync();
   const isEmpty = useCartCount() === 0;
   const offered = useOffered();
-  const { attempt } = useOrderAttempt();
-  const placing = usePlaceOrder(({ id: orderId }) => {
-    // Someone who has walked away finds the order under "Pay now" on Home.
-    if (!navigation.isFocused()) return;
+  const state = useCheckout();
+  const inFront = useIsFocused();
+  useWhileInFront(refreshCheckout);
+  useEffect(() => () => void moveCheckout({ type: 'outcomeRead' }), []);
+
+  const { outcome } = state;
+  const orderId = outcome?.kind === 'placed' && !outcome.newCheckout && outcome.order.id;
+  useEffect(() => {
+    if (!orderId || !inFront) return;
     navigation.reset({
       index: 1,
       routes: [{ name: 'Tabs' }, { name: 'Payment', params: { orderId } }],
     });
-  });
+  }, [orderId, inFront, navigation]);
 
-  const isFirstSend = placing.isPending && placing.variables !== attempt;
-  if (attempt && !isFirstSend) return <UnansweredOrder attempt={attempt} placing={placing} />;
+  if (state.phase === 'unanswered') return <UnansweredOrder attempt={state.attempt} sync={sync} />;
 
   const missing = offered.data && missingIn(offered.data);
-  if (offered.data && !missing && !isEmpty) {
-    return <CheckoutForm offered={offered.data} placing={placing} />;
+  if (offered.data && !missing && !isEmpty && !orderId) {
+    return <CheckoutForm offered={offered.data} />;
+  }
+
+  function instead() {
+    if (orderId || state.phase !== 'choosing') return <ListSkeleton />;
+    if (isEmpty) return <QueryView query={sync}>{() => <EmptyCart />}</QueryView>;
+    return (
+      <QueryView query={offered}>
+        {() => (
+          <EmptyState
+            icon={Store}
+            title={t('closed.title')}
+            text={t(`closed.${missing ?? 'fulfilment'}`)}
+          >
+            <CallShopButton />
+          </EmptyState>
+        )}
+      </QueryView>
+    );
   }
 
   return (
     <Screen title={t('title')} testID="checkout-screen">
-      {isEmpty ? (
-        <QueryView query={sync}>{() => <EmptyCart />}</QueryView>
-      ) : (
-        <QueryView query={offered}>
-          {() => (
-            <EmptyState
-              icon={Store}
-              title={t('closed.title')}
-              text={t(`closed.${missing ?? 'fulfilment'}`)}
-            >
-              <CallShopButton />
-            </EmptyState>
-          )}
-        </QueryView>
-      )}
+      {instead()}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { cartReducer, emptyCart } from '../cartReducer';
+import { cartFromVersion0, cartReducer, changesIn, emptyCart } from '../cartReducer';
 
 const variant = (variantId, stock = 3) => ({ variantId, stock, priceCents: 1000 });
 const add = (variantId, qty, stock) => ({ type: 'add', variant: variant(variantId, stock), qty });
@@ -47,8 +47,14 @@ test('the guest cart is merged only once', () => {
   expect(after(add('a', 2), signIn(), { type: 'merged' }, signIn()).merge).toBeNull();
 });
 
-test("another account inherits nothing of the last one's cart", () => {
-  expect(after(signIn(), add('a', 1), signIn('you'))).toEqual({ ...emptyCart, ownerId: 'you' });
+test('after an expired session, another account gets what is on screen and none of the queue', () => {
+  expect(
+    after(signIn(), fetched({ b: 1 }), setQty('b', 0), add('a', 1), signIn('you')),
+  ).toMatchObject({
+    ownerId: 'you',
+    merge: { lines: [{ variantId: 'a', qty: 1 }] },
+    unsent: expect.not.objectContaining({ b: -1 }),
+  });
 });
 
 test("changes made offline lie on top of the account's cart", () => {
@@ -57,16 +63,43 @@ test("changes made offline lie on top of the account's cart", () => {
 });
 
 test('a change made while an earlier one was on its way is still to be sent', () => {
-  const sent = (qty) => ({ type: 'sent', variantId: 'a', qty });
-  const cart = after(signIn(), add('a', 1), setQty('a', 2), sent(1));
+  const send = (key) => ({ type: 'sending', key });
+  const cart = after(signIn(), add('a', 1), send('first'), setQty('a', 3), send('second'));
+  expect(cart.sending).toEqual({ key: 'first', lines: [{ variantId: 'a', delta: 1 }] });
   expect(cart.unsent).toEqual({ a: 2 });
-  expect(cartReducer(cart, sent(2)).unsent).toEqual({});
 });
 
-test('ordered lines leave, and are not sent to the account afterwards', () => {
-  const cart = after(signIn(), add('a', 1), add('b', 1), { type: 'ordered', variantIds: ['a'] });
-  expect(quantities(cart)).toEqual({ b: 1 });
-  expect(cart.unsent).toEqual({ b: 1 });
+test('ordered units leave once, and the rest stay', () => {
+  const ordered = {
+    type: 'ordered',
+    key: 'k',
+    lines: [{ variantId: 'a', qty: 2 }],
+    byAccount: true,
+  };
+  const cart = after(signIn(), fetched({ a: 2 }), setQty('a', 3), add('b', 1), ordered, ordered);
+  expect(quantities(cart)).toEqual({ a: 1, b: 1 });
+  expect(cart.unsent).toEqual({ a: 1, b: 1 });
+});
+
+test("the buyer's own edits are no news, and everything else is", () => {
+  const own = [add('a', 1), add('b', 1), signIn(), setQty('b', 2), setQty('b', 1)];
+  expect(changesIn(after(...own))).toEqual([]);
+  const dearer = described('a', { ...variant('a'), priceCents: 1200 });
+  const cart = after(...own, fetched({ a: 2, c: 1 }), dearer);
+  expect(changesIn(cart).map(({ kind, line, before }) => [kind, line.variantId, before])).toEqual([
+    ['price', 'a', 1000],
+    ['qty', 'a', 1],
+    ['added', 'c', 0],
+    ['removed', 'b', 1],
+  ]);
+  expect(changesIn(cartReducer(cart, { type: 'acknowledged', lines: cart.lines }))).toEqual([]);
+});
+
+test('quantities that version 1.0.0 had queued become differences', () => {
+  const stored = { lines: fetched({ a: 3, c: 1 }).lines, ownerId: 'me', unsent: { a: 3, b: 0 } };
+  const cart = cartReducer(cartFromVersion0(stored), fetched({ a: 1, b: 2, c: 2 }));
+  expect(quantities(cart)).toEqual({ a: 3, c: 2 });
+  expect(cart.unsent).toEqual({ a: 2, b: -2 });
 });
 
 test("replaying the queue makes the account's cart equal to the device's", () => {
@@ -78,7 +111,9 @@ test("replaying the queue makes the account's cart equal to the device's", () =>
   fc.assert(
     fc.property(fc.array(edit), (edits) => {
       const cart = after(signIn(), fetched({ a: 2 }), ...edits);
-      const onServer = Object.entries({ a: 2, ...cart.unsent }).filter(([, qty]) => qty > 0);
+      const onServer = Object.entries({ ...cart.unsent, a: 2 + (cart.unsent.a ?? 0) }).filter(
+        ([, qty]) => qty > 0,
+      );
       expect(Object.fromEntries(onServer)).toEqual(quantities(cart));
       expect(cart.lines.filter((line) => line.qty < 1 || line.qty > line.stock)).toEqual([]);
     }),

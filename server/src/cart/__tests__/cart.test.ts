@@ -36,6 +36,13 @@ test('a line stays within stock, and leaves at zero or when ordered', async () =
   expect(quantities(await as.get('/cart'))).toEqual({ 'RUG-02-01': 1 });
 });
 
+test('an order takes its own units out of the cart, and leaves the rest', async () => {
+  const as = await shop.signIn();
+  await as.put(`/cart/lines/${(await shop.variant('CSH-01-01')).id}`, { qty: 3 });
+  await placeOrder(shop, { as, buy: { 'CSH-01-01': 2 } });
+  expect(quantities(await as.get('/cart'))).toEqual({ 'CSH-01-01': 1 });
+});
+
 test('a merge keeps a sold-out line when asked to', async () => {
   const buyer = await shop.signIn();
   const lines = [{ variantId: (await shop.variant('RUG-01-02')).id, qty: 2 }];
