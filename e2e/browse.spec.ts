@@ -34,7 +34,9 @@ test('a first launch on an English phone is Arabic, right to left, and empty-han
   const furniture = await shown(page, 'department-furniture').boundingBox();
   const rugs = await shown(page, 'department-rugs').boundingBox();
   expect(furniture?.x).toBeGreaterThan(rugs?.x ?? Infinity);
-  await expect(page.getByRole('timer').first()).toBeInViewport();
+  await expect(shown(page, 'hero').locator('img').last()).toBeInViewport({ ratio: 0.9 });
+  await expect(shown(page, 'department-rugs')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('timer').first()).toBeVisible();
 
   await shown(page, 'tab-Favourites').click();
   await expect(shown(page, 'empty-state')).toBeVisible();

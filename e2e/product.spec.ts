@@ -119,7 +119,7 @@ test('the page follows the shop: card, cart, sales, no line, and pieces withdraw
     await shop.asStaff('PATCH', `/staff/variants/${sofa.id}`, { archived: true });
     await page.goto(sofa.path);
     await expect(page.getByText('The option you opened is no longer sold')).toBeVisible();
-    await option(page, 'فستقي فاتح').click();
+    await option(page, 'Light pistachio').click();
     await expect(shown(page, 'gallery')).toContainText('No photo yet');
     await expect(shown(page, 'gallery').locator('img')).toHaveCount(0);
   });
@@ -166,6 +166,7 @@ test('favourites, their alerts and reviews', async ({ page, shop, staffPage }) =
     await shop.asStaff('PATCH', `/staff/variants/${large.id}`, { priceCents: 60_000 });
     await shop.asStaff('PATCH', `/staff/variants/${small.id}`, { priceCents: 35_000 });
     await expect(toast).toContainText('$350.00');
+    await expect(toast).toContainText(/أحمر.*160×230/);
     await expect(shown(page, 'favourite-RUG-01-01')).toContainText('$350.00');
     await shop.asStaff('PATCH', `/staff/variants/${small.id}`, { priceCents: 35_000 });
     expect(await alerts()).toEqual(['price_drop']);

@@ -132,7 +132,7 @@ test('a press on Add straight after an option buys that option', async ({ page, 
   const add = await shown(page, 'add-to-cart').elementHandle();
   await option(page, WORDS.Arabic.green).evaluate(async (green: HTMLElement, add) => {
     green.click();
-    // Lets the tap's first render through, but none of what trails it.
+    // Lets the tap's one render through.
     await Promise.resolve();
     (add as HTMLElement).click();
   }, add);

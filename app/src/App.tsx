@@ -16,6 +16,7 @@ import { useCartReplay } from '@/services/cartSync';
 import { queryClient } from '@/services/queryClient';
 import { persistOptions } from '@/services/queryStorage';
 import { useSignOutReplay } from '@/services/signOut';
+import { useEnglishNames } from '@/services/values';
 import { restoreStores } from '@/stores/restore';
 import { colors } from '@/theme';
 import { loadFonts } from '@/theme/fonts';
@@ -25,6 +26,7 @@ function Shop() {
   useFreshPrices();
   useSignOutReplay();
   useCartReplay();
+  useEnglishNames();
   return (
     <>
       <AppNavigation />

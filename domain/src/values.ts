@@ -19,3 +19,6 @@ export type SwatchKind = (typeof SWATCH_KINDS)[number];
 
 export const hasSwatch = (kind: string): kind is SwatchKind =>
   SWATCH_KINDS.some((swatchKind) => swatchKind === kind);
+
+/** Staff set one colour, or the two of a two-tone. */
+export const MOST_SWATCH_COLOURS = 2;

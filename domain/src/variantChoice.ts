@@ -29,6 +29,9 @@ export interface Picker<V> {
 export const differences = (a: Choosable, b: Choosable) =>
   TRAITS.filter((trait) => a[trait] !== b[trait]);
 
+const traitsBut = (variant: Choosable, axis?: Axis) =>
+  JSON.stringify(TRAITS.map((trait) => trait !== axis && variant[trait]));
+
 /** The first item with the lowest costs, an earlier cost outranking all later ones. */
 function cheapest<V>(items: readonly V[], costs: ((item: V) => number | boolean)[]): V | undefined {
   let left = items;
@@ -113,3 +116,20 @@ export const WORST_CARD_RANK = cardRank(LIMITS.priceCents, 0);
 /** The variant on a product's card, and so where a link without a variant opens. */
 export const openingVariant = <V extends Choosable>(variants: readonly V[]) =>
   cheapest(variants, [({ priceCents, stock }) => cardRank(priceCents, stock)]);
+
+/** Whether some combination of the options does not exist. */
+export const isSparse = (variants: readonly Choosable[]) =>
+  new Set(variants.map((variant) => traitsBut(variant))).size <
+  TRAITS.reduce((all, trait) => all * new Set(variants.map((one) => one[trait])).size, 1);
+
+export const priceSpread = (prices: number[]) => Math.max(...prices) - Math.min(...prices);
+
+/** The most that a tap in this picker moves the price while it changes no other choice. */
+export function widestPriceStep(variants: readonly Choosable[], axis: Axis): number {
+  const pricesByRest = new Map<string, number[]>();
+  for (const variant of variants) {
+    const rest = traitsBut(variant, axis);
+    pricesByRest.set(rest, [...(pricesByRest.get(rest) ?? []), variant.priceCents]);
+  }
+  return Math.max(...[...pricesByRest.values()].map(priceSpread));
+}

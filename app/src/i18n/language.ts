@@ -1,4 +1,7 @@
+import type { Value } from '@showroom/domain/api/values';
 import { labelOf, type Language } from '@showroom/domain/labels';
+import { useMemo } from 'react';
+import { create } from 'zustand';
 import { i18n } from '@/i18n';
 import { deviceStore } from '@/stores/deviceStore';
 import { isolate, keepSizesInOrder } from '@/utils/ltr';
@@ -38,17 +41,39 @@ export function useLocalName(): (item: Named) => string {
   return (item) => localName(item, language);
 }
 
-/** Words a catalogue value: a colour, material, size, category or the like. */
-export function useLabel(): (value: string) => string {
-  const language = useLanguage();
-  return (value) => keepSizesInOrder(labelOf(value, language));
+/** The English names that staff gave to colours, fabrics and the like. */
+const useGivenNames = create<ReadonlyMap<string, string>>(() => new Map());
+
+/** An order keeps the name that was bought, so a value's former names translate too. */
+export function setEnglishNames(values: Value[]): void {
+  const names = values.flatMap(({ name, formerNames, nameEn }) =>
+    nameEn ? [...formerNames, name].map((arabic) => [arabic, nameEn] as const) : [],
+  );
+  if (names.length > 0 || useGivenNames.getState().size > 0)
+    useGivenNames.setState(new Map(names), true);
 }
 
-/** `أخضر · ثلاثة مقاعد · مخمل` */
+type Label = (value: string) => string;
+
+const labelIn =
+  (language: Language, given: ReadonlyMap<string, string>): Label =>
+  (value) =>
+    keepSizesInOrder((language === 'en' && given.get(value)) || labelOf(value, language));
+
+/** Words a catalogue value: a colour, material, size, category or the like. */
+export function useLabel(): Label {
+  const [language, given] = [useLanguage(), useGivenNames()];
+  return useMemo(() => labelIn(language, given), [language, given]);
+}
+
+/** `أخضر · ثلاثة مقاعد · مخمل`. Components take it from `useOptionsText`. */
+export const optionsText = (
+  { colour, sizeLabel, fabric }: Options,
+  label = labelIn(currentLanguage(), useGivenNames.getState()),
+) =>
+  [colour, sizeLabel, fabric].flatMap((value) => (value ? isolate(label(value)) : [])).join(' · ');
+
 export function useOptionsText() {
   const label = useLabel();
-  return ({ colour, sizeLabel, fabric }: Options) =>
-    [colour, sizeLabel, fabric]
-      .flatMap((value) => (value ? isolate(label(value)) : []))
-      .join(' · ');
+  return (options: Options) => optionsText(options, label);
 }

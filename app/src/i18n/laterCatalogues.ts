@@ -11,6 +11,7 @@ import productAr from './ar/product';
 import shopAr from './ar/shop';
 import staffAr from './ar/staff';
 import trackingAr from './ar/tracking';
+import valuesAr from './ar/values';
 import accountEn from './en/account';
 import cartEn from './en/cart';
 import changesEn from './en/changes';
@@ -23,6 +24,7 @@ import productEn from './en/product';
 import shopEn from './en/shop';
 import staffEn from './en/staff';
 import trackingEn from './en/tracking';
+import valuesEn from './en/values';
 
 /** Imported by the module that holds the later screens, so the web's first bundle stays small. */
 export const laterCatalogues = {
@@ -39,6 +41,7 @@ export const laterCatalogues = {
     shop: shopAr,
     staff: staffAr,
     tracking: trackingAr,
+    values: valuesAr,
   },
   en: {
     account: accountEn,
@@ -53,6 +56,7 @@ export const laterCatalogues = {
     shop: shopEn,
     staff: staffEn,
     tracking: trackingEn,
+    values: valuesEn,
   },
 };
 

@@ -43,6 +43,7 @@ export const staffPaths: Record<keyof StaffParamList, string> = {
   ProductEdit: 'staff/product/:productId?',
   FlashSales: 'staff/flash-sales',
   Collections: 'staff/collections',
+  Values: 'staff/values',
   Sheet: 'staff/sheet',
   Governorates: 'staff/governorates',
   ManageShowrooms: 'staff/showrooms',

@@ -73,6 +73,7 @@ export type StaffParamList = {
   ProductEdit: { productId?: string } | undefined;
   FlashSales: undefined;
   Collections: undefined;
+  Values: undefined;
   Sheet: undefined;
   Governorates: undefined;
   ManageShowrooms: undefined;

@@ -13,6 +13,7 @@ export { ProductsScreen as Products } from '@/screens/manage/ProductsScreen';
 export { ProductEditScreen as ProductEdit } from '@/screens/manage/ProductEditScreen';
 export { FlashSalesScreen as FlashSales } from '@/screens/manage/FlashSalesScreen';
 export { CollectionsScreen as Collections } from '@/screens/manage/CollectionsScreen';
+export { ValuesScreen as Values } from '@/screens/manage/ValuesScreen';
 export { SheetScreen as Sheet } from '@/screens/manage/SheetScreen';
 export { GovernoratesScreen as Governorates } from '@/screens/manage/GovernoratesScreen';
 export { ManageShowroomsScreen as ManageShowrooms } from '@/screens/manage/ManageShowroomsScreen';

@@ -49,7 +49,6 @@ export const layout = {
   /** The centred column on a wide browser: for forms and reading, and for product grids. */
   column: 640,
   wideColumn: 1120,
-  pictureRatio: 4 / 3,
 } as const;
 
 export const typeScale = {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { VALUE_KINDS } from '../values';
+import { MOST_SWATCH_COLOURS, VALUE_KINDS } from '../values';
 import * as field from './fields';
 
 /** The items of GET /values: the values to which staff have given more than a name. */
@@ -31,7 +31,7 @@ export const valuePatch = z
           .regex(/^#[0-9a-f]{6}$/i)
           .toUpperCase(),
       )
-      .max(2),
+      .max(MOST_SWATCH_COLOURS),
     imageKey: field.mediaKey.nullable(),
   })
   .partial();

@@ -4,6 +4,11 @@ import sharp from 'sharp';
 /** A picture this near the frame's shape fills it with no loss that the eye would notice. */
 const NEAR_ENOUGH = 0.01;
 const SAMPLE = 48;
+/** By channel, a factor and an offset: towards the warm dark of the app's cards. */
+const DIMMED: [number[], number[]] = [
+  [0.3, 0.26, 0.22],
+  [24, 17, 12],
+];
 /** Levels of 255: how light and grey a studio's paper is, and how far a pixel may stray from it. */
 const PAPER = { darkest: 190, tint: 24, stray: 12 };
 
@@ -45,9 +50,12 @@ export async function framePicture(webp: Buffer, widest: number): Promise<Buffer
   const background = await paperOf(input, shape < 1);
   const backdrop = background
     ? sharp({ create: { width, height, channels: 3, background } })
-    : sharp(await sharp(input).resize(SAMPLE, SAMPLE).blur(5).linear(0.42, 8).toBuffer()).resize(
-        width,
-        height,
-      );
+    : sharp(
+        await sharp(input)
+          .resize(SAMPLE, SAMPLE)
+          .blur(5)
+          .linear(...DIMMED)
+          .toBuffer(),
+      ).resize(width, height);
   return backdrop.composite([{ input }]).removeAlpha().webp({ quality: 82 }).toBuffer();
 }

@@ -1,8 +1,10 @@
 import type { Card } from '@showroom/domain/api/catalogue';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FavouriteHeart } from '@/components/favourites/FavouriteHeart';
 import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Price } from '@/components/ui/Price';
 import { Row } from '@/components/ui/Stack';
 import { Stars } from '@/components/ui/Stars';
@@ -10,12 +12,10 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useOpenProduct } from '@/hooks/useOpenProduct';
 import { useLocalName } from '@/i18n/language';
 import { colors, radius, space } from '@/theme';
+import { ColourDots } from './ColourDots';
 import { CornerBadge } from './CornerBadge';
 import { Picture } from './Picture';
 import { PriceNews } from './PriceNews';
-import { Swatch } from './Swatch';
-
-const MOST_SWATCHES = 5;
 
 /** Cards side by side take the height of the tallest, with their prices on one line. */
 export const ProductCard = memo(function ProductCard({
@@ -25,6 +25,7 @@ export const ProductCard = memo(function ProductCard({
   card: Card;
   width: number;
 }) {
+  const { t } = useTranslation('browse');
   const nameOf = useLocalName();
   const openProduct = useOpenProduct();
   return (
@@ -39,12 +40,9 @@ export const ProductCard = memo(function ProductCard({
           <AppText strong numberOfLines={2}>
             {nameOf(card)}
           </AppText>
+          {!!card.widthCm && <Hint>{t('card.width', { n: card.widthCm })}</Hint>}
           <Row wrap spread style={styles.traits}>
-            <Row gap="xs">
-              {card.colours.slice(0, MOST_SWATCHES).map((colour) => (
-                <Swatch key={colour} colour={colour} />
-              ))}
-            </Row>
+            <ColourDots colours={card.colours} swatches={card.swatches} />
             {card.ratingCount > 0 && (
               <Stars value={card.ratingAvg} count={card.ratingCount} size={12} />
             )}

@@ -15,17 +15,19 @@ import { useLiveOffers } from '@/hooks/useLiveOffers';
 import { useLabel, useLocalName } from '@/i18n/language';
 import type { ListingParams } from '@/navigation/routes';
 import { space } from '@/theme';
+import { CategoryTiles } from './CategoryTiles';
 import { PictureTile } from './PictureTile';
 
 const COLLECTION = { width: 208, height: 156 };
+const CATEGORY_WIDTH = { phone: 116, desktop: 145 };
 const WIDEST_OFFER = 400;
-const TALLEST_TILE = 280;
+const TALLEST_TILE = 240;
 
 function useSizes() {
   const column = useColumnWidth('wideColumn');
   const width = useProductGrid().columns > 1 ? Math.floor((column - GRID_GAP) / 2) : column;
   return {
-    tile: { width, height: Math.min(TALLEST_TILE, Math.round(width * 0.85)) },
+    tile: { width, height: Math.min(TALLEST_TILE, Math.round(width * 0.75)) },
     // The next card shows its edge, which says that the row scrolls.
     offerWidth: Math.min(WIDEST_OFFER, column - space.lg),
   };
@@ -71,12 +73,21 @@ function Shelves({ home }: { home: Home }) {
   const nameOf = useLocalName();
   const { offerWidth } = useSizes();
   const grid = useProductGrid();
+  const { categories = [] } = home;
   const flashSales = useLiveOffers(home.flashSales);
   const list = useListingLink();
   const seeAll = (onPress: () => void) => ({ label: t('common:seeAll'), onPress });
 
   return (
     <>
+      {categories.length > 1 && (
+        <Section title={t('search.categories')}>
+          <CategoryTiles
+            categories={categories}
+            width={CATEGORY_WIDTH[grid.columns > 2 ? 'desktop' : 'phone']}
+          />
+        </Section>
+      )}
       {flashSales.length > 0 && (
         <Section
           title={t('offers.flash')}

@@ -1,10 +1,12 @@
 import type { Listing } from '@showroom/domain/api/catalogue';
 import type { Facet } from '@showroom/domain/listing';
+import { swatchFor } from '@showroom/domain/swatches';
 import { useTranslation } from 'react-i18next';
 import { Swatch } from '@/components/catalogue/Swatch';
 import { Chip } from '@/components/ui/Chip';
 import { useFacetLabel } from '@/hooks/useFacetLabel';
 import type { ListingParams } from '@/navigation/routes';
+import { useDescribedValues } from '@/services/values';
 import { FilterGroup } from './FilterGroup';
 import { chosen, toggle } from './filters';
 
@@ -13,6 +15,12 @@ interface Props {
   counts: Listing['facets'][Facet] | undefined;
   filters: ListingParams;
   onChange: (filters: ListingParams) => void;
+}
+
+function NamedSwatch({ colour }: { colour: string }) {
+  const set = useDescribedValues()?.find(({ kind, name }) => kind === 'colour' && name === colour);
+  const swatch = swatchFor(colour, set);
+  return swatch && <Swatch {...swatch} size={18} />;
 }
 
 export function FacetChips({ facet, counts = [], filters, onChange }: Props) {
@@ -32,7 +40,7 @@ export function FacetChips({ facet, counts = [], filters, onChange }: Props) {
           label={label(facet, value)}
           count={countOf.get(value) ?? 0}
           selected={picked.includes(value)}
-          leading={facet === 'colour' && <Swatch colour={value} size={18} />}
+          leading={facet === 'colour' && <NamedSwatch colour={value} />}
           onPress={() => onChange(toggle(filters, facet, value))}
         />
       ))}

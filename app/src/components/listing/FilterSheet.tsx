@@ -13,7 +13,16 @@ import type { ListingParams } from '@/navigation/routes';
 import { useListing } from '@/services/listing';
 import { FacetChips } from './FacetChips';
 import { FilterGroup } from './FilterGroup';
-import { change, chosen, cleared, inDepartment, RUG_FACETS, type Range } from './filters';
+import {
+  change,
+  chosen,
+  cleared,
+  inDepartment,
+  offersRugFilters,
+  rangeName,
+  RUG_FACETS,
+  type Range,
+} from './filters';
 import { RangeFields } from './RangeFields';
 import { asTyped, readTyped } from './typedRanges';
 
@@ -45,7 +54,13 @@ export function FilterSheet({ filters, onApply, onClose }: Props) {
     />
   );
   const fields = (range: Range) => (
-    <RangeFields range={range} typed={typed} problems={settled.problems} onChange={setTyped} />
+    <RangeFields
+      range={range}
+      name={t(`listing.ranges.${rangeName(range, draft, facets)}`)}
+      typed={typed}
+      problems={settled.problems}
+      onChange={setTyped}
+    />
   );
 
   const total = preview.data?.total;
@@ -93,7 +108,7 @@ export function FilterSheet({ filters, onApply, onClose }: Props) {
         value={draft.inStock === 'true'}
         onChange={(on) => setDraft(change(draft, { inStock: String(on) }))}
       />
-      {department === 'rugs' && RUG_FACETS.map(chips)}
+      {offersRugFilters(draft, facets) && RUG_FACETS.map(chips)}
       {chips('category')}
       {chips('colour')}
       {fields('PriceCents')}

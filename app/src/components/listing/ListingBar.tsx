@@ -12,23 +12,32 @@ import { OptionSheet } from '@/components/ui/Select';
 import { Row, Stack } from '@/components/ui/Stack';
 import type { ListingParams } from '@/navigation/routes';
 import { layout, space } from '@/theme';
-import { change, cleared } from './filters';
+import { CategoryChips } from './CategoryChips';
+import { change, chosen, cleared, type Facets } from './filters';
 import { FilterSheet } from './FilterSheet';
 import { useActiveFilters } from './useActiveFilters';
 
 interface Props {
   filters: ListingParams;
   total: number | undefined;
+  facets: Facets | undefined;
   onChange: (filters: ListingParams) => void;
 }
 
-/** The filter and sort buttons, the count, and a chip for each filter in force. */
-export function ListingBar({ filters, total, onChange }: Props) {
+/** The filter and sort buttons, the count, the categories, and a chip for each filter in force. */
+export function ListingBar({ filters, total, facets, onChange }: Props) {
   const { t } = useTranslation(['browse', 'common']);
   const [sheet, setSheet] = useState<'filter' | 'sort'>();
   const close = () => setSheet(undefined);
-  const active = useActiveFilters(filters);
-  const sorts = filters.q ? (['best', ...SORTS] as const) : SORTS;
+  const active = useActiveFilters(filters, facets);
+  const categories = facets?.category ?? [];
+  const [category, ...more] = chosen(filters, 'category');
+  const lit =
+    categories.length > 1 &&
+    more.length === 0 &&
+    categories.some(({ value }) => value === category);
+  const removable = active.filter(({ key }) => !lit || key !== `category ${category}`);
+  const sorts = [filters.q ? 'best' : 'inStockFirst', ...SORTS] as const;
   const sort = sorts.find((known) => known === filters.sort) ?? sorts[0];
   const sortName = t(`listing.sorts.${sort}`);
 
@@ -65,9 +74,10 @@ export function ListingBar({ filters, total, onChange }: Props) {
           {total ? t('common:items', { count: total }) : ''}
         </AppText>
       </Row>
-      {active.length > 0 && (
+      {categories.length > 1 && <CategoryChips {...{ filters, categories, onChange }} />}
+      {removable.length > 0 && (
         <Strip gap="sm">
-          {active.map(({ key, label, without }) => (
+          {removable.map(({ key, label, without }) => (
             <Chip key={key} removable label={label} onPress={() => onChange(without)} />
           ))}
           {active.length > 1 && !!total && (

@@ -14,14 +14,14 @@ const ENDS = [
 
 interface Props {
   range: Range;
+  name: string;
   typed: TypedBounds;
   problems: BoundProblems;
   onChange: (typed: TypedBounds) => void;
 }
 
-export function RangeFields({ range, typed, problems, onChange }: Props) {
+export function RangeFields({ range, name, typed, problems, onChange }: Props) {
   const { t } = useTranslation('browse', { keyPrefix: 'listing' });
-  const name = t(`ranges.${range}`);
   return (
     <FilterGroup title={name}>
       <Row gap="ms" grow style={styles.ends}>
@@ -33,7 +33,6 @@ export function RangeFields({ range, typed, problems, onChange }: Props) {
               <TextField
                 label={t(word)}
                 aria-label={`${name}: ${t(word)}`}
-
                 ltr
                 inputMode={range === 'PriceCents' ? 'decimal' : 'numeric'}
                 maxLength={10}

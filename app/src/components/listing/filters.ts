@@ -1,7 +1,11 @@
+import type { Listing } from '@showroom/domain/api/catalogue';
+import { lengthMeaning } from '@showroom/domain/dimensions';
 import { FACETS, SORTS, type Facet } from '@showroom/domain/listing';
 import { DEPARTMENTS, PILES } from '@showroom/domain/labels';
 import { LIMITS } from '@showroom/domain/limits';
 import type { ListingParams } from '@/navigation/routes';
+
+export type Facets = Listing['facets'];
 
 export const RANGES = ['PriceCents', 'WidthCm', 'LengthCm'] as const;
 export type Range = (typeof RANGES)[number];
@@ -65,3 +69,24 @@ export function inDepartment(filters: ListingParams, department: string | undefi
 
 /** Keeps where the buyer is: the department, the search and the order. */
 export const cleared = ({ department, q, sort }: ListingParams) => tidy({ department, q, sort });
+
+/** The departments that the results come from, whether the buyer chose one or searched their way there. */
+function departmentsOf(filters: ListingParams, facets?: Facets) {
+  const picked = chosen(filters, 'department');
+  const found = picked.length > 0 ? picked : facets?.department.map(({ value }) => value);
+  return DEPARTMENTS.filter((key) => !found?.length || found.includes(key));
+}
+
+export const offersRugFilters = (filters: ListingParams, facets?: Facets) =>
+  departmentsOf(filters, facets).join() === 'rugs' ||
+  RUG_FACETS.some((facet) => chosen(filters, facet).length > 0);
+
+/** What a range is called for these results: a rug has a length where a sofa has a depth. */
+export function rangeName(range: Range, filters: ListingParams, facets?: Facets) {
+  if (range !== 'LengthCm') return range;
+  const categories = filters.category ? chosen(filters, 'category') : [''];
+  const [meaning, ...others] = departmentsOf(filters, facets).flatMap((department) =>
+    categories.map((category) => lengthMeaning({ department, category })),
+  );
+  return meaning && others.every((other) => other === meaning) ? meaning : range;
+}

@@ -21,7 +21,8 @@ export function asTyped(filters: ListingParams): TypedBounds {
 
 function parseBound(bound: Bound, text: string): string | undefined {
   if (!isPrice(bound)) return /^\d+$/.exec(text)?.[0];
-  const amount = parseAmount(text);
+  // No money moves here, and nobody filters furniture by a tenth of a cent: `1,000` is a thousand.
+  const amount = parseAmount(text.replace(/^(\D*\d{1,3})[.,،](\d{3}\D*)$/, '$1$2'));
   return 'cents' in amount ? String(amount.cents) : undefined;
 }
 

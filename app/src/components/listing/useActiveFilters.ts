@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFacetLabel } from '@/hooks/useFacetLabel';
 import type { ListingParams } from '@/navigation/routes';
 import { money } from '@/utils/format';
-import { change, chosen, RANGES, toggle, type Range } from './filters';
+import { change, chosen, rangeName, RANGES, toggle, type Facets, type Range } from './filters';
 
 export interface ActiveFilter {
   key: string;
@@ -12,7 +12,7 @@ export interface ActiveFilter {
 }
 
 /** Each filter in force, worded for its chip. The department is the screen's title instead. */
-export function useActiveFilters(filters: ListingParams): ActiveFilter[] {
+export function useActiveFilters(filters: ListingParams, facets?: Facets): ActiveFilter[] {
   const { t } = useTranslation('browse', { keyPrefix: 'listing' });
   const label = useFacetLabel();
 
@@ -26,7 +26,11 @@ export function useActiveFilters(filters: ListingParams): ActiveFilter[] {
     });
     if (!min && !max) return [];
     const oneSided = min ? 'atLeast' : 'atMost';
-    const words = { name: t(`ranges.${range}`), min: min ?? '', max: max ?? '' };
+    const words = {
+      name: t(`ranges.${rangeName(range, filters, facets)}`),
+      min: min ?? '',
+      max: max ?? '',
+    };
     const without = change(filters, { [keys[0]]: undefined, [keys[1]]: undefined });
     return [{ key: range, label: t(min && max ? 'between' : oneSided, words), without }];
   }

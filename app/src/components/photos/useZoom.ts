@@ -1,8 +1,8 @@
+import { FRAME_RATIO } from '@showroom/domain/pictures';
 import { useMemo, useSyncExternalStore } from 'react';
 import { Animated } from 'react-native';
 import { createStore } from 'zustand';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { layout } from '@/theme';
 import { motion } from '@/theme/motion';
 import { FITTED, keptInFrame, scaledAbout, type Point, type Size, type Zoom } from './zoom';
 
@@ -43,7 +43,7 @@ function createZoomer(frame: Size, ratio: number, glideMs: number) {
 export type Zoomer = ReturnType<typeof createZoomer>;
 
 /** The zoom of the photo in view. Gestures move animated values and cause no renders. */
-export function useZoom({ width, height }: Size, ratio: number = layout.pictureRatio) {
+export function useZoom({ width, height }: Size, ratio = FRAME_RATIO) {
   const glideMs = useReducedMotion() ? 0 : motion.slide.duration;
   const zoomer = useMemo(
     () => createZoomer({ width, height }, ratio, glideMs),

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { nearestInStock } from '@showroom/domain/variantChoice';
+import { photosOf } from '@showroom/domain/variantPhotos';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Picture } from '@/components/catalogue/Picture';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { Tappable } from '@/components/ui/Tappable';
@@ -11,32 +14,36 @@ import { colors, radius, space, tints } from '@/theme';
 import { money } from '@/utils/format';
 import { useChoice } from './Choice';
 import { usePurchase } from './Purchase';
-import { photosOf } from './variantFacts';
 
 function Quantity() {
-  const { t } = useTranslation(['product', 'common']);
-  const { qty, most, inCart, setQty } = usePurchase('trailing');
-  const items = t('common:items', { count: inCart });
+  const { t } = useTranslation('product');
+  const navigation = useNavigation();
+  const { qty, most, inCart, setQty } = usePurchase();
   return (
-    <Row style={styles.slot}>
-      <Stack gap="none" grow>
-        <AppText strong>{t('quantity')}</AppText>
-        {inCart > 0 && (
-          <AppText variant="caption" color="quiet">
-            {most === 0 ? t('allInCart') : t('inCart', { items })}
-          </AppText>
-        )}
-      </Stack>
-      <Stack>
-        <Stepper label={t('quantity')} value={qty} max={most} onChange={setQty} testID="qty" />
-      </Stack>
+    <Row wrap style={styles.slot}>
+      <AppText strong={most > 0} style={styles.label}>
+        {t(most > 0 ? 'quantity' : 'allInCart')}
+      </AppText>
+      {inCart > 0 && (
+        <Button
+          variant="link"
+          label={t('viewCart')}
+          onPress={() => navigation.navigate('Cart')}
+          testID="view-cart"
+        />
+      )}
+      {most > 0 && (
+        <Stack>
+          <Stepper label={t('quantity')} value={qty} max={most} onChange={setQty} testID="qty" />
+        </Stack>
+      )}
     </Row>
   );
 }
 
 function NearestInStock() {
   const { t } = useTranslation('product');
-  const { product, variant, show } = useChoice('trailing');
+  const { product, variant, show } = useChoice();
   const optionsText = useOptionsText();
   const nearest = nearestInStock(product.variants, variant);
   if (!nearest) {
@@ -62,16 +69,19 @@ function NearestInStock() {
 
 /** The quantity to add or, at the same height, what to buy in place of a sold-out variant. */
 export function Availability() {
-  return useChoice('trailing').variant.stock === 0 ? <NearestInStock /> : <Quantity />;
+  return useChoice().variant.stock === 0 ? <NearestInStock /> : <Quantity />;
 }
 
 const styles = StyleSheet.create({
   slot: {
     minHeight: 68,
+    marginTop: space.sm,
+    alignContent: 'center',
     paddingHorizontal: space.ms,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
   offer: { flexDirection: 'row', alignItems: 'center', gap: space.ms, backgroundColor: tints.good },
+  label: { flexGrow: 1, flexBasis: 64 },
   thumbnail: { borderRadius: radius.button },
 });

@@ -1,34 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { photosOf } from '@showroom/domain/variantPhotos';
+import Plus from 'lucide-react-native/icons/plus';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { pictureUrl } from '@/components/catalogue/Picture';
+import { PlainPhoto } from '@/components/catalogue/PlainPhoto';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useOptionsText } from '@/i18n/language';
 import type { Navigation } from '@/navigation/routes';
+import { colors, radius, space } from '@/theme';
 import { money } from '@/utils/format';
 import { useChoice } from './Choice';
+import { useProductLayout } from './ProductLayout';
 import { usePurchase } from './Purchase';
 import { TellMeButton } from './TellMeButton';
 import { useOptionWords } from './useOptionWords';
+import { sideEffectsOf } from './VariantPickers';
+
+/** The gallery's own file, which is on the device already. */
+function Thumbnail() {
+  const [key] = photosOf(useChoice().variant);
+  const { photoWidth } = useProductLayout();
+  return (
+    !!key && (
+      <View style={styles.thumbnail} testID="bar-photo">
+        <PlainPhoto url={pictureUrl(key, photoWidth)} label="" />
+      </View>
+    )
+  );
+}
 
 function Summary() {
   const { t } = useTranslation(['product', 'common']);
-  const { variant, sideEffects } = useChoice();
+  const { variant, tap } = useChoice();
   const { qty, inCart } = usePurchase();
   const { nameOf } = useOptionWords();
   const options = useOptionsText()(variant);
-  const soldOut = variant.stock === 0;
 
-  const changes = sideEffects.map(({ trait }) =>
+  const changes = sideEffectsOf(tap).map((trait) =>
     t(`changedTo.${trait}`, { value: nameOf(trait, variant[trait]) }),
   );
   const notes = [
     { color: 'warning', text: changes.join(t('comma')) },
-    { color: 'error', text: soldOut && `${t('common:soldOut')} · ${options}` },
+    {
+      color: 'error',
+      text: variant.stock === 0 && [t('common:soldOut'), options].filter(Boolean).join(' · '),
+    },
     {
       color: 'good',
       text: inCart > 0 && t('inCart', { items: t('common:items', { count: inCart }) }),
@@ -43,84 +64,77 @@ function Summary() {
   }, [text, price]);
 
   return (
-    <Row role="status" aria-live="polite" style={styles.summary}>
-      <Stack grow>
-        <AppText
-          variant="caption"
-          color={color}
-          numberOfLines={2}
-          style={styles.note}
-          testID="choice-note"
-        >
-          {text}
-        </AppText>
-      </Stack>
-      <AppText variant="price" testID="bar-price">
+    <Stack gap="none" role="status" aria-live="polite" style={styles.summary}>
+      <AppText variant="lead" strong style={styles.price} testID="bar-price">
         {price}
       </AppText>
-    </Row>
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={2}
+        style={styles.note}
+        testID="choice-note"
+      >
+        {text}
+      </AppText>
+    </Stack>
   );
 }
 
-/** Never trails, so the cart gets the variant on screen however soon the buyer presses. */
-function AddButton({ secondary }: { secondary: boolean }) {
-  const { t } = useTranslation('product');
-  const { qty, add } = usePurchase();
-  return (
-    <Button
-      small={secondary}
-      variant={secondary ? 'secondary' : 'primary'}
-      label={t('addToCart')}
-      disabled={qty === 0}
-      onPress={add}
-      style={styles.button}
-      testID="add-to-cart"
-    />
-  );
-}
-
+/** Adding shrinks to an icon where something else is the likelier next step. */
 function Actions() {
   const { t } = useTranslation('product');
   const navigation = useNavigation<Navigation>();
-  const { variant, inCart } = usePurchase('trailing');
-  const soldOut = variant.stock === 0;
+  const { variant, qty, inCart, add } = usePurchase();
+  const style = [styles.button, useProductLayout().sideBySide && styles.wideButton];
+  const adding = {
+    label: t('addToCart'),
+    disabled: qty === 0,
+    onPress: add,
+    testID: 'add-to-cart',
+  };
+  if (variant.stock > 0 && inCart === 0) return <Button small {...adding} style={style} />;
   return (
-    <Row>
-      <AddButton secondary={soldOut || inCart > 0} />
-      {soldOut && <TellMeButton key={variant.id} variantId={variant.id} style={styles.button} />}
-      {!soldOut && inCart > 0 && (
-        <>
-          <Button
-            small
-            label={t('checkout')}
-            onPress={() => navigation.navigate('Checkout')}
-            style={styles.button}
-            testID="go-to-checkout"
-          />
-          <IconButton
-            icon={ShoppingBag}
-            label={t('viewCart')}
-            ground="raised"
-            onPress={() => navigation.navigate('Cart')}
-            testID="view-cart"
-          />
-        </>
+    <>
+      <IconButton once icon={Plus} ground="raised" {...adding} style={styles.again} />
+      {variant.stock === 0 ? (
+        <TellMeButton key={variant.id} variantId={variant.id} style={style} />
+      ) : (
+        <Button
+          small
+          label={t('checkout')}
+          onPress={() => navigation.navigate('Checkout')}
+          style={style}
+          testID="go-to-checkout"
+        />
       )}
-    </Row>
+    </>
   );
 }
 
-/** Always in view: what is chosen, what a tap changed, the price, and the way to buy. */
+/** Always in view, in one row: the choice, its price, what a tap changed, and the way to buy. */
 export const BuyBar = () => (
-  <>
+  <Row style={styles.bar}>
+    <Thumbnail />
     <Summary />
     <Actions />
-  </>
+  </Row>
 );
 
 const styles = StyleSheet.create({
-  // Two lines of the note are as tall as the price, so the bar keeps its height.
-  summary: { minHeight: 36, marginTop: -6, marginBottom: -4 },
-  note: { lineHeight: 18 },
-  button: { flexGrow: 1, flexShrink: 1, minHeight: 52 },
+  // As tall as the price and two lines of the note, so the bar keeps its height.
+  bar: { minHeight: 56, marginVertical: -space.xs },
+  thumbnail: {
+    width: 56,
+    height: 42,
+    overflow: 'hidden',
+    borderRadius: radius.button,
+    backgroundColor: colors.raised,
+  },
+  summary: { flex: 1, minWidth: 84 },
+  price: { lineHeight: 24 },
+  note: { lineHeight: 16 },
+  again: { marginHorizontal: -space.xs },
+  button: { flexShrink: 1, minHeight: 52, minWidth: 108, maxWidth: '38%', paddingVertical: 0 },
+  wideButton: { minWidth: 280 },
 });

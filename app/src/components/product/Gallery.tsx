@@ -1,10 +1,12 @@
 import { PICTURE_WIDTHS } from '@showroom/domain/pictures';
+import { photosOf } from '@showroom/domain/variantPhotos';
 import clamp from 'lodash/clamp';
 import { memo, useCallback, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DiscountBadge } from '@/components/catalogue/DiscountBadge';
+import { OtherFabricBadge } from '@/components/catalogue/OtherFabricBadge';
 import { Picture, pictureUrl } from '@/components/catalogue/Picture';
 import { Pager, useForwardSign, type PagerProps } from '@/components/photos/Pager';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
@@ -14,10 +16,10 @@ import { space } from '@/theme';
 import { useChoice } from './Choice';
 import { GalleryControls } from './GalleryControls';
 import { GalleryPhoto, usePhotoLabel } from './GalleryPhoto';
-import { PhotoFrame, usePhotoWidth } from './PhotoFrame';
+import { GalleryStrip } from './GalleryStrip';
+import { PhotoFrame, useProductLayout } from './ProductLayout';
 import { SaleClock } from './SaleClock';
 import { usePrefetchedPhotos } from './usePrefetchedPhotos';
-import { photosOf } from './variantFacts';
 
 const SHARPEST = Math.max(...PICTURE_WIDTHS);
 const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
@@ -49,12 +51,12 @@ function FullScreen(props: { width: number; startAt: number; onClose: (page: num
 }
 
 export function Gallery() {
-  const { product, variant, held } = useChoice();
+  const { product, variant, tap } = useChoice();
   const { t } = useTranslation('product');
-  const width = usePhotoWidth();
+  const { photoWidth: width, sideBySide } = useProductLayout();
   const forward = useForwardSign();
   const count = photosOf(variant).length;
-  usePrefetchedPhotos(product.variants, variant, held, width);
+  usePrefetchedPhotos(product.variants, variant, tap?.axis, width);
 
   const [viewing, setViewing] = useState(false);
   const [turned, setTurned] = useState(0);
@@ -75,9 +77,13 @@ export function Gallery() {
         <Row wrap gap="xs" style={styles.offer}>
           <DiscountBadge priceCents={variant.priceCents} compareAtCents={variant.compareAtCents} />
           {variant.saleEndsAt && <SaleClock endsAt={variant.saleEndsAt} />}
+          {variant.borrowedPhoto && <OtherFabricBadge {...variant.borrowedPhoto} />}
         </Row>
         <GalleryControls count={count} index={index} onEnlarge={view} />
       </PhotoFrame>
+      {sideBySide && count > 1 && (
+        <GalleryStrip photos={photosOf(variant)} index={index} onTurn={setTurned} />
+      )}
       {viewing && (
         <FullScreen
           width={width}

@@ -15,7 +15,7 @@ interface Props {
 }
 
 function Heart() {
-  return <FavouriteHeart variantId={useChoice('trailing').variant.id} />;
+  return <FavouriteHeart variantId={useChoice().variant.id} />;
 }
 
 /** What lies on the photo: the dots, the heart and the way to full screen. */

@@ -1,17 +1,18 @@
 import type { Product, Variant } from '@showroom/domain/api/catalogue';
+import { photosOf } from '@showroom/domain/variantPhotos';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Picture, pictureUrl } from '@/components/catalogue/Picture';
+import { PlainPhoto } from '@/components/catalogue/PlainPhoto';
 import { useSettled } from '@/hooks/useSettled';
 import { useLocalName, useOptionsText } from '@/i18n/language';
 import { useChoice } from './Choice';
-import { FetchedPhoto } from './FetchedPhoto';
 import { isOnDevice } from './usePrefetchedPhotos';
-import { photosOf } from './variantFacts';
 
 export function usePhotoLabel(product: Product, variant: Variant) {
   const { t } = useTranslation('product');
-  const names = { name: useLocalName()(product), options: useOptionsText()(variant) };
+  const shown = { ...variant, ...variant.borrowedPhoto };
+  const names = { name: useLocalName()(product), options: useOptionsText()(shown) };
   return (page: number) =>
     t(page < variant.imageKeys.length ? 'photos.studio' : 'photos.room', names);
 }
@@ -23,7 +24,7 @@ interface Props {
 }
 
 export function GalleryPhoto({ page, inView, width }: Props) {
-  const { product, variant } = useChoice(inView ? 'instant' : 'trailing');
+  const { product, variant } = useChoice();
   const labelOf = usePhotoLabel(product, variant);
   const lingering = useSettled(variant.id) === variant.id;
   const key = photosOf(variant)[page];
@@ -34,7 +35,7 @@ export function GalleryPhoto({ page, inView, width }: Props) {
   return (
     <View style={StyleSheet.absoluteFill} testID={inView ? 'product-photo' : undefined}>
       {isOnDevice(url) ? (
-        <FetchedPhoto url={url} label={labelOf(page)} />
+        <PlainPhoto url={url} label={labelOf(page)} />
       ) : (
         <Picture
           imageKey={key}

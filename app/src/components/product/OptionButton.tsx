@@ -1,153 +1,153 @@
-import { hexesNamed } from '@showroom/domain/colours';
+import type { Swatch as SwatchFacts } from '@showroom/domain/api/catalogue';
+import { stripMarks } from '@showroom/domain/typed';
 import type { Axis } from '@showroom/domain/variantChoice';
-import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Swatch } from '@/components/catalogue/Swatch';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, layout, radius, space } from '@/theme';
 import { onFingerLift } from './onFingerLift';
+import { NOTE_HEIGHT, TEXTURE } from './optionLayout';
+import type { WordedOption } from './useOptionWords';
 
-export interface WordedOption {
-  value: string | null;
-  name: string;
-  /** In centimetres; empty when the name says it. */
-  size: string;
-  /** What it does to the price, or that it is sold out. */
-  effect: string;
-  spoken: string;
-  soldOut: boolean;
-  changesOthers: boolean;
-}
+export type ShownOption = WordedOption & SwatchFacts;
 
-interface Props extends WordedOption {
+interface Props extends ShownOption {
   axis: Axis;
   selected: boolean;
-  /** Fixed, so that no option moves when the words under it change. */
+  /** The characters that a swatch's price difference has room for. */
+  noteLength: number;
   width: number;
   onPick: (axis: Axis, value: string | null) => void;
 }
 
-type Look = Pick<Props, 'selected' | 'soldOut' | 'changesOthers'>;
-
-const edgeOf = ({ selected, changesOthers }: Look) =>
+/** Dashed: it changes another choice. */
+const edgeOf = ({ selected, changesOthers }: Props) =>
   selected ? styles.selected : changesOthers && styles.dashed;
 
-const Swatch = memo(function Swatch({ colour, ...look }: Look & { colour: string | null }) {
-  return (
-    <View style={[styles.ring, edgeOf(look)]}>
-      <View
-        style={[styles.dot, { backgroundColor: hexesNamed(colour ?? '')[0] ?? colors.raised }]}
-      />
-      {look.soldOut && <View style={styles.slash} />}
-      {/* Hidden rather than left out: building the drawing would delay the tap. */}
-      <View style={look.selected ? styles.tick : styles.hidden}>
-        <Icon icon={Check} size={12} color="onAction" />
-      </View>
-    </View>
-  );
-});
-
-/** A round swatch for a colour, a tile for anything else. Dashed: it changes another choice. */
-export const OptionButton = memo(function OptionButton(props: Props) {
-  const { axis, value, name, size, effect, selected, soldOut, changesOthers, width } = props;
-  const round = axis === 'colour';
-  const inverted = selected && !round;
-  const faint = inverted ? 'onAction' : 'quiet';
-  const pick = () => props.onPick(axis, value);
-
+function Radio(props: { option: Props; style: StyleProp<ViewStyle>; children: ReactNode }) {
+  const { axis, value, selected, spoken, width, onPick } = props.option;
+  const pick = () => onPick(axis, value);
   return (
     <Tappable
       role="radio"
       aria-checked={selected}
-      aria-label={props.spoken}
+      aria-label={spoken}
       onPress={pick}
       {...onFingerLift(pick)}
-      style={[
-        styles.option,
-        { width },
-        !round && [
-          styles.tile,
-          soldOut && styles.emptyTile,
-          edgeOf(props),
-          inverted && styles.inverted,
-        ],
-      ]}
+      style={[props.style, { width }]}
     >
-      {round && <Swatch colour={value} {...{ selected, soldOut, changesOthers }} />}
-      <AppText
-        variant={round ? 'caption' : 'body'}
-        strong
-        align="center"
-        color={soldOut || inverted ? faint : 'text'}
-        style={soldOut && styles.struck}
-      >
-        {name}
-      </AppText>
-      {!!size && (
-        <AppText variant="caption" align="center" color={faint} {...oneLine}>
-          {size}
+      {props.children}
+    </Tappable>
+  );
+}
+
+export const ColourOption = memo(function ColourOption(option: Props) {
+  const { colours, imageKey, cropped, soldOut, noteLength, priceNote } = option;
+  return (
+    <Radio option={option} style={styles.colour}>
+      <View style={[styles.ring, edgeOf(option)]}>
+        <Swatch {...{ colours, imageKey, cropped }} size={layout.touch - 5 * EDGE} />
+        {soldOut && <View style={styles.slash} />}
+      </View>
+      {noteLength > 0 && (
+        <AppText
+          variant="caption"
+          color="quiet"
+          align="center"
+          numberOfLines={1}
+          style={[styles.note, styles.small]}
+        >
+          {stripMarks(priceNote).length <= noteLength && priceNote}
         </AppText>
       )}
-      <AppText
-        variant="caption"
-        align="center"
-        color={soldOut && !inverted ? 'error' : faint}
-        {...oneLine}
-      >
-        {effect}
-      </AppText>
-    </Tappable>
+    </Radio>
   );
 });
 
-const oneLine = { numberOfLines: 1, adjustsFontSizeToFit: true };
-const RING = layout.touch + space.xs;
+/** A size, a fabric with its texture, or a colour that has only its name. */
+export const TileOption = memo(function TileOption(option: Props) {
+  const { t } = useTranslation();
+  const { name, size, colours, imageKey, cropped, selected, soldOut, priceNote } = option;
+  const note = soldOut ? t('soldOut') : priceNote;
+  const faint = selected ? 'onAction' : 'quiet';
+  return (
+    <Radio
+      option={option}
+      style={[styles.tile, soldOut && styles.empty, edgeOf(option), selected && styles.inverted]}
+    >
+      {!!(colours ?? imageKey) && (
+        <Swatch square {...{ colours, imageKey, cropped }} size={TEXTURE} />
+      )}
+      <View style={[styles.words, !note && styles.noteless]}>
+        <AppText
+          strong
+          align="center"
+          color={soldOut || selected ? faint : 'text'}
+          style={[styles.name, soldOut && styles.struck]}
+        >
+          {name}
+        </AppText>
+        {[size, note].filter(Boolean).map((line, at) => (
+          <AppText
+            key={at}
+            variant="caption"
+            align="center"
+            color={faint}
+            numberOfLines={1}
+            style={styles.note}
+          >
+            {line}
+          </AppText>
+        ))}
+      </View>
+    </Radio>
+  );
+});
+
 const EDGE = 2;
 
 const styles = StyleSheet.create({
-  option: { alignItems: 'center', minHeight: layout.touch },
-  tile: {
+  colour: { alignItems: 'center' },
+  ring: {
+    width: layout.touch,
+    height: layout.touch,
+    alignItems: 'center',
     justifyContent: 'center',
-    padding: space.xs,
+    borderRadius: radius.round,
+    borderWidth: EDGE,
+    borderColor: colors.clear,
+  },
+  slash: {
+    position: 'absolute',
+    height: '100%',
+    width: 3 * EDGE,
+    borderWidth: EDGE,
+    borderColor: colors.page,
+    backgroundColor: colors.text,
+    transform: [{ rotate: '-45deg' }],
+  },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: EDGE,
+    paddingHorizontal: space.xs,
+    paddingVertical: EDGE,
     borderRadius: radius.card,
     borderWidth: EDGE,
     borderColor: colors.raised,
     backgroundColor: colors.raised,
   },
-  emptyTile: { backgroundColor: colors.clear },
+  words: { flex: 1 },
+  noteless: { paddingVertical: NOTE_HEIGHT / 2 },
+  name: { lineHeight: 22 },
+  note: { minHeight: NOTE_HEIGHT, lineHeight: NOTE_HEIGHT },
+  small: { fontSize: 12 },
+  empty: { backgroundColor: colors.clear },
   inverted: { backgroundColor: colors.text },
   dashed: { borderStyle: 'dashed', borderColor: colors.quiet },
   selected: { borderColor: colors.text },
   struck: { textDecorationLine: 'line-through' },
-  ring: {
-    width: RING,
-    height: RING,
-    padding: 3,
-    borderRadius: radius.round,
-    borderWidth: EDGE,
-    borderColor: colors.clear,
-  },
-  dot: { flex: 1, borderRadius: radius.round, borderWidth: 1, borderColor: colors.outline },
-  slash: {
-    position: 'absolute',
-    top: 0,
-    height: '100%',
-    alignSelf: 'center',
-    width: 6,
-    borderWidth: EDGE,
-    borderColor: colors.page,
-    backgroundColor: colors.text,
-    transform: [{ rotate: '45deg' }],
-  },
-  hidden: { display: 'none' },
-  tick: {
-    position: 'absolute',
-    bottom: -EDGE,
-    end: -EDGE,
-    padding: 3,
-    borderRadius: radius.round,
-    backgroundColor: colors.text,
-  },
 });

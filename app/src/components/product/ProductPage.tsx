@@ -2,42 +2,56 @@ import type { Product } from '@showroom/domain/api/catalogue';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PriceNews } from '@/components/catalogue/PriceNews';
 import { ProductStrip } from '@/components/catalogue/ProductStrip';
 import { Reviews } from '@/components/reviews/Reviews';
+import { AskOnWhatsApp } from '@/components/shop/AskOnWhatsApp';
+import { DeliveryPromise } from '@/components/shop/DeliveryPromise';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Stack } from '@/components/ui/Stack';
-import { useLabel, useLocalName } from '@/i18n/language';
+import { useLabel, useLocalName, useOptionsText } from '@/i18n/language';
 import { productLink } from '@/navigation/linking';
 import { shareText } from '@/services/deviceLinks';
 import { Availability } from './Availability';
 import { BuyBar } from './BuyBar';
 import { useChoice } from './Choice';
+import { Details } from './Details';
+import { Dimensions } from './Dimensions';
 import { Gallery } from './Gallery';
 import { Headline } from './Headline';
-import { Pickers } from './Pickers';
+import { ProductLayout, useProductLayout } from './ProductLayout';
 import { PurchaseProvider } from './Purchase';
-import { Specifications } from './Specifications';
 import { StockBadge } from './StockBadge';
+import { VariantPickers } from './VariantPickers';
 
 function ShareButton() {
   const { t } = useTranslation('product');
-  const { product, variant } = useChoice('trailing');
+  const { product, variant } = useChoice();
   const share = () => void shareText(productLink(product.id, variant.id), 'link');
   return <IconButton icon={Share2} label={t('share')} onPress={share} />;
 }
 
-function ChosenHeadline() {
+function AskAboutChoice() {
+  const { product, variant } = useChoice();
+  const words = [useLocalName()(product), useOptionsText()(variant)].filter(Boolean);
+  const link = productLink(product.id, variant.id);
+  return <AskOnWhatsApp about={{ product: words.join(' · '), link }} />;
+}
+
+function Choices() {
   const { t } = useTranslation('product');
-  const { product, variant, substitute } = useChoice();
+  const { product, variant, substitute, pick } = useChoice();
+  const width = useProductLayout().choicesWidth;
   return (
     <>
       <Headline name={useLocalName()(product)} rating={product} price={variant}>
         <StockBadge stock={variant.stock} />
       </Headline>
+      <PriceNews key={variant.id} variantId={variant.id} priceCents={variant.priceCents} />
       {substitute && <Notice tone="warning" text={t('optionGone')} />}
+      <VariantPickers {...{ product, variant, width }} onChange={pick} />
     </>
   );
 }
@@ -47,7 +61,7 @@ interface Props {
   onRefresh: () => Promise<unknown>;
 }
 
-/** Goes inside a `ChoiceProvider`, from which its parts read the variant. */
+/** Goes inside a `ChoiceProvider`. A tap draws again only the parts that read the variant. */
 export const ProductPage = memo(function ProductPage({ product, onRefresh }: Props) {
   const { t } = useTranslation('product');
   return (
@@ -55,18 +69,29 @@ export const ProductPage = memo(function ProductPage({ product, onRefresh }: Pro
       <Screen
         title={useLabel()(product.category)}
         cart
+        wide={useProductLayout().sideBySide}
         actions={<ShareButton />}
         footer={<BuyBar />}
         onRefresh={onRefresh}
         testID="product-screen"
       >
-        <Stack gap="ms">
-          <Gallery />
-          <ChosenHeadline />
-          <Pickers />
-          <Availability />
-        </Stack>
-        <Specifications />
+        <ProductLayout
+          photos={<Gallery />}
+          choices={
+            <>
+              <Choices />
+              <Availability />
+              <DeliveryPromise />
+              <AskAboutChoice />
+            </>
+          }
+          details={
+            <>
+              <Dimensions />
+              <Details product={product} />
+            </>
+          }
+        />
         {product.related.length > 0 && (
           <Section title={t('completeRoom')}>
             <ProductStrip cards={product.related} />

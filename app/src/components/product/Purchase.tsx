@@ -2,8 +2,8 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/Toast';
 import { addToCart, maxQty, useCartQty } from '@/stores/cart';
-import { useChoice, type Pace } from './Choice';
-import { summaryOf } from './variantFacts';
+import { useChoice } from './Choice';
+import { summaryOf } from './summaryOf';
 
 const WantedQty = createContext<[number, (qty: number) => void] | null>(null);
 
@@ -13,9 +13,9 @@ export function PurchaseProvider({ children }: { children: ReactNode }) {
 }
 
 /** How many of the variant on screen can be added, given what the cart already holds. */
-export function usePurchase(pace?: Pace) {
+export function usePurchase() {
   const { t } = useTranslation('product');
-  const { product, variant, show } = useChoice(pace);
+  const { product, variant, show } = useChoice();
   const wanted = use(WantedQty);
   if (!wanted) throw new Error('usePurchase needs a PurchaseProvider above it');
   const [wantedQty, setQty] = wanted;

@@ -1,5 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/Toast';
@@ -34,7 +32,6 @@ export function TellMeButton({
     <Button
       small
       variant={waiting ? 'secondary' : 'primary'}
-      icon={waiting ? BellRing : Bell}
       label={t(waiting ? 'willTell' : 'tellMe')}
       busy={change.isPending}
       onPress={() => void toggle()}

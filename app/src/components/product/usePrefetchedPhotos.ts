@@ -1,10 +1,10 @@
 import type { Variant } from '@showroom/domain/api/catalogue';
 import { pickersFor, type Axis } from '@showroom/domain/variantChoice';
+import { photosOf } from '@showroom/domain/variantPhotos';
 import { useEffect } from 'react';
 import { pictureUrl } from '@/components/catalogue/Picture';
 import { useOnline } from '@/hooks/useOnline';
 import { prefetchPhoto } from './prefetchPhoto';
-import { photosOf } from './variantFacts';
 
 /** Lets the photo in view have the line to itself first. */
 const DELAY_MS = 400;

@@ -20,6 +20,11 @@ export default {
     emptyText: 'لا توجد قطع معروضة بعد. زورونا قريباً.',
     addProducts: 'أضف المنتجات',
   },
+  card: {
+    width: 'العرض {{n}} سم',
+    shownIn: 'الصورة بقماش آخر: {{fabric}}',
+    shownInOther: 'الصورة بقماش آخر',
+  },
   listing: {
     all: 'كل المنتجات',
     resultsFor: 'نتائج «{{q}}»',
@@ -43,6 +48,7 @@ export default {
     sortBy: 'الترتيب',
     sorts: {
       best: 'الأقرب لبحثك',
+      inStockFirst: 'المتوفر أولاً',
       newest: 'الأحدث',
       price_asc: 'الأقل سعراً',
       price_desc: 'الأعلى سعراً',
@@ -57,7 +63,13 @@ export default {
       weave: 'نوع النسيج',
       pile: 'ارتفاع الوبر',
     },
-    ranges: { PriceCents: 'السعر', WidthCm: 'العرض', LengthCm: 'الطول' },
+    ranges: {
+      PriceCents: 'السعر',
+      WidthCm: 'العرض',
+      LengthCm: 'الطول أو العمق',
+      length: 'الطول',
+      depth: 'العمق',
+    },
     units: { PriceCents: '$', WidthCm: 'سم', LengthCm: 'سم' },
   },
   search: {

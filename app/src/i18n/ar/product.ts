@@ -19,10 +19,8 @@ export default {
   willTellToast: 'حفظناه في مفضلتك، وسنخبرك فور توفره.',
   share: 'مشاركة',
   saleEndsIn: 'ينتهي العرض بعد',
-  saleEnded: 'انتهى العرض على هذا السعر',
   axes: { colour: 'اللون', sizeLabel: 'المقاس', fabric: 'القماش', sku: 'رمز القطعة' },
   standard: 'عادي',
-  samePrice: 'السعر نفسه',
   dearer: 'أغلى بـ {{amount}}',
   cheaper: 'أرخص بـ {{amount}}',
   changedTo: {
@@ -45,8 +43,8 @@ export default {
     length: 'الطول',
     depth: 'العمق',
     height: 'الارتفاع',
-    bySofa: 'رسم بالمقياس من الأعلى، مع كنبة عرضها {{size}}',
-    byPerson: 'رسم بالمقياس، بجانب شخص طوله {{size}}',
+    bySofa: 'من الأعلى، مع كنبة عرضها {{sofa}}. ضلع المربّع {{tile}}.',
+    byPerson: 'المساحة التي تشغلها من الأعلى، وأمامها شخص. ضلع المربّع {{tile}}.',
   },
   facts: {
     title: 'التفاصيل',

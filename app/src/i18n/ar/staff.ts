@@ -20,6 +20,7 @@ export default {
       Products: 'المنتجات والمخزون',
       FlashSales: 'العروض السريعة',
       Collections: 'التشكيلات',
+      Values: 'الألوان والأقمشة والخامات',
       Sheet: 'الاستيراد والتصدير',
       Governorates: 'أجور التوصيل',
       ManageShowrooms: 'الصالات',

@@ -16,6 +16,11 @@ export default {
     emptyText: 'Nothing is on display yet. Please come back soon.',
     addProducts: 'Add products',
   },
+  card: {
+    width: '{{n}} cm wide',
+    shownIn: 'Shown in another fabric: {{fabric}}',
+    shownInOther: 'Shown in another fabric',
+  },
   listing: {
     all: 'All products',
     resultsFor: 'Results for “{{q}}”',
@@ -39,6 +44,7 @@ export default {
     sortBy: 'Sort by',
     sorts: {
       best: 'Best match',
+      inStockFirst: 'In stock first',
       newest: 'Newest',
       price_asc: 'Lowest price',
       price_desc: 'Highest price',
@@ -53,7 +59,13 @@ export default {
       weave: 'Weave',
       pile: 'Pile height',
     },
-    ranges: { PriceCents: 'Price', WidthCm: 'Width', LengthCm: 'Length' },
+    ranges: {
+      PriceCents: 'Price',
+      WidthCm: 'Width',
+      LengthCm: 'Length or depth',
+      length: 'Length',
+      depth: 'Depth',
+    },
     units: { PriceCents: '$', WidthCm: 'cm', LengthCm: 'cm' },
   },
   search: {

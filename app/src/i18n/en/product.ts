@@ -15,10 +15,8 @@ export default {
   willTellToast: 'Saved to your favourites. We will tell you when it is back.',
   share: 'Share',
   saleEndsIn: 'Sale ends in',
-  saleEnded: 'This sale price has ended',
   axes: { colour: 'Colour', sizeLabel: 'Size', fabric: 'Fabric', sku: 'Item code' },
   standard: 'Standard',
-  samePrice: 'Same price',
   dearer: '{{amount}} more',
   cheaper: '{{amount}} less',
   changedTo: {
@@ -41,8 +39,8 @@ export default {
     length: 'Length',
     depth: 'Depth',
     height: 'Height',
-    bySofa: 'To scale, from above, with a {{size}} sofa',
-    byPerson: 'To scale, beside a person {{size}} tall',
+    bySofa: 'From above, with a {{sofa}} sofa. Each square is {{tile}}.',
+    byPerson: 'The floor it takes, from above, with a person. Each square is {{tile}}.',
   },
   facts: {
     title: 'Details',

@@ -20,6 +20,7 @@ export default {
       Products: 'Products and stock',
       FlashSales: 'Flash sales',
       Collections: 'Collections',
+      Values: 'Colours, fabrics and materials',
       Sheet: 'Import and export',
       Governorates: 'Delivery fees',
       ManageShowrooms: 'Showrooms',

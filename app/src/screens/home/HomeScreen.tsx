@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sofa from 'lucide-react-native/icons/sofa';
 import { useTranslation } from 'react-i18next';
+import { Hero } from '@/components/home/Hero';
 import { PayNowStrip } from '@/components/home/PayNowStrip';
 import { ShopWindow, ShopWindowSkeleton } from '@/components/home/ShopWindow';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Stack } from '@/components/ui/Stack';
 import { StarBand } from '@/components/ui/StarBand';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useHome } from '@/services/home';
 import { useSession } from '@/stores/session';
+
+const NO_PICTURE = { imageKey: null, blurhash: null };
 
 export function HomeScreen() {
   const { t } = useTranslation('browse');
@@ -32,14 +33,7 @@ export function HomeScreen() {
       testID="home-screen"
     >
       <PayNowStrip />
-      <Stack gap="none">
-        <AppText variant="display" level={2} align="center">
-          {t('home.headline')}
-        </AppText>
-        <AppText color="quiet" align="center">
-          {t('home.subline')}
-        </AppText>
-      </Stack>
+      <Hero picture={query.data && (query.data.hero ?? NO_PICTURE)} />
       <QueryView query={query} skeleton={<ShopWindowSkeleton />}>
         {(home) => (home.newest.length > 0 ? <ShopWindow home={home} /> : <EmptyShop />)}
       </QueryView>

@@ -26,7 +26,8 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
   const listing = query.isPlaceholderData ? undefined : query.data;
 
   const departments = chosen(filters, 'department').map(label).join(' · ');
-  const title = filters.q ? t('resultsFor', { q: isolate(filters.q) }) : departments || t('all');
+  const place = departments || chosen(filters, 'category').map(label).join(' · ') || t('all');
+  const title = filters.q ? t('resultsFor', { q: isolate(filters.q) }) : place;
   const widen = isNarrowed
     ? { label: t('clear'), onPress: () => setFilters(cleared(filters)) }
     : { label: t('all'), onPress: () => setFilters({}) };
@@ -38,7 +39,14 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
       cart
       wide
       scroll={false}
-      top={<ListingBar filters={filters} total={listing?.total} onChange={setFilters} />}
+      top={
+        <ListingBar
+          filters={filters}
+          total={listing?.total}
+          facets={query.data?.facets}
+          onChange={setFilters}
+        />
+      }
       testID="listing-screen"
     >
       <QueryView query={{ ...query, data: listing }} skeleton={<ProductGridSkeleton />}>

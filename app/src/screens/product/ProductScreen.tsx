@@ -2,6 +2,7 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceProvider } from '@/components/product/Choice';
+import { useProductLayout } from '@/components/product/ProductLayout';
 import { ProductPage } from '@/components/product/ProductPage';
 import { ProductPreview } from '@/components/product/ProductPreview';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,6 +17,7 @@ import { useProduct } from '@/services/product';
 export function ProductScreen({ navigation, route }: ScreenProps<'Product'>) {
   const { t } = useTranslation(['product', 'frame']);
   const nameOf = useLocalName();
+  const wide = useProductLayout().sideBySide;
   const { productId, variantId } = route.params;
   const { data, error, refetch } = useProduct(productId);
   useRefetchOnReturn(refetch);
@@ -38,7 +40,7 @@ export function ProductScreen({ navigation, route }: ScreenProps<'Product'>) {
   }
 
   return (
-    <Screen title={title} cart testID="product-screen">
+    <Screen title={title} cart wide={wide} testID="product-screen">
       {gone && (
         <EmptyState
           icon={PackageX}

@@ -3,6 +3,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
 import PackageOpen from 'lucide-react-native/icons/package-open';
+import Palette from 'lucide-react-native/icons/palette';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Sofa from 'lucide-react-native/icons/sofa';
@@ -27,6 +28,7 @@ const MANAGEMENT = [
       { screen: 'Products', icon: Sofa },
       { screen: 'FlashSales', icon: Zap },
       { screen: 'Collections', icon: Layers },
+      { screen: 'Values', icon: Palette },
       { screen: 'Sheet', icon: FileSpreadsheet },
     ],
   },

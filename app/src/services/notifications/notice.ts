@@ -1,7 +1,7 @@
 import type { Notification } from '@showroom/domain/api/notifications';
 
 import { i18n } from '@/i18n';
-import { currentLanguage, localName } from '@/i18n/language';
+import { currentLanguage, localName, optionsText } from '@/i18n/language';
 import { navigationRef } from '@/navigation/navigationRef';
 import { usePreferences } from '@/stores/preferences';
 import { money } from '@/utils/format';
@@ -24,9 +24,11 @@ export function toNotice(notification: Notification): Notice {
   const t = i18n.getFixedT(null, 'account');
   const amount = money(notification.amountCents ?? 0);
   const subject = kind === 'order' || kind === 'order_update' ? (step ?? 'updated') : kind;
-  const named = productId
-    ? isolate(localName({ nameAr, nameEn }, currentLanguage()))
-    : t('notices.toStaff');
+  const piece = [
+    isolate(localName({ nameAr, nameEn }, currentLanguage())),
+    optionsText(notification.options ?? {}),
+  ];
+  const named = productId ? piece.filter(Boolean).join(' · ') : t('notices.toStaff');
   return {
     id,
     title: orderId ? t('notices.order', { number: ltr(notification.orderNumber ?? '') }) : named,

@@ -22,5 +22,7 @@ it('dates by the clock in Damascus, with Syrian months and Western digits', () =
 it('isolates the values that Arabic text would reorder', () => {
   expect(money(125000)).toBe('\u2066$1,250.00\u2069');
   expect(phoneText('+963933123456')).toBe('\u20660933 123 456\u2069');
+  expect(keepSizesInOrder('140/190/240x90 cm')).toBe('\u2066140/190/240x90 cm\u2069');
+  expect(keepSizesInOrder('سرير 120*190 cm مع 2 درج')).toBe('سرير \u2066120*190 cm\u2069 مع 2 درج');
   expect(keepSizesInOrder('مزدوج 160×200')).toBe('مزدوج \u2066160×200\u2069');
 });

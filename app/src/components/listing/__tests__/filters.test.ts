@@ -1,5 +1,5 @@
 import { listingQuery } from '@showroom/domain/api/catalogue';
-import { cleared, inDepartment, tidy, toggle } from '../filters';
+import { cleared, inDepartment, offersRugFilters, rangeName, tidy, toggle } from '../filters';
 import { asTyped, readTyped } from '../typedRanges';
 
 it('keeps of a mangled link only what the server accepts', () => {
@@ -59,4 +59,24 @@ it('names a bound that is no number, and a range that runs backwards', () => {
       maxWidthCm: 'reversed',
     },
   );
+});
+
+it.each([
+  ['1,000', '100000'],
+  ['١،٢٥٠', '125000'],
+  ['$2.500', '250000'],
+  ['1,000.50', '100050'],
+  ['1,5', '150'],
+])('reads the price %s', (maxPriceCents, cents) => {
+  expect(readTyped({ maxPriceCents }).bounds.maxPriceCents).toBe(cents);
+});
+
+it('words the filters for what was found, whether or not a department was chosen', () => {
+  const from = (...departments) => ({ department: departments.map((value) => ({ value })) });
+  const worded = (...given) => [offersRugFilters(...given), rangeName('LengthCm', ...given)];
+  expect(worded({ q: 'سجادة' }, from('rugs'))).toEqual([true, 'length']);
+  expect(worded({ q: 'كنبة' }, from('furniture'))).toEqual([false, 'depth']);
+  expect(worded({ category: 'ستائر' }, from('furniture'))).toEqual([false, 'length']);
+  expect(worded({}, from('furniture', 'rugs'))).toEqual([false, 'LengthCm']);
+  expect(worded({ pile: 'low', q: 'غسالة' }, from())).toEqual([true, 'LengthCm']);
 });

@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-export interface FetchedPhotoProps {
+export interface PlainPhotoProps {
   url: string;
   label: string;
 }
 
-/** A photo that is on the device already, shown with no placeholder and no fade. */
-export const FetchedPhoto = ({ url, label }: FetchedPhotoProps) => (
+/** Fills its parent with no placeholder and no fade, so a photo on the device shows at once. */
+export const PlainPhoto = ({ url, label }: PlainPhotoProps) => (
   <Image
     source={url}
     accessibilityLabel={label}

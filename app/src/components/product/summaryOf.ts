@@ -1,7 +1,5 @@
 import type { Product, Variant, VariantSummary } from '@showroom/domain/api/catalogue';
-
-/** Studio photos first, then the room scenes. */
-export const photosOf = ({ imageKeys, roomImageKeys }: Variant) => [...imageKeys, ...roomImageKeys];
+import { photosOf } from '@showroom/domain/variantPhotos';
 
 /** The variant as the cart keeps it, so that adding needs no request. */
 export function summaryOf(product: Product, variant: Variant): VariantSummary {
@@ -14,6 +12,7 @@ export function summaryOf(product: Product, variant: Variant): VariantSummary {
     nameEn: product.nameEn,
     ...{ sku, colour, sizeLabel, fabric, priceCents, compareAtCents, saleEndsAt, stock },
     afterSale: variant.afterSale,
+    borrowedPhoto: variant.borrowedPhoto,
     archived: false,
     imageKey,
     blurhash: (imageKey && product.blurhashes[imageKey]) ?? null,

@@ -1,0 +1,38 @@
+export default {
+  title: 'Colours, fabrics and materials',
+  list: 'List',
+  kinds: {
+    colour: 'Colours',
+    fabric: 'Fabrics',
+    sizeLabel: 'Sizes',
+    category: 'Categories',
+    collection: 'Collections',
+    material: 'Materials',
+    origin: 'Origins',
+    weave: 'Weaves',
+  },
+  find: 'Search the list',
+  more: 'The list has more. Type part of a name to reach it.',
+  empty: 'Nothing here',
+  emptyText: 'A name joins the list when you first type it in a product or in the sheet.',
+  noSwatch: 'No swatch',
+  name: 'Name',
+  nameHint: 'It changes on every product. Earlier orders keep the old name.',
+  nameEn: 'English name',
+  texture: 'Close-up photo for the swatch',
+  swatch: {
+    title: 'Swatch colour',
+    hint: 'One colour or two. With none, it comes from the name, or else from the piece’s photo.',
+    choose: 'Choose a colour',
+    clear: 'Remove the colour',
+  },
+  merge: {
+    open: 'Merge into another name',
+    title: 'Merge “{{from}}”',
+    into: 'The name that stays',
+    effect:
+      'Every piece in “{{from}}” will be in “{{into}}”. No piece is deleted, and a merge cannot be undone.',
+    confirm: 'Merge',
+    done: 'Merged.',
+  },
+} as const;
