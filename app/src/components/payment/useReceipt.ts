@@ -1,22 +1,29 @@
 import type { Order } from '@showroom/domain/api/orders';
+import { settle } from '@showroom/domain/books';
 import { useTranslation } from 'react-i18next';
 
 import { useAddressText } from '@/components/account/addressText';
 import { useDates } from '@/hooks/useDates';
 import { useLocalName, useOptionsText } from '@/i18n/language';
 import type { PrintedPage } from '@/services/print';
-import { html } from '@/services/print/html';
+import { html, type Html } from '@/services/print/html';
 import { useShop, useShopName } from '@/services/shop';
 import { money, phoneText } from '@/utils/format';
 import { isolate, ltr } from '@/utils/ltr';
 
-const sumRow = (label: string, cents: number) =>
+const sumRow = (label: Html | string, cents: number) =>
   html`<tr>
     <td>${label}</td>
     <td class="amount">${money(cents)}</td>
   </tr>`;
 
-const rowIfAny = (label: string, cents: number) => cents !== 0 && sumRow(label, cents);
+const totalRow = (label: string, cents: number) =>
+  html`<tr>
+    <th>${label}</th>
+    <th class="amount">${money(cents)}</th>
+  </tr>`;
+
+const rowIfAny = (label: Html | string, cents: number) => cents !== 0 && sumRow(label, cents);
 
 /** The order as it stands. It counts as paid only what staff have found in the shop's account. */
 export function useReceipt(): (order: Order) => PrintedPage {
@@ -44,7 +51,7 @@ export function useReceipt(): (order: Order) => PrintedPage {
         html`<tr>
           <td>
             ${isolate(localName({ nameAr: line.name, nameEn: line.nameEn }))}<br />
-            <small>${optionsText(line)} ${ltr(line.sku)}</small>
+            <small>${optionsText(line)}<br />${ltr(line.sku)}</small>
             ${line.returnedQty > 0 && html`<p>${t('printed.returned', { qty: line.returnedQty })}</p>`}
           </td>
           <td class="amount">${ltr(`${line.qty} × ${money(line.unitPriceCents)}`)}</td>
@@ -52,33 +59,39 @@ export function useReceipt(): (order: Order) => PrintedPage {
         </tr>`,
     );
 
-  const sums = (order: Order) => [
-    sumRow(t('printed.subtotal'), order.subtotalCents),
-    sumRow(t('printed.deliveryFee'), order.deliveryFeeCents),
-    rowIfAny(t('printed.points'), -order.pointsDiscountCents),
-    html`<tr>
-      <th>${t('printed.total')}</th>
-      <th class="amount">${money(order.totalCents)}</th>
-    </tr>`,
-  ];
+  const sums = (order: Order) => {
+    const { totalCents, allowanceCents, status } = order;
+    const { owedCents } = settle(order);
+    const goneCents = totalCents - allowanceCents - owedCents;
+    return [
+      sumRow(t('printed.subtotal'), order.subtotalCents),
+      sumRow(t('printed.deliveryFee'), order.deliveryFeeCents),
+      rowIfAny(t('printed.points'), -order.pointsDiscountCents),
+      rowIfAny(t('printed.allowance'), -allowanceCents),
+      rowIfAny(t(status === 'cancelled' ? 'printed.cancelled' : 'printed.returns'), -goneCents),
+      totalRow(t('printed.total'), owedCents),
+    ];
+  };
 
   const payments = (order: Order) => [
     order.proofs.map(({ account, reference, submittedAt, receivedCents }) => {
-      const facts = [
-        t(`methods.${account.method}`),
-        reference && ltr(reference),
-        dateTime(submittedAt),
-      ];
-      return rowIfAny(facts.filter(Boolean).join(' · '), receivedCents ?? 0);
+      const transfer = html`${t(`methods.${account.method}`)} ${reference && ltr(reference)}<br />
+        <small>${dateTime(submittedAt)}</small>`;
+      return rowIfAny(transfer, receivedCents ?? 0);
     }),
-    sumRow(t('printed.paid'), order.paidCents),
-    rowIfAny(t('printed.due'), order.dueCents),
+    rowIfAny(
+      t('printed.creditIn', { number: ltr(order.exchangeOfOrderNumber ?? '') }),
+      order.creditInCents,
+    ),
+    totalRow(t('printed.paid'), order.paidCents),
+    rowIfAny(t('printed.creditOut'), order.creditOutCents),
     order.refunds.map(({ amountCents, sentAt }) =>
       sumRow(
         sentAt ? t('printed.refunded', { at: dateTime(sentAt) }) : t('printed.refundDue'),
         amountCents,
       ),
     ),
+    order.dueCents > 0 && totalRow(t('printed.due'), order.dueCents),
   ];
 
   return (order) => ({

@@ -41,7 +41,7 @@ export default {
   sentAmount: 'المبلغ المحوَّل بالدولار',
   sentAmountHint:
     'اتركه فارغاً إن حوّلت {{due}} كاملة. يمكنك أيضاً الدفع على دفعات، ولكل دفعة إثباتها.',
-  haveSent: 'حوّلت المبلغ',
+  haveSent: 'أرسلتُ الحوالة',
   part: {
     title: 'وصلنا {{paid}} من أصل {{total}}',
     text: 'شكراً لك. حوّل الباقي دفعة واحدة أو على دفعات، لنؤكّد طلبك.',
@@ -115,6 +115,11 @@ export default {
     subtotal: 'ثمن القطع',
     deliveryFee: 'التوصيل',
     points: 'حسم النقاط',
+    allowance: 'حسم من الصالة',
+    returns: 'المُرجَعات',
+    cancelled: 'أُلغي الطلب',
+    creditIn: 'منقول من الطلب {{number}}',
+    creditOut: 'منقول إلى طلب التبديل',
     total: 'الإجمالي',
     payments: 'الدفعات',
     paid: 'مجموع ما وصلنا',
