@@ -26,7 +26,7 @@ test('the command line imports, refuses and exports a sheet', () => {
   const pictures = ['--images', demoFile('pictures')];
   writeFileSync(sheet, demo.replace('520.00,,9,', '520.00,,9,sof-01-01-studio.webp'));
 
-  expect(showroom('import', sheet)).toMatch(/^exit 1\n.*Row 2, column images/);
+  expect(showroom('import', sheet)).toMatch(/^exit 1\n.*Row 2, column images/s);
   expect(showroom('import', sheet, ...pictures, '--dry-run')).toMatch(/^exit 0.*99 added/s);
   expect(showroom('import', sheet, ...pictures)).toMatch(/^exit 0.*99 added.*new variants only/s);
   expect(showroom('export', path('out.csv'))).toMatch(/^exit 0/);
@@ -37,6 +37,6 @@ test('the command line imports, refuses and exports a sheet', () => {
   expect(unmarked).toEqual(lines(demo));
 
   truncateSync(sheet, SPREADSHEET_LIMITS.fileBytes + 1);
-  expect(showroom('import', sheet)).toMatch(/^exit 1\n.*limit of 40 MB/);
-  expect(showroom('import', path('absent.csv'))).toMatch(/^exit 1\n.*Cannot read/);
+  expect(showroom('import', sheet)).toMatch(/^exit 1\n.*limit of 40 MB/s);
+  expect(showroom('import', path('absent.csv'))).toMatch(/^exit 1\n.*Cannot read/s);
 });

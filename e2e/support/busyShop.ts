@@ -59,5 +59,6 @@ export function everyPath({ orders, sofa }: Awaited<ReturnType<typeof fillShop>>
     ...staff.split(/\s+/).map((name) => `/staff/${name}`),
     `/staff/orders/${orders.onTheWay.id}`,
     `/staff/product/${sofa.product.id}`,
+    `/staff/variants/${sofa.product.id}`,
   ];
 }

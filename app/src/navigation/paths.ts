@@ -41,6 +41,7 @@ export const staffPaths: Record<keyof StaffParamList, string> = {
   Refunds: 'staff/refunds',
   Products: 'staff/products',
   ProductEdit: 'staff/product/:productId?',
+  VariantMatrix: 'staff/variants/:productId',
   FlashSales: 'staff/flash-sales',
   Collections: 'staff/collections',
   Values: 'staff/values',

@@ -71,6 +71,7 @@ export type StaffParamList = {
   Refunds: undefined;
   Products: undefined;
   ProductEdit: { productId?: string } | undefined;
+  VariantMatrix: { productId: string };
   FlashSales: undefined;
   Collections: undefined;
   Values: undefined;

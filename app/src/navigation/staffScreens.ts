@@ -11,6 +11,7 @@ export { ReturnsScreen as Returns } from '@/screens/staff/ReturnsScreen';
 export { RefundsScreen as Refunds } from '@/screens/staff/RefundsScreen';
 export { ProductsScreen as Products } from '@/screens/manage/ProductsScreen';
 export { ProductEditScreen as ProductEdit } from '@/screens/manage/ProductEditScreen';
+export { VariantMatrixScreen as VariantMatrix } from '@/screens/manage/VariantMatrixScreen';
 export { FlashSalesScreen as FlashSales } from '@/screens/manage/FlashSalesScreen';
 export { CollectionsScreen as Collections } from '@/screens/manage/CollectionsScreen';
 export { ValuesScreen as Values } from '@/screens/manage/ValuesScreen';

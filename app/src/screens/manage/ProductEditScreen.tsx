@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { StaffProduct, StaffVariant } from '@showroom/domain/api/manage-catalogue';
+import Grid from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,6 +59,7 @@ function Details({ product }: { product: StaffProduct }) {
 function Variants({ product }: { product: StaffProduct }) {
   const { t } = useTranslation('manage');
   const [opened, setOpened] = useState<{ variant?: StaffVariant }>();
+  const navigation = useNavigation();
   const none = product.variants.length === 0;
   return (
     <Section title={t('product.variants')}>
@@ -71,6 +74,12 @@ function Variants({ product }: { product: StaffProduct }) {
       )}
       <Button
         variant={none ? 'primary' : 'secondary'}
+        icon={Grid}
+        label={t('matrix.open')}
+        onPress={() => navigation.navigate('VariantMatrix', { productId: product.id })}
+      />
+      <Button
+        variant="secondary"
         icon={Plus}
         label={t('variant.add')}
         onPress={() => setOpened({})}

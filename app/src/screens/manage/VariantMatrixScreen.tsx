@@ -1,0 +1,159 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { MOST_VARIANTS_AT_ONCE, type StaffProduct } from '@showroom/domain/api/manage-catalogue';
+import { SWATCH_KINDS } from '@showroom/domain/values';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { cellsOf, countOf, isNew, matrixOf } from '@/components/manage/matrix/matrix';
+import { MatrixPhotos } from '@/components/manage/matrix/MatrixPhotos';
+import { NameList } from '@/components/manage/matrix/NameList';
+import { PriceGrid } from '@/components/manage/matrix/PriceGrid';
+import { SizeList } from '@/components/manage/matrix/SizeList';
+import { useMatrixSave } from '@/components/manage/matrix/useMatrixSave';
+import { useUploading } from '@/components/manage/usePhotoQueue';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { InlineError } from '@/components/ui/ErrorState';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { showToast } from '@/components/ui/Toast';
+import { useFieldErrorText } from '@/i18n/errorText';
+import { useLocalName } from '@/i18n/language';
+import type { ScreenProps } from '@/navigation/routes';
+import { useStaffProduct } from '@/services/manage/queries';
+import { ltr } from '@/utils/ltr';
+
+type Props = ScreenProps<'VariantMatrix'>;
+
+const LISTS = { colour: 'colours', fabric: 'fabrics' } as const;
+
+function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props, 'navigation'>) {
+  const { t } = useTranslation(['manage', 'common', 'account']);
+  const nameOf = useLocalName();
+  const errorText = useFieldErrorText();
+  const [start] = useState(() => matrixOf(product));
+  const [matrix, setMatrix] = useState(start);
+  const [unlisted, setUnlisted] = useState({ colour: '', fabric: '' });
+  const [editingSkus, setEditingSkus] = useState(false);
+  const [leave, setLeave] = useState<() => void>();
+  const tooMany = countOf(matrix) > MOST_VARIANTS_AT_ONCE;
+  const cells = tooMany ? [] : cellsOf(matrix, product);
+  const adding = cells.filter(isNew).length;
+  const { save, problems, saved, savedUnheard, busy, error } = useMatrixSave(
+    product,
+    matrix,
+    cells,
+  );
+  const uploading = useUploading();
+  const errorAt = (key: string) =>
+    problems.has(key) ? errorText({ message: problems.get(key) }) : undefined;
+  const skuIsWrong = [...problems.keys()].some((key) => key.endsWith(' sku'));
+  const hasUnlisted = SWATCH_KINDS.some((kind) => unlisted[kind].trim());
+
+  const productId = product.id;
+  usePreventRemove(matrix !== start && !saved && !savedUnheard, ({ data }) =>
+    setLeave(() => () => navigation.dispatch(data.action)),
+  );
+  useEffect(() => {
+    if (!saved) return;
+    showToast(t('common:saved'), { tone: 'good' });
+    navigation.popTo('ProductEdit', { productId });
+  }, [saved, navigation, productId, t]);
+
+  const footer = savedUnheard ? (
+    <>
+      <Notice tone="good" text={t('matrix.savedUnheard')} />
+      <Button
+        label={t('matrix.toProduct')}
+        onPress={() => navigation.popTo('ProductEdit', { productId })}
+      />
+    </>
+  ) : (
+    <>
+      <InlineError error={problems.size > 0 ? 'invalid' : error} />
+      <Button
+        label={hasUnlisted ? t('matrix.listFirst') : t('matrix.save', { variants: adding })}
+        disabled={adding === 0 || hasUnlisted}
+        busy={busy || uploading}
+        onPress={save}
+        testID="save-matrix"
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('product.variants')} footer={footer}>
+      <AppText color="quiet">{t('matrix.hint', { name: nameOf(product) })}</AppText>
+      {SWATCH_KINDS.map((kind) => (
+        <NameList
+          key={kind}
+          kind={kind}
+          names={matrix[LISTS[kind]]}
+          onChange={(names) => setMatrix({ ...matrix, [LISTS[kind]]: names })}
+          typed={unlisted[kind]}
+          onType={(typed) => setUnlisted({ ...unlisted, [kind]: typed })}
+        />
+      ))}
+      <Section title={t('matrix.sizes')}>
+        <SizeList
+          department={product.department}
+          sizes={matrix.sizes}
+          onChange={(sizes) => setMatrix({ ...matrix, sizes })}
+          errorAt={errorAt}
+        />
+      </Section>
+      <Section title={t('matrix.prices')}>
+        {tooMany ? (
+          <Notice tone="warning" text={t('matrix.tooMany', { most: MOST_VARIANTS_AT_ONCE })} />
+        ) : (
+          <AppText color="quiet">{t('matrix.pricesHint')}</AppText>
+        )}
+        <PriceGrid
+          matrix={matrix}
+          cells={cells}
+          showSkus={editingSkus || skuIsWrong}
+          onChange={(next) => {
+            if (skuIsWrong) setEditingSkus(true);
+            setMatrix(next);
+          }}
+          errorAt={errorAt}
+        />
+        <SwitchRow
+          title={t('matrix.editSkus')}
+          detail={t('matrix.skusHint', { sku: ltr(cells.find(isNew)?.sku ?? product.code) })}
+          value={editingSkus || skuIsWrong}
+          onChange={setEditingSkus}
+        />
+      </Section>
+      {adding > 0 && (
+        <Section title={t('matrix.photos')}>
+          <MatrixPhotos matrix={matrix} cells={cells} onChange={setMatrix} />
+        </Section>
+      )}
+      <ConfirmSheet
+        visible={leave !== undefined}
+        title={t('account:unsaved.text')}
+        confirmLabel={t('account:unsaved.discard')}
+        danger
+        onConfirm={() => leave?.()}
+        onClose={() => setLeave(undefined)}
+      />
+    </Screen>
+  );
+}
+
+/** Adds every combination of a product's colours, fabrics and sizes at once. */
+export function VariantMatrixScreen({ navigation, route }: Props) {
+  const { t } = useTranslation('manage');
+  const query = useStaffProduct(route.params.productId);
+  if (query.data) return <Editor product={query.data} navigation={navigation} />;
+  return (
+    <Screen title={t('product.variants')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
