@@ -9,7 +9,7 @@ const { id, cents, instant, name, optionalName } = field;
 
 export const centimetres = z.int().min(1).max(LIMITS.centimetres);
 export const units = z.int().min(0).max(LIMITS.stock);
-const code = name.overwrite(tidyName);
+export const code = name.overwrite(tidyName);
 const photos = z.array(field.mediaKey).max(LIMITS.variantPhotos);
 
 /** POST /staff/products/:id/variants answers StaffProduct. Photos are keys from POST /media. */

@@ -2,7 +2,7 @@ import type { SpreadsheetProblemKind } from '@showroom/domain/api/spreadsheet';
 import { labelOf } from '@showroom/domain/labels';
 import type { ParsedWhole } from '@showroom/domain/measures';
 import { parseAmount } from '@showroom/domain/money';
-import { spellingKey, tidyName } from '@showroom/domain/spelling';
+import { spellingKey } from '@showroom/domain/spelling';
 import { stripMarks } from '@showroom/domain/typed';
 import type { ZodType } from 'zod';
 import type { Progress } from './pace';
@@ -86,11 +86,14 @@ export const text =
   (cell) =>
     obeying(rule, textOf(cell).normalize('NFC'));
 
-/** A pasted name carries odd spaces and direction marks, which would make one colour two. */
+// Not the joiners, which are part of how a word or an emoji is written.
+const DIRECTION_MARKS = /[\p{Bidi_Control}\u200b\ufeff]/gu;
+
+/** A pasted name carries odd spaces and direction marks. */
 export const singleLine =
   (rule: ZodType<string>): Reader<string> =>
   (cell) =>
-    obeying(rule, tidyName(textOf(cell)));
+    obeying(rule, textOf(cell).normalize('NFC').replace(DIRECTION_MARKS, '').replace(/\s+/g, ' '));
 
 const valueOf = (cell: number | ShownNumber) => (typeof cell === 'number' ? cell : cell.value);
 

@@ -1,5 +1,9 @@
 import * as field from '@showroom/domain/api/fields';
-import { centimetres as size, units } from '@showroom/domain/api/manage-catalogue';
+import {
+  centimetres as size,
+  code as codeRule,
+  units,
+} from '@showroom/domain/api/manage-catalogue';
 import type { Department, Pile } from '@showroom/domain/labels';
 import { LIMITS } from '@showroom/domain/limits';
 import { parseCentimetres, parseCount } from '@showroom/domain/measures';
@@ -60,7 +64,7 @@ export interface Column<Value> {
 }
 
 const name = singleLine(field.name);
-const code = unrounded(name);
+const code = unrounded(singleLine(codeRule));
 const prose = text(field.text());
 const centimetres = whole(size, parseCentimetres);
 const count = whole(units, parseCount);

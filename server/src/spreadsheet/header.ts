@@ -8,11 +8,16 @@ import { Problems, refuse, shortened, type Place } from './problems';
 export const HEADER_DEPTH = 50;
 
 const NUMBERS = ['priceCents', 'compareAtCents', 'stock'] as const;
+const OF_A_PIECE = ['code', 'nameAr', 'priceCents'] as const;
 
-/** The SKU and one more name make a header. So do any three, so that the SKU can be asked for. */
+/**
+ * The SKU and one more name make a header. So do three names that describe pieces, so that the SKU
+ * can be asked for; a tab that only lists colours and fabrics has none.
+ */
 export function isHeader(cells: Row['cells']): boolean {
   const named = new Set(cells.flatMap((cell) => fieldOf(cell) ?? []));
-  return named.size >= (named.has('sku') ? 2 : 3);
+  if (named.has('sku')) return named.size >= 2;
+  return named.size >= 3 && OF_A_PIECE.some((name) => named.has(name));
 }
 
 export interface Header extends Place {

@@ -133,7 +133,8 @@ describe('a partial sheet', () => {
   });
 
   it('invents nothing for a piece with only the required columns', async () => {
-    await load([bare('BARE-1', { colour: '-' })]);
+    await load([bare('BARE-1', { colour: '-', name_ar: 'قالی\u200cچه' })]);
+    expect((await rowOf('BARE-1')).name_ar).toBe('قالی\u200cچه');
     expect(await shop.variant('BARE-1')).toMatchObject({
       colour: null,
       sizeLabel: null,
@@ -231,7 +232,7 @@ describe('a workbook', () => {
       ['TAB-B-1', 'TAB-B', 'سجاد', 'سجاد', 'سجادة', 50, '3 م'],
     ]);
     rugs.mergeCells('G2:H2');
-    workbook.addWorksheet('ملاحظات').addRow(['للمراجعة']);
+    workbook.addWorksheet('قوائم').addRow(['اللون', 'القماش', 'الفئة']);
     workbook.addWorksheet('قديم', { state: 'hidden' }).addRows([
       ['sku', 'price_usd'],
       ['TAB-B-1', 1],
@@ -240,7 +241,7 @@ describe('a workbook', () => {
 
     expect((await save()).summary).toMatchObject({
       variants: { added: 3 },
-      ignoredTabs: ['ملاحظات'],
+      ignoredTabs: ['قوائم'],
       headingRows: [{ tab: 'أثاث', row: 2, text: 'كنب 2027' }],
     });
     expect(await shop.variant('TAB-A-2')).toMatchObject({
