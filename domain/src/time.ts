@@ -23,3 +23,7 @@ export function damascusDay(at: number): string {
 export function damascusInstant(day: string, time = '00:00'): number {
   return Date.parse(`${day}T${time}:00Z`) - DAMASCUS_OFFSET_MINUTES * MINUTE;
 }
+
+/** A Damascus day so many days later, or earlier. */
+export const addDays = (day: string, days: number) =>
+  damascusDay(damascusInstant(day) + days * DAY);

@@ -1,0 +1,23 @@
+export default {
+  title: 'دفتر الصندوق',
+  hint: 'تظهر هنا الدفعات والمبالغ المُعادة وتصحيحاتها، لمطابقتها مع كشوف الحساب.',
+  empty: 'لا حركة في هذه الفترة',
+  period: 'الفترة',
+  presets: {
+    today: 'اليوم',
+    yesterday: 'أمس',
+    week: 'آخر 7 أيام',
+    month: 'هذا الشهر',
+    lastMonth: 'الشهر الماضي',
+  },
+  from: 'من',
+  to: 'إلى',
+  in: 'الوارد',
+  export: 'تصدير ملف CSV',
+  out: 'المُعاد',
+  net: 'الصافي',
+  allMethods: 'كل الطرق',
+  kinds: { payment: 'دفعة', refund: 'مبلغ مُعاد', correction: 'تصحيح' },
+  sender: 'المرسِل: {{name}}',
+  cashier: 'الموظف: {{name}}',
+} as const;

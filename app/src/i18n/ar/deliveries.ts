@@ -1,0 +1,15 @@
+export default {
+  title: 'قائمة التوصيل',
+  titleOn: 'توصيلات {{day}}',
+  day: 'التاريخ',
+  today: 'اليوم',
+  tomorrow: 'غداً',
+  unplanned: 'بلا موعد بعد',
+  none: 'لا توصيلات في هذا اليوم',
+  toUnplanned: 'اعرض الطلبات التي بلا موعد',
+  allPlanned: 'لا طلبات مدفوعة تنتظر موعداً',
+  due: 'بقي على الزبون {{amount}}',
+  late: 'كان موعده {{day}}',
+  print: 'طباعة القائمة أو مشاركتها',
+  columns: { order: 'الطلب', address: 'العنوان', pieces: 'القطع', signature: 'توقيع المستلم' },
+} as const;

@@ -1,0 +1,23 @@
+export default {
+  title: 'Cashbook',
+  hint: 'Payments, refunds and their corrections show here, to check against the statements.',
+  empty: 'No money moved in this period',
+  period: 'Period',
+  presets: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    week: 'Last 7 days',
+    month: 'This month',
+    lastMonth: 'Last month',
+  },
+  from: 'From',
+  to: 'To',
+  in: 'In',
+  export: 'Export CSV',
+  out: 'Refunded',
+  net: 'Net',
+  allMethods: 'All methods',
+  kinds: { payment: 'Payment', refund: 'Refund', correction: 'Correction' },
+  sender: 'Sender: {{name}}',
+  cashier: 'Cashier: {{name}}',
+} as const;

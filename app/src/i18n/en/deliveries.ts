@@ -1,0 +1,15 @@
+export default {
+  title: 'Deliveries',
+  titleOn: 'Deliveries on {{day}}',
+  day: 'Day',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  unplanned: 'No day yet',
+  none: 'Nothing to deliver on this day',
+  toUnplanned: 'See orders with no day',
+  allPlanned: 'No paid order is waiting for a day',
+  due: '{{amount}} is still due',
+  late: 'Was planned for {{day}}',
+  print: 'Print or share the list',
+  columns: { order: 'Order', address: 'Address', pieces: 'Pieces', signature: 'Received by' },
+} as const;
