@@ -8,6 +8,7 @@ import { now, nowDate } from '../clock';
 import { refunds } from '../payments/tables';
 import type { WholeOrder } from './read';
 import { takeStep, updateOrder, type HeldOrder } from './steps';
+import { accountsShownOn } from './view';
 
 interface Occasion {
   /** What a refund that this makes is for. */
@@ -95,6 +96,11 @@ export async function settleOrder(order: HeldOrder, occasion: Occasion): Promise
   await updateOrder(order, {
     dueCents,
     heldCents,
+    // A transfer can still be shown after a cancellation, and the shop's account may change by then.
+    formerAccounts:
+      order.dueCents > 0 && order.status === 'cancelled'
+        ? accountsShownOn(order)
+        : order.formerAccounts,
     paymentDeadline: new Date(Math.max(order.paymentDeadline.getTime(), soonest)),
     wasConfirmed: order.wasConfirmed || order.status === 'confirmed',
     settledAt: dueCents > 0 ? null : (order.settledAt ?? dueEndedAt),

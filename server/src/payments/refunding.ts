@@ -89,6 +89,21 @@ export async function releaseRefund(order: StaffHeldOrder, id: string): Promise<
   await makeDueAgain(order, refund);
 }
 
+async function lastSending({ tx, id }: StaffHeldOrder, refundId: string) {
+  const [entry] = await tx
+    .select()
+    .from(moneyEntries)
+    .where(
+      and(
+        eq(moneyEntries.orderId, id),
+        eq(moneyEntries.refundId, refundId),
+        eq(moneyEntries.kind, 'refund'),
+      ),
+    )
+    .orderBy(desc(moneyEntries.seq));
+  return entry;
+}
+
 /** Needs no claim, nor that it is still owed: refusing to record money that has gone would lose it. */
 export async function markRefundSent(
   order: StaffHeldOrder,
@@ -103,27 +118,24 @@ export async function markRefundSent(
     ...{ amountCents, reference, withdrawnAt: null },
     ...{ sentVia: method, sentBy: order.staff.id, sentAt: nowDate() },
   });
-  await addEntry(order, { kind: 'refund', amountCents, method, reference, refundId: id });
+  // In the cashbook a transfer has its refund's id, unless one that was unsent has it.
+  const entryId = (await lastSending(order, id)) ? undefined : id;
+  await addEntry(order, {
+    id: entryId,
+    kind: 'refund',
+    amountCents,
+    method,
+    reference,
+    refundId: id,
+  });
   takeStep(order, 'refund_sent', { note: reference, amountCents });
   await settleOrder(order, { cause: refund.cause, refundTo: destinationNow(order, refund) });
 }
 
 export async function unsendRefund(order: StaffHeldOrder, id: string, reason: string) {
   const refund = await refundOf(order, id);
-  if (!refund.sentAt) throw wrongStatus(order, 'This refund has not been sent');
-  const sent = only(
-    await order.tx
-      .select()
-      .from(moneyEntries)
-      .where(
-        and(
-          eq(moneyEntries.orderId, order.id),
-          eq(moneyEntries.refundId, id),
-          eq(moneyEntries.kind, 'refund'),
-        ),
-      )
-      .orderBy(desc(moneyEntries.seq)),
-  );
+  const sent = refund.sentAt && (await lastSending(order, id));
+  if (!sent) throw wrongStatus(order, 'This refund has not been sent');
   const { amountCents, method, reference } = sent;
   await addEntry(order, {
     ...{ kind: 'refund_correction', amountCents: -amountCents, method, reference },

@@ -105,7 +105,7 @@ const ENTRY_KINDS = [
 export const moneyEntries = pgTable(
   'money_entries',
   {
-    /** A payment has its proof's. */
+    /** A payment has its proof's, and a refund's first transfer has the refund's. */
     id: id(),
     seq: sequence(),
     orderId: orderId(),

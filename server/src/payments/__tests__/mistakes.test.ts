@@ -239,6 +239,21 @@ describe('the cashier', () => {
     ]);
   });
 
+  test('of a late transfer sees the account that was shown before the cancellation', async () => {
+    const order = await placeOrder(shop);
+    await order.buyer.post(`${order.path}/cancel`);
+    await shop.staff.put('/staff/payment-accounts/sham_cash', {
+      ...order.payment,
+      accountNumber: '8888',
+    });
+    await order.prove();
+    expect(await queued('proofs', order)).toMatchObject([
+      {
+        accountsShown: [{ accountNumber: order.payment.accountNumber }, { accountNumber: '8888' }],
+      },
+    ]);
+  });
+
   test('sees every account that the buyer was shown, and books the one that was paid', async () => {
     const order = await placeOrder(shop, { paymentMethod: 'bank_alsham' });
     await shop.staff.put('/staff/payment-accounts/bank_alsham', {
