@@ -4,10 +4,12 @@ import { exchangePrice } from '@showroom/domain/returns';
 import { openingVariant } from '@showroom/domain/variantChoice';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { OtherFabricBadge } from '@/components/catalogue/OtherFabricBadge';
 import { Picture } from '@/components/catalogue/Picture';
 import { StockBadge } from '@/components/product/StockBadge';
+import { VariantPickers } from '@/components/product/VariantPickers';
 import { AppText } from '@/components/ui/AppText';
 import { InlineError } from '@/components/ui/ErrorState';
 import { Hint } from '@/components/ui/Hint';
@@ -52,7 +54,10 @@ function Choices({ product, line, variantId, onChange, replacing }: Props & { pr
   return (
     <Stack gap="ms">
       <Row gap="ms" aria-live="polite" testID="swap-choice">
-        <Picture imageKey={variant.imageKeys[0]} width={photoWidth} style={styles.photo} />
+        <View>
+          <Picture imageKey={variant.imageKeys[0]} width={photoWidth} style={styles.photo} />
+          {variant.borrowedPhoto && <OtherFabricBadge {...variant.borrowedPhoto} />}
+        </View>
         <Stack gap="xs" grow>
           <AppText strong>{optionsText(variant)}</AppText>
           <AppText color={more > 0 ? 'warning' : more < 0 ? 'good' : 'quiet'}>
@@ -61,6 +66,12 @@ function Choices({ product, line, variantId, onChange, replacing }: Props & { pr
           {(!own || replacing) && <StockBadge stock={variant.stock} />}
         </Stack>
       </Row>
+      <VariantPickers
+        product={product}
+        variant={variant}
+        priceFromCents={line.unitPriceCents}
+        onChange={({ id }) => onChange(id)}
+      />
       {variants.length === 1 && own && !replacing && <Hint>{t('swap.only')}</Hint>}
     </Stack>
   );
