@@ -5,6 +5,7 @@ export const LIMITS = {
   unpaidGuestOrders: 3,
   unpaidAccountOrders: 10,
   guestOrdersPerAddressHour: 30,
+  unpaidGuestUnitsPerAddress: 60,
   orderTokens: 20,
   addresses: 20,
   nameLength: 100,
@@ -24,6 +25,8 @@ export const LIMITS = {
   stock: 1_000_000,
   centimetres: 100_000,
   jsonBytes: 100 * 1024,
+  uploadsPerBuyerHour: 60,
+  uploadsPerAddressHour: 200,
   uploadBytes: 5 * 1024 * 1024,
   uploadPixels: 50_000_000,
 } as const;

@@ -15,8 +15,8 @@ export const PAYMENT_WINDOW = 48 * HOUR;
 export const PAYMENT_GRACE = 12 * HOUR;
 export const REMINDER_LEAD = 6 * HOUR;
 const LONGEST_EXTENSION = 14 * DAY;
-const LATE_PROOF_WINDOW = 7 * DAY;
-const RETURN_WINDOW = 7 * DAY;
+export const LATE_PROOF_WINDOW = 7 * DAY;
+export const RETURN_WINDOW = 7 * DAY;
 const UNDELIVER_WINDOW = 24 * HOUR;
 
 export const ORDER_ACTIONS = [
@@ -102,6 +102,11 @@ export function actionsAt(order: OrderFacts, at: number): OrderAction[] {
 /** With no money at stake, the guest's order token is enough to cancel. */
 export function guestMayCancel(order: { status: OrderStatus; paidCents: number }): boolean {
   return order.status === 'pending_payment' && order.paidCents === 0;
+}
+
+/** What staff may cancel in bulk, by a block or many at once: unpaid, with no money on it. */
+export function isClearable({ status, heldCents }: Facts<'status' | 'heldCents'>): boolean {
+  return (status === 'pending_payment' || status === 'payment_review') && heldCents <= 0;
 }
 
 export const mayNameRefundAccount = ({ refunds }: Facts<'refunds'>) => refunds.some(isUnclaimed);

@@ -1,5 +1,6 @@
 import { accountRoutes, addressRoutes, forgetOldSignIns, memberRoutes } from './accounts';
 import { attemptRoutes } from './attempts';
+import { blockRoutes } from './blocks';
 import { cartRoutes } from './cart';
 import { announceStartedSales, catalogueRoutes, repairCatalogue } from './catalogue';
 import { changeRoutes } from './changes';
@@ -20,11 +21,13 @@ import { spreadsheetRoutes } from './spreadsheet';
 import type { Shop } from './shop';
 import { sendOrderMessages } from './sms';
 import type { Job } from './timedWork';
+import { uploadRoutes } from './uploads';
 
 export const ROUTES: Routes<Shop>[] = [
   catalogueRoutes,
   settingsRoutes,
   mediaRoutes,
+  uploadRoutes,
   accountRoutes,
   addressRoutes,
   memberRoutes,
@@ -38,6 +41,7 @@ export const ROUTES: Routes<Shop>[] = [
   payLinkRoutes,
   changeRoutes,
   returnRoutes,
+  blockRoutes,
   notificationRoutes,
   spreadsheetRoutes,
 ];

@@ -25,7 +25,7 @@ export const blockedPhone = z.object({
 });
 export type BlockedPhone = z.infer<typeof blockedPhone>;
 
-/** PUT /staff/blocked/:phone. The reason is for staff; the buyer never sees it. */
+/** PUT /staff/blocked/:phone. The reason is shown on the orders that this cancels. */
 export const blockInput = z.object({ reason: field.text() });
 
 /** POST /staff/orders/cancel-unpaid. The buyers see the reason. */

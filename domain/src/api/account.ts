@@ -19,6 +19,7 @@ export const user = z.object({
   pointsBalance: z.int(),
   inviteCode: z.string(),
   profileComplete: z.boolean(),
+  profileBonusOpen: z.boolean().describe('Adding a name and an e-mail would earn its points'),
 });
 export type User = z.infer<typeof user>;
 

@@ -31,7 +31,7 @@ export const accountRoutes: Routes<WithMode> = (api, shop) => {
   });
 
   api.get('/me', { config: forAccount, schema: { response: { 200: user } } }, (request) =>
-    userView(accountOf(request)),
+    userView(db.sql, accountOf(request)),
   );
 
   api.patch(

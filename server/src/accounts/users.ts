@@ -3,17 +3,18 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import type * as z from 'zod';
 import { nowDate } from '../clock';
 import { only, type Sql } from '../database';
-import { payBonusOnce } from '../rewards';
+import { hasEarned, payBonusOnce } from '../rewards';
 import { CLEAR_LETTERS, randomText } from '../secrets';
 import { users, type UserRow } from './tables';
 import { signInNeeded } from './viewer';
 
-export function userView(user: UserRow): User {
+export async function userView(db: Sql, user: UserRow): Promise<User> {
   const { id, phone, name, email, role, owner, pointsBalance, inviteCode } = user;
   return {
     ...{ id, name, email, role, owner, pointsBalance, inviteCode },
     phone: phone ?? '',
     profileComplete: Boolean(name && email),
+    profileBonusOpen: !(await hasEarned(db, 'profile', phone ?? '')),
   };
 }
 
@@ -49,7 +50,7 @@ export async function updateProfile(tx: Sql, id: string, changes: z.output<typeo
   const { name = before.name, email = before.email } = changes;
   await tx.update(users).set({ name, email }).where(eq(users.id, id));
   if (name && email) await payBonusOnce(tx, 'profile', before);
-  return userView(only(await tx.select().from(users).where(eq(users.id, id))));
+  return userView(tx, only(await tx.select().from(users).where(eq(users.id, id))));
 }
 
 export async function setRole(db: Sql, userId: string, role: 'customer' | 'staff' | 'owner') {

@@ -1,5 +1,6 @@
 export type { Routes } from './api';
 export { answerOrCloseKey, change, forgetOldKeys, logStaffAction, requiredKeyOf } from './change';
+export { uploadedFile } from './upload';
 
 export const OK = { ok: true } as const;
 

@@ -30,6 +30,9 @@ export function limitOf(name: string, most: number, window: number) {
   return (who: string): Limit => ({ subject: fingerprint(name, who), most, window });
 }
 
+/** How a network address is stored. */
+export const networkHashOf = (address: string) => fingerprint('network', networkOf(address));
+
 export function addressLimitOf(name: string, most: number, window: number) {
   return (address: string) => limitOf(name, most, window)(networkOf(address));
 }

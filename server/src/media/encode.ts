@@ -1,7 +1,9 @@
 import { LIMITS } from '@showroom/domain/limits';
 import { encode as toBlurhash } from 'blurhash';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
+import { logFailure } from '../log';
 import { Refusal } from '../refusal';
+import { encodeInTurn, tooBusy } from './turns';
 
 export { framePicture } from './frame';
 
@@ -25,22 +27,37 @@ function unreadable(): never {
   throw new Refusal('unsupported_media', 'The file is not a whole JPEG or PNG picture');
 }
 
+/** A want of memory is the shop's trouble, not the picture's. libvips says which only in words. */
+function undecoded(error: Error): never {
+  if (!/memory|alloc|unable to create thread/i.test(error.message)) unreadable();
+  logFailure(error);
+  throw tooBusy();
+}
+
 /** Decodes and re-encodes, which drops location data and anything else hidden in the file. */
-export async function encodePicture(bytes: Buffer, formats: string[]): Promise<EncodedPicture> {
+export async function encodePicture(
+  bytes: Buffer,
+  { formats, patient }: { formats: string[]; patient: boolean },
+): Promise<EncodedPicture> {
   if (bytes.length === 0) unreadable();
   const picture = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
-  const { format, width, height } = await picture.metadata().catch(unreadable);
+  const { format, width, height } = await picture.metadata().catch(undecoded);
   if (!formats.includes(format)) unreadable();
   if (width * height > LIMITS.uploadPixels) {
     throw new Refusal('too_large', 'The picture has more than 50 megapixels');
   }
+  return encodeInTurn({ pixels: width * height, patient }, () =>
+    reencode(picture).catch(undecoded),
+  );
+}
+
+async function reencode(picture: Sharp): Promise<EncodedPicture> {
   const webp = await picture
     .autoOrient()
     .resize({ ...LARGEST, fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .webp({ quality: 82, effort: 2 })
-    .toBuffer()
-    .catch(unreadable);
+    .toBuffer();
   const pixels = await sharp(webp).resize(24, 18, { fit: 'fill' }).ensureAlpha().raw().toBuffer();
   return { webp, blurhash: toBlurhash(new Uint8ClampedArray(pixels), 24, 18, 4, 3) };
 }

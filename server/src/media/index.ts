@@ -6,6 +6,7 @@ export {
   fileName as pictureFileName,
   registerPictures,
   storePublicPicture,
+  storeUpload,
   type PublicPicture,
 } from './pictures';
 export { mediaRoutes } from './routes';

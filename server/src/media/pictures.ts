@@ -2,12 +2,12 @@ import { hash, randomBytes } from 'node:crypto';
 import { nearestPictureWidth, PICTURE_WIDTHS } from '@showroom/domain/pictures';
 import { DAY } from '@showroom/domain/time';
 import { inArray, lte } from 'drizzle-orm';
-import type { Viewer } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
 import type { Sql } from '../database';
 import type { FileStore, Storage } from '../storage';
 import type { EncodedPicture } from './encode';
 import { media } from './tables';
+import { resizeInTurn } from './turns';
 
 // sharp is loaded on first use: it would add to every start.
 const encoder = () => import('./encode');
@@ -27,7 +27,9 @@ export async function storePublicPicture(
   source: Buffer | EncodedPicture,
 ): Promise<PublicPicture> {
   const { webp, blurhash } = Buffer.isBuffer(source)
-    ? await (await encoder()).encodePicture(source, ['jpeg', 'png', 'webp'])
+    ? await (
+        await encoder()
+      ).encodePicture(source, { formats: ['jpeg', 'png', 'webp'], patient: true })
     : source;
   const key = hashOf(webp);
   await files.write(fileName(key), webp);
@@ -45,8 +47,14 @@ export async function registerPictures(tx: Sql, pictures: PublicPicture[]): Prom
 }
 
 /** An upload's key is random: it must not be found by guessing what the picture shows. */
-export async function storeUpload({ db, files }: Storage, viewer: Viewer, bytes: Buffer) {
-  const { webp, blurhash } = await (await encoder()).encodePicture(bytes, ['jpeg', 'png']);
+export async function storeUpload(
+  { db, files }: Storage,
+  bytes: Buffer,
+  whose: Pick<typeof media.$inferInsert, 'uploadedBy' | 'uploadedFor'>,
+) {
+  const { webp, blurhash } = await (
+    await encoder()
+  ).encodePicture(bytes, { formats: ['jpeg', 'png'], patient: false });
   const key = randomBytes(16).toString('hex');
   // The row comes first, so that a crash cannot leave a file that nothing will ever delete.
   await db.sql.insert(media).values({
@@ -54,8 +62,7 @@ export async function storeUpload({ db, files }: Storage, viewer: Viewer, bytes:
     contentHash: hashOf(webp),
     blurhash,
     isPublic: false,
-    uploadedBy: viewer.user?.id,
-    uploadedFor: viewer.linkedOrderId ?? viewer.tokenOrderIds[0],
+    ...whose,
     discardAt: new Date(now() + DAY),
   });
   await files.write(fileName(key), webp);
@@ -63,23 +70,32 @@ export async function storeUpload({ db, files }: Storage, viewer: Viewer, bytes:
   return key;
 }
 
-/** Each width is made on first request and kept. */
-export async function readPicture(
-  files: FileStore,
-  key: string,
-  wantedWidth?: number,
-  framed = false,
-) {
-  const width = wantedWidth && nearestPictureWidth(wantedWidth);
-  const stored = await files.read(fileName(key, width, framed));
-  if (stored || !width) return stored;
-  const full = await files.read(fileName(key));
-  if (!full) return undefined;
+async function makeCopy(files: FileStore, key: string, width: number, framed: boolean) {
+  const name = fileName(key, width, framed);
+  const stored = await files.read(name);
+  if (stored) return stored;
   const { framePicture, resizePicture } = await encoder();
-  const resized = await resizePicture(framed ? await framePicture(full, width) : full, width);
+  const resized = await resizeInTurn(async () => {
+    const full = await files.read(fileName(key));
+    return full && resizePicture(framed ? await framePicture(full, width) : full, width);
+  });
   // A folder that cannot be written is logged by the store; the picture is still worth showing.
-  await files.write(fileName(key, width, framed), resized).catch(() => undefined);
+  if (resized) await files.write(name, resized).catch(() => undefined);
   return resized;
+}
+
+const underway = new WeakMap<FileStore, Map<string, Promise<Buffer | undefined>>>();
+
+/** Each width is made on first request and kept. Requests that come meanwhile share the work. */
+export function readPicture(files: FileStore, key: string, wantedWidth?: number, framed = false) {
+  if (!wantedWidth) return files.read(fileName(key));
+  const width = nearestPictureWidth(wantedWidth);
+  const name = fileName(key, width, framed);
+  const copies = underway.get(files) ?? new Map<string, Promise<Buffer | undefined>>();
+  const copy =
+    copies.get(name) ?? makeCopy(files, key, width, framed).finally(() => copies.delete(name));
+  underway.set(files, copies.set(name, copy));
+  return copy;
 }
 
 export async function discardUnusedUploads({ db, files }: Storage): Promise<void> {

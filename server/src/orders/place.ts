@@ -60,9 +60,9 @@ export async function placeOrder(
   buyer: Buyer,
   request: CheckoutRequest,
 ): Promise<Order> {
-  const user = buyer.userId ? await admitAccount(tx, buyer.userId) : null;
-  const [, account, destination, lines] = await together(
-    user ?? admitGuest(tx, buyer.networkAddress, request),
+  const user = buyer.userId ? await admitAccount(tx, buyer.userId, request) : null;
+  const guestNetwork = user ? null : await admitGuest(tx, buyer.networkAddress, request);
+  const [account, destination, lines] = await together(
     activePaymentAccount(tx, request.paymentMethod),
     destinationOf(tx, user, request),
     priceLines(tx, request.lines, 'lock'),
@@ -78,6 +78,7 @@ export async function placeOrder(
     id,
     userId: user?.id ?? null,
     placedAsGuest: !user,
+    guestNetwork,
     accessTokenHash: user ? null : fingerprint(orderTokenOf(id, buyer.idempotencyKey)),
     contactName: request.contactName,
     contactPhone: request.contactPhone,

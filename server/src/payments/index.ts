@@ -1,2 +1,3 @@
+export { dismissProofs } from './review';
 export { paymentRoutes } from './routes';
 export { submitProof, switchMethod } from './submit';

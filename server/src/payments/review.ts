@@ -124,11 +124,22 @@ export async function approveProof(
   await approve(order, proof, { receivedCents, account });
 }
 
+async function markRejected(order: StaffHeldOrder, proof: ProofRow, rejectReason: string) {
+  await updateProof(order, proof, { result: 'rejected', rejectReason, ...reviewBy(order) });
+}
+
+/** For an order about to be cancelled as false: its cancellation is all that the buyer need hear. */
+export async function dismissProofs(order: StaffHeldOrder, reason: string): Promise<void> {
+  for (const proof of order.proofs) {
+    if (proof.result === 'pending') await markRejected(order, proof, reason);
+  }
+}
+
 /** Only the first rejection moves the deadline, so false proofs cannot hold stock for ever. */
 export async function rejectProof(order: StaffHeldOrder, proofId: string, reason: string) {
   const proof = pendingProof(order, proofId);
   const first = order.proofs.every(({ result }) => result !== 'rejected');
-  await updateProof(order, proof, { result: 'rejected', rejectReason: reason, ...reviewBy(order) });
+  await markRejected(order, proof, reason);
   takeStep(order, REJECTED_IN[order.status] ?? 'balance_proof_rejected', { note: reason });
   await settleOrder(order, { cause: causeOfExcess(order), leavesTime: first });
 }

@@ -22,6 +22,10 @@ export async function addPoints(
 
 export const claimHashOf = (kind: 'profile' | 'invite', phone: string) => fingerprint(kind, phone);
 
+export async function hasEarned(db: Sql, kind: 'profile' | 'invite', phone: string) {
+  return (await db.$count(bonusClaims, eq(bonusClaims.claimHash, fingerprint(kind, phone)))) > 0;
+}
+
 /** Pays a bonus unless the phone that earned it has earned it before. */
 export async function payBonusOnce(
   tx: Sql,

@@ -46,7 +46,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       <Card>
         <ValueRow label={t('signIn.phone')} value={phoneText(user?.phone ?? '')} />
       </Card>
-      {!user?.profileComplete && (
+      {user?.profileBonusOpen && (
         <Notice
           icon={Gift}
           text={t('profile.bonus', { points: t('points', { count: BONUS_POINTS.profile }) })}

@@ -112,7 +112,7 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
             icon={Star}
             title={t('rewards.byReview', { points: t('points', { count: BONUS_POINTS.review }) })}
           />
-          {!user.profileComplete && (
+          {user.profileBonusOpen && (
             <ListRow
               icon={IdCard}
               title={t('profile.bonus', { points: t('points', { count: BONUS_POINTS.profile }) })}

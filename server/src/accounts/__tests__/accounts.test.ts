@@ -58,7 +58,10 @@ describe('deleting an account', () => {
 
     expect((await buyer.call('GET', '/me')).code).toBe('unauthenticated');
     expect((await order.buyer.call('GET', order.path)).code).toBe('not_found');
-    const again = await shop.signIn(buyer.phone, profile);
+    const again = await shop.signIn(buyer.phone);
+    expect(again.user).toMatchObject({ profileComplete: false, profileBonusOpen: false });
+    expect((await shop.signIn()).user.profileBonusOpen).toBe(true);
+    await again.patch('/me', profile);
     expect([(await again.get('/orders')).items, await balanceOf(again)]).toEqual([[], 0]);
     expect((await order.read()).paidCents).toBe(3000);
   });

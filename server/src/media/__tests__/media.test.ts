@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY } from '@showroom/domain/time';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { photo, placeOrder } from '../../__tests__/buying';
 import { passTime, useShop } from '../../__tests__/harness';
 
@@ -11,7 +11,7 @@ const blank = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: 'white' } });
 
 test('an upload is turned upright and loses its metadata', async () => {
-  const buyer = await shop.signIn();
+  const { buyer } = await placeOrder(shop);
   const tagged = await blank(300, 200)
     .withExif({ IFD3: { GPSLatitudeRef: 'N' } })
     .withMetadata({ orientation: 6 })
@@ -24,7 +24,7 @@ test('an upload is turned upright and loses its metadata', async () => {
 });
 
 test('what is not a whole, modest JPEG or PNG is refused', async () => {
-  const buyer = await shop.signIn();
+  const { buyer } = await placeOrder(shop);
   const jpeg = await sharp(randomBytes(300 * 300 * 3), {
     raw: { width: 300, height: 300, channels: 3 },
   })
@@ -105,4 +105,14 @@ test('an upload never attached is deleted after a day', async () => {
     200, 404,
   ]);
   expect(await shop.files.read(`${unused}.webp`)).toBeUndefined();
+});
+
+test('fifty first requests for one width share one resize', async () => {
+  const { key } = (await shop.staff.upload(await photo('purple'))).body;
+  const write = vi.spyOn(shop.files, 'write');
+  const sent = await Promise.all(
+    Array.from({ length: 50 }, () => shop.staff.get(`/media/${key}?w=200`)),
+  );
+  expect(new Set(sent.map((bytes) => bytes.toString('hex'))).size).toBe(1);
+  expect(write).toHaveBeenCalledOnce();
 });
