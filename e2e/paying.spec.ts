@@ -207,7 +207,7 @@ test("a mistyped phone's owner sees no details, and the guest takes the order ba
   await expect(shown(page, 'own-phone')).toContainText(`${phone.slice(-6, -3)} ${phone.slice(-3)}`);
   await expect(shown(page, 'not-your-phone')).toBeHidden();
   await stranger.goto('/account/inbox');
-  await expect(stranger.getByText('بالخطأ')).toBeVisible();
+  await expect(stranger.getByRole('main')).toContainText(new RegExp(`${order.number}.*بالخطأ`));
 });
 
 test('tracking says what a code would allow before it asks for one', async ({ page, shop }) => {

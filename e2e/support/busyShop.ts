@@ -1,4 +1,5 @@
 import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
+import type { PayLink } from '@showroom/domain/api/payLinks';
 import type { OrderStatus } from '@showroom/domain/orderSteps';
 
 import { type Shop, STAFF_PHONE } from './api';
@@ -35,11 +36,16 @@ export async function fillShop(shop: Shop) {
   await shop.call('PUT', `/cart/lines/${sofa.id}`, owner, { qty: 1 });
   await shop.post(`/products/${sofa.product.id}/reviews`, { stars: 4, text: 'مريحة' }, owner);
   await shop.post('/me/addresses', { label: 'البيت', ...(await shop.addressIn('Homs')) }, owner);
-  return { owner, orders, sofa };
+  const payLink = await shop.post<PayLink>(`/orders/${orders.unpaid.id}/pay-link`, {}, owner);
+  return { owner, payLink, orders, sofa };
 }
 
 /** A link to every screen, and to an order in each state. */
-export function everyPath({ orders, sofa }: Awaited<ReturnType<typeof fillShop>>): string[] {
+export function everyPath({
+  payLink,
+  orders,
+  sofa,
+}: Awaited<ReturnType<typeof fillShop>>): string[] {
   const buyer = `/ /search?q=كنبة /offers /favourites /account /products /cart /checkout /orders
     /track /account/profile /account/addresses /account/inbox /account/notifications /rewards
     /showrooms /terms`;
@@ -50,6 +56,7 @@ export function everyPath({ orders, sofa }: Awaited<ReturnType<typeof fillShop>>
     sofa.path,
     `/orders/${orders.unpaid.id}/pay`,
     `/orders/${orders.inReview.id}/pay`,
+    `/pay#${payLink.token}`,
     ...Object.values(orders).map(({ id }) => `/orders/${id}`),
     `/orders/${orders.delivered.id}/return`,
     `/orders/${orders.inReview.id}/change`,

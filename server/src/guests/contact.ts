@@ -6,6 +6,7 @@ import { nowDate } from '../clock';
 import { notify } from '../notifications';
 import {
   attachGuestOrders,
+  checkNotBlocked,
   detachGuestOrder,
   holdOrder,
   readOrder,
@@ -88,6 +89,7 @@ export async function correctContact(order: HeldOrder, viewer: Viewer, correctio
   };
   if (!changes.name && !changes.phone) return;
   if (!order.staff) checkBuyer(order, viewer, changes);
+  if (changes.phone && !order.staff) await checkNotBlocked(order.tx, [contactPhone]);
   if (changes.phone && order.placedAsGuest) await moveToPhone(order, contactPhone, reason);
   await updateOrder(order, { contactName, contactPhone });
   takeStep(order, 'contact_corrected', { note: reason });

@@ -51,7 +51,7 @@ const blockedAmong = prepared('blocked_among', (db) =>
 export const lockPhones = (tx: Sql, ...phones: string[]) =>
   lockNames(tx, ...phones.map((phone) => `buyer ${phone}`));
 
-async function checkNotBlocked(tx: Sql, phones: string[]) {
+export async function checkNotBlocked(tx: Sql, phones: string[]) {
   if ((await blockedAmong(tx).execute({ phones })).length === 0) return;
   throw new Refusal('forbidden', 'This phone cannot order here. Please call the shop');
 }

@@ -9,7 +9,7 @@ export {
   actsAsStaff,
   type StaffHeldOrder,
 } from './actions';
-export { lockPhones } from './admission';
+export { checkNotBlocked, lockPhones } from './admission';
 export { attachGuestOrders, detachGuestOrder } from './attach';
 export { cancelOrder } from './cancel';
 export { keepDeadlines, overdueAt } from './deadlines';

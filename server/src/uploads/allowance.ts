@@ -18,8 +18,6 @@ import { Refusal } from '../refusal';
 const uploadsByBuyer = limitOf('uploads', LIMITS.uploadsPerBuyerHour, HOUR);
 const uploadsFrom = addressLimitOf('uploads from address', LIMITS.uploadsPerAddressHour, HOUR);
 
-const WITH_RECEIPT: OrderAction[] = ['pay', 'late_proof'];
-
 /** The viewer's orders that can take a photo now. */
 async function openToPhotos(db: Sql, viewer: Viewer) {
   const { linkedOrderId } = viewer;
@@ -32,7 +30,7 @@ async function openToPhotos(db: Sql, viewer: Viewer) {
     db,
     and(theirs, or(gt(orders.dueCents, 0), gt(orders.statusAt, since))),
   );
-  const uses = linkedOrderId ? WITH_RECEIPT : [...WITH_RECEIPT, 'return'];
+  const uses: OrderAction[] = linkedOrderId ? ['pay'] : ['pay', 'late_proof', 'return'];
   return candidates.filter((order) =>
     actionsAt(order, now()).some((action) => uses.includes(action)),
   );

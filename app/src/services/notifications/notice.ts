@@ -31,7 +31,9 @@ export function toNotice(notification: Notification): Notice {
   const named = productId ? piece.filter(Boolean).join(' · ') : t('notices.toStaff');
   return {
     id,
-    title: orderId ? t('notices.order', { number: ltr(notification.orderNumber ?? '') }) : named,
+    title: notification.orderNumber
+      ? t('notices.order', { number: ltr(notification.orderNumber) })
+      : named,
     body: t(`notices.about.${subject}`, { amount }),
     target: { orderId, productId, variantId },
   };

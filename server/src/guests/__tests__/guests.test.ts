@@ -185,3 +185,9 @@ test("a deleted account's guest orders do not pass to the number's next holder",
   expect([await idsOf(next), await balanceOf(next)]).toEqual([[], 0]);
   expect((await track(next, order)).afterSignIn).toBeNull();
 });
+
+test('an order cannot be corrected to a blocked phone', async () => {
+  const [order, contactPhone] = [await placeOrder(shop), newPhone()];
+  await shop.staff.put(`/staff/blocked/${encodeURIComponent(contactPhone)}`, { reason: 'سبب' });
+  expect(await order.buyer.refusal(`${order.path}/change`, { contactPhone })).toBe('forbidden');
+});

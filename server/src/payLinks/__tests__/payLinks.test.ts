@@ -131,6 +131,7 @@ test('once nothing is due it shows only the status, and 7 days later nothing', a
   expect(await latePayer.get('/pay')).toMatchObject({ status: 'cancelled', ...onlyStatus });
   for (const link of [payer, latePayer]) {
     expect(await link.refusal('/pay/proof', { reference: newReference() })).toBe('wrong_status');
+    expect((await link.upload(await photo())).code).toBe('wrong_status');
   }
 
   await paid.move('preparing');
