@@ -3,6 +3,7 @@ import { hasPendingProof, isUnclaimed, type Books } from './books';
 import { LIMITS } from './limits';
 import {
   allowsStep,
+  isUnpaid,
   previousFulfilmentStep,
   type Fulfilment,
   type OrderStatus,
@@ -106,7 +107,7 @@ export function guestMayCancel(order: { status: OrderStatus; paidCents: number }
 
 /** What staff may cancel in bulk, by a block or many at once: unpaid, with no money on it. */
 export function isClearable({ status, heldCents }: Facts<'status' | 'heldCents'>): boolean {
-  return (status === 'pending_payment' || status === 'payment_review') && heldCents <= 0;
+  return isUnpaid(status) && heldCents <= 0;
 }
 
 export const mayNameRefundAccount = ({ refunds }: Facts<'refunds'>) => refunds.some(isUnclaimed);

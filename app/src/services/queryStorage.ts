@@ -6,6 +6,8 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
+import { currentUser } from '@/stores/session';
+
 import { rootOf } from './queryClient';
 import { KEPT_ROOTS } from './queryRoots';
 
@@ -43,6 +45,13 @@ const persister = createAsyncStoragePersister({
   serialize: serializeWithinLimit,
 });
 
+/** Staff open other people's orders, which must not stay on a device that they may take away. */
+function isKept(query: Pick<StoredQuery, 'queryKey'>): boolean {
+  const [root, part] = query.queryKey;
+  if (root === 'orders' && part !== 'list' && currentUser()?.role === 'staff') return false;
+  return KEPT_ROOTS.includes(root);
+}
+
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
   persister,
   maxAge: 90 * DAY,
@@ -50,7 +59,6 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   buster: '1',
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,
-    shouldDehydrateQuery: (query) =>
-      query.state.data !== undefined && KEPT_ROOTS.includes(rootOf(query)),
+    shouldDehydrateQuery: (query) => query.state.data !== undefined && isKept(query),
   },
 };

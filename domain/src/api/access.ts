@@ -1,4 +1,4 @@
-/** Who is staff, and whose phone is blocked. */
+/** Who is staff, whose phone is blocked, and clearing unpaid orders. */
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import * as field from './fields';
@@ -27,6 +27,20 @@ export type BlockedPhone = z.infer<typeof blockedPhone>;
 
 /** PUT /staff/blocked/:phone. The reason is shown on the orders that this cancels. */
 export const blockInput = z.object({ reason: field.text() });
+
+/** The items of GET /staff/unpaid: orders that hold stock and no money. */
+export const unpaidOrder = z.object({
+  id: field.id,
+  number: z.string(),
+  contactName: z.string(),
+  contactPhone: z.string(),
+  totalCents: field.cents,
+  createdAt: field.instant,
+  underReview: z.boolean(),
+  reference: z.string().nullable().describe('Of the proof under review'),
+  network: z.int().nullable().describe("The same for guests' orders from one network address"),
+});
+export type UnpaidOrder = z.infer<typeof unpaidOrder>;
 
 /** POST /staff/orders/cancel-unpaid. The buyers see the reason. */
 export const cancelUnpaid = z.object({

@@ -8,7 +8,7 @@ import { isAnyOf, paging } from '../database';
 import { change, OK, type Routes } from '../http';
 import { lockPhones, staffOf } from '../orders';
 import { orders } from '../orders/tables';
-import { clearOrders } from './clearing';
+import { clearableOrders, clearOrders } from './clearing';
 import { blockedPhones } from './tables';
 
 export const blockRoutes: Routes = (api, shop) => {
@@ -55,6 +55,12 @@ export const blockRoutes: Routes = (api, shop) => {
       await tx.delete(blockedPhones).where(eq(blockedPhones.phone, request.params.phone));
       return OK;
     }),
+  );
+
+  api.get(
+    '/staff/unpaid',
+    { schema: { querystring: pageQuery, response: { 200: pageOf(schemas.unpaidOrder) } } },
+    ({ query }) => clearableOrders(shop.db.sql, query),
   );
 
   api.post(

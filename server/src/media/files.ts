@@ -29,7 +29,8 @@ export function filesInFolder(dataDir: string): FileStore {
       }),
     async write(name, bytes) {
       try {
-        await mkdir(folder, { recursive: true });
+        // Receipts are in it, which other users of the machine have no business reading.
+        await mkdir(folder, { recursive: true, mode: 0o700 });
         await writeFileAtomic(join(folder, name), bytes);
       } catch (error) {
         throw unusable(error);

@@ -74,6 +74,22 @@ test('many orders are cancelled at once, but none that was paid meanwhile', asyn
   expect(await statusesOf(orders)).toEqual(['cancelled', 'cancelled', 'confirmed']);
 });
 
+test('the unpaid list says which orders share a network, and never which network', async () => {
+  const guest = shop.anyone.with({ 'x-forwarded-for': newAddress() });
+  const ofAccount = await placeOrder(shop, { as: await shop.signIn() });
+  const [one, two] = [await placeOrder(shop, { as: guest }), await placeOrder(shop, { as: guest })];
+  const [elsewhere, short] = [await placeOrder(shop), await placeOrder(shop)];
+  await Promise.all([two.prove({ reference: 'AAAA' }), short.pay(100)]);
+  const { items } = await shop.staff.get('/staff/unpaid?limit=4');
+  expect(items).toMatchObject([
+    { id: elsewhere.id, network: expect.any(Number) },
+    { id: two.id, underReview: true, reference: 'AAAA' },
+    { id: one.id, underReview: false, reference: null, network: items[1].network },
+    { id: ofAccount.id, network: null },
+  ]);
+  expect(items[0].network).not.toBe(items[1].network);
+});
+
 test('guests at one address hold 60 unpaid units, those under review too', async () => {
   const guest = shop.anyone.with({ 'x-forwarded-for': newAddress() });
   const order = (qty) => placeOrder(shop, { as: guest, buy: { [SKU]: qty } });
