@@ -54,6 +54,7 @@ export function openPools(connection: pg.ClientConfig) {
     prepared: poolOf({ ...brief, max: 10 }, BRIEF, BY_INDEX),
     /** Any other statement. Transactions that wait for a lock cannot crowd these out. */
     plain: poolOf({ ...brief, max: 5 }, BRIEF),
-    long: poolOf({ ...connection, max: 2 }),
+    /** A new connection each time, so that no plan from before an import is used during it. */
+    long: poolOf({ ...connection, max: 2, maxUses: 1 }),
   };
 }
