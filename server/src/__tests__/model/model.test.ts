@@ -40,6 +40,7 @@ test(
         await play.start();
         for (let step = 0; step < STEPS_A_SHOP;) if (await play.step(dice.pick(MOVES))) step++;
         await play.finish();
+        if (process.env.MODEL_STEPS) console.log(`${played + STEPS_A_SHOP} steps`);
       } finally {
         await shop.close();
       }
