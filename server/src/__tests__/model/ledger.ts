@@ -56,6 +56,8 @@ export class Ledger {
   supplied = new Map();
   /** Who invited whom, by phone. */
   invitations = new Map();
+  /** Points that no order earned, by phone. */
+  gifts = new Map();
   /** By `day method direction`. */
   cash = new Map();
   /** The orders that the move being played has reached. */
@@ -92,7 +94,11 @@ export class Ledger {
       ([friend, inviter]) =>
         inviter === phone && ordersOf(friend).some(({ deliveredAt }) => deliveredAt),
     );
-    return total(ordersOf(phone), (order) => earned(order) - spent(order)) + 100 * friends.length;
+    return (
+      total(ordersOf(phone), (order) => earned(order) - spent(order)) +
+      100 * friends.length +
+      (this.gifts.get(phone) ?? 0)
+    );
   }
 
   book(direction, method, cents) {

@@ -1,5 +1,6 @@
 // A move is given the ledger, an order and dice. It says whether the rules allow it, which request
 // to send, and what the ledger does if it is allowed. With nothing to aim at, it gives nothing.
+// One that is `likely` is chosen more often, so that rare states are reached in a short game.
 export const reason = { reason: 'سبب' };
 export const METHODS = ['sham_cash', 'ersal', 'bank_alsham'];
 

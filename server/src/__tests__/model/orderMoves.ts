@@ -19,6 +19,7 @@ export const ORDER_MOVES = {
     const acknowledgedDueCents = dice.below(4) > 0 ? due(order) : undefined;
     return {
       allowed: !!status && (status !== 'delivered' || due(order) === (acknowledgedDueCents ?? 0)),
+      likely: order.generation > 0,
       request: [
         `/staff/orders/${order.id}/status`,
         { status: status ?? 'delivered', acknowledgedDueCents },

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { addPoints } from '../../rewards';
 import { BREACHES_SQL } from '../books';
 import { toHoms } from '../buying';
 import { newPhone, withKey } from '../client';
@@ -54,7 +55,9 @@ export class Play {
     const { items: showrooms } = await shop.anyone.get('/showrooms');
     ledger.places = [await toHoms(shop), { fulfilment: 'pickup', showroomId: showrooms[0].id }];
     const [inviter, friend] = (this.regulars = [newPhone(), newPhone()]);
-    const { inviteCode } = (await this.signIn(inviter)).user;
+    const { id: userId, inviteCode } = (await this.signIn(inviter)).user;
+    ledger.gifts.set(inviter, 30_000);
+    await addPoints(shop.db.sql, { userId, delta: 30_000, kind: 'profile' });
     await this.signIn(friend, { inviteCode });
     ledger.invitations.set(friend, inviter);
   }
@@ -147,7 +150,11 @@ export class Play {
     }));
     const place = dice.pick(ledger.places);
     const pickup = place.fulfilment === 'pickup';
-    const points = attached ? dice.pick([0, 100, 300, 1000]) : 0;
+    const most = Math.min(subtotal({ lines }) / 5, Math.max(ledger.balanceOf(phone), 0));
+    const hundreds = Math.floor(most / 100);
+    const points = attached
+      ? 100 * dice.pick([0, 1, hundreds, hundreds, hundreds, hundreds + 1])
+      : 0;
     const fee = pickup ? 0 : 1500;
     const allowed =
       lines.every(({ variantId, qty }) => qty <= ledger.stockOf(variantId)) &&
