@@ -40,17 +40,14 @@ interface Options {
   dryRun?: boolean;
 }
 
-function checkEmbedded({ data, mayCreate }: Options): void {
-  const dataDir = data ?? DEMO_FOLDER;
-  if (existsSync(embeddedFolderIn(dataDir))) return;
+/** Refuses to make an embedded database where a real shop was more likely meant. */
+function checkNewEmbedded({ data, mayCreate }: Options): void {
   const shopFolder = data ?? SHOP_FOLDER;
   if (belongsToPostgres(shopFolder)) throw forgottenUrl(shopFolder);
-  if (!mayCreate) {
-    throw new CommandRefusal(
-      `There is no database in ${dataDir}. Check --data, or set DATABASE_URL for a real shop.`,
-    );
-  }
-  console.log(`DATABASE_URL is not set, so this is for a new demo in ${dataDir}`);
+  if (mayCreate) return;
+  throw new CommandRefusal(
+    `There is no database in ${data ?? DEMO_FOLDER}. Check --data, or set DATABASE_URL for a real shop.`,
+  );
 }
 
 async function usualFolder(db: Sql): Promise<string> {
@@ -64,10 +61,14 @@ export async function withDatabase<Result>(
   options: Options,
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
-  if (!databaseUrl()) checkEmbedded(options);
-  const db = await openDatabaseFor(options.data ?? DEMO_FOLDER);
+  const embeddedIn = options.data ?? DEMO_FOLDER;
+  const isNew = !databaseUrl() && !existsSync(embeddedFolderIn(embeddedIn));
+  if (isNew) checkNewEmbedded(options);
+  const db = await openDatabaseFor(embeddedIn);
   try {
-    return await work(db);
+    const result = await work(db);
+    if (isNew) console.log(`DATABASE_URL is not set, so this made a new demo in ${embeddedIn}`);
+    return result;
   } finally {
     await db.close();
   }
