@@ -132,9 +132,6 @@ export function extensionRange({ paymentDeadline }: Facts<'paymentDeadline'>, at
   return { earliest, latest: earliest + LONGEST_EXTENSION };
 }
 
-export const latestDeadline = (order: Facts<'paymentDeadline'>, at: number) =>
-  extensionRange(order, at).latest;
-
 /** The step that undoes the last one of the status control, if it can still be undone. */
 export function stepBackOf(
   order: Facts<'status' | 'fulfilment' | 'deliveredAt' | 'returns'>,

@@ -2,6 +2,7 @@ import { DAY, HOUR } from '@showroom/domain/time';
 import { afterAll, describe, expect, test } from 'vitest';
 import { expectBooksToBalance } from '../../__tests__/books';
 import { balanceOf, buyerWithPoints, placeOrder, setStock } from '../../__tests__/buying';
+import { newPhone } from '../../__tests__/client';
 import { passTime, useShop } from '../../__tests__/harness';
 
 const shop = useShop();
@@ -71,6 +72,15 @@ describe('reopening', () => {
     });
     expect(Date.parse(reopened.paymentDeadline) - Date.now()).toBeGreaterThan(47 * HOUR);
     expect([await balanceOf(as), await shop.stockOf('RUG-04-01')]).toEqual([0, 4]);
+  });
+
+  test("is refused while the buyer's account is blocked", async () => {
+    const as = await shop.signIn();
+    const order = await placeOrder(shop, { as, contactPhone: newPhone() });
+    await shop.staff.put(`/staff/blocked/${as.phone}`, { reason: 'طلبات وهمية' });
+    await expect(act(order, 'reopen')).rejects.toThrow('forbidden');
+    await shop.staff.delete(`/staff/blocked/${as.phone}`);
+    expect((await act(order, 'reopen')).status).toBe('pending_payment');
   });
 
   test('is refused, changing nothing, once the points or the units are gone', async () => {
