@@ -16,7 +16,8 @@ function parseScaled(typed: string, perUnit: number): ParsedWhole {
 }
 
 /** A number of pieces, as people type it. */
-export const parseCount = (typed: string) => parseScaled(typed, 1000);
+export const parseCount = (typed: string) =>
+  parseScaled(typed.replace(/(?:قطع[ةه]?|pcs|pieces?)\s*$/i, ''), 1000);
 
 const UNITS = new Map([
   ...['', 'cm', 'سم', 'سنتيمتر', 'سنتمتر'].map((unit) => [unit, 1000] as const),

@@ -23,6 +23,10 @@ it.each([
   expect(parseCentimetres(typed)).toEqual({ value });
 });
 
+it('reads a count with its word', () => {
+  expect(parseCount('٥ قطع')).toEqual({ value: 5 });
+});
+
 it('does not guess at other measures', () => {
   for (const typed of ['60 in', '140/190', '45.5', '$160', 'سم']) {
     expect(parseCentimetres(typed)).toEqual({ problem: 'notWhole' });

@@ -108,13 +108,18 @@ export const unrounded =
   (cell) =>
     lostDigits(cell) ? new Fault('roundedCode') : read(cell);
 
+const DOLLARS = /^(?:usd|us\$|\$|(?:ال)?دولار(?:(?:ال)?امي?ركي|(?:ال)?امريكي)?)$/;
+
+export const namesDollars = (currency: string) => DOLLARS.test(spellingKey(currency));
+
 /** A number cell as someone who reads it off the screen would type it. */
 function asTyped(cell: Filled, mostDecimals: number): string {
   if (typeof cell === 'string') return cell;
   const format = typeof cell === 'number' ? undefined : cell.format;
   const scale = 10 ** Math.min(format?.decimals ?? mostDecimals, mostDecimals);
   const rounded = Math.round(Number((valueOf(cell) * scale).toPrecision(15))) / scale;
-  return `${rounded}${format?.unit ?? ''}`;
+  const unit = format?.unit ?? '';
+  return `${rounded}${unit && namesDollars(unit) ? '$' : unit}`;
 }
 
 const isNegative = (typed: string) => /^\s*[-−(]\s*\$?[\d٠-٩]/.test(typed);

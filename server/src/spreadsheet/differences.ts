@@ -1,7 +1,7 @@
 import type { SpreadsheetSummary } from '@showroom/domain/api/spreadsheet';
 import { editedIn } from './asExported';
 import { guardFormula, isBlank } from './cells';
-import { COLUMNS, type Field } from './columns';
+import { COLUMNS, spelled, type Cells, type Field } from './columns';
 import { sideBySide, type Place, type Problems } from './problems';
 
 /** The product or variant that a cell belongs to. */
@@ -38,6 +38,16 @@ export class Differences {
         this.problems.add({ kind: 'editedTwice', ...subject.placeOf(name), column, value, other });
     }
     return side === 'file';
+  }
+
+  /** The cells whose value is to be stored. */
+  taken<Given extends Partial<Cells>>(subject: Subject, cells: Given, stored: Partial<Cells>) {
+    const taken = Object.entries(cells).filter(([key]) => {
+      const name = key as Field;
+      const [file, shop] = [spelled(name, cells[name]), spelled(name, stored[name])];
+      return this.takes(subject, name, file, shop);
+    });
+    return Object.fromEntries(taken) as Partial<Given>;
   }
 
   note(code: string, name: Field, before: string, after: string): void {

@@ -4,7 +4,7 @@ import type { Database, Sql } from '../database';
 import { missingColumn } from './header';
 import { stretch, type Progress } from './pace';
 import type { Pictures, PictureSource } from './pictures';
-import { Plan } from './plan';
+import { makePlan } from './plan';
 import { SpreadsheetRefusal } from './problems';
 import { readSpreadsheet } from './read';
 import type { Spreadsheet } from './rows';
@@ -31,7 +31,7 @@ export async function saveSpreadsheet(
 ) {
   const { setStock = false, progress = unwatched } = options;
   const lists = await ValueLists.lock(tx);
-  const plan = await Plan.make(
+  const plan = await makePlan(
     tx,
     { sheet, pictures, lists, setStock },
     stretch(progress, 0.5, 0.6),
@@ -60,7 +60,7 @@ export async function loadSpreadsheet(
     }
     const pictures = await options.pictures.find(sheet.pictureNames(), stretch(progress, 0.4, 0.5));
     const plan = dryRun
-      ? await Plan.make(
+      ? await makePlan(
           db.sql,
           { sheet, pictures, lists: await ValueLists.read(db.sql), setStock },
           stretch(progress, 0.5, 1),

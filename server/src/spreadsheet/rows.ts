@@ -3,7 +3,7 @@ import { comparableCode } from '@showroom/domain/codes';
 import { spellingKey } from '@showroom/domain/spelling';
 import { VALUE_KINDS } from '@showroom/domain/values';
 import { marksFor } from './asExported';
-import { Fault, isBlank, type Cell, type Row } from './cells';
+import { Fault, isBlank, namesDollars, type Cell, type Row } from './cells';
 import type { CatalogueCodes } from './codes';
 import { COLUMNS, REQUIRED_FIELDS, spelled, type Cells, type Field } from './columns';
 import type { ProductCells, VariantCells } from './columns';
@@ -39,7 +39,6 @@ export const headersOf = ({ header, otherHeaders = new Set() }: SpreadsheetProdu
   ...otherHeaders,
 ];
 
-const DOLLARS = /^(?:usd|us\$|\$|(?:ال)?دولار(?:(?:ال)?امي?ركي|(?:ال)?امريكي)?)$/;
 const LISTED = new Set<Field>(VALUE_KINDS);
 
 function agree(name: Field, one: string, other: string): boolean {
@@ -128,7 +127,7 @@ export class Spreadsheet {
     for (const [name, position] of positions) {
       this.readCell(read[COLUMNS[name].of], name, cells[position], line);
     }
-    if (!isBlank(cells[currency]) && !DOLLARS.test(spellingKey(String(cells[currency])))) {
+    if (!isBlank(cells[currency]) && !namesDollars(String(cells[currency]))) {
       this.problems.add({
         kind: 'otherCurrency',
         ...placeOf(line),

@@ -9,6 +9,8 @@ import { insertAll, patchAll } from './bulk';
 import type { ProductCells, VariantCells } from './columns';
 import { inParts, type Progress } from './pace';
 import type { Plan } from './plan';
+import type { ChangedProduct } from './planProducts';
+import type { ChangedVariant } from './planVariants';
 import type { SpreadsheetProduct, SpreadsheetVariant } from './rows';
 
 /** Adds the collections that these products name, and gives each product's collection id. */
@@ -29,10 +31,10 @@ async function addCollections(tx: Sql, named: { cells: Partial<ProductCells> }[]
 }
 
 async function relink(tx: Sql, plan: Plan, batch: SpreadsheetProduct[]): Promise<void> {
-  const ids = batch.map((product) => plan.ownerOf(product).id);
+  const ids = batch.map((product) => plan.products.ownerOf(product).id);
   await tx.delete(related).where(isAnyOf(related.productId, ids));
   const links = batch.flatMap(({ cells }, at) => {
-    const pieces = new Set(cells.related?.map((code) => plan.productIdOf(code)));
+    const pieces = new Set(cells.related?.map((code) => plan.products.idOf(code)));
     return [...pieces].map((relatedProductId, rank) => ({
       productId: ids[at],
       relatedProductId,
@@ -44,11 +46,11 @@ async function relink(tx: Sql, plan: Plan, batch: SpreadsheetProduct[]): Promise
 
 function variantValues(plan: Plan, cells: Partial<VariantCells>) {
   const keysOf = (names: string[] | null | undefined) =>
-    names?.length ? plan.picturesOf(names).map(({ key }) => key) : undefined;
+    names?.length ? plan.variants.picturesOf(names).map(({ key }) => key) : undefined;
   return { ...cells, imageKeys: keysOf(cells.images), roomImageKeys: keysOf(cells.roomImages) };
 }
 
-async function changeVariants(tx: Sql, plan: Plan, batch: Plan['changedVariants']): Promise<void> {
+async function changeVariants(tx: Sql, plan: Plan, batch: ChangedVariant[]): Promise<void> {
   await lockVariants(
     tx,
     batch.map(({ id }) => id),
@@ -78,7 +80,8 @@ async function noteGrowth(tx: Sql, added: unknown[]): Promise<void> {
 }
 
 export async function writePlan(tx: Sql, plan: Plan, progress: Progress): Promise<void> {
-  const { newProducts, changedProducts, relinked, newVariants, changedVariants } = plan;
+  const { added: newProducts, changed: changedProducts, relinked } = plan.products;
+  const { added: newVariants, changed: changedVariants } = plan.variants;
   const steps = [newProducts, changedProducts, relinked, newVariants, changedVariants];
   const total = steps.reduce((rows, { length }) => rows + length, 0);
   let done = 0;
@@ -90,8 +93,8 @@ export async function writePlan(tx: Sql, plan: Plan, progress: Progress): Promis
   }
 
   const collectionIdOf = await addCollections(tx, [...newProducts, ...changedProducts]);
-  const idOf = (product: SpreadsheetProduct) => plan.ownerOf(product).id;
-  const productValues = ({ id, cells }: Plan['changedProducts'][number]) => ({
+  const idOf = (product: SpreadsheetProduct) => plan.products.ownerOf(product).id;
+  const productValues = ({ id, cells }: ChangedProduct) => ({
     ...cells,
     id,
     collectionId: collectionIdOf(cells),

@@ -155,6 +155,15 @@ describe('a partial sheet', () => {
     });
   });
 
+  it('counts the units held for an exchange as held', async () => {
+    const order = await placeOrder(shop, { as: await shop.signIn(), buy: { 'RUG-08-01': 1 } });
+    const { lines } = await order.deliver();
+    const exchangeFor = (await shop.variant('RUG-08-02')).id;
+    await order.askReturn({ lines: [{ lineId: lines[0].id, qty: 1, exchangeFor }] });
+    await load('sku,stock\nRUG-08-02,5', { setStock: true });
+    expect(await shop.stockOf('RUG-08-02')).toBe(4);
+  });
+
   it('remembers a count below what is held', async () => {
     const order = await placeOrder(shop, { buy: { 'RUG-02-01': 2 } });
     await load('sku,stock\nRUG-02-01,0', { setStock: true });
@@ -276,7 +285,7 @@ describe('a workbook', () => {
     await load(
       await formatted(row, {
         sku: '00000',
-        price_usd: '"$"#,##0.00',
+        price_usd: '"US$"#,##0.00',
         width_cm: '0.0" م"',
         length_cm: '0',
       }),
