@@ -55,10 +55,20 @@ test('staff sell from the floor, change a price, run a sale and archive', async 
     priceCents: 60000,
     saleEndsAt: expect.stringContaining('T18:30:00'),
   });
+  const { id: variantId, saleEndsAt: endsAt } = await shop.variant('SOF-01-02');
+  const startsAt = new Date(Date.now() - 60_000).toISOString();
+  await shop.asStaff('POST', '/staff/flash-sales', {
+    variantId,
+    salePriceCents: 65000,
+    startsAt,
+    endsAt,
+  });
   await button(shown(page, 'sale-SOF-01-02'), 'أنهِ العرض').click();
+  await expect(page.getByRole('dialog')).toContainText(/عرض آخر.*650\.00/);
   await button(page.getByRole('dialog'), 'أنهِ العرض').click();
-  await expect(shown(page, 'sale-SOF-01-02')).toHaveCount(0);
-  expect((await shop.variant('SOF-01-02')).priceCents).toBe(69000);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(shown(page, 'sale-SOF-01-02')).toHaveCount(1);
+  expect((await shop.variant('SOF-01-02')).priceCents).toBe(65000);
 
   await page.goto('/staff/collections');
   await button(page, /^حلب/).click();

@@ -1,12 +1,13 @@
 import { KNOWN_CATEGORIES, KNOWN_COLOURS } from '@showroom/domain/labels';
 import { spellingKey } from '@showroom/domain/spelling';
 import type { ValueKind } from '@showroom/domain/values';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
 import { useLabel } from '@/i18n/language';
-import { useValueNames } from '@/services/manage/queries';
+import { useStaffValues } from '@/services/manage/values';
 
 const MOST_SUGGESTED = 7;
 /** For a shop whose own lists are still short. */
@@ -25,7 +26,8 @@ interface Props {
 /** The shop's values that hold what was typed, so that one colour does not get three names. */
 export function Suggestions({ kind, typed, except = [], onPick }: Props) {
   const labelOf = useLabel();
-  const names = uniqBy([...useValueNames(kind), ...(USUAL[kind] ?? [])], spellingKey);
+  const byUse = sortBy(useStaffValues(kind).data, ({ productCount }) => -productCount);
+  const names = uniqBy([...byUse.map(({ name }) => name), ...(USUAL[kind] ?? [])], spellingKey);
   const [key, taken] = [spellingKey(typed), except.map(spellingKey)];
   const offered = names.filter(
     (name) =>

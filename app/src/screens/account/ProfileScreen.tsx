@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { profilePatch } from '@showroom/domain/api/account';
 import { BONUS_POINTS } from '@showroom/domain/points';
 import Gift from 'lucide-react-native/icons/gift';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,29 +9,24 @@ import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { ProfileFields } from '@/components/account/ProfileFields';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { InlineError } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
+import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
 import { ValueRow } from '@/components/ui/ValueRow';
-import type { ScreenProps } from '@/navigation/routes';
 import { useSaveProfile } from '@/services/account';
 import { useUser } from '@/stores/session';
 import { phoneText } from '@/utils/format';
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+export function ProfileScreen() {
   const { t } = useTranslation(['account', 'common', 'frame']);
   const user = useUser();
   const save = useSaveProfile();
-  const [leave, setLeave] = useState<() => void>();
   const { control, handleSubmit, formState, reset, getValues } = useForm({
     resolver: zodResolver(profilePatch),
     defaultValues: { name: user?.name ?? '', email: user?.email ?? '' },
   });
-  usePreventRemove(formState.isDirty, ({ data }) =>
-    setLeave(() => () => navigation.dispatch(data.action)),
-  );
 
   const onSuccess = () => {
     reset(getValues());
@@ -57,14 +50,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       <Button label={t('common:save')} busy={save.isPending} onPress={() => void submit()} />
       <Divider />
       <DeleteAccountButton />
-      <ConfirmSheet
-        visible={leave !== undefined}
-        title={t('unsaved.text')}
-        confirmLabel={t('unsaved.discard')}
-        danger
-        onConfirm={() => leave?.()}
-        onClose={() => setLeave(undefined)}
-      />
+      <UnsavedGuard unsaved={formState.isDirty} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { MOST_VARIANTS_AT_ONCE, type StaffProduct } from '@showroom/domain/api/manage-catalogue';
 import { SWATCH_KINDS } from '@showroom/domain/values';
 import { useEffect, useState } from 'react';
@@ -13,7 +12,6 @@ import { useMatrixSave } from '@/components/manage/matrix/useMatrixSave';
 import { useUploading } from '@/components/manage/usePhotoQueue';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { InlineError } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -21,6 +19,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/components/ui/Toast';
+import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
 import { useFieldErrorText } from '@/i18n/errorText';
 import { useLocalName } from '@/i18n/language';
 import type { ScreenProps } from '@/navigation/routes';
@@ -32,14 +31,13 @@ type Props = ScreenProps<'VariantMatrix'>;
 const LISTS = { colour: 'colours', fabric: 'fabrics' } as const;
 
 function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props, 'navigation'>) {
-  const { t } = useTranslation(['manage', 'common', 'account']);
+  const { t } = useTranslation(['manage', 'common']);
   const nameOf = useLocalName();
   const errorText = useFieldErrorText();
   const [start] = useState(() => matrixOf(product));
   const [matrix, setMatrix] = useState(start);
   const [unlisted, setUnlisted] = useState({ colour: '', fabric: '' });
   const [editingSkus, setEditingSkus] = useState(false);
-  const [leave, setLeave] = useState<() => void>();
   const tooMany = countOf(matrix) > MOST_VARIANTS_AT_ONCE;
   const cells = tooMany ? [] : cellsOf(matrix, product);
   const adding = cells.filter(isNew).length;
@@ -55,9 +53,6 @@ function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props,
   const hasUnlisted = SWATCH_KINDS.some((kind) => unlisted[kind].trim());
 
   const productId = product.id;
-  usePreventRemove(matrix !== start && !saved && !savedUnheard, ({ data }) =>
-    setLeave(() => () => navigation.dispatch(data.action)),
-  );
   useEffect(() => {
     if (!saved) return;
     showToast(t('common:saved'), { tone: 'good' });
@@ -134,14 +129,7 @@ function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props,
           <MatrixPhotos matrix={matrix} cells={cells} onChange={setMatrix} />
         </Section>
       )}
-      <ConfirmSheet
-        visible={leave !== undefined}
-        title={t('account:unsaved.text')}
-        confirmLabel={t('account:unsaved.discard')}
-        danger
-        onConfirm={() => leave?.()}
-        onClose={() => setLeave(undefined)}
-      />
+      <UnsavedGuard unsaved={matrix !== start && !saved && !savedUnheard} />
     </Screen>
   );
 }
