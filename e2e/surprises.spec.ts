@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Locator, Page } from '@playwright/test';
 import type { Address, Cart, Favourite } from '@showroom/domain/api/account';
 import type { Page as List } from '@showroom/domain/api/fields';
@@ -14,6 +16,7 @@ import {
   keepGuestOrders,
   keepSession,
   leaveOnDevice,
+  newPhone,
   type Shop,
   shown,
 } from './support/test';
@@ -205,8 +208,12 @@ test('a double tap has one effect', async ({ page, shop }) => {
     await expect(target).toBeVisible();
     await inOneMoment(page, () => doubleTap(target));
   };
-  await keepSession(page, buyer);
 
+  await page.goto(gone.path);
+  await twice(shown(page, 'tell-me'));
+  await expect(shown(page, 'sign-in-phone')).toBeVisible();
+
+  await keepSession(page, buyer);
   await page.goto(chair.path);
   await twice(shown(page, 'add-to-cart'));
   await expect.poll(() => cartOf(shop, buyer)).toEqual(['1 Chair']);
@@ -279,6 +286,35 @@ test('checkout starts from the governorate chosen on a product page', async ({ p
   await expect(shown(page, 'delivery-days')).toContainText(/2.*4 days/);
   await shown(page, 'bar-method').click();
   await expect(shown(page, 'method-sham_cash')).toBeInViewport();
+});
+
+test('a blocked phone is told to call, and keeps its cart', async ({ page, shop }) => {
+  const phone = await openCheckout(page, shop, { [(await newPiece(shop, 'Vase', 20)).sku]: 1 });
+  await shop.asStaff('PUT', `/staff/blocked/${encodeURIComponent(phone)}`, {
+    reason: 'Prank orders',
+  });
+  await shown(page, 'confirm-order').click();
+  await expect(shown(page, 'refusal')).toContainText('cannot take orders from this number');
+  await expect(shown(page, 'refusal').getByRole('button')).toBeVisible();
+  await expect(shown(page, 'checkout-line')).toContainText('Vase');
+});
+
+test("guests past their network's limit are asked to sign in", async ({ page, shop }) => {
+  const { id: variantId, sku } = await newPiece(shop, 'Cup', 1, { stock: 100 });
+  const { items } = await shop.get<List<Showroom>>('/showrooms');
+  for (let held = 0; held < 60; held += 20) {
+    await page.request.post('/api/orders', {
+      headers: { 'idempotency-key': randomUUID() },
+      data: {
+        ...{ contactName: 'Neighbour', contactPhone: newPhone(), paymentMethod: 'ersal' },
+        ...{ fulfilment: 'pickup', showroomId: items[0]?.id, expectedTotalCents: 2000 },
+        lines: [{ variantId, qty: 20 }],
+      },
+    });
+  }
+  await openCheckout(page, shop, { [sku]: 1 });
+  await shown(page, 'confirm-order').click();
+  await expect(shown(page, 'refusal')).toContainText('from your network');
 });
 
 test("signing out does not promise another phone's order back", async ({ page, shop }) => {

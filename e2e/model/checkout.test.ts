@@ -36,7 +36,7 @@ const steps = fc.array(
   fc.oneof(
     often(5, step('add', { piece, qty: fc.integer({ min: 1, max: 2 }) })),
     often(1, step('remove', { piece: fc.nat(SHARED - 1) })),
-    often(6, step('confirm', trouble)),
+    often(6, step('confirm', { ...trouble, delayOrder: fc.nat(3).map((n) => n === 0) })),
     often(4, step('sync', trouble)),
     often(2, step('choose', { delivered: fc.boolean(), points: fc.constantFrom(0, 100, 900) })),
     often(2, step('signIn')),
@@ -108,7 +108,8 @@ async function play(script) {
     fates: [],
     writesLeft: Infinity,
     delayed: [],
-    async fateOf() {
+    async fateOf(path) {
+      if (path === '/orders' && line.delayOrder) return 'delayed';
       const next = line.fates.shift() ?? 'answered';
       const meanwhile = { repriced: reprice, 'session ended': endSession }[next];
       await meanwhile?.();
@@ -118,8 +119,8 @@ async function play(script) {
   await reprice();
   let app = await openApp(shop.url, disk, line);
 
-  async function through({ fates, writesLeft }, work) {
-    Object.assign(line, { fates: [...fates], writesLeft });
+  async function through({ fates, writesLeft, delayOrder }, work) {
+    Object.assign(line, { fates: [...fates], writesLeft, delayOrder });
     await Promise.race([work(), app.killed]);
     Object.assign(line, { fates: [], writesLeft: Infinity });
   }
@@ -192,6 +193,8 @@ async function play(script) {
         quantities(order.lines).forEach((qty, at) => (wanted[at] = Math.max(0, wanted[at] - qty)));
       }
       last = null;
+      // The worst moment for a delayed order: just after the buyer has heard that there is none.
+      if (outcome?.kind === 'neverArrived') await moves.deliverDelayed();
     }
     // What the buyer has been told stays true, whatever arrives later.
     for (const [contactName, placed] of decided) expect(made(contactName)).toHaveLength(+placed);

@@ -42,7 +42,9 @@ async function resume() {
   if (route && isOn('Home'))
     navigationRef.dispatch(CommonActions.navigate(route.name, route.params));
   else tellOutcome(useCheckout.getState());
-  return useCheckout.subscribe((state, before) => before.attempt && tellOutcome(state));
+  return useCheckout.subscribe(
+    (state, before) => before.phase !== 'choosing' && tellOutcome(state),
+  );
 }
 
 /** Mounted once: goes back to the order or the photo that a killed app left half done. */

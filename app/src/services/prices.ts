@@ -122,9 +122,11 @@ export function keepPricesFresh(): () => void {
     const query = event.query as Query;
     if (!holdsPrices(query)) return;
     if (event.type === 'added') repriceAnswer(query);
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    if (event.action.manual) repriceAnswer(query);
-    else learnPrices(query.state.data);
+    if (event.type !== 'updated') return;
+    const { action } = event;
+    if (action.type === 'success' && !action.manual) learnPrices(query.state.data);
+    // The saved cache is restored with `setState` into queries that screens already wait for.
+    else if (action.type === 'success' || action.type === 'setState') repriceAnswer(query);
   });
   const stopCart = useCart.subscribe(repriceCart);
   const clock = setInterval(endSales, SECOND);

@@ -97,7 +97,9 @@ function add(state: CartState, variant: VariantSummary, more: number): CartState
   const held = qtyIn(state.lines, variant.variantId);
   const qty = Math.min(held + more, maxQty(variant));
   const isFull = held === 0 && state.lines.length >= LIMITS.orderLines;
-  return qty <= held || isFull ? state : edit(state, { ...variant, qty });
+  if (qty <= held || isFull) return state;
+  // A cart that was emptied elsewhere starts afresh, with no news of what it once held.
+  return edit(state.lines.length > 0 ? state : { ...state, seen: [] }, { ...variant, qty });
 }
 
 function setQty(state: CartState, variantId: string, wanted: number): CartState {

@@ -32,7 +32,6 @@ export function useOffered() {
   return {
     data,
     error: queries.find(({ error }) => error)?.error,
-    isPaused: false,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
 }

@@ -3,7 +3,7 @@ import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './Skeleton';
 
 interface Props<Data> {
-  query: { data: Data | undefined; error: unknown; isPaused: boolean; refetch: () => unknown };
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
@@ -11,7 +11,6 @@ interface Props<Data> {
 /** Shows a query's data whenever there is some, however old; otherwise why there is none. */
 export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: Props<Data>) {
   if (query.data !== undefined) return children(query.data);
-  const error = query.isPaused ? 'offline' : query.error;
-  if (error) return <ErrorState error={error} onRetry={() => void query.refetch()} />;
+  if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   return skeleton;
 }

@@ -16,7 +16,7 @@ export default {
     wrong_status: 'تغيّرت حالة الطلب، فلم يعد هذا ممكناً.',
     return_window_closed: 'انتهت مهلة إرجاع هذا الطلب.',
     already_reviewed: 'قيّمت هذه القطعة من قبل.',
-    too_many_unpaid_orders: 'لديك عدة طلبات غير مدفوعة. ادفع أحدها أو ألغِه أولاً.',
+    too_many_unpaid_orders: 'هناك عدة طلبات تنتظر الدفع أو مراجعة حوالتها.',
     idempotency_conflict: 'أُرسل هذا من قبل ببيانات أخرى. راجع طلباتك أولاً.',
     too_large: 'الملف كبير. الحد الأقصى 5 ميغابايت.',
     unsupported_media: 'نوع الملف غير مدعوم.',

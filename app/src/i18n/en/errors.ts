@@ -15,7 +15,7 @@ const failures = {
   wrong_status: 'The order has moved on, so this is no longer possible.',
   return_window_closed: 'The time for returning this order has passed.',
   already_reviewed: 'You have already reviewed this item.',
-  too_many_unpaid_orders: 'You have several unpaid orders. Pay for or cancel one first.',
+  too_many_unpaid_orders: 'Several orders are already waiting for payment or for our check of it.',
   idempotency_conflict: 'This was already sent with other details. Check your orders first.',
   too_large: 'The file is too large. The limit is 5 MB.',
   unsupported_media: 'That kind of file is not supported.',

@@ -84,6 +84,7 @@ test('ordered units leave once, and the rest stay', () => {
 test("the buyer's own edits are no news, and everything else is", () => {
   const own = [add('a', 1), add('b', 1), signIn(), setQty('b', 2), setQty('b', 1)];
   expect(changesIn(after(...own))).toEqual([]);
+  expect(changesIn(after(...own, fetched({}), add('c', 1)))).toEqual([]);
   const dearer = described('a', { ...variant('a'), priceCents: 1200 });
   const cart = after(...own, fetched({ a: 2, c: 1 }), dearer);
   expect(changesIn(cart).map(({ kind, line, before }) => [kind, line.variantId, before])).toEqual([
