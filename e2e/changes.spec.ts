@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Order } from '@showroom/domain/api/orders';
 
 import { lineOf, livingRoom, outcome, tapsOn } from './support/changes';
-import { button, chooseOption, expectStatus, sheet, unfoldSteps } from './support/orders';
+import { button, chooseOption, expectStatus, sheet } from './support/orders';
 import {
   expect,
   expectAccessible,
@@ -121,7 +121,6 @@ test('staff take one broken chair out, and it stays off sale', async ({
   await expect(staffPage).toHaveURL(`/staff/orders/${order.id}`);
 
   await expect(shown(page, 'refund')).toContainText('$240.00');
-  await unfoldSteps(page);
   await expect(shown(page, 'timeline')).toHaveText(/عدّله المعرض.*أُزيل.*بردى.*متضررة/);
   await expectStatus(page, 'قيد التجهيز');
   expect((await shop.variant('CHR-01-01')).stock).toBe(stock);

@@ -69,7 +69,8 @@ async function moveToPhone(order: HeldOrder, contactPhone: string, note?: string
     await detachGuestOrder(one);
     await updateOrder(one, { contactPhone, phoneCorrected: one.phoneCorrected || !one.staff });
   }
-  for (const relative of relatives) takeStep(relative, 'contact_corrected', { note });
+  for (const relative of relatives)
+    takeStep(relative, 'contact_corrected', { note, inAppOnly: true });
   const account = await userByPhone(tx, contactPhone);
   if (!account) return;
   await attachGuestOrders(tx, account.id, contactPhone);
@@ -92,5 +93,5 @@ export async function correctContact(order: HeldOrder, viewer: Viewer, correctio
   if (changes.phone && !order.staff) await checkNotBlocked(order.tx, [contactPhone]);
   if (changes.phone && order.placedAsGuest) await moveToPhone(order, contactPhone, reason);
   await updateOrder(order, { contactName, contactPhone });
-  takeStep(order, 'contact_corrected', { note: reason });
+  takeStep(order, 'contact_corrected', { note: reason, inAppOnly: !order.staff });
 }

@@ -20,6 +20,7 @@ const STEP_TEXTS: Partial<Record<OrderStep, (amount: string) => string>> = {
   awaiting_balance: stillDue,
   balance_due: stillDue,
   order_confirmed: () => 'تم تأكيد الطلب. شكراً لك.',
+  contact_corrected: () => 'صحّحت الصالة اسم المستلم أو رقمه.',
   changed_by_staff: () => 'عدّلت الصالة طلبك. افتحه للتفاصيل.',
   reopened: () => 'أعدنا فتح طلبك. افتحه للتفاصيل.',
   deadline_extended: () => 'مدّدنا مهلة الدفع. افتح الطلب لمعرفة الموعد.',

@@ -1,5 +1,6 @@
 import type { Order } from '@showroom/domain/api/orders';
 import { hasPendingProof } from '@showroom/domain/books';
+import type { SubmitErrorHandler } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useLineName } from '@/components/orders/LineRow';
@@ -14,12 +15,14 @@ import { money } from '@/utils/format';
 
 import { MoneyOutcome } from './MoneyOutcome';
 import { Refused } from './Refused';
+import type { TypedChange } from './typedFields';
 import type { ChangeDraft } from './useChangeForm';
 
 interface Props {
   order: Order;
   draft: ChangeDraft;
   forStaff: boolean;
+  onInvalid: SubmitErrorHandler<TypedChange>;
   onDone: () => void;
 }
 
@@ -35,7 +38,7 @@ function useObstacle({ plan, touched, restockUnsaid }: ChangeDraft): string | un
   return restockUnsaid ? t('staff.chooseRestock') : undefined;
 }
 
-export function ChangeFooter({ order, draft, forStaff, onDone }: Props) {
+export function ChangeFooter({ order, draft, forStaff, onInvalid, onDone }: Props) {
   const { t } = useTranslation('changes');
   const change = useOwnerAction(order, useChangeOrder(order.id));
   const obstacle = useObstacle(draft);
@@ -53,7 +56,7 @@ export function ChangeFooter({ order, draft, forStaff, onDone }: Props) {
     if (!done) return;
     showToast(t('done'));
     onDone();
-  });
+  }, onInvalid);
 
   return (
     <>

@@ -1,7 +1,10 @@
 import type { Order } from '@showroom/domain/api/orders';
 import { guestMayCancel } from '@showroom/domain/orderActions';
-import { Fragment, type ReactNode, useState } from 'react';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { PhoneField } from '@/components/account/PhoneField';
 import { TotalsSummary } from '@/components/checkout/TotalsSummary';
@@ -11,16 +14,19 @@ import { Divider } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { Hint } from '@/components/ui/Hint';
+import { Icon } from '@/components/ui/Icon';
 import { ReasonField } from '@/components/ui/ReasonField';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
+import { Unfolding } from '@/components/ui/Unfolding';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { CHANGE_PARTS, type ChangePart } from '@/navigation/routes';
 
 import { ChangeFooter } from './ChangeFooter';
 import { LineEditor } from './LineEditor';
 import { PlaceEditor } from './PlaceEditor';
+import type { TypedChange } from './typedFields';
 import { type ChangeDraft, useChangeForm } from './useChangeForm';
 
 interface PartProps {
@@ -29,12 +35,17 @@ interface PartProps {
   forStaff: boolean;
 }
 
-function Pieces({ order, draft, forStaff }: PartProps) {
+function Pieces({
+  order,
+  draft,
+  forStaff,
+  scrollRef,
+}: PartProps & { scrollRef: RefObject<ScrollView | null> }) {
   const { t } = useTranslation('changes');
   return (
-    <Stack>
+    <>
       {order.lines.map((line) => (
-        <Fragment key={line.id}>
+        <Unfolding key={line.id} gap="lg" scrollRef={scrollRef}>
           <LineEditor
             line={line}
             draft={draft.draftOf(line)}
@@ -43,10 +54,10 @@ function Pieces({ order, draft, forStaff }: PartProps) {
             forStaff={forStaff}
           />
           <Divider />
-        </Fragment>
+        </Unfolding>
       ))}
       <Hint>{t('toAdd')}</Hint>
-    </Stack>
+    </>
   );
 }
 
@@ -103,10 +114,20 @@ export function ChangeForm({ order, opensOn, forStaff, news, onDone }: Props) {
   const { t } = useTranslation('changes');
   const [part, setPart] = useState(opensOn);
   const draft = useChangeForm(order, forStaff);
+  const scrollRef = useRef<ScrollView>(null);
   const shared = { order, draft, forStaff };
 
+  function showProblem({ place, contactName, contactPhone }: FieldErrors<TypedChange>) {
+    if (place) setPart('place');
+    else if (contactName ?? contactPhone) setPart('contact');
+  }
+
   return (
-    <Screen title={t('title')} footer={<ChangeFooter {...shared} onDone={onDone} />}>
+    <Screen
+      title={t('title')}
+      scrollRef={scrollRef}
+      footer={<ChangeFooter {...shared} onInvalid={showProblem} onDone={onDone} />}
+    >
       {news}
       <Row wrap role="radiogroup" aria-label={t('title')}>
         {CHANGE_PARTS.map((name) => (
@@ -114,13 +135,18 @@ export function ChangeForm({ order, opensOn, forStaff, news, onDone }: Props) {
             key={name}
             role="radio"
             label={t(`parts.${name}`)}
+            leading={
+              draft.edited[name] && (
+                <Icon icon={PencilLine} size={16} color={name === part ? 'onAction' : 'warning'} />
+              )
+            }
             selected={name === part}
             onPress={() => setPart(name)}
             testID={`part-${name}`}
           />
         ))}
       </Row>
-      {part === 'pieces' && <Pieces {...shared} />}
+      {part === 'pieces' && <Pieces {...shared} scrollRef={scrollRef} />}
       {part === 'place' && <PlaceEditor form={draft.form} forStaff={forStaff} />}
       {part === 'contact' && <Contact {...shared} />}
       {forStaff && (

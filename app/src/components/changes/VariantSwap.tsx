@@ -2,9 +2,9 @@ import type { Product } from '@showroom/domain/api/catalogue';
 import type { OrderLine } from '@showroom/domain/api/orders';
 import { exchangePrice } from '@showroom/domain/returns';
 import { openingVariant } from '@showroom/domain/variantChoice';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OtherFabricBadge } from '@/components/catalogue/OtherFabricBadge';
 import { Picture } from '@/components/catalogue/Picture';
@@ -31,7 +31,17 @@ interface Props {
   replacing?: boolean;
 }
 
-function Choices({ product, line, variantId, onChange, replacing }: Props & { product: Product }) {
+/** The product as this buyer would pay for it: their own variant costs what they paid. */
+const pricedFor = (line: OrderLine, product: Product): Product => ({
+  ...product,
+  variants: product.variants.map((variant) => ({
+    ...variant,
+    priceCents: exchangePrice(line, variant.id, variant.priceCents),
+  })),
+});
+
+function Choices({ sold, line, variantId, onChange, replacing }: Props & { sold: Product }) {
+  const product = useMemo(() => pricedFor(line, sold), [line, sold]);
   const { t } = useTranslation('changes');
   const optionsText = useOptionsText();
   const photoWidth = Math.round(useColumnWidth() / 2);
@@ -47,17 +57,17 @@ function Choices({ product, line, variantId, onChange, replacing }: Props & { pr
   if (!variant) return <Notice tone="warning" text={t('swap.gone')} />;
 
   const own = variant.id === line.variantId;
-  const more = exchangePrice(line, variant.id, variant.priceCents) - line.unitPriceCents;
+  const more = variant.priceCents - line.unitPriceCents;
   const amount = money(Math.abs(more));
   const difference =
     more === 0 ? t('swap.samePrice') : t(more > 0 ? 'swap.dearer' : 'swap.cheaper', { amount });
   return (
     <Stack gap="ms">
       <Row gap="ms" aria-live="polite" testID="swap-choice">
-        <View>
+        <Stack gap="xs" style={{ width: photoWidth }}>
           <Picture imageKey={variant.imageKeys[0]} width={photoWidth} style={styles.photo} />
           {variant.borrowedPhoto && <OtherFabricBadge {...variant.borrowedPhoto} />}
-        </View>
+        </Stack>
         <Stack gap="xs" grow>
           <AppText strong>{optionsText(variant)}</AppText>
           <AppText color={more > 0 ? 'warning' : more < 0 ? 'good' : 'quiet'}>
@@ -66,12 +76,7 @@ function Choices({ product, line, variantId, onChange, replacing }: Props & { pr
           {(!own || replacing) && <StockBadge stock={variant.stock} />}
         </Stack>
       </Row>
-      <VariantPickers
-        product={product}
-        variant={variant}
-        priceFromCents={line.unitPriceCents}
-        onChange={({ id }) => onChange(id)}
-      />
+      <VariantPickers product={product} variant={variant} onChange={({ id }) => onChange(id)} />
       {variants.length === 1 && own && !replacing && <Hint>{t('swap.only')}</Hint>}
     </Stack>
   );
@@ -82,7 +87,7 @@ export function VariantSwap(props: Props) {
   const { t } = useTranslation('changes');
   const { data: product, error, refetch } = useProduct(props.line.productId);
   if (failedWith(error, 'not_found')) return <Notice tone="warning" text={t('swap.gone')} />;
-  if (product) return <Choices {...props} product={product} />;
+  if (product) return <Choices {...props} sold={product} />;
   return error ? <InlineError error={error} onRetry={() => void refetch()} /> : <ListSkeleton />;
 }
 

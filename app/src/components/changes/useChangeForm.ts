@@ -46,14 +46,16 @@ export function useChangeForm(order: Order, forStaff: boolean) {
   const moves = placeDiffers(order, place);
   const newName = contactName !== saved.contactName;
   const newPhone = contactPhone !== saved.contactPhone;
+  const edited = { pieces: lines.length > 0, place: moves, contact: newName || newPhone };
 
   return {
     form,
+    edited,
     plan,
     draftOf,
     setDraft: (line: OrderLine, draft: LineDraft) =>
       setDrafts((before) => ({ ...before, [line.id]: draft })),
-    touched: lines.length > 0 || moves || newName || newPhone,
+    touched: Object.values(edited).includes(true),
     restockUnsaid:
       forStaff &&
       order.lines.some(

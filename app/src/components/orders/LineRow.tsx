@@ -17,8 +17,8 @@ export function useLineName(): (line: Pick<OrderLine, 'name' | 'nameEn'>) => str
   return ({ name, nameEn }) => localName({ nameAr: name, nameEn });
 }
 
-export function LinePicture({ line, size = 72 }: { line: OrderLine; size?: number }) {
-  return <Picture imageKey={line.imageKey} width={size} height={size} style={styles.picture} />;
+export function LinePicture({ line, width = 88 }: { line: OrderLine; width?: number }) {
+  return <Picture imageKey={line.imageKey} width={width} style={styles.picture} />;
 }
 
 interface Props {

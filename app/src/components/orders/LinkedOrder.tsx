@@ -12,10 +12,11 @@ interface Props {
   kind: 'origin' | 'exchange';
   orderId: string | null;
   number: string | null;
+  detail?: string;
 }
 
 /** Opens the other order of an exchange, on the side of the shop that the reader is on. */
-export function LinkedOrder({ kind, orderId, number }: Props) {
+export function LinkedOrder({ kind, orderId, number, detail }: Props) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation<Navigation>();
   const screen = useRoute().name in staffPaths ? 'StaffOrder' : 'Order';
@@ -24,6 +25,7 @@ export function LinkedOrder({ kind, orderId, number }: Props) {
     <ListRow
       icon={ArrowLeftRight}
       title={t(`linked.${kind}`, { number: ltr(number) })}
+      detail={detail}
       onPress={() => navigation.push(screen, { orderId })}
       testID={`${kind}-order`}
     />

@@ -46,6 +46,11 @@ export function NextStepCard({ order }: { order: Order }) {
           kind="exchange"
           orderId={exchange.exchangeOrderId}
           number={exchange.exchangeOrderNumber}
+          detail={
+            exchange.dueCents > 0
+              ? t('linked.difference', { amount: money(exchange.dueCents) })
+              : undefined
+          }
         />
       )}
     </Card>

@@ -21,18 +21,20 @@ export function StageTrack({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
   const reached = STAGE_OF[order.status];
   if (reached === undefined) return null;
+  // Preparing is next for a confirmed order, but has not begun.
+  const current = order.status === 'confirmed' ? undefined : reached;
   const stages = ['payment', 'preparing', order.fulfilment, 'handover'] as const;
   return (
     <Row gap="xs" aria-hidden style={styles.track}>
       {stages.map((stage, index) => (
         <Stack key={stage} gap="xs" grow>
           <View
-            style={[styles.bar, index < reached && styles.done, index === reached && styles.now]}
+            style={[styles.bar, index < reached && styles.done, index === current && styles.now]}
           />
           <AppText
             variant="caption"
-            color={index === reached ? 'text' : 'quiet'}
-            strong={index === reached}
+            color={index === current ? 'text' : 'quiet'}
+            strong={index === current}
             numberOfLines={1}
           >
             {t(`stages.${stage}`)}

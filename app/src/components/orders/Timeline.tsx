@@ -26,6 +26,8 @@ interface Stop {
   /** What a change did, and for staff who took the step. */
   details?: string[];
   setback?: boolean;
+  /** It only follows from the step before it. */
+  follows?: boolean;
 }
 
 const SETBACKS = new Set<OrderStep>([
@@ -38,6 +40,16 @@ const SETBACKS = new Set<OrderStep>([
   'balance_proof_rejected',
   'refund_unsent',
   'return_rejected',
+]);
+
+const CONSEQUENCES = new Set<OrderStep>([
+  'order_confirmed',
+  'awaiting_balance',
+  'balance_under_review',
+  'balance_due',
+  'credit_moved',
+  'refund_due',
+  'refund_withdrawn',
 ]);
 
 function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
@@ -84,14 +96,15 @@ function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
 interface Props {
   done: Stop[];
   ahead: ReturnType<typeof roadAhead>;
-  /** Starts with the finished steps behind a button, but for the latest. */
+  /** Starts with the finished steps behind a button, but for the latest and what followed from it. */
   folded?: boolean;
 }
 
 function Timeline({ done, ahead, folded = false }: Props) {
   const { t } = useTranslation('orders');
   const [opened, setOpened] = useState(false);
-  const hidden = folded && !opened && done.length > 2 ? done.length - 1 : 0;
+  const latest = done.map(({ follows }) => !follows).lastIndexOf(true);
+  const hidden = folded && !opened && latest > 1 ? latest : 0;
   const stops = [...done.slice(hidden), ...ahead.map((step) => ({ title: t(`ahead.${step}`) }))];
   return (
     <Section title={t('timeline')}>
@@ -122,6 +135,7 @@ export function OrderTimeline({ order, folded }: { order: Order; folded?: boolea
   const toStop = ({ step, amountCents, at, note, change, staffName }: TimelineEntry): Stop => ({
     title: t(`steps.${step}`, { amount: money(amountCents ?? 0) }),
     setback: SETBACKS.has(step),
+    follows: CONSEQUENCES.has(step),
     details: [
       ...(change ? changeText(change) : []),
       ...(staffName ? [t('by', { name: staffNameText(staffName) })] : []),

@@ -40,14 +40,12 @@ interface Props {
   product: Product;
   variant: Variant;
   onChange: (variant: Variant, tap: Tap) => void;
-  /** What the prices under the options are measured from. The chosen variant's, if left out. */
-  priceFromCents?: number;
   /** The room that the pickers have. A screen's column, if left out. */
   width?: number;
 }
 
 /** A picker for each choice that the product offers. Every option leads to a variant that exists. */
-export function VariantPickers({ product, variant, onChange, priceFromCents, width }: Props) {
+export function VariantPickers({ product, variant, onChange, width }: Props) {
   const { t } = useTranslation('product');
   const { variants } = product;
   const { describe, nameOf, sizeOf } = useOptionWords();
@@ -76,14 +74,14 @@ export function VariantPickers({ product, variant, onChange, priceFromCents, wid
     return pickersFor(variants, from, held).map(({ axis, options }) => ({
       axis,
       options: options.map((option) => ({
-        ...describe(axis, option, priceFromCents ?? from.priceCents),
+        ...describe(axis, option, from.priceCents),
         ...swatchOf(product, axis, option),
       })),
     }));
-  }, [product, variants, captioned, held, describe, priceFromCents]);
+  }, [product, variants, captioned, held, describe]);
   const { sparse, noteLength } = useMemo(
-    () => ({ sparse: isSparse(variants), noteLength: longestPriceNote(variants, priceFromCents) }),
-    [variants, priceFromCents],
+    () => ({ sparse: isSparse(variants), noteLength: longestPriceNote(variants) }),
+    [variants],
   );
   if (pickers.length === 0) return null;
 

@@ -18,13 +18,12 @@ const TILE = { narrowest: 84, wrapsAt: 150, widest: 176, padding: 20 };
 const USUAL_NOTE = 8;
 
 /** By picker, the characters that its price differences are given room for: 0 if it has none. */
-export function longestPriceNote(variants: Variant[], priceFromCents?: number) {
+export function longestPriceNote(variants: Variant[]) {
   const lengthOf = (cents: number) => (cents > 0 ? `+${formatCents(cents)}`.length : 0);
-  const prices = [...variants.map(({ priceCents }) => priceCents), priceFromCents ?? []].flat();
+  const prices = variants.map(({ priceCents }) => priceCents);
   const longest = lengthOf(priceSpread(prices));
   const sparse = isSparse(variants);
   function lengthFor(axis: Axis) {
-    if (priceFromCents !== undefined) return longest;
     // An option that changes another choice can move the price by anything. Room for the worst
     // would take a dozen colours from two rows to four.
     const ofOthers = axis === 'colour' ? Math.min(longest, USUAL_NOTE) : longest;

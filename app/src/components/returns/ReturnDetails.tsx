@@ -44,7 +44,7 @@ function ReturnedPiece({
       <Quoted label={t('reason')} text={reason ?? null} />
       {wanted && (
         <ListRow
-          leading={<LinePicture line={wanted} size={48} />}
+          leading={<LinePicture line={wanted} width={56} />}
           title={t('return.inItsPlace')}
           detail={
             wanted.variantId === line.variantId ? t('changes:swap.same') : optionsText(wanted)

@@ -1,7 +1,9 @@
 import type { Order } from '@showroom/domain/api/orders';
 import { LIMITS } from '@showroom/domain/limits';
+import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import { CodeNeeded } from '@/components/orders/CodeNeeded';
 import { RefundAccountField } from '@/components/orders/RefundAccountField';
@@ -10,9 +12,11 @@ import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { Section, SectionHeading } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
+import { Unfolding } from '@/components/ui/Unfolding';
 import { useDates } from '@/hooks/useDates';
+import { space } from '@/theme';
 
 import { ReturnFooter } from './ReturnFooter';
 import { ReturnLineField } from './ReturnLineField';
@@ -31,6 +35,7 @@ export function ReturnForm({ exchanging, ...props }: Props) {
   const { t } = useTranslation('orders');
   const { dateTime } = useDates();
   const { order, forStaff } = props;
+  const scrollRef = useRef<ScrollView>(null);
   const draft = useReturnForm(order, exchanging);
   const { form, chosen, quote } = draft;
   const refunds = chosen.some(({ exchangeFor }) => !exchangeFor);
@@ -38,15 +43,22 @@ export function ReturnForm({ exchanging, ...props }: Props) {
   const namesAccount = !!quote?.refundCents || !!form.getValues('refundTo');
 
   return (
-    <Screen title={t('return.title')} footer={<ReturnFooter {...props} draft={draft} />}>
-      <Section title={t(exchanging ? 'return.piecesToExchange' : 'return.pieces')}>
-        {draft.returnable.map((line) => (
-          <ReturnLineField key={line.id} line={line} draft={draft} />
-        ))}
+    <Screen
+      title={t('return.title')}
+      scrollRef={scrollRef}
+      footer={<ReturnFooter {...props} draft={draft} />}
+    >
+      <Stack gap="none">
+        <SectionHeading title={t(exchanging ? 'return.piecesToExchange' : 'return.pieces')} />
         {!!order.returnDeadline && !forStaff && (
           <Hint>{t('return.until', { date: dateTime(order.returnDeadline) })}</Hint>
         )}
-      </Section>
+      </Stack>
+      {draft.returnable.map((line) => (
+        <Unfolding key={line.id} scrollRef={scrollRef} style={styles.close}>
+          <ReturnLineField line={line} draft={draft} />
+        </Unfolding>
+      ))}
       {chosen.length > 0 && (
         <Stack>
           {!forStaff && (
@@ -88,3 +100,5 @@ export function ReturnForm({ exchanging, ...props }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ close: { marginTop: -space.ms } });

@@ -33,7 +33,7 @@ export function ReturnLineField({ line, draft }: { line: OrderLine; draft: Retur
         role="checkbox"
         title={name}
         detail={[options, money(line.unitPriceCents)].filter(Boolean).join('\n')}
-        trailing={<LinePicture line={line} size={64} />}
+        trailing={<LinePicture line={line} />}
         selected={!!pick}
         onPress={() => draft.choose(line, pick ? null : draft.ticked(line))}
       />

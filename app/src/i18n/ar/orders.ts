@@ -62,7 +62,11 @@ export default {
   timeToPay: 'الوقت المتبقي للدفع',
   balance: 'بقي عليك {{amount}}',
   callToPay: 'لم نتمكن من تأكيد حوالاتك. اتصل بنا لنتحقق منها معاً.',
-  linked: { origin: 'استبدال من الطلب {{number}}', exchange: 'طلب البديل {{number}}' },
+  linked: {
+    origin: 'استبدال من الطلب {{number}}',
+    exchange: 'طلب البديل {{number}}',
+    difference: 'يُدفع فيه فرق السعر {{amount}}',
+  },
   by: 'بواسطة {{name}}',
   payNow: 'ادفع الآن',
   lateProof: 'سبق أن حوّلت المبلغ',

@@ -54,7 +54,7 @@ export default {
   ownWords: 'Or write in your own words',
   instructions: 'From the showroom',
   when: {
-    usual: 'Delivery once the payment is confirmed: {{days}}.',
+    usual: 'Delivery: {{days}} from confirmation.',
     delivery: 'Delivery on {{day}}',
     pickup: 'Pickup on {{day}}',
   },
@@ -63,7 +63,11 @@ export default {
   timeToPay: 'Time left to pay',
   balance: '{{amount}} is left to pay',
   callToPay: 'We could not confirm your transfers. Call us and we will check them with you.',
-  linked: { origin: 'Exchanged from order {{number}}', exchange: 'Exchange order {{number}}' },
+  linked: {
+    origin: 'Exchanged from order {{number}}',
+    exchange: 'Exchange order {{number}}',
+    difference: 'The {{amount}} difference is paid there',
+  },
   by: 'By {{name}}',
   payNow: 'Pay now',
   lateProof: 'I already transferred',

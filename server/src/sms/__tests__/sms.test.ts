@@ -111,6 +111,23 @@ describe('order messages', () => {
     ]);
   });
 
+  it('tell a guest of a change that staff made, and not of their own', async () => {
+    const placed = await placeOrder(counter, { buy: { [RUG]: 3 } });
+    const [{ id: lineId, unitPriceCents }] = placed.lines;
+    const keep = (qty) => ({ lines: [{ lineId, qty }], expectedTotalCents: qty * unitPriceCents });
+    await placed.buyer.post(`${placed.path}/change`, keep(2));
+    await shop.sweep();
+    expect(gateway.textsTo(placed.contactPhone)).toEqual([]);
+    await counter.staff.post(`${placed.path}/change`, { ...keep(1), reason: 'مكسور' });
+    await counter.staff.post(`${placed.path}/change`, { contactName: 'سلمى', reason: 'خطأ' });
+    await shop.sweep();
+    expect(gateway.textsTo(placed.contactPhone)).toEqual([
+      stepText(placed.number, 'changed_by_staff'),
+      stepText(placed.number, 'balance_due', unitPriceCents),
+      stepText(placed.number, 'contact_corrected'),
+    ]);
+  });
+
   it.each([503, 'hang up', 403, 400])('outlast %s and keep their order', async (answer) => {
     gateway.answer = answer;
     const placed = await order();
