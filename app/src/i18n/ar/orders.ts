@@ -141,6 +141,8 @@ export default {
     part_returned: 'استُلمت القطع المرتجعة',
     all_returned: 'استُلم الطلب المرتجع كاملاً',
     refund_due: 'سنعيد إليك {{amount}}',
+    delivery_planned: 'حُدّد يوم التوصيل',
+    delivery_unplanned: 'تأجّل موعد التوصيل',
     refund_sent: 'أُعيد مبلغ {{amount}}',
   },
   ahead: {

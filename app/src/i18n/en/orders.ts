@@ -142,6 +142,8 @@ export default {
     part_returned: 'Returned pieces received',
     all_returned: 'Whole order received back',
     refund_due: 'We will return {{amount}}',
+    delivery_planned: 'Delivery day set',
+    delivery_unplanned: 'Delivery day put off',
     refund_sent: 'Refund of {{amount}} sent',
   },
   ahead: {
