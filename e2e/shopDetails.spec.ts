@@ -51,6 +51,7 @@ test("the owner's name, number, terms and days reach the buyer wherever money is
 
   await keepCart(page, shop, { 'RUG-01-03': 1 });
   await page.goto('/checkout');
+  await shown(page, 'choose-delivery').click();
   await expect(shown(page, 'delivery-fee')).toContainText('$15.00');
   await expect(page.getByText('من 3 إلى 6 أيام').first()).toBeVisible();
   await expectTermsAndBack(page);
