@@ -7,7 +7,6 @@
     <meta name="theme-color" content="#1c1410" />
     <title>المعرض</title>
     <link rel="icon" href="/favicon.png" vite-ignore />
-    <link rel="preload" as="fetch" href="/api/home" crossorigin vite-ignore />
     <script type="module" src="./index.ts"></script>
     <style>
       html,
@@ -39,5 +38,6 @@
         </g>
       </svg>
     </div>
+    <!--first-view-->
   </body>
 </html>

@@ -35,23 +35,46 @@ const smallFonts: Plugin = {
   },
 };
 
-/** Imported by libraries, and never run in this app in a browser. */
-const UNUSED = [
+/** Imported by libraries, and never run in this app in a browser: each with the names it must have. */
+const UNUSED: [file: RegExp, names: string[]][] = [
   // Native screen containers; the tabs fall back to plain views.
-  /\/react-native-screens\//,
+  [/\/react-native-screens\//, []],
   // Metro's loader of lazy chunks.
-  /\/expo\/src\/async-require\//,
+  [/\/expo\/src\/async-require\//, []],
+  // Only types, imported as if they were values.
+  [/\/expo-modules-core\/src\/ts-declarations\/global\.ts$/, []],
   // The navigators' header: each screen draws its own.
-  /\/elements\/lib\/module\/Header\/Header(BackButton)?\.js$/,
+  [/\/elements\/lib\/module\/Header\/Header\.js$/, ['Header']],
+  [/\/elements\/lib\/module\/Header\/HeaderBackButton\.js$/, ['HeaderBackButton']],
   // Drawing from SVG text.
-  /\/react-native-svg\/lib\/module\/xml\.js$/,
-  /\/AnimatedSectionList\.js$/,
+  [
+    /\/react-native-svg\/lib\/module\/xml\.js$/,
+    ['camelCase', 'fetchText', 'parse', 'SvgAst', 'SvgFromUri', 'SvgFromXml', 'SvgUri', 'SvgXml'],
+  ],
+  [/\/Animated(Flat|Section)List\.js$/, ['default']],
 ];
 
 const withoutUnused: Plugin = {
   name: 'without-unused',
   enforce: 'pre',
-  load: { filter: { id: UNUSED }, handler: () => 'export {};' },
+  load: {
+    filter: { id: UNUSED.map(([file]) => file) },
+    handler(id) {
+      const [, names = []] = UNUSED.find(([file]) => file.test(id)) ?? [];
+      const exported = names.map((name) => `unused as ${name}`).join();
+      return `function unused() { throw new Error('Left out of the web build'); } export { ${exported} };`;
+    },
+  },
+};
+
+/** The slider `require`s its web half, which would keep all of react-native-web in the first script. */
+const sliderByImport: Plugin = {
+  name: 'slider-by-import',
+  enforce: 'pre',
+  load: {
+    filter: { id: /\/@react-native-community\/slider\/src\/index\.ts$/ },
+    handler: () => "export { default } from './RNCSliderNativeComponent';",
+  },
 };
 
 /** With this as its first line, Chrome compiles a script on another thread while it downloads. */
@@ -70,7 +93,7 @@ const compileEarly: Plugin = {
 };
 
 export default defineConfig({
-  plugins: [smallFonts, withoutUnused, compileEarly],
+  plugins: [smallFonts, withoutUnused, sliderByImport, compileEarly],
   define: {
     __DEV__: 'false',
     global: 'globalThis',
@@ -93,11 +116,11 @@ export default defineConfig({
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
     rolldownOptions: {
-      // React Native's packages ship JSX in .js files, and import types as if they were values.
+      // React Native's packages ship JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
-      shimMissingExports: true,
       onLog(level, log, report) {
-        if (!/node_modules/.test(log.message)) report(level, log);
+        // "use client" means nothing without server components.
+        if (log.code !== 'MODULE_LEVEL_DIRECTIVE') report(level, log);
       },
     },
   },

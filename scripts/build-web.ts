@@ -8,13 +8,17 @@ import zlib from 'node:zlib';
 
 import esbuild from 'esbuild';
 import sharp from 'sharp';
-import { build } from 'vite';
+import { build, type Rolldown } from 'vite';
+
+import { checkTexts, screenChunks } from './web-chunks';
 
 const gzip = promisify(zlib.gzip);
 const brotli = promisify(zlib.brotliCompress);
 
 const app = fileURLToPath(new URL('../app', import.meta.url));
 const folder = path.resolve(process.argv[2] ?? path.join(app, '../dist/web'));
+
+const forBrowsers = { bundle: true, minify: true, target: 'es2020' };
 
 /** Stores what a buyer needs. A file with no revision has a hash in its name. */
 async function buildServiceWorker() {
@@ -29,10 +33,33 @@ async function buildServiceWorker() {
   await esbuild.build({
     entryPoints: [path.join(app, 'service-worker.ts')],
     outdir: folder,
-    bundle: true,
-    minify: true,
-    target: 'es2020',
+    ...forBrowsers,
     define: { BUILD_FILES: JSON.stringify(files) },
+  });
+}
+
+/** `pages.mjs` is for the server, which has it write each page. */
+async function buildPageRenderer(screens: Map<string, Rolldown.OutputChunk[]>) {
+  const { metafile } = await esbuild.build({
+    ...forBrowsers,
+    entryPoints: [path.join(app, 'src/firstView/payScript.ts')],
+    outdir: path.join(folder, 'assets'),
+    entryNames: '[name]-[hash]',
+    charset: 'utf8',
+    metafile: true,
+  });
+  const payScript = `/assets/${path.basename(String(Object.keys(metafile.outputs)[0]))}`;
+  const page = await readFile(path.join(folder, 'index.html'), 'utf8');
+  const scripts = [...screens].map(([name, chunks]) => [
+    name,
+    chunks.map(({ fileName }) => `/${fileName}`).filter((file) => !page.includes(file)),
+  ]);
+  await esbuild.build({
+    entryPoints: [path.join(app, 'src/firstView/renderPage.ts')],
+    outfile: path.join(folder, 'pages.mjs'),
+    bundle: true,
+    format: 'esm',
+    define: { BUILD: JSON.stringify({ page, payScript, scripts: Object.fromEntries(scripts) }) },
   });
 }
 
@@ -44,7 +71,11 @@ async function writeCompressedCopies(file: string) {
 
 // Vite would otherwise follow the shell's setting, and bundle React's development build.
 process.env.NODE_ENV = 'production';
-await build({ root: app, build: { outDir: folder, emptyOutDir: true } });
+const built = await build({ root: app, build: { outDir: folder, emptyOutDir: true } });
+const { output } = built as Rolldown.RolldownOutput;
+const screens = screenChunks(output.filter((file) => file.type === 'chunk'));
+screens.forEach((chunks, name) => checkTexts(name, chunks));
+await buildPageRenderer(screens);
 await buildServiceWorker();
 await sharp(path.join(app, 'assets/icon.png')).resize(48).toFile(path.join(folder, 'favicon.png'));
 

@@ -6,8 +6,12 @@ export function useRefetchOnReturn(
   refetch: (options: { cancelRefetch: boolean }) => unknown,
 ): void {
   const navigation = useNavigation();
-  useEffect(
-    () => navigation.addListener('focus', () => void refetch({ cancelRefetch: false })),
-    [navigation, refetch],
-  );
+  useEffect(() => {
+    let left = !navigation.isFocused();
+    const subscriptions = [
+      navigation.addListener('blur', () => (left = true)),
+      navigation.addListener('focus', () => left && void refetch({ cancelRefetch: false })),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [navigation, refetch]);
 }

@@ -25,6 +25,9 @@ export const useLanguage = () => useLanguageStore((state) => state.language);
 
 export const useDirection = (): Direction => (useLanguage() === 'ar' ? 'rtl' : 'ltr');
 
+/** 1 when the next page lies to the right, -1 when it lies to the left. */
+export const useForwardSign = () => (useDirection() === 'rtl' ? -1 : 1);
+
 type Options = Partial<Record<'colour' | 'sizeLabel' | 'fabric', string | null>>;
 
 interface Named {

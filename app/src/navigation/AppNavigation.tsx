@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { ScreenBoundary } from '@/components/ui/ScreenBoundary';
 import { useDirection } from '@/i18n/language';
 import { HomeScreen } from '@/screens/home/HomeScreen';
-import { ListingScreen } from '@/screens/listing/ListingScreen';
+import { useShopName } from '@/services/shop';
 import { colors } from '@/theme';
 
 import { Gate } from './Gate';
@@ -28,11 +28,7 @@ const withScreens = <Name extends LaterName>(names: Name[]) =>
 const namesOf = <Name extends string>(paths: Record<Name, string>) => Object.keys(paths) as Name[];
 
 const laterTabs = withScreens(['Search', 'Offers', 'Favourites', 'Account']);
-const buyerScreens = [
-  // Nearly every tap on Home leads here, so it does not wait for a second download.
-  { name: 'Listing', component: ListingScreen as ComponentType } as const,
-  ...withScreens(namesOf(buyerPaths).filter((name) => name !== 'Listing')),
-];
+const buyerScreens = withScreens(namesOf(buyerPaths));
 const staffScreens = withScreens(namesOf(staffPaths));
 const accountScreens = ['Profile', 'Addresses', 'Rewards'];
 
@@ -44,9 +40,12 @@ const theme = {
 /** A browser stacks the other tabs under the open one, where the Tab key would still reach them. */
 function TabPage({ children }: { children: ReactNode }) {
   const hidden = !useIsFocused() && Platform.OS === 'web';
+  // Under a link's screen, Home would take the line and the processor from it.
+  const [seen, setSeen] = useState(!hidden);
+  if (!hidden && !seen) setSeen(true);
   return (
     <View style={hidden ? styles.hidden : styles.page}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      {seen && <ScreenBoundary>{children}</ScreenBoundary>}
     </View>
   );
 }
@@ -85,6 +84,7 @@ function StackPage(props: { name: string; title: string; children: ReactNode }) 
 
 export function AppNavigation() {
   const { t } = useTranslation('frame');
+  const shopName = useShopName();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -92,7 +92,7 @@ export function AppNavigation() {
       theme={theme}
       direction={useDirection()}
       documentTitle={{
-        formatter: (options) => [options?.title, t('shopName')].filter(Boolean).join(' | '),
+        formatter: (options) => [options?.title, shopName].filter(Boolean).join(' | '),
       }}
     >
       <Stack.Navigator

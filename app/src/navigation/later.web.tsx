@@ -9,55 +9,60 @@ import { useOnline } from '@/hooks/useOnline';
 import { keepAppOnDevice } from '@/services/offlineShell.web';
 import { useSignInRequest } from '@/stores/signInRequest';
 
-import { lazyChunk } from './lazyChunk.web';
+import { chunkOf } from './chunkOf';
+import { buyerChunks, chunks } from './chunks.web';
 import type { LaterName } from './later';
-import { staffPaths } from './paths';
 
-/** Lets Home's pictures start ahead of the download. */
+/** Lets the first screen's pictures start ahead of the download. */
 const PREFETCH_DELAY_MS = 300;
 
-const buyerChunk = lazyChunk(() => import('./laterScreens'));
-const staffChunk = lazyChunk(() => import('./staffScreens'));
+function NotLoaded({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation('frame');
+  return (
+    <Screen title={t('shopName')}>
+      <ErrorState error="offline" onRetry={onRetry} />
+    </Screen>
+  );
+}
 
 export function later(name: LaterName): ComponentType {
-  const { useChunk, load } = name in staffPaths ? staffChunk : buyerChunk;
+  const { useChunk, load } = chunks[chunkOf(name)];
+  const retry = () => void load({ awaited: true });
   return function LaterScreen(props) {
-    const { t } = useTranslation('frame');
     const { module, failed } = useChunk();
     const online = useOnline();
-    useEffect(() => void load({ awaited: true }), [online]);
+    useEffect(() => retry(), [online]);
 
     const Loaded = (module as Record<string, ComponentType> | undefined)?.[name];
     if (Loaded) return <Loaded {...props} />;
-    if (!failed) return <ScreenSkeleton />;
-    return (
-      <Screen title={t('shopName')}>
-        <ErrorState error="offline" onRetry={() => void load({ awaited: true })} />
-      </Screen>
-    );
+    return failed ? <NotLoaded onRetry={retry} /> : <ScreenSkeleton />;
   };
 }
 
-/** Fetches the buyer's screens once Home is drawn, and again on reconnecting if that failed. */
+async function fetchBuyerScreens() {
+  // One at a time, so that the nearest need has the whole line.
+  for (const { load } of Object.values(buyerChunks)) await load({ awaited: false });
+  // By now the browser's cache holds all that the worker stores, so nothing is fetched twice.
+  if (chunks.later.useChunk.getState().module) await keepAppOnDevice();
+}
+
+/** Fetches the buyer's screens once the first is drawn, and again on reconnecting if that failed. */
 export function LaterOverlays() {
-  const { module } = buyerChunk.useChunk();
+  const { module } = chunks.buying.useChunk();
   const online = useOnline();
   const awaited = useSignInRequest() !== null;
   // Deferred, so that Home's shelves are drawn first.
   const drawn = useDeferredValue(!useIsRestoring(), false);
-  const due = !module && (awaited || drawn);
 
   useEffect(() => {
-    if (!due) return;
-    const delay = awaited ? 0 : PREFETCH_DELAY_MS;
-    const timer = setTimeout(() => void buyerChunk.load({ awaited }), delay);
+    if (awaited) void chunks.buying.load({ awaited });
+  }, [awaited, online]);
+
+  useEffect(() => {
+    if (!drawn) return;
+    const timer = setTimeout(() => void fetchBuyerScreens(), PREFETCH_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [due, awaited, online]);
-
-  useEffect(() => {
-    // By now the browser's cache holds all that the worker stores, so nothing is fetched twice.
-    if (module) void keepAppOnDevice();
-  }, [module]);
+  }, [drawn, online]);
 
   return module ? <module.Overlays /> : null;
 }

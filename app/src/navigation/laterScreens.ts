@@ -1,15 +1,10 @@
-// What a buyer opens after Home and a listing. The web build loads it as one chunk.
+// What a buyer opens off the straight way from Home to a payment.
 import '@/i18n/laterCatalogues';
 
-export { Overlays } from './Overlays';
+export { WriteReview } from '@/components/reviews/WriteReview';
 export { SearchScreen as Search } from '@/screens/search/SearchScreen';
 export { OffersScreen as Offers } from '@/screens/offers/OffersScreen';
-export { ProductScreen as Product } from '@/screens/product/ProductScreen';
 export { FavouritesScreen as Favourites } from '@/screens/favourites/FavouritesScreen';
-export { CartScreen as Cart } from '@/screens/cart/CartScreen';
-export { CheckoutScreen as Checkout } from '@/screens/checkout/CheckoutScreen';
-export { PaymentScreen as Payment } from '@/screens/payment/PaymentScreen';
-export { PayLinkScreen as PayLink } from '@/screens/payment/PayLinkScreen';
 export { OrdersScreen as Orders } from '@/screens/orders/OrdersScreen';
 export { OrderScreen as Order } from '@/screens/orders/OrderScreen';
 export { ChangeScreen as Change } from '@/screens/orders/ChangeScreen';

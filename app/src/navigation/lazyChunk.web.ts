@@ -4,23 +4,24 @@ import { api } from '@/services/api';
 
 /** Code that is downloaded on demand. `awaited` says that the person is waiting for it. */
 export function lazyChunk<Module>(download: () => Promise<Module>) {
-  const useChunk = create<{ module?: Module; loading: boolean; failed: boolean }>(() => ({
-    loading: false,
-    failed: false,
-  }));
+  const useChunk = create<{ module?: Module; failed: boolean }>(() => ({ failed: false }));
+  let loading: Promise<void> | undefined;
 
-  async function load({ awaited }: { awaited: boolean }): Promise<void> {
+  async function attempt(awaited: boolean): Promise<void> {
     const before = useChunk.getState();
-    if (before.module || before.loading) return;
-    useChunk.setState({ loading: true, failed: false });
+    if (before.module) return;
+    useChunk.setState({ failed: false });
     try {
-      useChunk.setState({ module: await download(), loading: false });
+      useChunk.setState({ module: await download() });
     } catch {
       // Only a new page helps if the browser remembers the failure, or the shop has been updated.
       if (awaited && before.failed && (await shopAnswers())) return window.location.reload();
-      useChunk.setState({ loading: false, failed: true });
+      useChunk.setState({ failed: true });
     }
   }
+
+  const load = ({ awaited }: { awaited: boolean }) =>
+    (loading ??= attempt(awaited).finally(() => (loading = undefined)));
 
   return { useChunk, load };
 }

@@ -1,5 +1,5 @@
 // What only staff open. A buyer's browser never runs it.
-import './laterScreens';
+import '@/i18n/staffCatalogues';
 
 export { StaffHomeScreen as StaffHome } from '@/screens/staff/StaffHomeScreen';
 export { ProofsScreen as Proofs } from '@/screens/staff/ProofsScreen';

@@ -8,7 +8,7 @@ import { isAppleDevice, openExternal } from './openExternal';
 
 async function copyInstead(text: string, what: 'phone' | 'address' | 'invite' | 'link') {
   const copied = await setStringAsync(text).catch(() => false);
-  if (copied) showToast(i18n.t(`account:copiedInstead.${what}`), { tone: 'info' });
+  if (copied) showToast(i18n.t(`copiedInstead.${what}`), { tone: 'info' });
   else showToast(i18n.t('copyFailed'), { tone: 'error' });
 }
 

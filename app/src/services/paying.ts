@@ -15,7 +15,7 @@ export type Payer = { orderId: string } | { payToken: string };
 /** Whoever has only the link gets no notifications, so the page asks. */
 const LINK_REFRESH_MS = 10 * SECOND;
 
-const billKey = (payToken: string) => ['tracking', 'pay-link', payToken] as const;
+export const billKey = (payToken: string) => ['tracking', 'pay-link', payToken] as const;
 
 export const asPayer = (payer: { orderId?: string; payToken?: string }): RequestOptions =>
   payer.payToken ? { headers: { 'X-Pay-Token': payer.payToken } } : { orderId: payer.orderId };

@@ -10,7 +10,7 @@ import { serverNow } from './serverClock';
 
 const RETRY_MS = 10 * SECOND;
 
-const productQuery = (productId: string) =>
+export const productQuery = (productId: string) =>
   queryOptions({
     queryKey: ['catalogue', 'product', productId],
     queryFn: ({ signal }) =>

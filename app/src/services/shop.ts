@@ -9,9 +9,11 @@ import { useLanguage } from '@/i18n/language';
 import { api } from './api';
 import type { Writer } from './manage/writes';
 
+export const shopKey = ['shop', 'info'] as const;
+
 export const useShop = () =>
   useQuery({
-    queryKey: ['shop', 'info'],
+    queryKey: shopKey,
     queryFn: ({ signal }) => api.get<ShopInfo>('/shop', { signal }),
   });
 

@@ -1,29 +1,38 @@
+import type { Value } from '@showroom/domain/api/values';
 import { labelOf } from '@showroom/domain/labels';
 import type { Searchable } from '../search';
 import type { StoredProduct } from './stored';
 
-function inBothLanguages(...values: (string | null | undefined)[]): string[] {
-  const labels = new Set<string>();
-  for (const value of values) if (value) labels.add(labelOf(value, 'ar')).add(labelOf(value, 'en'));
-  return [...labels];
-}
+const otherNames = ({ nameEn, formerNames }: Value) => [
+  ...formerNames,
+  ...(nameEn ? [nameEn] : []),
+];
 
 /** The words of a product, which is all that search knows of it. */
 export function searchable(product: StoredProduct): Searchable {
   const { department, category, collection } = product;
+  /** In both languages, and as it was called before staff renamed or merged it. */
+  function namesOf(...values: (string | null | undefined)[]): string[] {
+    const names = values.flatMap((value) => {
+      if (!value) return [];
+      const given = product.values.filter(({ name }) => name === value).flatMap(otherNames);
+      return [labelOf(value, 'ar'), labelOf(value, 'en'), ...given];
+    });
+    return [...new Set(names)];
+  }
   return {
     code: product.code,
     nameAr: product.nameAr,
     nameEn: product.nameEn,
     description: product.descriptionAr,
-    attributes: inBothLanguages(product.material, product.origin, product.weave, product.pile),
+    attributes: namesOf(product.material, product.origin, product.weave, product.pile),
     category: labelOf(category, 'ar'),
-    groups: inBothLanguages(department, category, collection?.nameAr, collection?.nameEn),
+    groups: namesOf(department, category, collection?.nameAr, collection?.nameEn),
     variants: product.variants
       .filter(({ archived }) => !archived)
       .map(({ sku, colour, fabric, sizeLabel, widthCm, lengthCm }) => ({
         sku,
-        options: inBothLanguages(colour, fabric, sizeLabel),
+        options: namesOf(colour, fabric, sizeLabel),
         widthCm,
         lengthCm,
       })),
@@ -60,6 +69,7 @@ export function readsTheSame(before: StoredProduct, after: StoredProduct): boole
     PRODUCT_WORDS.every((field) => before[field] === after[field]) &&
     before.collection?.nameAr === after.collection?.nameAr &&
     before.collection?.nameEn === after.collection?.nameEn &&
+    before.values.map(otherNames).join() === after.values.map(otherNames).join() &&
     before.variants.length === after.variants.length &&
     before.variants.every((variant, at) =>
       VARIANT_WORDS.every((field) => variant[field] === after.variants[at]?.[field]),

@@ -1,7 +1,9 @@
 import { basename, dirname } from 'node:path';
+import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
+import { pageFor } from './pages';
 
 export const FOREVER = 'public, max-age=31536000, immutable';
 
@@ -9,10 +11,16 @@ export const FOREVER = 'public, max-age=31536000, immutable';
 const ASSETS = 'assets';
 const NOT_A_SCREEN = /^\/(api|assets)(\/|\?|$)/;
 
+function noSuchRoute(): never {
+  throw new Refusal('not_found', 'No such route');
+}
+
 /** Serves the web build; any path that is not a file or the API is a screen of the app. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(fastifyStatic, {
     root,
+    wildcard: false,
+    index: false,
     preCompressed: true,
     cacheControl: false,
     logLevel: 'silent',
@@ -23,10 +31,13 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
       );
     },
   });
-  app.setNotFoundHandler((request, reply) => {
-    if (!['GET', 'HEAD'].includes(request.method) || NOT_A_SCREEN.test(request.url)) {
-      throw new Refusal('not_found', 'No such route');
-    }
-    return reply.sendFile('index.html');
+
+  await app.register(compress, { global: false, encodings: ['gzip'], globalDecompression: false });
+  app.setNotFoundHandler(noSuchRoute);
+  app.get('/*', { schema: { hide: true }, compress: {} }, async (request, reply) => {
+    if (NOT_A_SCREEN.test(request.url)) noSuchRoute();
+    const page = await pageFor(request, root);
+    // It holds prices and the time, so not even the back button may bring an old one.
+    return reply.header('cache-control', 'no-store').type('text/html; charset=utf-8').send(page);
   });
 }

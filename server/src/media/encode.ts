@@ -73,3 +73,5 @@ export async function resizePicture(webp: Buffer, width: number, quality = 76): 
   const tooHeavy = width <= CARD.width && resized.length >= CARD.bytes && quality > 20;
   return tooHeavy ? resizePicture(webp, width, quality - 14) : resized;
 }
+
+export const asJpeg = (picture: Buffer) => sharp(picture).jpeg({ quality: 78 }).toBuffer();

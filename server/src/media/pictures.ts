@@ -98,6 +98,14 @@ export function readPicture(files: FileStore, key: string, wantedWidth?: number,
   return copy;
 }
 
+const PREVIEW_WIDTH = 800;
+
+/** For a chat app's preview of a link. Those ask once and keep it, so it is not stored. */
+export async function readPreview(files: FileStore, key: string) {
+  const framed = await readPicture(files, key, PREVIEW_WIDTH, true);
+  return framed && resizeInTurn(async () => (await encoder()).asJpeg(framed));
+}
+
 export async function discardUnusedUploads({ db, files }: Storage): Promise<void> {
   const due = db.sql
     .select({ key: media.key })

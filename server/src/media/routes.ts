@@ -4,7 +4,7 @@ import { forAnyone, type Routes } from '../http';
 import { FOREVER } from '../http/web';
 import { found } from '../refusal';
 import { visibilityOf } from './ownership';
-import { readPicture } from './pictures';
+import { readPicture, readPreview } from './pictures';
 
 export const mediaRoutes: Routes = (api, shop) => {
   api.get(
@@ -23,6 +23,16 @@ export const mediaRoutes: Routes = (api, shop) => {
         .header('cache-control', visibility === 'public' ? FOREVER : 'private, no-store')
         .type('image/webp')
         .send(bytes);
+    },
+  );
+
+  api.get(
+    '/media/:key/preview.jpg',
+    { config: forAnyone, schema: { params: z.object({ key: mediaKey }) } },
+    async ({ viewer, params: { key } }, reply) => {
+      const isPublic = (await visibilityOf(shop.db.sql, viewer, key)) === 'public';
+      const bytes = found(isPublic ? await readPreview(shop.files, key) : undefined, 'Picture');
+      return reply.header('cache-control', FOREVER).type('image/jpeg').send(bytes);
     },
   );
 };

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Hint } from '@/components/ui/Hint';
 import { Icon } from '@/components/ui/Icon';
+import { firstPicture } from '@/firstView/handover';
 import { useOnline } from '@/hooks/useOnline';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { mediaUrl } from '@/services/api';
@@ -46,7 +47,9 @@ export function Picture({ imageKey, blurhash, width, height, label = '', style, 
         <Image
           source={pictureUrl(imageKey, width, height === undefined)}
           contentFit={height === undefined ? 'cover' : 'contain'}
-          placeholder={blurhash ? { blurhash, width: 16, height: 12 } : undefined}
+          placeholder={
+            firstPicture(imageKey) ?? (blurhash ? { blurhash, width: 16, height: 12 } : null)
+          }
           placeholderContentFit="cover"
           recyclingKey={imageKey}
           cachePolicy="memory-disk"

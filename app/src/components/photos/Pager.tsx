@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useDirection } from '@/i18n/language';
+import { useForwardSign } from '@/i18n/language';
 import { motion } from '@/theme/motion';
 
 /** Points a finger travels before it counts as a swipe, or as a scroll of the page. */
@@ -23,9 +23,6 @@ export interface PagerProps {
   swipeable?: boolean;
   onTap?: () => void;
 }
-
-/** 1 when the next page lies to the right, -1 when it lies to the left. */
-export const useForwardSign = () => (useDirection() === 'rtl' ? -1 : 1);
 
 /**
  * Pages that follow a finger or a mouse, in reading order. A paging scroll view would not do:

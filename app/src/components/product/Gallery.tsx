@@ -4,19 +4,19 @@ import clamp from 'lodash/clamp';
 import { memo, useCallback, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DiscountBadge } from '@/components/catalogue/DiscountBadge';
 import { OtherFabricBadge } from '@/components/catalogue/OtherFabricBadge';
 import { Picture, pictureUrl } from '@/components/catalogue/Picture';
-import { Pager, useForwardSign, type PagerProps } from '@/components/photos/Pager';
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
+import type { PagerProps } from '@/components/photos/Pager';
 import { Row } from '@/components/ui/Stack';
+import { useForwardSign } from '@/i18n/language';
 import { mediaUrl } from '@/services/api';
 import { space } from '@/theme';
 import { useChoice } from './Choice';
 import { GalleryControls } from './GalleryControls';
 import { GalleryPhoto, usePhotoLabel } from './GalleryPhoto';
 import { GalleryStrip } from './GalleryStrip';
+import { useGestures } from './laterParts';
 import { PhotoFrame, useProductLayout } from './ProductLayout';
 import { SaleClock } from './SaleClock';
 import { usePrefetchedPhotos } from './usePrefetchedPhotos';
@@ -27,15 +27,12 @@ const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 /** Stays as it is through a change of variant, since each photo reads the choice for itself. */
 const Photos = memo(function Photos(props: Omit<PagerProps, 'renderPage'>) {
   const { count, index, width } = props;
-  if (count === 0) return <Picture imageKey={null} width={width} />;
-  return (
-    <GestureHandlerRootView>
-      <Pager
-        {...props}
-        renderPage={(page) => <GalleryPhoto page={page} inView={page === index} width={width} />}
-      />
-    </GestureHandlerRootView>
+  const gestures = useGestures();
+  const photo = (page: number) => (
+    <GalleryPhoto page={page} inView={page === index} width={width} />
   );
+  if (count === 0) return <Picture imageKey={null} width={width} />;
+  return gestures ? <gestures.SwipedPhotos {...props} renderPage={photo} /> : photo(index);
 });
 
 function FullScreen(props: { width: number; startAt: number; onClose: (page: number) => void }) {
@@ -47,7 +44,8 @@ function FullScreen(props: { width: number; startAt: number; onClose: (page: num
     placeholder: pictureUrl(key, width),
     label: labelOf(page),
   }));
-  return <PhotoViewer photos={photos} {...viewer} />;
+  const gestures = useGestures();
+  return gestures && <gestures.PhotoViewer photos={photos} {...viewer} />;
 }
 
 export function Gallery() {

@@ -3,23 +3,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Row, Stack } from '@/components/ui/Stack';
 import { colors, layout, radius, space } from '@/theme';
-
-const SIDE_BY_SIDE_FROM = 900;
-const CHOICES_WIDTH = 440;
-/** Leaves room for the price and the pickers in a short window. */
-const PHOTO_OF_HEIGHT = 0.42;
+import { PRODUCT_PAGE } from '@/theme/measures';
 
 /** One column on a phone. On a desk the photo stands beside the choices. */
 export function useProductLayout() {
+  const { sideBySideFrom, choicesWidth, photoOfHeight } = PRODUCT_PAGE;
   const { width, height } = useWindowDimensions();
-  const sideBySide = width >= SIDE_BY_SIDE_FROM;
+  const sideBySide = width >= sideBySideFrom;
   if (sideBySide) {
     const room = Math.min(width, layout.wideColumn) - 2 * layout.gridGutter;
-    const photoWidth = room - space.xl - CHOICES_WIDTH;
-    return { sideBySide, photoWidth, choicesWidth: CHOICES_WIDTH, detailsWidth: photoWidth };
+    const photoWidth = room - space.xl - choicesWidth;
+    return { sideBySide, photoWidth, choicesWidth, detailsWidth: photoWidth };
   }
   const column = Math.min(width, layout.column);
-  const photoWidth = Math.floor(Math.min(column, height * PHOTO_OF_HEIGHT * FRAME_RATIO));
+  const photoWidth = Math.floor(Math.min(column, height * photoOfHeight * FRAME_RATIO));
   const inner = column - 2 * layout.gridGutter;
   return { sideBySide, photoWidth, choicesWidth: inner, detailsWidth: inner };
 }

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTakeOver } from '@/firstView/handover';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, layout, space } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
@@ -42,6 +43,7 @@ export function Screen({
   testID,
   ...header
 }: Props) {
+  useTakeOver();
   const insets = useSafeAreaInsets();
   // The tab bar already keeps clear of the home bar.
   const paddingBottom = useNavigationState((state) => state.type === 'tab') ? 0 : insets.bottom;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Navigation } from '@/navigation/routes';
 import { layout, space } from '@/theme';
+import { HEADER_HEIGHT } from '@/theme/measures';
 import { AppText } from './AppText';
 import { CartButton } from './CartButton';
 import { IconButton } from './IconButton';
@@ -56,6 +57,6 @@ export function ScreenHeader({ title, cart = false, actions, onBack }: HeaderPro
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingHorizontal: space.sm },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: space.sm },
   ofTab: { paddingStart: layout.gridGutter },
 });

@@ -2,6 +2,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { colors } from '@/theme';
+import { STAR_BAND_HEIGHT } from '@/theme/measures';
 
 /** The outline of two overlaid squares: the eight-point star of Damascene inlay. */
 export function starPath(centreX: number, centreY: number, reach: number): string {
@@ -17,7 +18,13 @@ export function starPath(centreX: number, centreY: number, reach: number): strin
 }
 
 /** A strip of stars, point to point, as wide as its parent. */
-export function StarBand({ height = 20, opacity = 0.55 }: { height?: number; opacity?: number }) {
+export function StarBand({
+  height = STAR_BAND_HEIGHT,
+  opacity = 0.55,
+}: {
+  height?: number;
+  opacity?: number;
+}) {
   const id = useId().replace(/\W/g, '');
   const half = height / 2;
   return (

@@ -1,6 +1,8 @@
 import { i18n } from '@/i18n';
 import { firstCatalogues } from '../firstCatalogues';
 import { laterCatalogues } from '../laterCatalogues';
+import { productCatalogues } from '../productCatalogues';
+import { staffCatalogues } from '../staffCatalogues';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const FORMS = { ar: ['zero', 'one', 'two', 'few', 'many', 'other'], en: ['one', 'other'] };
@@ -10,9 +12,10 @@ const flatten = (texts: object, path = ''): [string, string][] =>
     typeof value === 'string' ? [[path + key, value]] : flatten(value, `${path}${key}.`),
   );
 
+const all = [firstCatalogues, productCatalogues, laterCatalogues, staffCatalogues];
 const texts = {
-  ar: flatten({ ...firstCatalogues.ar, ...laterCatalogues.ar }),
-  en: flatten({ ...firstCatalogues.en, ...laterCatalogues.en }),
+  ar: all.flatMap(({ ar }) => flatten(ar)),
+  en: all.flatMap(({ en }) => flatten(en)),
 };
 
 /** Each key with the values it interpolates; a plural form may spell its count out. */

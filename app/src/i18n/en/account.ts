@@ -191,10 +191,4 @@ export default {
     none: 'No showrooms at present',
     noneText: 'You can order in the app for delivery to your home.',
   },
-  copiedInstead: {
-    link: 'The link is copied. Paste it anywhere to share it.',
-    phone: 'No phone app opened, so we copied the number.',
-    address: 'No maps app opened, so we copied the address.',
-    invite: 'The invitation is copied. Paste it into a message.',
-  },
 } as const;

@@ -1,6 +1,5 @@
 export default {
   home: {
-    title: 'The Showroom',
     headline: 'Make it home',
     subline: 'Furniture and rugs, delivered or ready for pickup.',
     newest: 'Just arrived',

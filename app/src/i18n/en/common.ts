@@ -20,6 +20,12 @@ export default {
   copy: 'Copy',
   copied: 'Copied',
   copyFailed: 'Could not copy. Select the text and copy it yourself.',
+  copiedInstead: {
+    link: 'The link is copied. Paste it anywhere to share it.',
+    phone: 'No phone app opened, so we copied the number.',
+    address: 'No maps app opened, so we copied the address.',
+    invite: 'The invitation is copied. Paste it into a message.',
+  },
   increase: 'One more',
   decrease: 'One fewer',
   cart: 'Cart',

@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StarBand } from '@/components/ui/StarBand';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useHome } from '@/services/home';
+import { useShopName } from '@/services/shop';
 import { useSession } from '@/stores/session';
 
 const NO_PICTURE = { imageKey: null, blurhash: null };
@@ -25,7 +26,7 @@ export function HomeScreen() {
 
   return (
     <Screen
-      title={t('home.title')}
+      title={useShopName()}
       cart
       wide
       top={<StarBand />}

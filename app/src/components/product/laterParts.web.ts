@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { chunks } from '@/navigation/chunks.web';
+
+export function useGestures() {
+  useEffect(() => void chunks.gestures.load({ awaited: false }), []);
+  return chunks.gestures.useChunk().module;
+}
+
+export const useReviewForm = () => chunks.later.useChunk().module;

@@ -1,0 +1,49 @@
+// A script of its own, a hundredth of the app's size, that shows a pay link's amount and account.
+import type { LinkedBill } from '@showroom/domain/api/payLinks';
+import { formatCents } from '@showroom/domain/money';
+
+import { type Bill, isOpenBill, stageOf } from '@/components/payment/stage';
+import payment from '@/i18n/ar/payment';
+import { html } from '@/services/print/html';
+import { isolate, ltr } from '@/utils/ltr';
+
+import { dataOf, FIRST_VIEW_ID, type FirstData, payTokenInAddress } from './firstData';
+
+const fact = (label: string, value: string) =>
+  html`<p class="caption quiet">${label}<b class="lead">${value}</b></p>`;
+
+function billView({ number, dueCents, payment: account }: Bill, demo: boolean) {
+  return html`${demo && html`<p class="body notice">${payment.demo}</p>`}
+    <p class="body intro">${payment.link.intro.replace('{{number}}', ltr(number))}</p>
+    <div class="card due">
+      <p class="body quiet">${payment.amount}</p>
+      <b class="amount">${ltr(formatCents(dueCents))}</b>
+      <p class="caption quiet">${payment.inDollars}</p>
+    </div>
+    <h2 class="heading step">${payment.copyStep}</h2>
+    <div class="card account">
+      <b class="lead action">${payment.methods[account.method]}</b>
+      ${fact(payment.accountNumber, ltr(account.accountNumber))}
+      ${fact(payment.holder, isolate(account.holder))} ${fact(payment.note, ltr(number))}
+    </div>`;
+}
+
+async function showBill(payToken: string) {
+  const response = await fetch('/api/pay', { headers: { 'X-Pay-Token': payToken } });
+  const bill: LinkedBill = await response.json();
+  const view = document.getElementById(FIRST_VIEW_ID);
+  if (!response.ok || !view) return;
+  const data: FirstData = { ...dataOf(view), paying: { payToken, bill } };
+  view.dataset.answers = JSON.stringify(data);
+
+  // Anything but a plain request for money is left to the app, which explains it.
+  if (!isOpenBill(bill) || !bill.payment.active || bill.progress.lastRejected || !data.shop) return;
+  if (stageOf(bill, Date.parse(bill.paymentDeadline) <= data.now) !== 'pay') return;
+  view
+    .querySelector('.bill')
+    ?.insertAdjacentHTML('afterbegin', billView(bill, data.shop.demo).markup);
+}
+
+const payToken = payTokenInAddress();
+// The app asks again, and says what went wrong.
+if (payToken) showBill(payToken).catch(() => undefined);

@@ -1,0 +1,12 @@
+import { lazyChunk } from './lazyChunk.web';
+
+/** In the order in which a buyer is likely to need them. */
+export const buyerChunks = {
+  listing: lazyChunk(() => import('./listingScreens')),
+  product: lazyChunk(() => import('./productScreens')),
+  buying: lazyChunk(() => import('./buyingScreens')),
+  gestures: lazyChunk(() => import('@/components/product/gestures')),
+  later: lazyChunk(() => import('./laterScreens')),
+};
+
+export const chunks = { ...buyerChunks, staff: lazyChunk(() => import('./staffScreens')) };

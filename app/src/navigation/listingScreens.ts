@@ -1,0 +1,1 @@
+export { ListingScreen as Listing } from '@/screens/listing/ListingScreen';
