@@ -8,6 +8,7 @@ import {
   expectAccessible,
   fillSignIn,
   keepGuestOrders,
+  keepSession,
   option,
   shown,
   test,
@@ -35,6 +36,8 @@ test('the buyer corrects the address, then collects instead and names the refund
   await shown(page, 'address-street').fill('شارع الغوطة، بناء 7');
   await expect(outcome(page)).toHaveText('لا شيء للدفع');
   await expectAccessible(page);
+  await shown(page, 'back').click();
+  await button(sheet(page), 'إغلاق').click();
   await confirmChange(page);
   await expect(shown(page, 'timeline')).toHaveText(/من .*الشارع الرئيسي.* إلى .*شارع الغوطة/);
 
@@ -202,4 +205,37 @@ test('a guest who has paid changes with the code, and pays what a correction lea
   await expectStatus(page, 'جاهز للاستلام');
   await button(page, 'ادفع الآن').click();
   await expect(shown(page, 'amount-due')).toContainText('$50.00');
+});
+
+test('a swap that stock cannot meet, or removing everything, says why it cannot be confirmed', async ({
+  page,
+  shop,
+}) => {
+  await livingRoom(page, shop, 'pending_payment');
+  await expect(shown(page, 'change-entry')).toBeInViewport({ ratio: 1 });
+  await chooseOption(page, 'change-pieces');
+  await piece(page, 'الربوة').getByTestId('swap-line').click();
+  await expect(option(page, 'قطر 100')).toBeInViewport();
+  await option(page, 'قطر 100').click();
+  await expect(shown(page, 'obstacle')).toContainText('نفد هذا الاختيار');
+  await expect(shown(page, 'confirm-change')).toBeDisabled();
+
+  for (let left = 4; left > 0; left--) await shown(page, 'remove-line').first().click();
+  await expect(shown(page, 'obstacle')).toHaveText('إزالة كل القطع تعني إلغاء الطلب.');
+  await button(piece(page, 'الياسمين'), 'تراجع').click();
+  await expect(outcome(page)).toHaveText(/^المطلوب تحويله .\$535\.00.$/);
+});
+
+test('an account that holds only a guest’s phone sees no details, and may only cancel', async ({
+  page,
+  shop,
+}) => {
+  const order = await shop.placeOrder({ deliverTo: 'Homs', contactName: 'سلمى الخطيب' });
+  await keepSession(page, await shop.signIn(order.contactPhone));
+  await page.goto(`/orders/${order.id}`);
+  await expect(shown(page, 'details-hidden')).toBeVisible();
+  await expect(page.getByRole('main')).not.toContainText(/سلمى|الشارع الرئيسي/);
+  await shown(page, 'change-entry').click();
+  await expect(shown(page, 'cancel-order')).toBeVisible();
+  await expect(shown(page, 'change-pieces')).toHaveCount(0);
 });

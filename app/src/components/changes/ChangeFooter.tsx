@@ -3,7 +3,6 @@ import { hasPendingProof } from '@showroom/domain/books';
 import type { SubmitErrorHandler } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLineName } from '@/components/orders/LineRow';
 import { useOwnerAction } from '@/components/orders/useOwnerAction';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +16,7 @@ import { MoneyOutcome } from './MoneyOutcome';
 import { Refused } from './Refused';
 import type { TypedChange } from './typedFields';
 import type { ChangeDraft } from './useChangeForm';
+import { useShortText } from './useShortText';
 
 interface Props {
   order: Order;
@@ -29,12 +29,12 @@ interface Props {
 /** Why the change cannot be confirmed as it stands. */
 function useObstacle({ plan, touched, restockUnsaid }: ChangeDraft): string | undefined {
   const { t } = useTranslation('changes');
-  const lineName = useLineName();
+  const shortText = useShortText();
   if (!touched) return t('nothingYet');
   if (!plan) return t('place.choose');
   if ('problem' in plan) return t(plan.problem === 'required' ? 'everything' : 'unworkable');
   const short = plan.moves.find(({ to }) => to && plan.short.includes(to));
-  if (short) return t('short', { name: lineName(short.from) });
+  if (short?.to) return shortText(short.from, short.to.stock);
   return restockUnsaid ? t('staff.chooseRestock') : undefined;
 }
 

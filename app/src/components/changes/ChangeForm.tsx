@@ -20,6 +20,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Unfolding } from '@/components/ui/Unfolding';
+import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { CHANGE_PARTS, type ChangePart } from '@/navigation/routes';
 
@@ -106,11 +107,12 @@ interface Props {
   forStaff: boolean;
   /** Shown above the form. */
   news: ReactNode;
-  onDone: () => void;
+  saved: boolean;
+  onSaved: () => void;
 }
 
 /** One draft for the pieces, the place and the contact, confirmed together. */
-export function ChangeForm({ order, opensOn, forStaff, news, onDone }: Props) {
+export function ChangeForm({ order, opensOn, forStaff, news, saved, onSaved }: Props) {
   const { t } = useTranslation('changes');
   const [part, setPart] = useState(opensOn);
   const draft = useChangeForm(order, forStaff);
@@ -126,7 +128,7 @@ export function ChangeForm({ order, opensOn, forStaff, news, onDone }: Props) {
     <Screen
       title={t('title')}
       scrollRef={scrollRef}
-      footer={<ChangeFooter {...shared} onInvalid={showProblem} onDone={onDone} />}
+      footer={<ChangeFooter {...shared} onInvalid={showProblem} onDone={onSaved} />}
     >
       {news}
       <Row wrap role="radiogroup" aria-label={t('title')}>
@@ -159,6 +161,7 @@ export function ChangeForm({ order, opensOn, forStaff, news, onDone }: Props) {
       )}
       <NewTotals draft={draft} />
       {!guestMayCancel(order) && <CodeNeeded order={order} />}
+      <UnsavedGuard unsaved={draft.touched && !saved} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MoneyOutcome } from '@/components/changes/MoneyOutcome';
 import { Refused } from '@/components/changes/Refused';
-import { useLineName } from '@/components/orders/LineRow';
+import { useShortText } from '@/components/changes/useShortText';
 import { useOwnerAction } from '@/components/orders/useOwnerAction';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -24,8 +24,8 @@ interface Props {
 }
 
 export function ReturnFooter({ order, draft, forStaff, onSent }: Props) {
-  const { t } = useTranslation(['orders', 'changes']);
-  const lineName = useLineName();
+  const { t } = useTranslation('orders');
+  const shortText = useShortText();
   const { form, photos, chosen, quote, short } = draft;
   const request = useOwnerAction(order, useRequestReturn(order.id));
   const { submitCount, errors } = useFormState({ control: form.control });
@@ -51,7 +51,7 @@ export function ReturnFooter({ order, draft, forStaff, onSent }: Props) {
 
   const empty = chosen.length === 0;
   const problem =
-    (short && t('changes:short', { name: lineName(short) })) ||
+    (short?.exchange && shortText(short.line, short.exchange.stock)) ||
     (errors.reason && t('return.sayWhy')) ||
     (submitCount > 0 && !!photos.failure && t('return.photosPending')) ||
     (errors.refundTo && t('refundTo.incomplete'));

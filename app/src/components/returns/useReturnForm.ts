@@ -38,8 +38,7 @@ function usePreview(order: Order, chosen: ChosenLine[]) {
   const priced = parts.filter(({ exchange }) => exchange).length === exchanges.length;
   return {
     quote: priced ? planReturn(order, parts).quote : undefined,
-    short: parts.find(({ exchange }) => exchange && exchange.stock < wanted(exchange.variantId))
-      ?.line,
+    short: parts.find(({ exchange }) => exchange && exchange.stock < wanted(exchange.variantId)),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Order } from '@showroom/domain/api/orders';
 import { isChange, staffMayChange } from '@showroom/domain/orderChange';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CallShopButton } from '@/components/account/CallShopButton';
@@ -24,18 +24,32 @@ interface FormProps {
  * When the order changes under the form, by a colleague or by a request whose reply was lost, the
  * draft is of lines that are gone. The form starts again, and says what happened.
  */
-function FreshForm(props: FormProps) {
+function FreshForm({ onDone, ...props }: FormProps) {
   const { t } = useTranslation(['changes', 'orders']);
   const { revision, timeline } = props.order;
   const [openedAt] = useState(revision);
+  // Leaving waits a render, until the form has stopped guarding its draft.
+  const [saved, setSaved] = useState(false);
+  const leave = useEffectEvent(onDone);
+  useEffect(() => {
+    if (saved) leave();
+  }, [saved]);
   const news = (
     <ChangesNotice
       title={t('justChanged')}
       entries={timeline.filter(isChange).slice(openedAt)}
-      action={{ label: t('orders:return.seeOrder'), onPress: props.onDone }}
+      action={{ label: t('orders:return.seeOrder'), onPress: onDone }}
     />
   );
-  return <ChangeForm key={revision} {...props} news={news} />;
+  return (
+    <ChangeForm
+      key={revision}
+      {...props}
+      news={news}
+      saved={saved}
+      onSaved={() => setSaved(true)}
+    />
+  );
 }
 
 export function ChangeScreen({ route, navigation }: ScreenProps<'Change' | 'StaffChange'>) {
