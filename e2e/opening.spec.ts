@@ -95,7 +95,7 @@ test('an owner goes from an empty database to a delivered order, by taps alone',
   await back();
 
   await setUp('خط الإدارة');
-  await button(owner, 'أضف الرقم').click();
+  await button(owner, /خط الإدارة.*لم يُحدَّد/).click();
   await save(owner, { 'رقم الهاتف': '0944555666' });
   await back();
 
