@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { coloursNamed, hexesNamed, NAMED_COLOURS } from '../colours';
+import { footprintOf, lengthMeaning } from '../dimensions';
 import { labelOf } from '../labels';
 import { sizesInOrder } from '../sizes';
 import { swatchesOf } from '../swatches';
@@ -92,4 +93,17 @@ it('crops no swatch from a photo that two fabrics share', () => {
   expect(swatchesOf(variants, () => undefined)).toEqual({
     كتان: { imageKey: 'linen', cropped: true },
   });
+});
+
+it('lays furniture out by width and depth, a rug lengthways, and a curtain not at all', () => {
+  const size = { sizeLabel: null, widthCm: 160, lengthCm: 200 };
+  const bed = { department: 'furniture', category: 'غرف نوم', nameAr: 'سرير حلب' };
+  const rug = { department: 'rugs', category: 'سجاد', nameAr: 'سجادة دائرية' };
+  const curtain = { department: 'furniture', category: 'ستائر', nameAr: 'ستارة' };
+  expect([bed, rug, curtain].map(lengthMeaning)).toEqual(['depth', 'length', 'length']);
+  expect(footprintOf(bed, size)).toEqual({ across: 160, deep: 200, outline: 'bed' });
+  expect(footprintOf(rug, size)).toEqual({ across: 200, deep: 160, outline: 'plain' });
+  expect(footprintOf(rug, { ...size, widthCm: 200 }).outline).toBe('round');
+  expect(footprintOf(curtain, size)).toBeUndefined();
+  expect(footprintOf(bed, { ...size, lengthCm: null })).toBeUndefined();
 });

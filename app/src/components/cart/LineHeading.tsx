@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { OtherFabricBadge } from '@/components/catalogue/OtherFabricBadge';
 import { Picture } from '@/components/catalogue/Picture';
 import { AppText } from '@/components/ui/AppText';
 import { Hint } from '@/components/ui/Hint';
@@ -32,6 +33,7 @@ export function LineHeading({ line, pictureWidth, children }: Props) {
           {localName(line)}
         </AppText>
         <Hint>{optionsText(line)}</Hint>
+        {line.borrowedPhoto && <OtherFabricBadge {...line.borrowedPhoto} />}
         {children}
       </Stack>
     </Row>

@@ -14,6 +14,7 @@ import { colors, space } from '@/theme';
 
 /** Denser pictures cost bytes that the eye does not repay. */
 const MAX_DENSITY = 2;
+const BACKDROP_BLUR = 24;
 const ROOM_FOR_WORDS = 120;
 
 /** The address of the stored size that suits a picture shown `width` points wide. */
@@ -27,7 +28,7 @@ interface Props extends Pick<ImageProps, Passed> {
   blurhash?: string | null;
   /** As shown, in points. It also decides which stored size is fetched. */
   width: number;
-  /** Best left out: the picture then comes whole in the catalogue's frame, with a backdrop. */
+  /** Best left out: the server then frames the picture, and a studio shot's backdrop has no seam. */
   height?: number;
   /** Left out where the text beside the picture already names it. */
   label?: string;
@@ -40,13 +41,24 @@ export function Picture({ imageKey, blurhash, width, height, label = '', style, 
   // A failure holds for one picture in one state of the line, so it is retried on reconnection.
   const attempt = `${imageKey} ${useOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
+  const framed = height === undefined;
+  const url =
+    imageKey && failedAttempt !== attempt ? pictureUrl(imageKey, width, framed) : undefined;
 
   return (
     <View style={[styles.frame, { width, height: height ?? width / FRAME_RATIO }, style]}>
-      {imageKey && failedAttempt !== attempt ? (
+      {url && !framed && !props.contentFit && (
         <Image
-          source={pictureUrl(imageKey, width, height === undefined)}
-          contentFit={height === undefined ? 'cover' : 'contain'}
+          source={url}
+          blurRadius={BACKDROP_BLUR}
+          accessibilityLabel=""
+          style={styles.backdrop}
+        />
+      )}
+      {imageKey && url ? (
+        <Image
+          source={url}
+          contentFit={framed ? 'cover' : 'contain'}
           placeholder={
             firstPicture(imageKey) ?? (blurhash ? { blurhash, width: 16, height: 12 } : null)
           }
@@ -72,6 +84,7 @@ export function Picture({ imageKey, blurhash, width, height, label = '', style, 
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: -BACKDROP_BLUR, opacity: 0.35 },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -21,7 +21,7 @@ import { PictureTile } from './PictureTile';
 const COLLECTION = { width: 208, height: 156 };
 const CATEGORY_WIDTH = { phone: 116, desktop: 145 };
 const WIDEST_OFFER = 400;
-const TALLEST_TILE = 240;
+const TALLEST_TILE = 340;
 
 function useSizes() {
   const column = useColumnWidth('wideColumn');

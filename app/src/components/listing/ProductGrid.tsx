@@ -2,6 +2,7 @@ import type { Card } from '@showroom/domain/api/catalogue';
 import chunk from 'lodash/chunk';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { ProductCard } from '@/components/catalogue/ProductCard';
+import { ListCell } from '@/components/ui/ListCell';
 import { pageContent } from '@/components/ui/Screen';
 import { Loading, Skeleton } from '@/components/ui/Skeleton';
 import { Row } from '@/components/ui/Stack';
@@ -29,6 +30,7 @@ export function ProductGrid({ cards, ...props }: Props) {
           ))}
         </Row>
       )}
+      CellRendererComponent={ListCell}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={FIRST_ROWS}
       windowSize={WINDOW}

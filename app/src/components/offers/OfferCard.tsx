@@ -15,7 +15,7 @@ import { useLocalName, useOptionsText } from '@/i18n/language';
 import { colors, radius, space } from '@/theme';
 
 export const OFFER_HEIGHT = 128;
-const PICTURE_SHARE = 0.44;
+const PICTURE_SHARE = 0.42;
 /** Any narrower, for the size of its text, and the picture goes above the words. */
 const ROOM_FOR_BOTH = 240;
 
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   sideBySide: { flexDirection: 'row' },
-  picture: { height: 'auto' },
+  picture: { alignSelf: 'center', marginStart: space.sm, borderRadius: radius.button },
   details: {
     flexGrow: 1,
     flexShrink: 1,

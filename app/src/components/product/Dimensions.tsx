@@ -8,7 +8,8 @@ import { Section } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
 import { space } from '@/theme';
 import { useChoice } from './Choice';
-import { FLOOR_TILE_CM, FloorPlan, SOFA } from './FloorPlan';
+import { FLOOR_TILE_CM, FloorPlan } from './FloorPlan';
+import { SOFA } from './planShapes';
 import { useProductLayout } from './ProductLayout';
 
 const Measure = memo(function Measure({ name, size }: { name: string; size: string }) {
@@ -35,7 +36,7 @@ function Plan() {
   if (!footprint) return null;
 
   const rug = product.department === 'rugs';
-  const label = t(rug ? 'size.bySofa' : 'size.byPerson', {
+  const label = t(rug ? 'size.bySofa' : 'size.byShoes', {
     sofa: t('cm', { size: SOFA.across }),
     tile: t('cm', { size: FLOOR_TILE_CM }),
   });

@@ -1,26 +1,17 @@
+import type { Outline } from '@showroom/domain/dimensions';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { DirectionView } from '@/i18n/DirectionView';
 import { colors } from '@/theme';
 import { useFace } from '@/theme/fonts';
+import { INNER_LINES, SHOES, SOFA } from './planShapes';
 
 export const FLOOR_TILE_CM = 50;
 
-// What gives the scale, from above and in centimetres: a sofa on a rug, a person before furniture.
-export const SOFA = {
-  across: 220,
-  deep: 90,
-  path: 'M8 0H212Q220 0 220 8V82Q220 90 212 90H8Q0 90 0 82V8Q0 0 8 0Z M18 90V22H202V90 M79 22V90 M141 22V90',
-};
-const PERSON = {
-  across: 50,
-  deep: 24,
-  path: 'M0 14a25 10 0 1 0 50 0a25 10 0 1 0 -50 0Z M16 11a9 11 0 1 0 18 0a9 11 0 1 0 -18 0Z',
-};
-/** How much of the sofa stands on the rug, and how far the person stands from a piece. */
+/** How much of the sofa stands on the rug, and how far the shoes are from a piece. */
 const OVERLAP_CM = 20;
-const APART_CM = 22;
+const APART_CM = 14;
 
 const HEIGHT = 220;
 /** Room for the rulers, in points. */
@@ -41,7 +32,7 @@ interface Props {
   mostAcross: number;
   mostDeep: number;
   rug: boolean;
-  round: boolean;
+  outline: Outline;
   fill?: string;
   width: number;
   label: string;
@@ -49,10 +40,10 @@ interface Props {
 
 /** The floor that a piece takes up, from above and to scale. */
 export const FloorPlan = memo(function FloorPlan(props: Props) {
-  const { across, deep, mostAcross, mostDeep, rug, round, fill = colors.outline, width } = props;
+  const { across, deep, mostAcross, mostDeep, rug, outline, fill = colors.outline, width } = props;
   const { fontFamily } = useFace('strong');
-  const companion = rug ? SOFA : PERSON;
-  const [behind, inFront] = rug ? [SOFA.deep - OVERLAP_CM, 0] : [0, APART_CM + PERSON.deep];
+  const companion = rug ? SOFA : SHOES;
+  const [behind, inFront] = rug ? [SOFA.deep - OVERLAP_CM, 0] : [0, APART_CM + SHOES.deep];
   const [top, bottom] = rug ? [RULER_GAP, MARGIN.below] : [MARGIN.above, RULER_GAP];
   const scale = Math.min(
     (width - 2 * MARGIN.side) / Math.max(mostAcross, companion.across),
@@ -86,14 +77,23 @@ export const FloorPlan = memo(function FloorPlan(props: Props) {
         <Path d={floor.join('')} stroke={colors.line} />
         <Rect
           {...{ x, y, width: w, height: h, fill }}
-          rx={round ? w / 2 : rug ? 1 : 5}
+          rx={outline === 'round' ? w / 2 : rug ? 1 : 5}
           stroke={colors.quiet}
           testID="drawn-size"
         />
         <Path
+          d={INNER_LINES[outline](across, deep)}
+          transform={`translate(${x} ${y}) scale(${scale})`}
+          fill={colors.text}
+          fillOpacity={0.14}
+          stroke={colors.page}
+          strokeOpacity={0.45}
+          strokeWidth={1 / scale}
+        />
+        <Path
           d={companion.path}
           transform={`translate(${companionAt.join(' ')}) scale(${scale})`}
-          fill={colors.raised}
+          fill={rug ? colors.raised : colors.quiet}
           fillOpacity={0.9}
           stroke={colors.quiet}
           strokeWidth={1 / scale}

@@ -13,10 +13,18 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A longer name is set smaller, to leave room for the pickers. */
+const ONE_LINE = 24;
+
 const Title = memo(function Title({ name, rating }: Pick<Props, 'name' | 'rating'>) {
   return (
     <Row spread>
-      <AppText variant="title" level={2} style={styles.shrink} testID="product-name">
+      <AppText
+        variant={name.length > ONE_LINE ? 'heading' : 'title'}
+        level={2}
+        style={styles.shrink}
+        testID="product-name"
+      >
         {name}
       </AppText>
       {!!rating?.ratingCount && <Stars value={rating.ratingAvg} count={rating.ratingCount} />}

@@ -74,7 +74,7 @@ export function SearchResults({ q, outdated, onSeeAll }: Props) {
                 <Picture
                   imageKey={card.imageKey}
                   blurhash={card.blurhash}
-                  {...THUMBNAIL}
+                  width={THUMBNAIL.width}
                   style={styles.picture}
                 />
                 <Stack gap="none" style={styles.words}>

@@ -1,5 +1,6 @@
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
+import { ListCell } from './ListCell';
 import { pageContent } from './Screen';
 
 const Separator = () => <View style={styles.separator} />;
@@ -12,6 +13,7 @@ export function CardList<Item>(props: FlatListProps<Item>) {
       key={props.data?.length ? 'filled' : 'empty'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={pageContent}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}

@@ -40,7 +40,7 @@ export default {
     depth: 'Depth',
     height: 'Height',
     bySofa: 'From above, with a {{sofa}} sofa. Each square is {{tile}}.',
-    byPerson: 'The floor it takes, from above, with a person. Each square is {{tile}}.',
+    byShoes: 'The floor it takes. Each square is {{tile}}.',
   },
   facts: {
     title: 'Details',
