@@ -46,6 +46,7 @@ test.describe('with the staff’s queues empty', () => {
     await sendProof(shop, next, { reference: 'TX67890' });
     await expect(shown(staffPage, 'count-proofs')).toHaveText('2');
     await shown(staffPage, 'count-proofs').click();
+    await shown(staffPage, 'proof-row').first().click();
     await expect(shown(staffPage, 'proof-due')).toContainText('$535.00');
     await expect(shown(staffPage, 'reference')).toContainText('TX12345');
     await button(staffPage, 'الإيصال').click();
@@ -126,7 +127,7 @@ test.describe('with the staff’s queues empty', () => {
 
     await expect(shown(staffPage, 'received')).toHaveValue('20.00');
     await shown(staffPage, 'received').fill('25');
-    await expect(outcome).toHaveText(/Over by .\$5\.00/);
+    await expect(outcome).toHaveText(/\$5\.00. becomes a refund due/);
     await shown(staffPage, 'approve').click();
     await expectStatus(page, 'Confirmed');
     await expect(shown(page, 'refund')).toHaveText(/\$5\.00.*Refund due.*Paid over the total/);
@@ -188,6 +189,7 @@ test.describe('with the staff’s queues empty', () => {
     await expectStatus(page, 'الدفع قيد المراجعة');
     await shop.advanceClock({ hours: 1 });
     await staffPage.goto('/staff/proofs');
+    await shown(staffPage, 'proof-row').first().click();
     await shown(staffPage, 'reject').click();
     await confirmAction(staffPage, 'لم تصل الحوالة إلى حسابنا');
     await expectStatus(page, 'بانتظار الدفع');

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { button, confirmAction, sendRefund, sheet } from './support/orders';
 import { expect, keepEnglish, keepGuestOrders, shown, test } from './support/test';
 
-const MORE_THAN_A_PAGE = 23;
+const MORE_THAN_A_PAGE = 27;
 
 test.use({ server: 'fresh' });
 
@@ -26,7 +26,8 @@ test('staff reach the end of queues longer than a page, and each side reads its 
     orders.push(await shop.advanceOrder(await shop.placeOrder(), 'payment_review'));
   }
   const [first, last] = [orders[0], orders.at(-1)];
-  const queued = staffPage.getByRole('radio');
+  const queued = shown(staffPage, 'proof-row');
+  const open = shown(staffPage, 'proof');
   await keepEnglish(staffPage);
   await keepGuestOrders(page, last);
   await Promise.all([
@@ -35,12 +36,12 @@ test('staff reach the end of queues longer than a page, and each side reads its 
   ]);
 
   await staffPage.goto('/staff/proofs');
-  await expect(queued).toHaveCount(20);
+  await expect(queued).toHaveCount(25);
   await button(staffPage, 'Show more').click();
-  await queued.filter({ hasText: last.number }).click();
+  await queued.filter({ hasText: last.proofs[0].reference }).click();
   await staffPage.reload();
-  await expect(staffPage.getByRole('radio', { checked: true })).toContainText(last.number);
-  await expect(staffPage.getByRole('radio', { checked: true })).toBeInViewport();
+  await expect(open).toContainText(last.number);
+  await expect(open).toBeInViewport();
 
   await button(page, 'إلغاء الطلب').click();
   await shown(staffPage, 'reject').click();
@@ -49,7 +50,7 @@ test('staff reach the end of queues longer than a page, and each side reads its 
   await expect(sheet(page).getByTestId('toast')).toBeVisible();
   await button(page, 'أبقِ الطلب').click();
   await expect(shown(page, 'next-step')).toContainText('رقم الحوالة غير صحيح');
-  await expect(staffPage.getByRole('radio', { checked: true })).toContainText(first.number);
+  await expect(open).toContainText(first.number);
 
   await staffPage.goto('/staff/orders');
   await scrollTo(staffPage, first.number);

@@ -74,6 +74,13 @@ test('only one cashier at a time is shown where to send a refund', async ({
     await expect(button(owner, 'Put it back in the queue')).toBeVisible();
   });
 
+  await test.step('its order says who is sending it, and shows no account', async () => {
+    await button(card(owner), new RegExp(order.number)).click();
+    await expect(shown(owner, 'refund')).toHaveText(/Being sent by .*Do not transfer it/);
+    await expect(shown(owner, 'refund')).not.toContainText(refundTo.accountNumber);
+    await shown(owner, 'back').click();
+  });
+
   await recordRefund(cashier, 'BACK42');
   await expect(shown(owner, 'empty-state')).toContainText('No refunds to send');
 });

@@ -84,7 +84,7 @@ test('a guest’s return survives a reload, and is rejected, withdrawn, then ref
   await confirmAction(staffPage, 'أحضر القطع إلى الصالة من فضلك');
   await expect(shown(page, 'next-step')).toContainText('أحضر القطع إلى الصالة');
   await button(queued, 'استلام القطع').click();
-  await staffPage.getByRole('switch', { name: /للبيع/ }).click();
+  await shown(staffPage, 'restock-none').click();
   await staffPage.getByRole('switch', { name: /أجرة التوصيل/ }).click();
   await expect(shown(staffPage, 'refund-due')).toContainText('$535.00');
   await confirmAction(staffPage);
@@ -124,6 +124,7 @@ test('part returns add up to the whole, in money and in points', async ({
     await button(staffPage, /^Approve$/).click();
     await confirmAction(staffPage);
     await button(staffPage, 'Receive the pieces').click();
+    for (const line of await shown(staffPage, 'restock-all').all()) await line.click();
     await confirmAction(staffPage);
   }
   await keepSession(page, buyer);

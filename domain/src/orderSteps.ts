@@ -33,6 +33,8 @@ export const HOLDING_STATUSES = [
 /** Orders that go on, and so ask for whatever money is missing. */
 const LIVE_STATUSES = [...HOLDING_STATUSES, 'delivered', 'return_requested'] as const;
 
+const TO_DELIVER = ['confirmed', 'preparing', 'out_for_delivery'] as const;
+
 interface StepRule {
   from: readonly OrderStatus[];
   /** Absent when the step is on the timeline but leaves the status alone. */
@@ -69,6 +71,8 @@ const RULES = {
   out_for_delivery: { from: ['preparing'], to: 'out_for_delivery', only: 'delivery' },
   ready_for_pickup: { from: ['preparing'], to: 'ready_for_pickup', only: 'pickup' },
   delivered: { from: ['out_for_delivery', 'ready_for_pickup'], to: 'delivered' },
+  delivery_planned: { from: TO_DELIVER, only: 'delivery' },
+  delivery_unplanned: { from: TO_DELIVER, only: 'delivery' },
   back_to_confirmed: { from: ['preparing'], to: 'confirmed' },
   back_to_preparing: { from: ['out_for_delivery', 'ready_for_pickup'], to: 'preparing' },
   back_to_out_for_delivery: { from: ['delivered'], to: 'out_for_delivery', only: 'delivery' },

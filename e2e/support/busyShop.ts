@@ -49,7 +49,7 @@ export function everyPath({
   const buyer = `/ /search?q=كنبة /offers /favourites /account /products /cart /checkout /orders
     /track /account/profile /account/addresses /account/inbox /account/notifications /rewards
     /showrooms /terms`;
-  const staff = `proofs orders returns refunds products product flash-sales collections values sheet
+  const staff = `proofs orders returns refunds deliveries?day=none products product flash-sales collections values sheet
     governorates showrooms payment-accounts settings cashbook`;
   return [
     ...buyer.split(/\s+/),

@@ -5,6 +5,7 @@ import { cartRoutes } from './cart';
 import { announceStartedSales, catalogueRoutes, repairCatalogue } from './catalogue';
 import { changeRoutes } from './changes';
 import { renewDemoSales } from './demo';
+import { deskRoutes } from './desk';
 import { favouriteRoutes } from './favourites';
 import { forgetOldKeys, type Routes } from './http';
 import { forgetOldAttempts } from './limits';
@@ -41,6 +42,7 @@ export const ROUTES: Routes<Shop>[] = [
   payLinkRoutes,
   changeRoutes,
   returnRoutes,
+  deskRoutes,
   blockRoutes,
   notificationRoutes,
   spreadsheetRoutes,

@@ -5,7 +5,7 @@ import changesAr from './ar/changes';
 import checkoutAr from './ar/checkout';
 import ordersAr from './ar/orders';
 import paymentAr from './ar/payment';
-import staffAr from './ar/staff';
+import reasonsAr from './ar/reasons';
 import trackingAr from './ar/tracking';
 import accountEn from './en/account';
 import cartEn from './en/cart';
@@ -13,7 +13,7 @@ import changesEn from './en/changes';
 import checkoutEn from './en/checkout';
 import ordersEn from './en/orders';
 import paymentEn from './en/payment';
-import staffEn from './en/staff';
+import reasonsEn from './en/reasons';
 import trackingEn from './en/tracking';
 import './productCatalogues';
 
@@ -26,7 +26,7 @@ export const laterCatalogues = {
     checkout: checkoutAr,
     orders: ordersAr,
     payment: paymentAr,
-    staff: staffAr,
+    reasons: reasonsAr,
     tracking: trackingAr,
   },
   en: {
@@ -36,7 +36,7 @@ export const laterCatalogues = {
     checkout: checkoutEn,
     orders: ordersEn,
     payment: paymentEn,
-    staff: staffEn,
+    reasons: reasonsEn,
     tracking: trackingEn,
   },
 };

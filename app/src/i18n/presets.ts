@@ -5,15 +5,11 @@ import { laterCatalogues } from './laterCatalogues';
 
 type Catalogues = (typeof laterCatalogues)[keyof typeof laterCatalogues];
 
-const presetsOf = ({ changes, orders, staff }: Catalogues): Record<string, string>[] => [
+const presetsOf = ({ changes, orders, reasons }: Catalogues): Record<string, string>[] => [
   changes.staff.reasons,
   orders.cancel.reasons,
   orders.return.reasons,
-  staff.proof.reasons,
-  staff.takeBack.reasons,
-  staff.order.reasons,
-  staff.return.presets,
-  staff.return.reasons,
+  ...Object.values(reasons),
 ];
 
 const english = presetsOf(laterCatalogues.en);

@@ -39,6 +39,7 @@ export const staffPaths: Record<keyof StaffParamList, string> = {
   StaffReturn: 'staff/orders/:orderId/return',
   Returns: 'staff/returns',
   Refunds: 'staff/refunds',
+  Deliveries: 'staff/deliveries',
   Products: 'staff/products',
   ProductEdit: 'staff/product/:productId?',
   VariantMatrix: 'staff/variants/:productId',

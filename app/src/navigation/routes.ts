@@ -62,13 +62,14 @@ export type BuyerParamList = {
 
 export type StaffParamList = {
   StaffHome: undefined;
-  Proofs: { proofId?: string } | undefined;
-  StaffOrders: { status?: string; q?: string } | undefined;
+  Proofs: { proofId?: string; method?: string } | undefined;
+  StaffOrders: { status?: string; q?: string; orderId?: string } | undefined;
   StaffOrder: { orderId: string };
   StaffChange: { orderId: string; part?: ChangePart };
   StaffReturn: { orderId: string; wants?: 'exchange' };
-  Returns: undefined;
-  Refunds: undefined;
+  Returns: { returnId?: string } | undefined;
+  Refunds: { refundId?: string } | undefined;
+  Deliveries: { day?: string } | undefined;
   Products: undefined;
   ProductEdit: { productId?: string } | undefined;
   VariantMatrix: { productId: string };
@@ -80,7 +81,7 @@ export type StaffParamList = {
   ManageShowrooms: undefined;
   PaymentAccounts: undefined;
   ShopSettings: undefined;
-  Cashbook: undefined;
+  Cashbook: { from?: string; to?: string } | undefined;
 };
 
 export type RootStackParamList = BuyerParamList &

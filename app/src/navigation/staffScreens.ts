@@ -9,6 +9,8 @@ export { ChangeScreen as StaffChange } from '@/screens/orders/ChangeScreen';
 export { ReturnScreen as StaffReturn } from '@/screens/orders/ReturnScreen';
 export { ReturnsScreen as Returns } from '@/screens/staff/ReturnsScreen';
 export { RefundsScreen as Refunds } from '@/screens/staff/RefundsScreen';
+export { DeliveriesScreen as Deliveries } from '@/screens/staff/DeliveriesScreen';
+export { CashbookScreen as Cashbook } from '@/screens/staff/CashbookScreen';
 export { ProductsScreen as Products } from '@/screens/manage/ProductsScreen';
 export { ProductEditScreen as ProductEdit } from '@/screens/manage/ProductEditScreen';
 export { VariantMatrixScreen as VariantMatrix } from '@/screens/manage/VariantMatrixScreen';
@@ -20,4 +22,3 @@ export { GovernoratesScreen as Governorates } from '@/screens/manage/Governorate
 export { ManageShowroomsScreen as ManageShowrooms } from '@/screens/manage/ManageShowroomsScreen';
 export { PaymentAccountsScreen as PaymentAccounts } from '@/screens/manage/PaymentAccountsScreen';
 export { ShopSettingsScreen as ShopSettings } from '@/screens/manage/ShopSettingsScreen';
-export { CashbookScreen as Cashbook } from '@/screens/manage/CashbookScreen';

@@ -1,26 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { ReferenceUse, StaffLogEntry } from '@showroom/domain/api/books';
+import type { OrderFilter, ProofFilter } from '@showroom/domain/api/desk';
 import type { Page } from '@showroom/domain/api/fields';
 import type { Order } from '@showroom/domain/api/orders';
 import type {
+  Cashbook,
   QueueCounts,
   QueuedProof,
   QueuedRefund,
   QueuedReturn,
 } from '@showroom/domain/api/staff';
+import { cashbookFileName } from '@showroom/domain/desk';
+import { LIMITS } from '@showroom/domain/limits';
 import { SECOND } from '@showroom/domain/time';
 import {
   type InfiniteData,
+  keepPreviousData,
+  queryOptions,
+  skipToken,
   useInfiniteQuery,
   useIsFetching,
+  useMutation,
   useQuery,
 } from '@tanstack/react-query';
 
 import { api } from './api';
 import { allItems, byCursor } from './paging';
 import { queryClient } from './queryClient';
+import { saveFile } from './saveFile';
 
 const REFRESH_MS = 5 * SECOND;
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 25;
 
 /** Staff are not notified of other people's orders, so the screen in front asks again and again. */
 export const useRefreshInterval = () => useIsFocused() && REFRESH_MS;
@@ -42,7 +52,8 @@ interface Lists {
 
 export function useStaffList<Name extends keyof Lists>(
   name: Name,
-  filter: { status?: string; q?: string } = {},
+  filter: OrderFilter | ProofFilter = {},
+  { enabled = true } = {},
 ) {
   return useInfiniteQuery({
     ...byCursor,
@@ -53,6 +64,9 @@ export function useStaffList<Name extends keyof Lists>(
         signal,
       }),
     select: allItems<Lists[Name]>,
+    enabled,
+    // The rows stay in place while a search is typed.
+    placeholderData: keepPreviousData,
     refetchInterval: useRefreshInterval(),
     // An old copy of a queue would offer work that has been done.
     gcTime: 0,
@@ -63,7 +77,7 @@ export const useIsReloading = (name: keyof Lists) =>
   useIsFetching({ queryKey: ['staff', name] }) > 0;
 
 /** Takes finished work off the screen without waiting for the next refresh. */
-export function dropFromQueue(name: keyof QueueCounts, id: string): void {
+export function dropFromQueue(name: keyof Lists, id: string): void {
   queryClient.setQueriesData<InfiniteData<Page<{ id: string }>>>(
     { queryKey: ['staff', name] },
     (queue) =>
@@ -75,4 +89,65 @@ export function dropFromQueue(name: keyof QueueCounts, id: string): void {
         })),
       },
   );
+}
+
+const usesOf = (reference: string | null) =>
+  queryOptions({
+    queryKey: ['staff', 'references', reference],
+    queryFn: reference
+      ? async () => (await api.get<Page<ReferenceUse>>(`/staff/references/${reference}`)).items
+      : skipToken,
+  });
+
+/** The orders that a transfer's reference was sent for. */
+export const useReferenceUses = (reference: string | null) => useQuery(usesOf(reference));
+export const fetchReferenceUses = (reference: string) => queryClient.fetchQuery(usesOf(reference));
+
+export function useStaffLog(orderId: string) {
+  return useQuery({
+    queryKey: ['staff', 'log', orderId],
+    queryFn: ({ signal }) =>
+      api.get<Page<StaffLogEntry>>(`/staff/orders/${orderId}/log`, { signal }),
+    refetchInterval: useRefreshInterval(),
+  });
+}
+
+/** Every order to deliver on a day, or with `none` every one that has no day yet. */
+export function useDeliveries(deliveryDay: string) {
+  return useQuery({
+    queryKey: ['staff', 'deliveries', deliveryDay],
+    queryFn: async ({ signal }) => {
+      const orders: Order[] = [];
+      let cursor: string | undefined;
+      do {
+        const params = { deliveryDay, cursor, limit: LIMITS.pageSize };
+        const page = await api.get<Page<Order>>('/staff/orders', { params, signal });
+        orders.push(...page.items);
+        cursor = page.nextCursor;
+      } while (cursor);
+      return orders;
+    },
+    refetchInterval: useRefreshInterval(),
+  });
+}
+
+export interface DayRange {
+  from: string;
+  to: string;
+}
+
+export function useCashbook(params: DayRange) {
+  return useQuery({
+    queryKey: ['staff', 'cashbook', params],
+    queryFn: ({ signal }) => api.get<Cashbook>('/staff/cashbook', { params, signal }),
+  });
+}
+
+export function useCashbookExport({ from, to }: DayRange) {
+  return useMutation({
+    mutationFn: async () => {
+      const options = { params: { from, to, format: 'csv' }, responseType: 'arraybuffer' } as const;
+      await saveFile(cashbookFileName(from, to), await api.get('/staff/cashbook', options));
+    },
+  });
 }

@@ -28,6 +28,7 @@ moment.locale('en');
 
 const LOCALES = { ar: 'ar-sy', en: 'en' };
 
+/** A day such as `2027-01-06` will do too. */
 type Instant = string | number;
 
 /** `$1,250.00`, safe to place inside a sentence in either language. */
@@ -44,9 +45,11 @@ export const staffNameText = (name: string) =>
 /** Dates and times as a clock in Damascus shows them, in Western digits. */
 export function dateFormats(language: Language) {
   const inFormat = (pattern: string) => (at: Instant) =>
-    moment(at).utcOffset(DAMASCUS_OFFSET_MINUTES).locale(LOCALES[language]).format(pattern);
+    moment.utc(at).utcOffset(DAMASCUS_OFFSET_MINUTES).locale(LOCALES[language]).format(pattern);
   return {
     date: inFormat('D MMMM YYYY'),
+    day: inFormat('dddd D MMMM'),
+    month: inFormat('MMMM YYYY'),
     time: inFormat('h:mm\u00a0A'),
     dateTime: inFormat(`D MMMM YYYY${language === 'ar' ? '،' : ','} h:mm\u00a0A`),
     /** 0 is Sunday. */

@@ -26,6 +26,7 @@ export const notification = z.object({
   status: orderStatus.optional(),
   step: z.enum(ORDER_STEPS).optional(),
   byBuyer: z.boolean().optional().describe('The buyer did it, so it is no news to them'),
+  day: z.iso.date().optional().describe('The planned delivery day'),
   productId: id.optional(),
   variantId: id.optional(),
   nameAr: z.string().optional(),

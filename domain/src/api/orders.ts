@@ -318,6 +318,7 @@ export const order = trackedOrder.extend({
   paymentDeadline: instant,
   returnDeadline: instant.nullable(),
   lateProofDeadline: instant.nullable(),
+  delivery: z.object({ day: z.iso.date(), note }).nullable().describe('As staff planned it'),
   deliveredAt: instant.nullable(),
   overdue: z.boolean().describe('Money is due, past the deadline'),
   paidCents: cents.describe('Payments, their corrections, and credit in'),

@@ -23,7 +23,13 @@ const ofOrder = {
 };
 
 /** GET /staff/counts */
-export const queueCounts = z.object({ proofs: z.int(), returns: z.int(), refunds: z.int() });
+export const queueCounts = z.object({
+  proofs: z.int(),
+  returns: z.int(),
+  refunds: z.int(),
+  overdue: z.int(),
+  proofsByMethod: z.partialRecord(paymentMethod, z.int()),
+});
 export type QueueCounts = z.infer<typeof queueCounts>;
 
 /** The items of GET /staff/proofs. */
@@ -49,12 +55,6 @@ export const approval = z.object({
 
 /** Rejecting a proof or a return, taking an approval back, unsending a refund, reopening. */
 export const refusal = z.object({ reason: field.text() });
-
-/** GET /staff/orders answers a page of Order, newest first. */
-export const staffOrdersQuery = field.pageQuery.extend({
-  status: orderStatus.optional(),
-  q: field.searchText.describe('An order number, a phone or a transfer reference'),
-});
 
 /** POST /staff/orders/:id/status */
 export const statusChange = z
@@ -114,12 +114,15 @@ export const refundSending = z.object({
   amountCents: transferCents.optional().describe('What really went'),
 });
 
-/** GET /staff/cashbook: one Damascus day, today by default. */
-export const cashbookQuery = z.object({ day: z.iso.date().startsWith('2').optional() });
+const moved = { inCents: z.int(), outCents: z.int() };
 
+/** GET /staff/cashbook */
 export const cashbook = z.object({
-  day: z.iso.date(),
-  totals: z.array(z.object({ method: paymentMethod, inCents: z.int(), outCents: z.int() })),
+  day: z.iso.date().describe('The same as `from`'),
+  from: z.iso.date(),
+  to: z.iso.date(),
+  total: z.object(moved).describe('Across methods'),
+  totals: z.array(z.object({ method: paymentMethod, ...moved })),
   entries: z.array(
     z.object({
       id,

@@ -9,7 +9,14 @@ import { SHOP_VOCABULARY_FILE } from '../search';
 import type { Storage } from '../storage';
 import { notABackup, readArchive } from './archive';
 import { FORMAT, manifest, MANIFEST_PART, pictureOf, tableOf, type Manifest } from './layout';
-import { dropIfEmpty, insertBatch, resumeSequences, runAll, withoutForeignKeys } from './rows';
+import {
+  dropIfEmpty,
+  insertBatch,
+  resumeSequences,
+  runAll,
+  withoutForeignKeys,
+  withoutTriggers,
+} from './rows';
 
 export interface Backup extends Manifest {
   path: string;
@@ -99,7 +106,9 @@ export function restoreBackup(
     await runAll(tx, statementsOf(applied));
     // The backup has its own copy of any row that a migration adds.
     await runAll(tx, [`truncate ${tables.join(', ')}`]);
-    await withoutForeignKeys(tx, tables, () => loadParts(tx, files, dataDir, path));
+    await withoutForeignKeys(tx, tables, () =>
+      withoutTriggers(tx, tables, () => loadParts(tx, files, dataDir, path)),
+    );
     await resumeSequences(tx, tables);
     await runAll(tx, statementsOf(pending));
     // Somebody may have been removed from the staff since, or have lost their phone.

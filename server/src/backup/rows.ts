@@ -96,3 +96,15 @@ export async function resumeSequences(tx: Sql, tables: string[]): Promise<void> 
     columns.map(({ resume }) => resume),
   );
 }
+
+/** What triggers would write is in the backup already. */
+export async function withoutTriggers(tx: Sql, tables: string[], load: () => Promise<void>) {
+  const turn = (state: string) =>
+    runAll(
+      tx,
+      tables.map((table) => `alter table "${table}" ${state} trigger user`),
+    );
+  await turn('disable');
+  await load();
+  await turn('enable');
+}

@@ -18,6 +18,7 @@ export { addEntry } from './entries';
 export { holdOrder, upToDate } from './hold';
 export { insertOrder, untouchedOrder } from './insert';
 export { orderTokenOf } from './place';
+export { listOrders } from './lists';
 export { orderHeading, queuePage, type Queue } from './queue';
 export { partOf, readOrder, readOrders, type WholeOrder } from './read';
 export { checkRefundTo, requireOwner } from './rights';

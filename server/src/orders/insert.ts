@@ -32,6 +32,7 @@ export const untouchedOrder = () => ({
   ...{ paidCents: 0, creditInCents: 0, creditOutCents: 0, heldCents: 0, pointsEarned: 0 },
   ...{ wasConfirmed: false, reminded: false, phoneCorrected: false },
   ...{ settledAt: null, deliveredAt: null, refundTo: null, guestNetwork: null },
+  ...{ deliveryDay: null, deliveryNote: null },
   ...{ exchangeOfOrderId: null, exchangeOfOrderNumber: null },
   ...{ formerAccounts: [], events: [], proofs: [], refunds: [], returns: [] },
 });

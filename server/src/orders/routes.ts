@@ -1,8 +1,6 @@
 import { pageOf, pageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/orders';
-import { staffOrdersQuery } from '@showroom/domain/api/staff';
 import { tracking } from '@showroom/domain/api/tracking';
-import { and, eq } from 'drizzle-orm';
 import type { WithCatalogue } from '../catalogue';
 import { belongsTo } from '../accounts/viewer';
 import { change, forAnyone, forBuyer, requiredKeyOf, type Routes } from '../http';
@@ -11,7 +9,7 @@ import { collectGuestOrders } from './attach';
 import { cancelAsBuyer } from './cancel';
 import { deliveryFeeOf } from './destination';
 import { upToDate } from './hold';
-import { listOrders, matchingOrders } from './lists';
+import { listOrders } from './lists';
 import { orderTokenOf, placeOrder } from './place';
 import { priceLines, quoteOf } from './pricing';
 import { readOrder } from './read';
@@ -87,20 +85,6 @@ export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
       buyerAction(shop, request, (order) =>
         nameRefundAccount(order, request.viewer, request.body.refundTo),
       ),
-  );
-
-  api.get(
-    '/staff/orders',
-    { schema: { querystring: staffOrdersQuery, response: orderPage } },
-    async ({ viewer, query }) => {
-      const matches = query.q ? await matchingOrders(db.sql, query.q) : undefined;
-      return listOrders(
-        db,
-        viewer,
-        and(query.status && eq(orders.status, query.status), matches),
-        query,
-      );
-    },
   );
 
   staffOrderRoutes(api, shop);

@@ -88,6 +88,8 @@ interface StepFacts {
   note?: string | null;
   amountCents?: number;
   change?: WholeOrder['events'][number]['change'];
+  /** Of a delivery, for its notification. */
+  day?: string;
   at?: Date;
   /** No SMS, even if the step has one. */
   inAppOnly?: boolean;
@@ -109,7 +111,7 @@ export function recordStep(order: HeldOrder, step: OrderStep, facts: StepFacts) 
     kind: status ? 'order' : 'order_update',
     userId: order.userId,
     orderId: order.id,
-    facts: { orderNumber: order.number, status, step, amountCents, byBuyer },
+    facts: { orderNumber: order.number, status, step, amountCents, byBuyer, day: facts.day },
     at,
     alsoBySms: goesBySms(step) && !facts.inAppOnly,
   });

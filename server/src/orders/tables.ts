@@ -14,6 +14,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   index,
   integer,
   jsonb,
@@ -71,6 +72,8 @@ export const orders = pgTable(
     statusAt: instant().notNull(),
     paymentDeadline: instant().notNull(),
     reminded: boolean().notNull().default(false),
+    deliveryDay: date(),
+    deliveryNote: text(),
     deliveredAt: instant(),
     createdAt: instant().notNull(),
   },

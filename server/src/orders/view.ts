@@ -17,7 +17,7 @@ import {
   returnDeadline,
 } from '@showroom/domain/orderActions';
 import { revisionOf } from '@showroom/domain/orderChange';
-import { STEP_RULES } from '@showroom/domain/orderSteps';
+import { allowsStep, STEP_RULES } from '@showroom/domain/orderSteps';
 import { planReturn } from '@showroom/domain/returns';
 import { holdsOnlyPhone, isStaff, type Viewer } from '../accounts/viewer';
 import { isoOrNull, now } from '../clock';
@@ -111,6 +111,12 @@ export function accountsShownOn(order: WholeOrder): TransferAccount[] {
   return [...new Map(shown.map((account) => [JSON.stringify(account), account])).values()];
 }
 
+/** A plan counts only while the order is paid for and still to be delivered. */
+function deliveryOf(order: WholeOrder): Order['delivery'] {
+  const { deliveryDay: day, deliveryNote: note } = order;
+  return day && allowsStep(order, 'delivery_planned') ? { day, note } : null;
+}
+
 const statusChanges = (order: WholeOrder) => order.events.filter(({ step }) => STEP_RULES[step].to);
 
 /** What anyone with the number and the phone may see. */
@@ -149,6 +155,7 @@ function wholeView(order: WholeOrder, viewer?: Viewer): Order {
     paymentDeadline: order.paymentDeadline.toISOString(),
     returnDeadline: isoOrNull(returnDeadline(order)),
     lateProofDeadline: isoOrNull(lateProofDeadline(order)),
+    delivery: deliveryOf(order),
     deliveredAt: isoOrNull(order.deliveredAt),
     overdue: isOverdue(order, now()),
     paidCents: order.paidCents,

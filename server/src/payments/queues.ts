@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
 import type { QueuedProof, QueuedRefund } from '@showroom/domain/api/staff';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Sql } from '../database';
 import {
@@ -29,8 +29,10 @@ export async function queuedProofs(
   db: Sql,
   viewer: Viewer,
   query: PageQuery,
+  filter: SQL = sql`true`,
 ): Promise<Page<QueuedProof>> {
-  const page = await queuePage(db, PROOF_QUEUE, query);
+  const queue = { ...PROOF_QUEUE, waiting: sql`${PROOF_QUEUE.waiting} and ${filter}` };
+  const page = await queuePage(db, queue, query);
   const waiting = page.items.map(({ id, order }) => ({ order, proof: partOf(order.proofs, id) }));
   const otherUsesOf = await findReuse(
     db,

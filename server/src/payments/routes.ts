@@ -2,15 +2,11 @@ import * as books from '@showroom/domain/api/books';
 import { listOf, pageOf, pageQuery, reference } from '@showroom/domain/api/fields';
 import { methodChange, proofInput } from '@showroom/domain/api/orders';
 import * as staff from '@showroom/domain/api/staff';
-import { damascusDay } from '@showroom/domain/time';
 import * as z from 'zod';
-import { now } from '../clock';
 import { forBuyer, type Routes } from '../http';
-import { buyerAction, onOrder, staffAction, staffActionVia, type Queue } from '../orders';
-import { RETURN_QUEUE } from '../returns';
-import { cashbookOf } from './cashbook';
+import { buyerAction, onOrder, staffAction, staffActionVia } from '../orders';
 import { correctPayment, takeBackApproval } from './correct';
-import { PROOF_QUEUE, queuedProofs, queuedRefunds, REFUND_QUEUE } from './queues';
+import { queuedRefunds } from './queues';
 import { claimRefund, markRefundSent, releaseRefund, unsendRefund } from './refunding';
 import { findReuse } from './reuse';
 import { approveProof, recordPayment, rejectProof } from './review';
@@ -32,12 +28,6 @@ export const paymentRoutes: Routes = (api, shop) => {
     { config: forBuyer, schema: { ...onOrder, body: methodChange } },
     (request) =>
       buyerAction(shop, request, (order) => switchMethod(order, request.body.paymentMethod)),
-  );
-
-  api.get(
-    '/staff/proofs',
-    { schema: { querystring: pageQuery, response: { 200: pageOf(staff.queuedProof) } } },
-    ({ viewer, query }) => queuedProofs(sql, viewer, query),
   );
 
   api.post(
@@ -119,20 +109,5 @@ export const paymentRoutes: Routes = (api, shop) => {
       staffActionVia(refunds, shop, request, (order) =>
         unsendRefund(order, request.params.id, request.body.reason),
       ),
-  );
-
-  api.get('/staff/counts', { schema: { response: { 200: staff.queueCounts } } }, async () => {
-    const lengthOf = ({ table, waiting }: Queue) => sql.$count(table, waiting);
-    return {
-      proofs: await lengthOf(PROOF_QUEUE),
-      returns: await lengthOf(RETURN_QUEUE),
-      refunds: await lengthOf(REFUND_QUEUE),
-    };
-  });
-
-  api.get(
-    '/staff/cashbook',
-    { schema: { querystring: staff.cashbookQuery, response: { 200: staff.cashbook } } },
-    ({ query }) => cashbookOf(sql, query.day ?? damascusDay(now())),
   );
 };

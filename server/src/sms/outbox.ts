@@ -67,8 +67,8 @@ export async function sendOrderMessages(
     const message = await claimNext(db.sql);
     const phone = message && (await recipientOf(db.sql, message));
     if (!phone) return;
-    const { orderNumber = '', step, amountCents } = message.facts;
-    const text = step ? stepText(orderNumber, step, amountCents) : movedText(orderNumber);
+    const { orderNumber = '', step, amountCents, day } = message.facts;
+    const text = step ? stepText(orderNumber, step, amountCents, day) : movedText(orderNumber);
     const outcome = await mode.sms.send(phone, text);
     await db.sql
       .update(notifications)

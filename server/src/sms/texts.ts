@@ -10,7 +10,7 @@ const notAccepted = () => 'لم نتمكن من تأكيد الحوالة. اف�
 const stillDue = (amount: string) => `المتبقي للدفع ${amount}`;
 
 /** The staff decisions that need the buyer. No typed text goes into a message. */
-const STEP_TEXTS: Partial<Record<OrderStep, (amount: string) => string>> = {
+const STEP_TEXTS: Partial<Record<OrderStep, (amount: string, day: string) => string>> = {
   proof_rejected: notAccepted,
   late_proof_rejected: notAccepted,
   approval_taken_back: notAccepted,
@@ -24,6 +24,8 @@ const STEP_TEXTS: Partial<Record<OrderStep, (amount: string) => string>> = {
   changed_by_staff: () => 'عدّلت الصالة طلبك. افتحه للتفاصيل.',
   reopened: () => 'أعدنا فتح طلبك. افتحه للتفاصيل.',
   deadline_extended: () => 'مدّدنا مهلة الدفع. افتح الطلب لمعرفة الموعد.',
+  delivery_planned: (_, day) => `موعد توصيل طلبك ${day}`,
+  delivery_unplanned: () => 'تأجّل موعد التوصيل، وسنبلغك بالجديد.',
   out_for_delivery: () => 'طلبك في الطريق إليك.',
   ready_for_pickup: () => 'طلبك جاهز للاستلام من الصالة.',
   cancelled_by_staff: () => 'ألغت الصالة الطلب. افتحه لمعرفة السبب.',
@@ -36,8 +38,9 @@ export function goesBySms(step: OrderStep): boolean {
   return step in STEP_TEXTS;
 }
 
-export function stepText(orderNumber: string, step: OrderStep, amountCents = 0): string {
-  return `الطلب ${orderNumber}: ${STEP_TEXTS[step]?.(formatCents(amountCents))}`;
+export function stepText(orderNumber: string, step: OrderStep, amountCents = 0, day = ''): string {
+  const dayFirst = day.split('-').reverse().join('/');
+  return `الطلب ${orderNumber}: ${STEP_TEXTS[step]?.(formatCents(amountCents), dayFirst)}`;
 }
 
 export function movedText(orderNumber: string): string {

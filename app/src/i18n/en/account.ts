@@ -147,6 +147,8 @@ export default {
       part_returned: 'We received the pieces you returned.',
       all_returned: 'We received your whole order back.',
       refund_due: 'We will refund you {{amount}}.',
+      delivery_planned: 'We will deliver your order on {{day}}.',
+      delivery_unplanned: 'The delivery is put off. We will tell you its new day.',
       refund_sent: 'We sent you {{amount}}.',
       payment_reminder: 'Only a few hours are left to pay. Send the transfer to keep your order.',
       order_moved:

@@ -179,16 +179,6 @@ export default {
     changeWarning:
       'Buyers who still have to pay will be told. The old QR is removed unless you add a new one.',
   },
-  cashbook: {
-    title: 'Cashbook',
-    hint: 'Approved transfers and sent refunds show here, to check against the statements.',
-    empty: 'No money moved on this day',
-    in: 'In',
-    out: 'Refunded',
-    net: 'Net',
-    dayBefore: 'The day before',
-    dayAfter: 'The day after',
-  },
   sheet: {
     title: 'Import and export',
     export: 'Export the catalogue',

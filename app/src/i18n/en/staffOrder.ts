@@ -43,7 +43,6 @@ export default {
     undelivered:
       'The buyer’s points are taken back, and the 7 days for returns start at the true delivery.',
     done: 'The order went back a step.',
-    reasons: { slip: 'It was marked by mistake', failed: 'The delivery could not be made' },
   },
   extend: {
     title: 'Extend the deadline',
@@ -53,14 +52,12 @@ export default {
     until: 'New deadline',
     overtaken: 'It has moved meanwhile, to',
     done: 'The deadline is extended.',
-    reasons: { asked: 'You asked for more time', service: 'The transfer service is down' },
   },
   reopen: {
     title: 'Reopen the order',
     text: 'At its own prices. Its pieces and points are taken again, and it has 48 hours for whatever is due.',
     claimed: 'It cannot be reopened while its refund is being sent.',
     done: 'The order is open again.',
-    reasons: { paid: 'Your transfer has arrived', mistake: 'It was cancelled by mistake' },
   },
   correct: {
     title: 'Correct the payment',
@@ -69,13 +66,11 @@ export default {
     exchanged:
       'Some of this money moved to an exchange order. What it no longer covers comes back from there.',
     done: 'The payment is corrected.',
-    reasons: { amount: 'The amount was entered wrongly', method: 'It arrived by another service' },
   },
   takeBack: {
     title: 'Take back the approval',
     text: '{{amount}} will no longer count as paid, and its reference is free again.',
     done: 'The approval is taken back.',
-    reasons: { mistake: 'Approved by mistake', never: 'The money never arrived' },
   },
   allowance: {
     amount: 'Amount ($)',
@@ -86,24 +81,17 @@ export default {
       title: 'Give an allowance',
       text: 'It lowers what the order costs: it forgives what is missing, or makes a refund.',
       done: 'The allowance is given.',
-      reasons: {
-        fee: 'The transfer service took a fee',
-        flaw: 'For a flaw in the piece',
-        late: 'For the delay',
-      },
     },
     withdraw: {
       title: 'Withdraw an allowance',
       text: 'The order costs that much more again.',
       done: 'The allowance is withdrawn.',
-      reasons: { mistake: 'It was given by mistake' },
     },
   },
   unsend: {
     title: 'It was not sent',
     text: '{{amount}} will no longer count as refunded. Check the statement first.',
     done: 'It no longer counts as sent.',
-    reasons: { bounced: 'The transfer came back to us', mistake: 'It was recorded by mistake' },
   },
   delivery: {
     title: 'Set the delivery day',
@@ -121,11 +109,6 @@ export default {
     restock: 'Put the pieces back on sale',
     restockDetail: 'Turn off if they are damaged',
     done: 'The order is cancelled.',
-    reasons: {
-      asked: 'At the buyer’s request',
-      unavailable: 'The piece is no longer available',
-      unreachable: 'We could not reach you',
-    },
   },
   log: {
     title: 'Who did what',

@@ -1,4 +1,6 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
@@ -14,12 +16,14 @@ import { useTranslation } from 'react-i18next';
 
 import { QueueTiles } from '@/components/staff/QueueTiles';
 import { SetupList } from '@/components/staff/SetupList';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { ScreenProps } from '@/navigation/routes';
 import { refreshQueries } from '@/services/queryClient';
+import { useQueueCounts } from '@/services/staff';
 
 const MANAGEMENT = [
   {
@@ -46,6 +50,7 @@ const MANAGEMENT = [
 
 export function StaffHomeScreen({ navigation }: ScreenProps<'StaffHome'>) {
   const { t } = useTranslation(['staff', 'frame']);
+  const overdue = useQueueCounts().data?.overdue;
   return (
     <Screen title={t('frame:titles.Staff')} onRefresh={() => refreshQueries('staff', 'shop')}>
       <SetupList />
@@ -58,6 +63,18 @@ export function StaffHomeScreen({ navigation }: ScreenProps<'StaffHome'>) {
             icon={PackageOpen}
             title={t('home.toPrepare')}
             onPress={() => navigation.navigate('StaffOrders', { status: 'confirmed' })}
+          />
+          <ListRow
+            icon={CalendarDays}
+            title={t('home.deliveries')}
+            onPress={() => navigation.navigate('Deliveries')}
+          />
+          <ListRow
+            icon={AlarmClock}
+            title={t('home.overdue')}
+            trailing={!!overdue && <Badge tone="error" label={String(overdue)} />}
+            onPress={() => navigation.navigate('StaffOrders', { status: 'overdue' })}
+            testID="overdue"
           />
           <ListRow
             icon={Search}

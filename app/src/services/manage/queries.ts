@@ -1,7 +1,6 @@
 import type { Page } from '@showroom/domain/api/fields';
 import type { Collection, FlashSale, StaffProduct } from '@showroom/domain/api/manage-catalogue';
 import type { PaymentAccount, Showroom, StaffGovernorate } from '@showroom/domain/api/shop';
-import type { Cashbook } from '@showroom/domain/api/staff';
 import type { StaffValue } from '@showroom/domain/api/values';
 import type { ValueKind } from '@showroom/domain/values';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
@@ -46,4 +45,3 @@ export const useCollections = () => useList<Collection>('/staff/collections');
 export const useAllGovernorates = () => useList<StaffGovernorate>('/staff/governorates');
 export const useAllShowrooms = () => useList<Showroom>('/staff/showrooms');
 export const usePaymentAccounts = () => useList<PaymentAccount>('/staff/payment-accounts');
-export const useCashbook = (day: string) => useRecord<Cashbook>('/staff/cashbook', { day });

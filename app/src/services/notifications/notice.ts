@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { currentLanguage, localName, optionsText } from '@/i18n/language';
 import { navigationRef } from '@/navigation/navigationRef';
 import { usePreferences } from '@/stores/preferences';
-import { money } from '@/utils/format';
+import { dateFormats, money } from '@/utils/format';
 import { isolate, ltr } from '@/utils/ltr';
 
 export type NoticeTarget = Pick<Notification, 'orderId' | 'productId' | 'variantId'>;
@@ -23,6 +23,7 @@ export function toNotice(notification: Notification): Notice {
   const { id, kind, step, orderId, productId, variantId, nameAr = '', nameEn } = notification;
   const t = i18n.getFixedT(null, 'account');
   const amount = money(notification.amountCents ?? 0);
+  const day = notification.day ? dateFormats(currentLanguage()).day(notification.day) : '';
   const subject = kind === 'order' || kind === 'order_update' ? (step ?? 'updated') : kind;
   const piece = [
     isolate(localName({ nameAr, nameEn }, currentLanguage())),
@@ -34,7 +35,7 @@ export function toNotice(notification: Notification): Notice {
     title: notification.orderNumber
       ? t('notices.order', { number: ltr(notification.orderNumber) })
       : named,
-    body: t(`notices.about.${subject}`, { amount }),
+    body: t(`notices.about.${subject}`, { amount, day }),
     target: { orderId, productId, variantId },
   };
 }

@@ -1,0 +1,27 @@
+import type { QueuedProof } from '@showroom/domain/api/staff';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { money } from '@/utils/format';
+
+import { AccountsShown } from './AccountsShown';
+import { ReuseNotice } from './ReuseNotice';
+
+export function ProofWarnings({ proof }: { proof: QueuedProof }) {
+  const { t } = useTranslation('staff');
+  const { paidCents, totalCents } = proof;
+  return (
+    <>
+      {proof.orderStatus === 'cancelled' && (
+        <Notice tone="warning" title={t('proof.cancelled')} text={t('proof.cancelledText')} />
+      )}
+      <ReuseNotice uses={proof.otherUses} linked />
+      <AccountsShown accounts={proof.accountsShown} />
+      {paidCents > 0 && (
+        <Notice
+          text={t('proof.paidBefore', { paid: money(paidCents), total: money(totalCents) })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+/** What staff can say with one tap. Buyers read these too, each in their own language. */
+export default {
+  proofRejected: {
+    missing: 'No transfer has reached our account',
+    reference: 'The reference is wrong',
+    unclear: 'The receipt is not readable',
+    used: 'This transfer paid for another order',
+  },
+  returnApproved: {
+    bring: 'Please bring the pieces to the showroom',
+    collect: 'We will call you to collect the pieces',
+  },
+  returnRejected: {
+    used: 'The piece shows signs of use',
+    damaged: 'The damage happened after delivery',
+    absent: 'The pieces never reached us',
+  },
+  stepBack: { slip: 'It was marked by mistake', failed: 'The delivery could not be made' },
+  extend: { asked: 'You asked for more time', service: 'The transfer service is down' },
+  reopen: { paid: 'Your transfer has arrived', mistake: 'It was cancelled by mistake' },
+  correct: { amount: 'The amount was entered wrongly', method: 'It arrived by another service' },
+  takeBack: { mistake: 'Approved by mistake', never: 'The money never arrived' },
+  give: {
+    fee: 'The transfer service took a fee',
+    flaw: 'For a flaw in the piece',
+    late: 'For the delay',
+  },
+  withdraw: { mistake: 'It was given by mistake' },
+  unsend: { bounced: 'The transfer came back to us', mistake: 'It was recorded by mistake' },
+  cancel: {
+    asked: 'At the buyer’s request',
+    unavailable: 'The piece is no longer available',
+    unreachable: 'We could not reach you',
+  },
+} as const;

@@ -1,0 +1,95 @@
+import * as desk from '@showroom/domain/api/desk';
+import { pageOf } from '@showroom/domain/api/fields';
+import { order } from '@showroom/domain/api/orders';
+import { cashbook, queueCounts, queuedProof } from '@showroom/domain/api/staff';
+import { cashbookFileName, deskSearchOf } from '@showroom/domain/desk';
+import { PAYMENT_METHODS, type PaymentMethod } from '@showroom/domain/orderSteps';
+import { damascusDay } from '@showroom/domain/time';
+import { and, eq, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { now, nowDate } from '../clock';
+import type { Routes } from '../http';
+import { listOrders, onOrder, overdueAt, staffAction, type Queue } from '../orders';
+import { orders } from '../orders/tables';
+import { PROOF_QUEUE, queuedProofs, REFUND_QUEUE } from '../payments';
+import { proofs } from '../payments/tables';
+import { RETURN_QUEUE } from '../returns';
+import { cashbookOf } from './cashbook';
+import { cashbookCsv } from './cashbookCsv';
+import { planDelivery, toDeliverOn } from './deliveries';
+import { matchingOrders, matchingProofs } from './search';
+
+const sentBy = (method: PaymentMethod) => sql`${proofs.account} ->> 'method' = ${method}`;
+
+const OWING = {
+  due: () => sql`${orders.dueCents} > 0
+    and ${orders.id} not in (select order_id from ${proofs} where result = 'pending')`,
+  overdue: () => overdueAt(nowDate()),
+};
+
+export const deskRoutes: Routes = (api, shop) => {
+  const { db } = shop;
+
+  api.get(
+    '/staff/orders',
+    { schema: { querystring: desk.staffOrdersQuery, response: { 200: pageOf(order) } } },
+    async ({ viewer, query }) => {
+      const { q, status, owing, deliveryDay } = query;
+      const filter = and(
+        status && eq(orders.status, status),
+        owing && OWING[owing](),
+        deliveryDay ? toDeliverOn(deliveryDay) : undefined,
+      );
+      const where = q ? await matchingOrders(db.sql, deskSearchOf(q), filter, query) : filter;
+      return listOrders(db, viewer, where, query);
+    },
+  );
+
+  api.get(
+    '/staff/proofs',
+    { schema: { querystring: desk.proofsQuery, response: { 200: pageOf(queuedProof) } } },
+    ({ viewer, query }) => {
+      const { q, method } = query;
+      const filter = and(method && sentBy(method), q ? matchingProofs(deskSearchOf(q)) : undefined);
+      return queuedProofs(db.sql, viewer, query, filter);
+    },
+  );
+
+  api.get('/staff/counts', { schema: { response: { 200: queueCounts } } }, async () => {
+    const lengthOf = ({ table, waiting }: Queue) => db.sql.$count(table, waiting);
+    const proofsByMethod: Partial<Record<PaymentMethod, number>> = {};
+    for (const method of PAYMENT_METHODS) {
+      proofsByMethod[method] = await db.sql.$count(
+        proofs,
+        and(PROOF_QUEUE.waiting, sentBy(method)),
+      );
+    }
+    return {
+      proofs: await lengthOf(PROOF_QUEUE),
+      returns: await lengthOf(RETURN_QUEUE),
+      refunds: await lengthOf(REFUND_QUEUE),
+      overdue: await db.sql.$count(orders, OWING.overdue()),
+      proofsByMethod,
+    };
+  });
+
+  api.post(
+    '/staff/orders/:id/delivery-day',
+    { schema: { ...onOrder, body: desk.deliveryPlan } },
+    (request) => staffAction(shop, request, (held) => planDelivery(held, request.body)),
+  );
+
+  api.get(
+    '/staff/cashbook',
+    { schema: { querystring: desk.cashbookQuery, response: { 200: cashbook.or(z.string()) } } },
+    async ({ query }, reply) => {
+      const { day = damascusDay(now()), from = day, to = day } = query;
+      const book = await cashbookOf(db.sql, from, to);
+      if (query.format === 'json') return book;
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${cashbookFileName(from, to)}"`)
+        .send(cashbookCsv(book));
+    },
+  );
+};
