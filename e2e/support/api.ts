@@ -23,12 +23,15 @@ export const newNetworkAddress = () => [10, 1, 1, 1].map((n) => n + randomInt(20
 export interface Caller {
   token?: string;
   accessToken?: string;
+  /** The network address; by default a new one each time. */
+  from?: string;
 }
 
 interface OrderWish extends Partial<Omit<Checkout, 'lines'>> {
   /** Quantities by SKU. */
   items?: Record<string, number>;
   as?: Session;
+  from?: string;
   /** Delivers to this governorate, by its English name; otherwise the order is picked up. */
   deliverTo?: string;
   /** By default the units are first added to stock, which leaves it as other tests expect it. */
@@ -44,7 +47,7 @@ export class Shop extends ShopServer {
       method,
       body: JSON.stringify(body),
       headers: {
-        'x-forwarded-for': newNetworkAddress(),
+        'x-forwarded-for': as.from ?? newNetworkAddress(),
         'idempotency-key': randomUUID(),
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...(as.token && { authorization: `Bearer ${as.token}` }),
@@ -88,7 +91,7 @@ export class Shop extends ShopServer {
   }
 
   async placeOrder(wish: OrderWish = {}): Promise<PlacedOrder> {
-    const { items = { 'SOF-01-01': 1 }, as, deliverTo, takeStock, ...fields } = wish;
+    const { items = { 'SOF-01-01': 1 }, as, from, deliverTo, takeStock, ...fields } = wish;
     const lines = [];
     for (const [sku, qty] of Object.entries(items)) {
       if (!takeStock) await this.addStock(sku, qty);
@@ -103,7 +106,7 @@ export class Shop extends ShopServer {
       ...fields,
     };
     const { totalCents } = await this.post<Quote>('/orders/quote', checkout, as);
-    return this.post('/orders', { ...checkout, expectedTotalCents: totalCents }, as);
+    return this.post('/orders', { ...checkout, expectedTotalCents: totalCents }, { ...as, from });
   }
 
   /** Takes an order along the usual road to `status`. `buyer` is needed for an account's order. */

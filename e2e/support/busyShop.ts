@@ -2,7 +2,7 @@ import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
 import type { PayLink } from '@showroom/domain/api/payLinks';
 import type { OrderStatus } from '@showroom/domain/orderSteps';
 
-import { type Shop, STAFF_PHONE } from './api';
+import { newPhone, type Shop, STAFF_PHONE } from './api';
 
 const LONG_NAME = 'زبون له اسم طويل جداً لا يتسع له سطر واحد على شاشة الهاتف';
 
@@ -31,6 +31,9 @@ export async function fillShop(shop: Shop) {
     unpaid: await orderIn('pending_payment', 'Homs'),
   };
 
+  await shop.call('PUT', `/staff/members/${newPhone()}`, owner, {});
+  await shop.call('PUT', `/staff/blocked/${newPhone()}`, owner, { reason: 'طلبات وهمية' });
+
   const sofa = await shop.variant('SOF-01-01');
   await shop.call('PUT', `/favourites/${sofa.id}`, owner, {});
   await shop.call('PUT', `/cart/lines/${sofa.id}`, owner, { qty: 1 });
@@ -50,7 +53,7 @@ export function everyPath({
     /track /account/profile /account/addresses /account/inbox /account/notifications /rewards
     /showrooms /terms`;
   const staff = `proofs orders returns refunds deliveries?day=none products product flash-sales collections values sheet
-    governorates showrooms payment-accounts settings cashbook`;
+    governorates showrooms payment-accounts settings members blocked unpaid cashbook`;
   return [
     ...buyer.split(/\s+/),
     sofa.path,

@@ -1,4 +1,5 @@
 import { addCatalogues } from '@/i18n';
+import accessAr from './ar/access';
 import accountAr from './ar/account';
 import cartAr from './ar/cart';
 import changesAr from './ar/changes';
@@ -7,6 +8,7 @@ import ordersAr from './ar/orders';
 import paymentAr from './ar/payment';
 import reasonsAr from './ar/reasons';
 import trackingAr from './ar/tracking';
+import accessEn from './en/access';
 import accountEn from './en/account';
 import cartEn from './en/cart';
 import changesEn from './en/changes';
@@ -20,6 +22,7 @@ import './productCatalogues';
 /** Imported by the modules that hold the later screens, so the web's first bundle stays small. */
 export const laterCatalogues = {
   ar: {
+    access: accessAr,
     account: accountAr,
     cart: cartAr,
     changes: changesAr,
@@ -30,6 +33,7 @@ export const laterCatalogues = {
     tracking: trackingAr,
   },
   en: {
+    access: accessEn,
     account: accountEn,
     cart: cartEn,
     changes: changesEn,

@@ -51,5 +51,8 @@ export const staffPaths: Record<keyof StaffParamList, string> = {
   ManageShowrooms: 'staff/showrooms',
   PaymentAccounts: 'staff/payment-accounts',
   ShopSettings: 'staff/settings',
+  Members: 'staff/members',
+  Blocked: 'staff/blocked',
+  Unpaid: 'staff/unpaid',
   Cashbook: 'staff/cashbook',
 };

@@ -81,6 +81,9 @@ export type StaffParamList = {
   ManageShowrooms: undefined;
   PaymentAccounts: undefined;
   ShopSettings: undefined;
+  Members: undefined;
+  Blocked: undefined;
+  Unpaid: undefined;
   Cashbook: { from?: string; to?: string } | undefined;
 };
 

@@ -22,3 +22,6 @@ export { GovernoratesScreen as Governorates } from '@/screens/manage/Governorate
 export { ManageShowroomsScreen as ManageShowrooms } from '@/screens/manage/ManageShowroomsScreen';
 export { PaymentAccountsScreen as PaymentAccounts } from '@/screens/manage/PaymentAccountsScreen';
 export { ShopSettingsScreen as ShopSettings } from '@/screens/manage/ShopSettingsScreen';
+export { MembersScreen as Members } from '@/screens/access/MembersScreen';
+export { BlockedScreen as Blocked } from '@/screens/access/BlockedScreen';
+export { UnpaidScreen as Unpaid } from '@/screens/access/UnpaidScreen';

@@ -6,6 +6,11 @@ export default {
     unclear: 'صورة الإيصال غير واضحة',
     used: 'الحوالة محتسبة لطلب آخر',
   },
+  clear: {
+    falseOrders: 'طلبات وهمية',
+    falseProofs: 'إثباتات دفع غير صحيحة',
+    unreachable: 'تعذّر التواصل مع صاحب الطلب',
+  },
   returnApproved: {
     bring: 'أحضر القطع إلى الصالة من فضلك',
     collect: 'سنتصل بك لنستلم القطع من عندك',

@@ -6,6 +6,11 @@ export default {
     unclear: 'The receipt is not readable',
     used: 'This transfer paid for another order',
   },
+  clear: {
+    falseOrders: 'False orders',
+    falseProofs: 'False proofs of payment',
+    unreachable: 'We could not reach the buyer',
+  },
   returnApproved: {
     bring: 'Please bring the pieces to the showroom',
     collect: 'We will call you to collect the pieces',

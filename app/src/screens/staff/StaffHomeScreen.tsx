@@ -14,6 +14,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
+import { AccessLinks } from '@/components/access/AccessLinks';
 import { QueueTiles } from '@/components/staff/QueueTiles';
 import { SetupList } from '@/components/staff/SetupList';
 import { Badge } from '@/components/ui/Badge';
@@ -98,6 +99,7 @@ export function StaffHomeScreen({ navigation }: ScreenProps<'StaffHome'>) {
           </Card>
         </Section>
       ))}
+      <AccessLinks />
     </Screen>
   );
 }

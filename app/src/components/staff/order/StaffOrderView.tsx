@@ -6,6 +6,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
+import { BlockButton } from '@/components/access/BlockSheet';
 import { Destination } from '@/components/orders/Destination';
 import { OrderContents } from '@/components/orders/OrderContents';
 import { OrderTimeline } from '@/components/orders/Timeline';
@@ -95,6 +96,7 @@ export function StaffOrderView({ orderId, titled }: { orderId: string; titled?: 
           <OrderReturns order={order} />
           <OrderTimeline order={order} />
           <StaffLog orderId={orderId} />
+          <BlockButton phone={order.contactPhone} />
           <SheetButton
             offered={allowsStep(order, 'cancelled_by_staff')}
             small={false}
