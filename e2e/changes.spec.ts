@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Order } from '@showroom/domain/api/orders';
+import { damascusDay } from '@showroom/domain/time';
 
 import { lineOf, livingRoom, outcome, tapsOn } from './support/changes';
 import { button, chooseOption, expectStatus, sheet } from './support/orders';
@@ -111,6 +112,9 @@ test('staff take one broken chair out, and it stays off sale', async ({
   await expect(button(sheet(page), 'اتصل بالإدارة')).toBeVisible();
   await expect(shown(page, 'change-pieces')).toHaveCount(0);
   await button(sheet(page), 'إغلاق').click();
+  const plan = { day: damascusDay(shop.now()), note: 'بعد الظهر' };
+  await shop.asStaff('POST', `/staff/orders/${order.id}/delivery-day`, plan);
+  await expect(shown(page, 'delivery-day')).toHaveText(/موعد التوصيل.*بعد الظهر/);
 
   await staffPage.goto(`/staff/orders/${order.id}/change`);
   await button(piece(staffPage, 'بردى'), 'إنقاص').click();
@@ -122,6 +126,7 @@ test('staff take one broken chair out, and it stays off sale', async ({
   await expect(outcome(staffPage)).toContainText('$240.00');
   await confirmChange(staffPage);
   await expect(staffPage).toHaveURL(`/staff/orders/${order.id}`);
+  await expect(shown(staffPage, 'order-changed')).toContainText('بردى');
 
   await expect(shown(page, 'refund')).toContainText('$240.00');
   await expect(shown(page, 'timeline')).toHaveText(/عدّله المعرض.*أُزيل.*بردى.*متضررة/);

@@ -4,7 +4,7 @@ import type { changeInput, ChangeQuote } from '@showroom/domain/api/changes';
 import type { OrderChange } from '@showroom/domain/api/orders';
 import { LIMITS } from '@showroom/domain/limits';
 import { guestMayCancel } from '@showroom/domain/orderActions';
-import { revisionOf } from '@showroom/domain/orderChange';
+import { keepsFee, revisionOf } from '@showroom/domain/orderChange';
 import { DAY } from '@showroom/domain/time';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
@@ -117,7 +117,10 @@ async function changeGoodsAndPlace(
       refId: order.id,
     });
   }
-  await updateOrder(order, { ...plan.place, ...plan.totals });
+  // A delivery day belongs to the van that goes to one governorate.
+  const sameVan = keepsFee(order, plan.place.address?.governorateId ?? null);
+  const unplanned = !sameVan && { deliveryDay: null, deliveryNote: null };
+  await updateOrder(order, { ...plan.place, ...plan.totals, ...unplanned });
   const step = staff ? 'changed_by_staff' : 'changed_by_buyer';
   takeStep(order, step, { note, change, amountCents: order.totalCents });
   await settleOrder(order, { cause: 'change', note });

@@ -96,7 +96,7 @@ function RefundAccountButton({ order }: { order: Order }) {
 }
 
 /** The buyer's statement: from the price of the pieces to the last refund. */
-export function MoneyCard({ order, forStaff = false }: { order: Order; forStaff?: boolean }) {
+export function MoneyCard({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
   const { status, pointsUsed, dueCents, creditInCents, creditOutCents } = order;
   return (
@@ -126,14 +126,14 @@ export function MoneyCard({ order, forStaff = false }: { order: Order; forStaff?
           {status === 'cancelled' && pointsUsed > 0 && (
             <ValueRow label={t('money.points')} value={String(pointsUsed)} color="good" />
           )}
-          {!forStaff && <UncountedTransfer order={order} />}
+          <UncountedTransfer order={order} />
           {order.refunds.map((refund) => (
             <Fragment key={refund.id}>
               <Divider />
               <RefundRow refund={refund} />
             </Fragment>
           ))}
-          {!forStaff && <RefundAccountButton order={order} />}
+          <RefundAccountButton order={order} />
         </TotalsSummary>
       </Stack>
     </Section>

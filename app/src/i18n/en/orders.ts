@@ -55,8 +55,7 @@ export default {
   instructions: 'From the showroom',
   when: {
     usual: 'Delivery: {{days}} from confirmation.',
-    delivery: 'Delivery on {{day}}',
-    pickup: 'Pickup on {{day}}',
+    day: 'Delivery on {{day}}',
   },
   detailsHidden:
     'This order was placed on another phone, so its name and address are not shown here. Change it from that phone, or call us.',

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@showroom/domain/time';
+import { damascusDay, DAY, HOUR } from '@showroom/domain/time';
 import { afterAll, describe, expect, test } from 'vitest';
 import { expectBooksToBalance } from '../../__tests__/books';
 import { balanceOf, buyerWithPoints, placeOrder, setStock, toHoms } from '../../__tests__/buying';
@@ -175,6 +175,17 @@ describe('the place', () => {
       refunds: [],
     });
     await shop.staff.patch(homs, { deliveryFeeCents: 1500 });
+  });
+
+  test('a delivery day outlasts a corrected street, and not a pickup', async () => {
+    const { address } = await toHoms(shop);
+    const order = await paidOrder(await toHoms(shop));
+    const day = damascusDay(Date.now() + DAY);
+    await shop.staff.post(`/staff${order.path}/delivery-day`, { day });
+    const corrected = await change(order, { address: { ...address, street: 'الغوطة' } });
+    expect(corrected.delivery.day).toBe(day);
+    const showroomId = (await shop.anyone.get('/showrooms')).items[0].id;
+    expect((await change(order, { fulfilment: 'pickup', showroomId })).delivery).toBeNull();
   });
 
   test('an order that was ready for pickup is prepared again for delivery', async () => {
