@@ -122,7 +122,7 @@ test.describe('with the staff’s queues empty', () => {
     await sendProof(shop, order, { reference: 'PART2' });
     await shown(staffPage, 'received').fill('520');
     await shop.asStaff('POST', `/staff/proofs/${shared.proofs[0]?.id}/reject`, { reason: 'Used' });
-    await expect(shown(staffPage, 'empty-state')).toContainText('decided already');
+    await expect(shown(staffPage, 'empty-state')).toContainText('Your rejection went through');
     await button(staffPage, 'Back to the queue').click();
 
     await expect(shown(staffPage, 'received')).toHaveValue('20.00');

@@ -83,4 +83,12 @@ test('only one cashier at a time is shown where to send a refund', async ({
 
   await recordRefund(cashier, 'BACK42');
   await expect(shown(owner, 'empty-state')).toContainText('No refunds to send');
+
+  await test.step('a proof that a colleague decides first names them', async () => {
+    const { proofs } = await shop.advanceOrder(await shop.placeOrder(), 'payment_review');
+    await cashier.goto('/staff/proofs');
+    await expect(shown(cashier, 'approve')).toBeVisible();
+    await shop.asStaff('POST', `/staff/proofs/${proofs[0]?.id}/approve`, {});
+    await expect(shown(cashier, 'empty-state')).toHaveText(/سبق البتّ.*0900 000 001.*\$520\.00/);
+  });
 });

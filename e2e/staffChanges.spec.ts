@@ -36,23 +36,21 @@ test('staff turn a delivery into a pickup, and correct the name once it is hande
   staffPage: page,
 }) => {
   const order = await shop.advanceOrder(await shop.placeOrder({ deliverTo: 'Homs' }), 'preparing');
-  async function confirmChange() {
-    await page.getByRole('radio', { name: 'بطلب من الزبون' }).click();
-    await shown(page, 'confirm-change').click();
-    await expect(page).toHaveURL(`/staff/orders/${order.id}`);
-  }
   await page.goto(`/staff/orders/${order.id}`);
   await shown(page, 'staff-change').click();
   await shown(page, 'part-place').click();
   await shown(page, 'to-showroom').first().click();
-  await confirmChange();
+  await page.getByRole('radio', { name: 'بطلب من الزبون' }).click();
+  await shown(page, 'confirm-change').click();
+  await expect(page).toHaveURL(`/staff/orders/${order.id}`);
   await expect(shown(page, 'refund')).toContainText('$15.00');
 
   await shop.advanceOrder(order, 'delivered');
   await button(page, 'تصحيح الاسم أو الموبايل').click();
   await page.getByLabel('اسم المستلم').fill('سلمى الأتاسي');
-  await confirmChange();
-  await expect(page.getByRole('main').getByText('سلمى الأتاسي').first()).toBeVisible();
+  await page.getByLabel('رقم الموبايل').fill('٠٩٤٤٥٥٥٦٦٦');
+  await confirmAction(page, 'خطأ في الكتابة');
+  await expect(page.getByRole('main').last()).toHaveText(/سلمى الأتاسي.*0944 555 666/);
 });
 
 test('a return is received line by line, and a scratched chair stays off sale', async ({

@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,13 @@ import { StaleNotice } from './StaleNotice';
 export function EmptyQueue({ title }: { title: string }) {
   const { t } = useTranslation('staff');
   return <EmptyState icon={CircleCheck} title={title} text={t('refreshes')} />;
+}
+
+/** Takes the place of an open item that is no longer listed. */
+export function LeftQueue({ title, onNext }: { title: string; onNext: () => void }) {
+  const { t } = useTranslation('staff');
+  const action = { label: t('backToQueue'), onPress: onNext };
+  return <EmptyState icon={Users} title={title} action={action} />;
 }
 
 interface Props<Item> {

@@ -20,6 +20,7 @@ export default {
     damaged: 'حدث الضرر بعد التسليم',
     absent: 'لم تصلنا القطع',
   },
+  contact: { mistyped: 'خطأ في الكتابة' },
   stepBack: { slip: 'سُجّلت الخطوة بالخطأ', failed: 'تعذّر التسليم' },
   extend: { asked: 'بناءً على طلبك', service: 'خدمة التحويل متوقفة' },
   reopen: { paid: 'وصلت حوالتك', mistake: 'أُلغي الطلب بالخطأ' },

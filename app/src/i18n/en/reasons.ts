@@ -20,6 +20,7 @@ export default {
     damaged: 'The damage happened after delivery',
     absent: 'The pieces never reached us',
   },
+  contact: { mistyped: 'It was mistyped' },
   stepBack: { slip: 'It was marked by mistake', failed: 'The delivery could not be made' },
   extend: { asked: 'You asked for more time', service: 'The transfer service is down' },
   reopen: { paid: 'Your transfer has arrived', mistake: 'It was cancelled by mistake' },

@@ -83,6 +83,7 @@ export default {
     several: 'Several match. Type more, or choose one with ↑ ↓.',
     tooShort:
       'Type 4 characters or more of a reference, order number, phone or name; or an amount.',
+    hidden: 'This proof still waits, but no longer matches the search',
     noProof: 'No waiting proof matches',
     unpaidOrders: 'These unpaid orders do. If the money came without a proof, record the payment.',
     tryOther: 'Try the sender’s name or the amount. It may also be counted already.',

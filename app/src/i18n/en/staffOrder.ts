@@ -1,7 +1,11 @@
 export default {
   call: 'Call the buyer',
   change: 'Change the order',
-  changeContact: 'Correct the name or phone',
+  contact: {
+    title: 'Correct the name or phone',
+    moves: 'A guest’s order moves to the new number’s account, and the old number is told.',
+    done: 'Saved.',
+  },
   openReturn: 'Open a return for the buyer',
   toReturns: 'Answer it in the returns queue',
   toRefunds: 'Open it in the refunds queue',

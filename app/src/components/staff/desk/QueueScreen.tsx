@@ -1,12 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 
-import { EmptyQueue, StaffList } from '../StaffList';
+import { EmptyQueue, LeftQueue, StaffList } from '../StaffList';
 import { Desk } from './Desk';
 import { Rows } from './Rows';
 import { type Column, Table } from './Table';
@@ -30,13 +28,7 @@ function QueueDesk<Item extends { id: string }>(props: Props<Item>) {
   const [openId, open] = useState(props.firstId);
   const { items, item, gone, itemAfter } = useOpenItem({ query, openId, open, opensFirst: true });
   if (gone && items.length === 0) open(undefined);
-  const left = gone && (
-    <EmptyState
-      icon={Users}
-      title={t('leftQueue')}
-      action={{ label: t('backToQueue'), onPress: () => open(undefined) }}
-    />
-  );
+  const left = gone && <LeftQueue title={t('leftQueue')} onNext={() => open(undefined)} />;
   const pane = item ? props.children(item, () => open(itemAfter(item)?.id)) : left;
   return (
     <Desk title={title} openId={openId} pane={pane}>

@@ -24,6 +24,7 @@ import { isolate, ltr } from '@/utils/ltr';
 import { SheetButton } from '../forms/SheetButton';
 import { SmallButton } from '../forms/SmallButton';
 import { StaleNotice } from '../StaleNotice';
+import { ContactSheet } from './ContactSheet';
 import { DeliveryDaySheet } from './DeliveryDaySheet';
 import { OrderBooks } from './OrderBooks';
 import { OrderProofs } from './OrderProofs';
@@ -56,11 +57,16 @@ function Handover({ order }: { order: Order }) {
         >
           {(close) => <DeliveryDaySheet order={order} onClose={close} />}
         </SheetButton>
-        <SmallButton
-          label={t(staffMayChange(order) ? 'change' : 'changeContact')}
-          onPress={() => navigation.navigate('StaffChange', { orderId })}
-          testID="staff-change"
-        />
+        {staffMayChange(order) && (
+          <SmallButton
+            label={t('change')}
+            onPress={() => navigation.navigate('StaffChange', { orderId })}
+            testID="staff-change"
+          />
+        )}
+        <SheetButton label={t('contact.title')} testID="correct-contact">
+          {(close) => <ContactSheet order={order} onClose={close} />}
+        </SheetButton>
         {allowsStep(order, 'return_requested') && (
           <SmallButton
             label={t('openReturn')}

@@ -14,6 +14,8 @@ import { useUser } from '@/stores/session';
 import { money, staffNameText } from '@/utils/format';
 import { ltr } from '@/utils/ltr';
 
+import { LeftQueue } from '../StaffList';
+
 interface Props {
   /** Absent when a link named a proof that had left the queue already. */
   proof: QueuedProof | undefined;
@@ -51,6 +53,9 @@ function Verdict({ proof: { id, orderId }, onNext }: Props & { proof: QueuedProo
       </EmptyState>
     );
   }
+  if (!decided && query.isFetchedAfterMount && query.isSuccess) {
+    return <LeftQueue title={t('search.hidden')} onNext={onNext} />;
+  }
   return <QueryView query={{ ...query, data: decided && query.data }}>{verdict}</QueryView>;
 }
 
@@ -58,6 +63,5 @@ function Verdict({ proof: { id, orderId }, onNext }: Props & { proof: QueuedProo
 export function ProofGone({ proof, onNext }: Props) {
   const { t } = useTranslation('staff');
   if (proof) return <Verdict proof={proof} onNext={onNext} />;
-  const action = { label: t('backToQueue'), onPress: onNext };
-  return <EmptyState icon={Users} title={t('proof.decided')} action={action} />;
+  return <LeftQueue title={t('proof.decided')} onNext={onNext} />;
 }

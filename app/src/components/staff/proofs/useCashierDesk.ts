@@ -33,6 +33,9 @@ export function useCashierDesk({ method, proofId, openProof }: Options) {
   const opensFirst = current && (isDesk || query.data.length === 1);
   const queue = useOpenItem({ query, openId: proofId, open: openProof, opensFirst });
 
+  // A link or a stale row named a proof that the search hides.
+  if (queue.gone && q && !queue.lastSeen) search.clear();
+
   const noProof = !!q && current && queue.items.length === 0 && !queue.gone;
   const unpaidQuery = useStaffList('orders', { q, owing: 'due' }, { enabled: noProof });
   const unpaid = (noProof && !unpaidQuery.isPlaceholderData && unpaidQuery.data) || [];
@@ -40,7 +43,8 @@ export function useCashierDesk({ method, proofId, openProof }: Options) {
   const order = unpaid.find(({ id }) => id === chosenId) ?? unpaid[0];
   const [recording, setRecording] = useState<Order>();
 
-  const rows = noProof ? unpaid : queue.items;
+  // Rows left over from the last search are not there to be chosen.
+  const rows = noProof ? unpaid : current ? queue.items : [];
   /** Enter never picks among several matches: one transfer would pay a stranger's order. */
   const undecided = !!q && rows.length > 1 && !chosenId;
 
