@@ -46,7 +46,7 @@ export const staffPaths: Record<keyof StaffParamList, string> = {
   FlashSales: 'staff/flash-sales',
   Collections: 'staff/collections',
   Values: 'staff/values',
-  Sheet: 'staff/sheet',
+  Spreadsheet: 'staff/sheet',
   Governorates: 'staff/governorates',
   ManageShowrooms: 'staff/showrooms',
   PaymentAccounts: 'staff/payment-accounts',

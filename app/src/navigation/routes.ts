@@ -76,7 +76,7 @@ export type StaffParamList = {
   FlashSales: undefined;
   Collections: undefined;
   Values: undefined;
-  Sheet: undefined;
+  Spreadsheet: undefined;
   Governorates: undefined;
   ManageShowrooms: undefined;
   PaymentAccounts: undefined;

@@ -17,7 +17,7 @@ export { VariantMatrixScreen as VariantMatrix } from '@/screens/manage/VariantMa
 export { FlashSalesScreen as FlashSales } from '@/screens/manage/FlashSalesScreen';
 export { CollectionsScreen as Collections } from '@/screens/manage/CollectionsScreen';
 export { ValuesScreen as Values } from '@/screens/manage/ValuesScreen';
-export { SheetScreen as Sheet } from '@/screens/manage/SheetScreen';
+export { SpreadsheetScreen as Spreadsheet } from '@/screens/manage/SpreadsheetScreen';
 export { GovernoratesScreen as Governorates } from '@/screens/manage/GovernoratesScreen';
 export { ManageShowroomsScreen as ManageShowrooms } from '@/screens/manage/ManageShowroomsScreen';
 export { PaymentAccountsScreen as PaymentAccounts } from '@/screens/manage/PaymentAccountsScreen';

@@ -8,6 +8,7 @@ import * as z from 'zod';
 
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
+import { savePaymentAccount } from '@/services/manage/paymentAccounts';
 
 import { CodeField, FormSwitch } from './fields';
 import { FormSheet } from './FormSheet';
@@ -47,7 +48,7 @@ export function PaymentAccountSheet({ method, account, ...sheet }: Props) {
       save={(send, { qr: [key = null], ...values }) => {
         // An untouched QR is left out, so that the server drops it along with its old account.
         const qrImageKey = key === account?.qrImageKey ? undefined : key;
-        return send.put(`/staff/payment-accounts/${method}`, { ...values, qrImageKey });
+        return savePaymentAccount(send, method, { ...values, qrImageKey });
       }}
     >
       <FormField control={control} name="holder" label={t('accounts.holder')} />

@@ -23,7 +23,7 @@ export default {
       FlashSales: 'العروض السريعة',
       Collections: 'التشكيلات',
       Values: 'الألوان والأقمشة والخامات',
-      Sheet: 'الاستيراد والتصدير',
+      Spreadsheet: 'الاستيراد والتصدير',
       Governorates: 'أجور التوصيل',
       ManageShowrooms: 'الصالات',
       PaymentAccounts: 'حسابات الدفع',

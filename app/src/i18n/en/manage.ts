@@ -62,8 +62,10 @@ export default {
   matrix: {
     open: 'Add several colours and sizes',
     hint: 'List the colours, fabrics and sizes of “{{name}}” once. Skip what does not apply.',
-    colour: { list: 'Colours', add: 'Add the colour', example: 'بيج، رمادي، كحلي' },
-    fabric: { list: 'Fabrics', add: 'Add the fabric', example: 'مخمل، كتان' },
+    colour: { list: 'Colours', add: 'Add the colour', example: 'In Arabic, such as بيج' },
+    fabric: { list: 'Fabrics', add: 'Add the fabric', example: 'In Arabic, such as مخمل' },
+    onlyAdds: 'This screen only adds. It does not change the items already there.',
+    unpriced: 'Items with no price yet: {{variants}}. Price them or leave them out.',
     sizes: 'Sizes',
     size: 'Size {{position}}',
     sizeExample: { furniture: 'ثلاثة مقاعد', rugs: 'وسط' },
@@ -179,7 +181,7 @@ export default {
     changeWarning:
       'Buyers who still have to pay will be told. The old QR is removed unless you add a new one.',
   },
-  sheet: {
+  spreadsheet: {
     title: 'Import and export',
     export: 'Export the catalogue',
     exportHint: 'One row for each colour and size. Start from this file, edit it, then import it.',
@@ -243,7 +245,7 @@ export default {
       outOfRange: 'The number is too small or too large.',
       ambiguous: 'It could be thousands or decimals. Write it like 1250 or 1.25.',
       notAnAmount: 'Write dollars with at most two decimals.',
-      notWhole: 'Write a whole number.',
+      notWhole: 'Write a whole number. A length in metres is written like 2.8 m.',
       notADepartment: 'Write furniture or rugs.',
       notAPile: 'Write low, medium or high.',
       tooManyItems: 'A cell lists at most {{items}}.',

@@ -23,7 +23,7 @@ export default {
       FlashSales: 'Flash sales',
       Collections: 'Collections',
       Values: 'Colours, fabrics and materials',
-      Sheet: 'Import and export',
+      Spreadsheet: 'Import and export',
       Governorates: 'Delivery fees',
       ManageShowrooms: 'Showrooms',
       PaymentAccounts: 'Payment accounts',

@@ -64,7 +64,7 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
       icon={Sofa}
       title={t('products.empty')}
       text={t('products.emptyHint')}
-      action={{ label: t('sheet.title'), onPress: () => navigation.navigate('Sheet') }}
+      action={{ label: t('spreadsheet.title'), onPress: () => navigation.navigate('Spreadsheet') }}
     />
   );
 

@@ -13,6 +13,7 @@ import { useUploading } from '@/components/manage/usePhotoQueue';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/ErrorState';
+import { Hint } from '@/components/ui/Hint';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -49,6 +50,7 @@ function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props,
   const uploading = useUploading();
   const errorAt = (key: string) =>
     problems.has(key) ? errorText({ message: problems.get(key) }) : undefined;
+  const unpriced = cells.filter((cell) => isNew(cell) && !cell.priceCents.trim()).length;
   const skuIsWrong = [...problems.keys()].some((key) => key.endsWith(' sku'));
   const hasUnlisted = SWATCH_KINDS.some((kind) => unlisted[kind].trim());
 
@@ -69,7 +71,11 @@ function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props,
     </>
   ) : (
     <>
-      <InlineError error={problems.size > 0 ? 'invalid' : error} />
+      {problems.size > 0 && unpriced > 0 ? (
+        <Notice tone="error" text={t('matrix.unpriced', { variants: unpriced })} />
+      ) : (
+        <InlineError error={problems.size > 0 ? 'invalid' : error} />
+      )}
       <Button
         label={hasUnlisted ? t('matrix.listFirst') : t('matrix.save', { variants: adding })}
         disabled={adding === 0 || hasUnlisted}
@@ -83,6 +89,7 @@ function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props,
   return (
     <Screen title={t('product.variants')} footer={footer}>
       <AppText color="quiet">{t('matrix.hint', { name: nameOf(product) })}</AppText>
+      {product.variants.length > 0 && <Hint>{t('matrix.onlyAdds')}</Hint>}
       {SWATCH_KINDS.map((kind) => (
         <NameList
           key={kind}

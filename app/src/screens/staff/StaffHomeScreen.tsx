@@ -34,7 +34,7 @@ const MANAGEMENT = [
       { screen: 'FlashSales', icon: Zap },
       { screen: 'Collections', icon: Layers },
       { screen: 'Values', icon: Palette },
-      { screen: 'Sheet', icon: FileSpreadsheet },
+      { screen: 'Spreadsheet', icon: FileSpreadsheet },
     ],
   },
   {

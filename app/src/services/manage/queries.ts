@@ -1,8 +1,6 @@
 import type { Page } from '@showroom/domain/api/fields';
 import type { Collection, FlashSale, StaffProduct } from '@showroom/domain/api/manage-catalogue';
 import type { PaymentAccount, Showroom, StaffGovernorate } from '@showroom/domain/api/shop';
-import type { StaffValue } from '@showroom/domain/api/values';
-import type { ValueKind } from '@showroom/domain/values';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { api } from '../api';
@@ -35,11 +33,6 @@ const usePages = <Item>(path: string, q?: string) =>
 export const useStaffProducts = (search: string) =>
   usePages<StaffProduct>('/staff/products', search.trim() || undefined);
 export const useStaffProduct = (id: string) => useRecord<StaffProduct>(`/staff/products/${id}`);
-/** The names in one of the shop's lists, the most used first. */
-export const useValueNames = (kind: ValueKind) =>
-  [...(useRecord<Page<StaffValue>>('/staff/values', { kind }).data?.items ?? [])]
-    .sort((one, other) => other.productCount - one.productCount)
-    .map(({ name }) => name);
 export const useFlashSales = () => usePages<FlashSale>('/staff/flash-sales');
 export const useCollections = () => useList<Collection>('/staff/collections');
 export const useAllGovernorates = () => useList<StaffGovernorate>('/staff/governorates');

@@ -41,7 +41,7 @@ function Lines<Item>({ title, items, search, lineOf }: Props<Item>) {
       {found.length > shown && (
         <Button
           variant="link"
-          label={t('sheet.more', { lines: found.length - shown })}
+          label={t('spreadsheet.more', { lines: found.length - shown })}
           onPress={() => setShown(shown + MORE_LINES)}
         />
       )}
@@ -58,7 +58,7 @@ export function ImportDetails({ summary }: { summary: SpreadsheetSummary }) {
   const [typed, setTyped] = useState('');
   const search = foldText(useSettled(typed));
   const cellLine =
-    (wording: 'sheet.change' | 'sheet.kept') =>
+    (wording: 'spreadsheet.change' | 'spreadsheet.kept') =>
     ({ code, column, from, to }: SpreadsheetSummary['changes'][number]) => ({
       title: t(wording, { from: cellText(from), to: cellText(to) }),
       detail: `${ltr(code)} · ${ltr(column)}`,
@@ -69,19 +69,19 @@ export function ImportDetails({ summary }: { summary: SpreadsheetSummary }) {
         <ProductSearchBox value={typed} onChangeText={setTyped} />
       )}
       <Lines
-        title={t('sheet.archived')}
+        title={t('spreadsheet.archived')}
         items={archived}
         search={search}
         lineOf={(sku) => ({ title: ltr(sku) })}
       />
       <Lines
-        title={t('sheet.changes')}
+        title={t('spreadsheet.changes')}
         items={changes}
         search={search}
-        lineOf={cellLine('sheet.change')}
+        lineOf={cellLine('spreadsheet.change')}
       />
       <Lines
-        title={t('sheet.newRows')}
+        title={t('spreadsheet.newRows')}
         items={newRows}
         search={search}
         lineOf={({ sku, nameAr, options, priceCents, stock }) => ({
@@ -92,18 +92,18 @@ export function ImportDetails({ summary }: { summary: SpreadsheetSummary }) {
         })}
       />
       <Lines
-        title={t('sheet.newerKept')}
+        title={t('spreadsheet.newerKept')}
         items={newerKept}
         search={search}
-        lineOf={cellLine('sheet.kept')}
+        lineOf={cellLine('spreadsheet.kept')}
       />
       <Lines
-        title={t('sheet.headingRows')}
+        title={t('spreadsheet.headingRows')}
         items={headingRows}
         search={search}
         lineOf={({ tab, row, text }) => ({
           title: isolate(text),
-          detail: [tab && isolate(tab), t('sheet.row', { row })].filter(Boolean).join(' – '),
+          detail: [tab && isolate(tab), t('spreadsheet.row', { row })].filter(Boolean).join(' – '),
         })}
       />
     </>

@@ -29,7 +29,7 @@ export function ProblemList({
   const placeOf = ({ tab, row, column, value }: SpreadsheetProblem) =>
     [
       tab && isolate(tab),
-      row && t('sheet.row', { row }),
+      row && t('spreadsheet.row', { row }),
       column && ltr(column),
       value && `«${isolate(value)}»`,
     ]
@@ -39,15 +39,15 @@ export function ProblemList({
     <>
       <Notice
         tone="error"
-        title={t('sheet.problemCount', { count: problemCount })}
-        text={t('sheet.nothingChanged')}
+        title={t('spreadsheet.problemCount', { count: problemCount })}
+        text={t('spreadsheet.nothingChanged')}
       />
       <Card>
         {problems.map((problem, position) => (
           <Stack key={position} gap="none">
             {!!problem.row && <AppText strong>{placeOf(problem)}</AppText>}
             <AppText>
-              {t(`sheet.problems.${problem.kind}`, {
+              {t(`spreadsheet.problems.${problem.kind}`, {
                 ...SPREADSHEET_LIMIT_TEXTS,
                 other: isolate(problem.other || '—'),
               })}
@@ -63,20 +63,20 @@ export function SummaryCard({ summary }: { summary: SpreadsheetSummary }) {
   const { t } = useTranslation('manage');
   const { stockKept, oversold, ignoredColumns, ignoredTabs } = summary;
   const warnings = [
-    stockKept > 0 && t('sheet.stockKept', { variants: stockKept }),
-    oversold > 0 && t('sheet.oversold', { variants: oversold }),
+    stockKept > 0 && t('spreadsheet.stockKept', { variants: stockKept }),
+    oversold > 0 && t('spreadsheet.oversold', { variants: oversold }),
     ignoredColumns.length > 0 &&
-      t('sheet.ignoredColumns', { columns: ignoredColumns.map(isolate).join(' · ') }),
+      t('spreadsheet.ignoredColumns', { columns: ignoredColumns.map(isolate).join(' · ') }),
     ignoredTabs.length > 0 &&
-      t('sheet.ignoredTabs', { tabs: ignoredTabs.map(isolate).join(' · ') }),
+      t('spreadsheet.ignoredTabs', { tabs: ignoredTabs.map(isolate).join(' · ') }),
   ];
   return (
     <>
       <Card testID="sheet-summary">
         {(['products', 'variants'] as const).map((kind) => (
           <Stack key={kind} gap="none">
-            <AppText strong>{t(`sheet.${kind}`)}</AppText>
-            <AppText>{t('sheet.tally', summary[kind])}</AppText>
+            <AppText strong>{t(`spreadsheet.${kind}`)}</AppText>
+            <AppText>{t('spreadsheet.tally', summary[kind])}</AppText>
           </Stack>
         ))}
       </Card>

@@ -29,8 +29,8 @@ function ExportSection() {
   const { t } = useTranslation('manage');
   const download = useMutation({ mutationFn: saveExport });
   return (
-    <Section title={t('sheet.export')}>
-      <AppText color="quiet">{t('sheet.exportHint')}</AppText>
+    <Section title={t('spreadsheet.export')}>
+      <AppText color="quiet">{t('spreadsheet.exportHint')}</AppText>
       <SideBySide>
         {SPREADSHEET_FORMATS.map((format) => (
           <Button
@@ -48,12 +48,12 @@ function ExportSection() {
   );
 }
 
-export function SheetScreen() {
+export function SpreadsheetScreen() {
   const { t } = useTranslation('manage');
   const sheet = useImport();
   const { choice, outcome, busy, applied, missingPictures } = sheet;
   const summary = outcome && 'summary' in outcome ? outcome.summary : undefined;
-  const doing = t(sheet.applying ? 'sheet.importing' : 'sheet.checking');
+  const doing = t(sheet.applying ? 'spreadsheet.importing' : 'spreadsheet.checking');
 
   const footer = busy ? (
     <>
@@ -64,7 +64,7 @@ export function SheetScreen() {
     summary &&
     !applied && (
       <Button
-        label={t('sheet.apply')}
+        label={t('spreadsheet.apply')}
         disabled={missingPictures.length > 0}
         onPress={sheet.apply}
       />
@@ -72,23 +72,25 @@ export function SheetScreen() {
   );
 
   return (
-    <Screen title={t('sheet.title')} footer={footer}>
+    <Screen title={t('spreadsheet.title')} footer={footer}>
       {!choice && <ExportSection />}
-      <Section title={t('sheet.import')}>
+      <Section title={t('spreadsheet.import')}>
         <AppText color="quiet">
-          {choice ? isolate(choice.file.name) : t('sheet.importHint', SPREADSHEET_LIMIT_TEXTS)}
+          {choice
+            ? isolate(choice.file.name)
+            : t('spreadsheet.importHint', SPREADSHEET_LIMIT_TEXTS)}
         </AppText>
         <Button
           variant={choice ? 'secondary' : 'primary'}
           icon={FileSpreadsheet}
-          label={t(choice ? 'sheet.chooseAnother' : 'sheet.choose')}
+          label={t(choice ? 'spreadsheet.chooseAnother' : 'spreadsheet.choose')}
           disabled={busy}
           onPress={() => void sheet.chooseFile()}
         />
         {choice && !applied && (
           <SwitchRow
-            title={t('sheet.setStock')}
-            detail={t(choice.setStock ? 'sheet.setStockOn' : 'sheet.setStockOff')}
+            title={t('spreadsheet.setStock')}
+            detail={t(choice.setStock ? 'spreadsheet.setStockOn' : 'spreadsheet.setStockOff')}
             value={choice.setStock}
             disabled={busy}
             onChange={sheet.countStock}
@@ -100,15 +102,15 @@ export function SheetScreen() {
           <>
             <Notice
               tone={applied ? 'good' : 'info'}
-              text={t(applied ? 'sheet.applied' : 'sheet.preview')}
+              text={t(applied ? 'spreadsheet.applied' : 'spreadsheet.preview')}
             />
             {missingPictures.length > 0 && (
               <Notice
                 tone="warning"
-                title={t('sheet.picturesMissing', { pictures: missingPictures.length })}
+                title={t('spreadsheet.picturesMissing', { pictures: missingPictures.length })}
                 text={missingPictures.slice(0, NAMES_SHOWN).map(isolate).join(' · ')}
                 action={{
-                  label: t('sheet.choosePictures'),
+                  label: t('spreadsheet.choosePictures'),
                   onPress: () => void sheet.addPictures(),
                 }}
               />
