@@ -10,8 +10,6 @@ import {
 } from './orderSteps';
 import { DAY, HOUR } from './time';
 
-export { hasPendingProof };
-
 export const PAYMENT_WINDOW = 48 * HOUR;
 export const PAYMENT_GRACE = 12 * HOUR;
 export const REMINDER_LEAD = 6 * HOUR;
@@ -84,7 +82,7 @@ export function awaitsProof(order: OrderFacts, at: number): boolean {
   return order.dueCents > 0 || before(lateProofDeadline(order), at);
 }
 
-export const takesProof = (order: OrderFacts, at: number) =>
+const takesProof = (order: OrderFacts, at: number) =>
   awaitsProof(order, at) && !proofsExhausted(order);
 
 /** What the order's status and dates let its buyer do at an instant. */

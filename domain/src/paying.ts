@@ -1,7 +1,8 @@
 /** What the person paying is told, whether that is the buyer or someone with a pay link. */
 import type { PaymentProgress } from './api/payLinks';
 import { isOpenAt, type OpeningHours, WEEKDAYS } from './hours';
-import { hasExpired, hasPendingProof, proofsExhausted, type OrderFacts } from './orderActions';
+import { hasPendingProof } from './books';
+import { hasExpired, proofsExhausted, type OrderFacts } from './orderActions';
 import { DAY, damascusClock, damascusDay, damascusInstant } from './time';
 
 const PAY_LINK_AFTERLIFE = 7 * DAY;

@@ -1,4 +1,4 @@
-import { hasPendingProof } from '@showroom/domain/orderActions';
+import { hasPendingProof } from '@showroom/domain/books';
 import { HOLDING_STATUSES } from '@showroom/domain/orderSteps';
 import { and, eq, isNull } from 'drizzle-orm';
 import { cartLines } from '../cart/tables';

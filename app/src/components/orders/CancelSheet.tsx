@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { cancelInput, type Order } from '@showroom/domain/api/orders';
-import { guestMayCancel, hasPendingProof } from '@showroom/domain/orderActions';
-import { settle } from '@showroom/domain/books';
+import { guestMayCancel } from '@showroom/domain/orderActions';
+import { hasPendingProof, settle } from '@showroom/domain/books';
 import Palette from 'lucide-react-native/icons/palette';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

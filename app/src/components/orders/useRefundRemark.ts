@@ -1,6 +1,6 @@
 import type { Order } from '@showroom/domain/api/orders';
 import { sum } from '@showroom/domain/money';
-import { hasPendingProof } from '@showroom/domain/orderActions';
+import { hasPendingProof } from '@showroom/domain/books';
 import { useTranslation } from 'react-i18next';
 
 import { money } from '@/utils/format';

@@ -1,5 +1,5 @@
 import type { Order } from '@showroom/domain/api/orders';
-import { hasPendingProof } from '@showroom/domain/orderActions';
+import { hasPendingProof } from '@showroom/domain/books';
 import { useTranslation } from 'react-i18next';
 
 import { ChangeEntry } from '@/components/changes/ChangeEntry';

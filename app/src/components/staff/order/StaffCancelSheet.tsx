@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { statusChange } from '@showroom/domain/api/staff';
-import { hasPendingProof } from '@showroom/domain/orderActions';
+import { hasPendingProof } from '@showroom/domain/books';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
