@@ -20,6 +20,22 @@ const ownStorage = {
 };
 const io = { group: ['node:*', 'react', 'react-native'], message: 'The domain is pure: no I/O.' };
 
+/** For the files that are `depth` folders below server/src. */
+function featureBoundary(depth) {
+  const up = `^(\\.\\./){${depth}}`;
+  const inside = {
+    regex: `${up}(?!database/columns$)\\w+/(?!tables$)`,
+    message: "A feature imports only another's index or tables.",
+  };
+  const above = {
+    regex: `${up}(shop|features)$`,
+    message: 'These name every feature. Ask for the parts that you need, as Routes<Needs>.',
+  };
+  const rule = forbidImports([`server/src/${'*/'.repeat(depth)}*.ts`], [theApp, inside, above]);
+  // These two put the features together.
+  return { ...rule, ignores: [...rule.ignores, 'server/src/cli/**', 'server/src/http/server.ts'] };
+}
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/test-results', '.showroom-*']),
   { files: ['app/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
@@ -40,5 +56,6 @@ export default defineConfig(
   forbidImports(['app/**'], [theServer, ownStorage]),
   forbidImports(['app/src/stores/deviceStore.ts'], [theServer]),
   forbidImports(['server/**'], [theApp]),
+  [1, 2, 3].map(featureBoundary),
   forbidImports(['domain/**'], [theApp, theServer, io]),
 );

@@ -8,9 +8,8 @@ import { change, forAccount, OK, type Routes } from '../http';
 import { found, invalid } from '../refusal';
 import { activeGovernorate } from '../settings';
 import { governorates } from '../settings/tables';
+import { accountOf, lockAccount } from '../viewer';
 import { addresses } from './tables';
-import { lockAccount } from './users';
-import { accountOf } from './viewer';
 
 async function addressesOf(db: Sql, userId: string): Promise<Address[]> {
   const rows = await db

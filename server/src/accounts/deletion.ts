@@ -7,9 +7,9 @@ import { favourites } from '../favourites/tables';
 import { notifications } from '../notifications/tables';
 import { attachGuestOrders, readOrders, wrongStatus, type WholeOrder } from '../orders';
 import { orders } from '../orders/tables';
+import { lockAccount } from '../viewer';
 import { requireAnotherOwner } from './members';
 import { addresses, sessions, users, type UserRow } from './tables';
-import { lockAccount } from './users';
 
 function isUnfinished(order: WholeOrder): boolean {
   return (

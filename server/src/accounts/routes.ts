@@ -3,12 +3,12 @@ import { done } from '@showroom/domain/api/fields';
 import { eq } from 'drizzle-orm';
 import { forAccount, OK, type Routes } from '../http';
 import type { WithMode } from '../sms';
+import { accountOf, sessionHashOf } from '../viewer';
 import { sendCode } from './codes';
 import { deleteAccount } from './deletion';
 import { verifyCode } from './signIn';
 import { sessions } from './tables';
 import { updateProfile, userView } from './users';
-import { accountOf, sessionHashOf } from './viewer';
 
 export const accountRoutes: Routes<WithMode> = (api, shop) => {
   const { db } = shop;

@@ -1,12 +1,12 @@
 import type { profilePatch, User } from '@showroom/domain/api/account';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import { nowDate } from '../clock';
 import { only, type Sql } from '../database';
 import { hasEarned, payBonusOnce } from '../rewards';
 import { CLEAR_LETTERS, randomText } from '../secrets';
+import { lockAccount } from '../viewer';
 import { users, type UserRow } from './tables';
-import { signInNeeded } from './viewer';
 
 export async function userView(db: Sql, user: UserRow): Promise<User> {
   const { id, phone, name, email, role, owner, pointsBalance, inviteCode } = user;
@@ -16,17 +16,6 @@ export async function userView(db: Sql, user: UserRow): Promise<User> {
     profileComplete: Boolean(name && email),
     profileBonusOpen: !(await hasEarned(db, 'profile', phone ?? '')),
   };
-}
-
-/** Makes one account's changes take turns. Refuses an account deleted a moment ago. */
-export async function lockAccount(tx: Sql, id: string): Promise<UserRow> {
-  const [user] = await tx
-    .select()
-    .from(users)
-    .where(and(eq(users.id, id), isNotNull(users.phone)))
-    .for('no key update');
-  if (!user) throw signInNeeded();
-  return user;
 }
 
 export async function userByPhone(db: Sql, phone: string): Promise<UserRow | undefined> {

@@ -9,12 +9,11 @@ import { variantParams } from '@showroom/domain/api/fields';
 import { LIMITS } from '@showroom/domain/limits';
 import { sumQuantities } from '@showroom/domain/totals';
 import { and, eq } from 'drizzle-orm';
-import { lockAccount } from '../accounts/users';
-import { accountOf } from '../accounts/viewer';
 import { variantsForSale, type WithCatalogue } from '../catalogue';
 import type { Sql } from '../database';
 import { change, forAccount, requiredKeyOf, type Routes } from '../http';
 import { found, quantityUnavailable } from '../refusal';
+import { accountOf, lockAccount } from '../viewer';
 import { cartLines } from './tables';
 
 async function setQuantity(tx: Sql, userId: string, variantId: string, qty: number) {

@@ -8,8 +8,6 @@ import { keepsFee, revisionOf } from '@showroom/domain/orderChange';
 import { DAY } from '@showroom/domain/time';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
-import { lockAccount } from '../accounts/users';
-import type { Viewer } from '../accounts/viewer';
 import { moveLockedStock, type Catalogue, type VariantForSale } from '../catalogue';
 import { correctContact } from '../guests';
 import { limitOf, spendAttempt } from '../limits';
@@ -24,6 +22,7 @@ import {
 import { orderLines } from '../orders/tables';
 import { invalid, Refusal } from '../refusal';
 import { addPoints } from '../rewards';
+import { lockAccount, type Viewer } from '../viewer';
 import type { Place } from './place';
 import { namesOnlyContact, requireChangeable, workOut, type WorkedOut } from './plan';
 

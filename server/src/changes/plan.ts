@@ -1,10 +1,10 @@
 import type { ChangeWish } from '@showroom/domain/api/changes';
 import { planChange } from '@showroom/domain/orderChange';
-import { requireTrusted, type Viewer } from '../accounts/viewer';
 import { variantsForSale } from '../catalogue';
 import type { Sql } from '../database';
 import { actsAsStaff, requireStep, type WholeOrder } from '../orders';
 import { invalid, quantityUnavailable, Refusal } from '../refusal';
+import { requireTrusted, type Viewer } from '../viewer';
 import { namesPlace, placeAfter } from './place';
 
 /** A request may correct the contact alone, which has rights of its own. */

@@ -1,11 +1,11 @@
 import { favourite, favouriteAlerts, type Favourite } from '@showroom/domain/api/account';
 import { done, pageOf, pageQuery, variantParams } from '@showroom/domain/api/fields';
 import { and, eq } from 'drizzle-orm';
-import { accountOf } from '../accounts/viewer';
 import { variantsForSale, type WithCatalogue } from '../catalogue';
 import { only, paging } from '../database';
 import { forAccount, OK, type Routes } from '../http';
 import { found } from '../refusal';
+import { accountOf } from '../viewer';
 import { favourites } from './tables';
 
 export const favouriteRoutes: Routes<WithCatalogue> = (api, { db, catalogue }) => {

@@ -1,7 +1,6 @@
 import { guestMayCancel } from '@showroom/domain/orderActions';
 import { and, eq, ne } from 'drizzle-orm';
 import { userByPhone } from '../accounts';
-import type { Viewer } from '../accounts/viewer';
 import { nowDate } from '../clock';
 import { notify } from '../notifications';
 import {
@@ -18,6 +17,7 @@ import {
 } from '../orders';
 import { orders } from '../orders/tables';
 import { Refusal } from '../refusal';
+import type { Viewer } from '../viewer';
 
 interface Correction {
   contactName?: string;

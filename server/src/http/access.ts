@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
-import { accountOf, isStaff, payerOf, signInNeeded, viewerOf } from '../accounts/viewer';
 import type { Sql } from '../database';
 import { Refusal } from '../refusal';
+import { accountOf, isStaff, payerOf, signInNeeded, viewerOf } from '../viewer';
 import type { Access, Api } from './api';
 
 const ACCOUNT = { account: [] };

@@ -6,8 +6,8 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Viewer } from '../accounts/viewer';
 import type { Storage } from '../storage';
+import type { Viewer } from '../viewer';
 
 export type Api = FastifyInstance<
   RawServerDefault,

@@ -1,12 +1,12 @@
 import { KEY_LIFE } from '@showroom/domain/time';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { accountOf } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
 import { lockNames, placeholders, prepared, sendAhead, sweepRows, type Sql } from '../database';
 import { invalid, Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
 import type { Storage } from '../storage';
+import { accountOf } from '../viewer';
 import { idempotencyKeys, staffActions } from './tables';
 
 /** Stands for the request of a key that was closed unused: no real one matches it. */

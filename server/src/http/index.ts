@@ -1,8 +1,11 @@
 export type { Routes } from './api';
 export { answerOrCloseKey, change, forgetOldKeys, logStaffAction, requiredKeyOf } from './change';
+export { errorBodyOf } from './errors';
 export { uploadedFile } from './upload';
 
 export const OK = { ok: true } as const;
+
+export const FOREVER = 'public, max-age=31536000, immutable';
 
 export const forAnyone = { access: 'anyone' } as const;
 export const forBuyer = { access: 'buyer' } as const;

@@ -8,7 +8,7 @@ import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
-import { OK } from '.';
+import { FOREVER, OK } from '.';
 import { now } from '../clock';
 import { ROUTES } from '../features';
 import { shippedPath } from '../paths';
@@ -16,7 +16,7 @@ import type { Shop } from '../shop';
 import { guardRoutes } from './access';
 import type { Api } from './api';
 import { answerError } from './errors';
-import { FOREVER, serveWebApp } from './web';
+import { serveWebApp } from './web';
 
 // Made once; Fastify's helmet plugin would build it again for every request.
 const setSecurityHeaders = helmet({

@@ -2,10 +2,9 @@ import { basename, dirname } from 'node:path';
 import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { FOREVER } from '.';
 import { Refusal } from '../refusal';
 import { pageFor } from './pages';
-
-export const FOREVER = 'public, max-age=31536000, immutable';
 
 /** Each file in there has a hash of its content in its name. */
 const ASSETS = 'assets';

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { isStaff, isTrustedBuyerOf, type Viewer } from '../accounts/viewer';
 import { isAnyOf, type Sql } from '../database';
 import { orders } from '../orders/tables';
 import { invalid } from '../refusal';
+import { isStaff, isTrustedBuyerOf, type Viewer } from '../viewer';
 import { media, orderPhotos } from './tables';
 
 const buyerOfOrder = { id: orders.id, userId: orders.userId, placedAsGuest: orders.placedAsGuest };

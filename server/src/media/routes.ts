@@ -1,7 +1,6 @@
 import { mediaKey, queryFlag, queryNumber } from '@showroom/domain/api/fields';
 import * as z from 'zod';
-import { forAnyone, type Routes } from '../http';
-import { FOREVER } from '../http/web';
+import { forAnyone, FOREVER, type Routes } from '../http';
 import { found } from '../refusal';
 import { visibilityOf } from './ownership';
 import { readPicture, readPreview } from './pictures';

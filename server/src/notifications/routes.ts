@@ -2,10 +2,10 @@ import type { PageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/notifications';
 import { SECOND } from '@showroom/domain/time';
 import { and } from 'drizzle-orm';
-import { belongsTo, type Viewer } from '../accounts/viewer';
 import { paging, type Sql } from '../database';
 import { forBuyer, type Routes } from '../http';
 import { fingerprint } from '../secrets';
+import { belongsTo, type Viewer } from '../viewer';
 import { notifications } from './tables';
 import { WaitingRoom } from './waiting';
 

@@ -3,12 +3,12 @@ import { LIMITS } from '@showroom/domain/limits';
 import { sum } from '@showroom/domain/money';
 import { HOUR } from '@showroom/domain/time';
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
-import { lockAccount } from '../accounts/users';
 import { blockedPhones } from '../blocks/tables';
 import { nowDate } from '../clock';
 import { isAnyOf, lockNames, only, prepared, together, type Sql } from '../database';
 import { addressLimitOf, networkHashOf, spendAttempt } from '../limits';
 import { Refusal } from '../refusal';
+import { lockAccount } from '../viewer';
 import { expirable, orderLines, orders } from './tables';
 
 interface Wish {

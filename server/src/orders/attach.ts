@@ -1,8 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import type { Viewer } from '../accounts/viewer';
 import { announce, isAnyOf, type Database, type Sql } from '../database';
 import { notifications } from '../notifications/tables';
 import { releasePurchasePoints, rewardPurchase } from '../rewards';
+import type { Viewer } from '../viewer';
 import { updateOrder, type HeldOrder } from './steps';
 import { orders } from './tables';
 

@@ -1,9 +1,9 @@
 import type { TransferAccount } from '@showroom/domain/api/orders';
 import { guestMayCancel } from '@showroom/domain/orderActions';
 import { sumQuantities } from '@showroom/domain/totals';
-import type { Viewer } from '../accounts/viewer';
 import { moveStock } from '../catalogue';
 import { addPoints } from '../rewards';
+import type { Viewer } from '../viewer';
 import { sendRefundsTo } from './refundAccount';
 import { checkRefundTo, requireOwner } from './rights';
 import { settleOrder } from './settle';

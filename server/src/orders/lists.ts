@@ -1,8 +1,8 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
 import type { Order } from '@showroom/domain/api/orders';
 import { and, type SQL } from 'drizzle-orm';
-import type { Viewer } from '../accounts/viewer';
 import { paging, type Database } from '../database';
+import type { Viewer } from '../viewer';
 import { upToDate } from './hold';
 import { readOrders } from './read';
 import { orders } from './tables';

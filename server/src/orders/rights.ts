@@ -1,6 +1,6 @@
 import type { TransferAccount } from '@showroom/domain/api/orders';
-import { ownsOrder, type Viewer } from '../accounts/viewer';
 import { Refusal } from '../refusal';
+import { ownsOrder, type Viewer } from '../viewer';
 import type { WholeOrder } from './read';
 
 export function requireOwner(viewer: Viewer, order: WholeOrder): void {

@@ -19,9 +19,9 @@ import {
 import { revisionOf } from '@showroom/domain/orderChange';
 import { allowsStep, STEP_RULES } from '@showroom/domain/orderSteps';
 import { planReturn } from '@showroom/domain/returns';
-import { holdsOnlyPhone, isStaff, type Viewer } from '../accounts/viewer';
 import { isoOrNull, now } from '../clock';
 import { isOpen } from '../returns/tables';
+import { holdsOnlyPhone, isStaff, type Viewer } from '../viewer';
 import { withoutGuestDetails } from './guestView';
 import type { WholeOrder } from './read';
 

@@ -5,7 +5,6 @@ import { linkedBill, payLink, type LinkedBill } from '@showroom/domain/api/payLi
 import { payLinkHasEnded, progressOf } from '@showroom/domain/paying';
 import { DAY } from '@showroom/domain/time';
 import type { FastifyRequest } from 'fastify';
-import { isBuyerOf, linkedOrderIdOf } from '../accounts/viewer';
 import { now } from '../clock';
 import { change, forBuyer, forPayer, type Routes } from '../http';
 import { limitOf, spendAttempt } from '../limits';
@@ -21,6 +20,7 @@ import {
 import { submitProof, switchMethod } from '../payments';
 import { found } from '../refusal';
 import { fingerprint, randomToken } from '../secrets';
+import { isBuyerOf, linkedOrderIdOf } from '../viewer';
 import { payLinks } from './tables';
 
 const linksOfOrder = limitOf('pay links', 50, DAY);

@@ -1,7 +1,6 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
 import type { QueuedProof, QueuedRefund } from '@showroom/domain/api/staff';
 import { sql, type SQL } from 'drizzle-orm';
-import type { Viewer } from '../accounts/viewer';
 import type { Sql } from '../database';
 import {
   accountsShownOn,
@@ -13,6 +12,7 @@ import {
   refundView,
   type Queue,
 } from '../orders';
+import type { Viewer } from '../viewer';
 import { paymentsBehind } from './refunding';
 import { findReuse } from './reuse';
 import { defaultCentsOf } from './review';

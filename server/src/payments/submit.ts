@@ -4,13 +4,13 @@ import { awaitsProof, proofsExhausted } from '@showroom/domain/orderActions';
 import type { OrderStatus, OrderStep, PaymentMethod } from '@showroom/domain/orderSteps';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
-import type { Viewer } from '../accounts/viewer';
 import { now, nowDate } from '../clock';
 import { placeholders, prepared, sendAhead } from '../database';
 import { attachPhotos } from '../media';
 import { accountsShownOn, takeStep, updateOrder, wrongStatus, type HeldOrder } from '../orders';
 import { Refusal } from '../refusal';
 import { activePaymentAccount } from '../settings';
+import type { Viewer } from '../viewer';
 import { approvedProofs, requireUncounted } from './reuse';
 import { proofs } from './tables';
 

@@ -6,7 +6,6 @@ import { DAY } from '@showroom/domain/time';
 import { sumQuantities } from '@showroom/domain/totals';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
-import type { Viewer } from '../accounts/viewer';
 import { moveShelf, moveStock } from '../catalogue';
 import { limitOf, spendAttempt } from '../limits';
 import {
@@ -20,6 +19,7 @@ import {
 } from '../orders';
 import { invalid } from '../refusal';
 import { addPoints, syncPurchasePoints } from '../rewards';
+import type { Viewer } from '../viewer';
 import { placeExchange, unitsHeldBy } from './exchange';
 import { OPEN, returns } from './tables';
 

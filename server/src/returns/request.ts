@@ -4,7 +4,6 @@ import { actionsAt } from '@showroom/domain/orderActions';
 import { exchangePrice, planReturn, reasonOfLines } from '@showroom/domain/returns';
 import { sumQuantities } from '@showroom/domain/totals';
 import type * as z from 'zod';
-import type { Viewer } from '../accounts/viewer';
 import { variantsForSale, type Catalogue } from '../catalogue';
 import { now, nowDate } from '../clock';
 import type { Sql } from '../database';
@@ -21,6 +20,7 @@ import {
   type WholeOrder,
 } from '../orders';
 import { invalid, Refusal } from '../refusal';
+import type { Viewer } from '../viewer';
 import { unitsHeldBy } from './exchange';
 import { returns } from './tables';
 

@@ -1,7 +1,7 @@
 import { review, reviewInput, reviews } from '@showroom/domain/api/account';
 import { done, idParams, pageQuery } from '@showroom/domain/api/fields';
-import { accountOf } from '../accounts/viewer';
 import { change, forAccount, forAnyone, OK, type Routes } from '../http';
+import { accountOf } from '../viewer';
 import { addReview, hideReview, reviewsOf } from './reviews';
 
 export const reviewRoutes: Routes = (api, shop) => {

@@ -1,10 +1,10 @@
 import { points } from '@showroom/domain/api/account';
 import { pageQuery } from '@showroom/domain/api/fields';
 import { and, eq, getTableColumns } from 'drizzle-orm';
-import { accountOf } from '../accounts/viewer';
 import { paging } from '../database';
 import { forAccount, type Routes } from '../http';
 import { orders } from '../orders/tables';
+import { accountOf } from '../viewer';
 import { pointsEntries } from './tables';
 
 export const rewardRoutes: Routes = (api, { db }) => {

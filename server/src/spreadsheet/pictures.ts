@@ -1,12 +1,12 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { comparableFileName, SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
-import type { Viewer } from '../accounts/viewer';
 import { isAnyOf, type Sql } from '../database';
 import { publishPictures, registerPictures, storePublicPicture } from '../media';
 import type { FileStore, PublicPicture } from '../media';
 import { media } from '../media/tables';
 import { Refusal } from '../refusal';
+import type { Viewer } from '../viewer';
 import { Fault } from './cells';
 import { inParts, type Progress } from './pace';
 

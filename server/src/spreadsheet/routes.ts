@@ -7,9 +7,7 @@ import {
 } from '@showroom/domain/api/spreadsheet';
 import type { SpreadsheetLine } from '@showroom/domain/api/spreadsheet';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { logStaffAction, type Routes } from '../http';
-import { errorBodyOf } from '../http/errors';
-import { uploadedFile } from '../http/upload';
+import { errorBodyOf, logStaffAction, uploadedFile, type Routes } from '../http';
 import { invalid } from '../refusal';
 import { exportSpreadsheet } from './export';
 import { loadSpreadsheet } from './load';

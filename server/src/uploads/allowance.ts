@@ -7,13 +7,13 @@ import {
 } from '@showroom/domain/orderActions';
 import { HOUR } from '@showroom/domain/time';
 import { and, eq, gt, or } from 'drizzle-orm';
-import { belongsTo, isStaff, type Viewer } from '../accounts/viewer';
 import { now } from '../clock';
 import type { Database, Sql } from '../database';
 import { addressLimitOf, limitOf, refundAttempt, spendAttempt } from '../limits';
 import { readOrders } from '../orders';
 import { orders } from '../orders/tables';
 import { Refusal } from '../refusal';
+import { belongsTo, isStaff, type Viewer } from '../viewer';
 
 const uploadsByBuyer = limitOf('uploads', LIMITS.uploadsPerBuyerHour, HOUR);
 const uploadsFrom = addressLimitOf('uploads from address', LIMITS.uploadsPerAddressHour, HOUR);

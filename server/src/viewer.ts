@@ -1,14 +1,24 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { LIMITS } from '@showroom/domain/limits';
 import { payLinkHasEnded } from '@showroom/domain/paying';
-import { and, eq, gt, getTableColumns, or, sql, type Column, type SQL } from 'drizzle-orm';
-import { now, nowDate } from '../clock';
-import { isAnyOf, prepared, type Sql } from '../database';
-import { orders } from '../orders/tables';
-import { payLinks } from '../payLinks/tables';
-import { found, invalid, Refusal } from '../refusal';
-import { fingerprint } from '../secrets';
-import { sessions, users, type UserRow } from './tables';
+import {
+  and,
+  eq,
+  gt,
+  getTableColumns,
+  isNotNull,
+  or,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
+import { now, nowDate } from './clock';
+import { isAnyOf, prepared, type Sql } from './database';
+import { orders } from './orders/tables';
+import { payLinks } from './payLinks/tables';
+import { found, invalid, Refusal } from './refusal';
+import { fingerprint } from './secrets';
+import { sessions, users, type UserRow } from './accounts/tables';
 
 /** Who is asking: an account, the holder of guest orders' tokens, both or neither. */
 export interface Viewer {
@@ -86,6 +96,17 @@ export function linkedOrderIdOf({ viewer }: { viewer: Viewer }): string {
 export function accountOf({ viewer }: { viewer: Viewer }): UserRow {
   if (!viewer.user) throw signInNeeded();
   return viewer.user;
+}
+
+/** Makes one account's changes take turns. Refuses an account deleted a moment ago. */
+export async function lockAccount(tx: Sql, id: string): Promise<UserRow> {
+  const [user] = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.id, id), isNotNull(users.phone)))
+    .for('no key update');
+  if (!user) throw signInNeeded();
+  return user;
 }
 
 export function isStaff(viewer: Viewer): boolean {
