@@ -10,6 +10,7 @@ import { currentUser } from '@/stores/session';
 
 import { rootOf } from './queryClient';
 import { KEPT_ROOTS } from './queryRoots';
+import { readStoredAnswers, STORED_FORMAT } from './storedAnswers';
 
 // Android cannot read back a stored value above 2 MB, and an Arabic letter takes two bytes.
 export const STORED_CHARACTERS = 800_000;
@@ -43,6 +44,7 @@ const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'queries',
   serialize: serializeWithinLimit,
+  deserialize: readStoredAnswers,
 });
 
 /** Staff open other people's orders, which must not stay on a device that they may take away. */
@@ -55,8 +57,8 @@ function isKept(query: Pick<StoredQuery, 'queryKey'>): boolean {
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
   persister,
   maxAge: 90 * DAY,
-  // Raise when the shape of a kept answer changes.
-  buster: '1',
+  // When the shape of a kept answer changes, raise it and add the upgrade.
+  buster: STORED_FORMAT,
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,
     shouldDehydrateQuery: (query) => query.state.data !== undefined && isKept(query),
