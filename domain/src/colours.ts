@@ -79,6 +79,8 @@ function read(name: string): { said: Said[]; whole: boolean } {
       // `أخضر زيتي` and `Navy blue` are one colour: the shade.
       if (open.colour.plain) open.colour = meaning;
     } else {
+      // With nothing between them they are not two colours: `زان أحمر` is a timber.
+      if (open && !isJoined(word)) whole = false;
       said.push((open = { colour: meaning, tone: toneAhead }));
       toneAhead = undefined;
     }

@@ -1,9 +1,10 @@
-import { SIZE_TERMS, sizeInWords } from './sizeNames';
+import { seatsInWords, SIZE_TERMS, sizeInWords } from './sizeNames';
 import {
   type Kind,
   kindNamed,
   raise,
   type Terms,
+  termsOfDescription,
   termsOfKind,
   termsOfText,
   WEIGHT,
@@ -77,9 +78,11 @@ export class TermReader {
     }
     const places = [
       names,
-      product.attributes.map(attribute).concat(...variantLabels),
+      [...product.attributes, ...seatsInWords(kind?.concept, names)]
+        .map(attribute)
+        .concat(...variantLabels),
       product.groups.map((text) => this.label(text, 'group')),
-      [{ terms: termsOfText(this.vocabulary, product.description, WEIGHT.text) }],
+      [{ terms: termsOfDescription(this.vocabulary, product.description, kind) }],
     ];
 
     const terms: Terms = new Map();
@@ -100,7 +103,9 @@ export class TermReader {
     const kind = kinds.find(Boolean) ?? this.kindOfCategory(category);
     const names = [nameAr, nameEn].map((name, at) => {
       const own = kinds[at] ?? kind;
-      return { terms: termsOfText(vocabulary, name, WEIGHT.name, own && termsOfKind(own)) };
+      return {
+        terms: termsOfText(vocabulary, name, WEIGHT.name, { ofKind: own && termsOfKind(own) }),
+      };
     });
     return { names, kind };
   }

@@ -8,7 +8,7 @@ import {
   stemTerm,
   type Vocabulary,
 } from './vocabulary';
-import { isNumeric, SHORTEST_WORD, withoutArticle, withoutParticle, wordsOf } from './words';
+import { isNumeric, SHORTEST_WORD, withoutArticle, withoutParticle } from './words';
 
 /** One word of a query: a product satisfies it by holding any of its terms. */
 export interface Clause {
@@ -43,7 +43,9 @@ export class QueryReader {
   }
 
   read(text: string): Query {
-    const clauses = this.clausesOf(this.joinHalves(wordsOf(text).slice(0, MOST_WORDS)));
+    const clauses = this.clausesOf(
+      this.joinHalves(this.vocabulary.wordsIn(text).slice(0, MOST_WORDS)),
+    );
     if (clauses.every(({ meaning }) => meaning?.role === 'use')) {
       // Shoes are not sold here, so only the very word finds the shoe cabinet.
       for (const clause of clauses) {
@@ -62,6 +64,8 @@ export class QueryReader {
       const compound = parts.every(({ meaning }) => isProduct(meaning) || meaning?.role === 'use');
       if (compound && !this.postings.get(concept.term)) stocked = false;
       for (const clause of parts) {
+        // Six chairs are not six pieces, nor four chairs and a six somewhere else.
+        if (concept.role === 'count' && !isProduct(clause.meaning)) clause.trust.clear();
         this.trust(clause, concept.term, TRUST.phrase * (clause.guessed ? TRUST.guess : 1));
         for (const { term } of concept.alsoShows) this.trust(clause, term, TRUST.related / 2);
       }
@@ -124,6 +128,10 @@ export class QueryReader {
     // An ending can make half a word look whole: ستا is on its way to ستارة, and not ستة.
     const listed = this.vocabulary.words.has(word) ? meaning : undefined;
     const settled = listed && (!isProduct(listed) || this.postings.get(listed.term));
+    // A bed that is sold as "180 cm" answers 180×200.
+    if (isNumeric(word) && found.length === 0) {
+      this.trust(clause, stemTerm(word.replace(/x.*/, '')), TRUST.related);
+    }
     if (settled || isNumeric(word)) return [clause];
 
     const exact = meaning || this.postings.get(literalTerm(word)) || found.some((p) => p.prominent);

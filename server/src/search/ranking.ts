@@ -43,7 +43,8 @@ export class Ranker {
 
     const partial = this.matches(head, query).filter(isOfKind);
     const most = partial.reduce((best, { satisfied }) => Math.max(best, satisfied), 0);
-    return most > 0 ? partial.filter(({ satisfied }) => satisfied === most) : complete;
+    if (most > 0) return partial.filter(({ satisfied }) => satisfied === most);
+    return complete.filter(({ headWeight }) => headWeight > WEIGHT.aside);
   }
 
   /** The products that satisfy one clause, scored by all of them. */

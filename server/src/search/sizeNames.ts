@@ -1,3 +1,4 @@
+import type { Terms } from './textTerms';
 import type { Concept } from './vocabulary';
 
 /** For each kind, what buyers call it from this many centimetres up, largest first. */
@@ -14,6 +15,20 @@ const SIZE_NAMES: Record<string, Record<string, number>> = {
 export function sizeInWords(kind: Concept | undefined, widthCm: number): string | undefined {
   const names = [...(kind?.lineage ?? [])].map(({ term }) => SIZE_NAMES[term]).find(Boolean);
   return Object.entries(names ?? {}).find(([, least]) => widthCm >= least)?.[0];
+}
+
+/** A dining set of seven pieces is a table and six chairs. */
+const SEATS_OF_PIECES = {
+  '@five-pieces': '4 people',
+  '@seven-pieces': '6 people',
+  '@nine-pieces': '8 people',
+};
+
+export function seatsInWords(kind: Concept | undefined, names: { terms: Terms }[]): string[] {
+  if (kind?.term !== '@dining-set') return [];
+  return Object.entries(SEATS_OF_PIECES)
+    .filter(([pieces]) => names.some(({ terms }) => terms.has(pieces)))
+    .map(([, seats]) => seats);
 }
 
 /** A product that has any of these already says its size in words. */

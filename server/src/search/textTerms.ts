@@ -1,12 +1,13 @@
 import {
   type Concept,
   headOf,
+  isA,
   isProduct,
   literalTerm,
   stemTerm,
   type Vocabulary,
 } from './vocabulary';
-import { isArabic, isNumeric, withoutParticle, wordsOf } from './words';
+import { isArabic, isNumeric, withoutParticle } from './words';
 
 /** How much a word says about a product, by where it stands. */
 export const WEIGHT = {
@@ -20,6 +21,8 @@ export const WEIGHT = {
   mention: 35,
   group: 30,
   text: 10,
+  /** Another kind in a single piece's description, such as the mattress that suits a bed. */
+  aside: 8,
 };
 
 export type Terms = Map<string, number>;
@@ -31,20 +34,12 @@ export function raise(terms: Terms, term: string, weight: number) {
 /** So that for "blue" a navy piece follows the blue ones. */
 const BELOW_ITS_OWN = 2;
 const SET = '@set';
-const WOOD = '@wood';
-
-const isA = (concept: Concept | undefined, term: string) =>
-  [...(concept?.lineage ?? [])].some((broader) => broader.term === term);
 
 /** A text's words, each with its meaning there, and the phrases among them. */
 function readText(vocabulary: Vocabulary, text: string) {
-  const all = wordsOf(text)
-    .map((word) => ({ word, meaning: vocabulary.meaningOf(word) }))
-    // In `زان أحمر` the colour names the timber.
-    .filter(({ meaning }, at, words) => {
-      const before = words[at - 1]?.meaning;
-      return !(meaning?.role === 'colour' && before?.term !== WOOD && isA(before, WOOD));
-    });
+  const all = vocabulary
+    .wordsIn(text)
+    .map((word) => ({ word, meaning: vocabulary.meaningOf(word) }));
   const words = all.filter(({ meaning }) => meaning?.role !== 'ignored');
   return { all, words, phrases: vocabulary.phrasesIn(words.map(({ word }) => word)) };
 }
@@ -72,7 +67,10 @@ export function kindNamed(vocabulary: Vocabulary, name: string): Kind | undefine
   const beside = words[head.at + (isArabic(name) ? -1 : 1)];
   const unknownHead = beside && !beside.meaning && !isNumeric(beside.word);
   const inSet = name.includes('+') || words.some(({ meaning }) => meaning?.term === SET);
-  return { concept: head.concept, certain: !unknownHead && (!inSet || isA(head.concept, SET)) };
+  // A `كرسي فوتيه` is an armchair.
+  const next = inSet ? undefined : kinds.find(({ at }) => at === head.at + 1)?.concept;
+  const concept = next?.lineage.has(head.concept) ? next : head.concept;
+  return { concept, certain: !unknownHead && (!inSet || isA(concept, SET)) };
 }
 
 /** The terms that make a product one of its kind. */
@@ -83,12 +81,29 @@ export function termsOfKind({ concept, certain }: Kind): Terms {
   return terms.set(concept.term, certain ? WEIGHT.kind : WEIGHT.leastKind);
 }
 
-/** `ofKind` weighs the words that name the product's own kind; any other kind is only mentioned. */
-export function termsOfText(vocabulary: Vocabulary, text: string, weight: number, ofKind?: Terms) {
+/** A line of a specification that answers no: `يتضمن مرتبة: لا`. */
+const DENIED = /:\s*(?:لا|لا يوجد|بدون|no|none)[\s.]*$/i;
+
+/** What a description says that a product is or has. A set's lists its pieces. */
+export function termsOfDescription(vocabulary: Vocabulary, text: string, kind?: Kind): Terms {
+  const affirmed = text.split(/[\n•]/).filter((line) => !DENIED.test(line));
+  const single = kind?.certain && !isA(kind.concept, SET);
+  return termsOfText(vocabulary, affirmed.join(' '), WEIGHT.text, {
+    mention: single ? WEIGHT.aside : WEIGHT.text,
+  });
+}
+
+/** `ofKind` weighs the words that name the product's own kind, and `mention` any other kind. */
+export function termsOfText(
+  vocabulary: Vocabulary,
+  text: string,
+  weight: number,
+  { ofKind, mention = WEIGHT.mention }: { ofKind?: Terms; mention?: number } = {},
+) {
   const { all, phrases } = readText(vocabulary, text);
   const weightOf = (concept?: Concept) => {
     if (!concept || !isProduct(concept)) return weight;
-    return ofKind?.get(concept.term) ?? Math.min(weight, WEIGHT.mention);
+    return ofKind?.get(concept.term) ?? Math.min(weight, mention);
   };
 
   const terms: Terms = new Map(ofKind);

@@ -1,7 +1,7 @@
 import { groupsOf, type VocabularyFile } from './vocabularyFile';
 import { baseForms, isArabic, stemOf, withoutParticle, wordsOf } from './words';
 
-type Role = 'product' | 'quality' | 'colour' | 'use' | 'ignored' | 'notSold';
+type Role = 'product' | 'quality' | 'count' | 'colour' | 'use' | 'ignored' | 'notSold';
 
 /** One meaning, shared by all the words and phrases of a vocabulary group. */
 export interface Concept {
@@ -20,10 +20,14 @@ export interface Phrase {
 }
 
 const LONGEST_PHRASE = 3;
+const TIMBER_REDS = ['احمر', 'red'];
 
 export const literalTerm = (word: string) => `=${word}`;
 export const stemTerm = (word: string) => `~${stemOf(word)}`;
 export const isProduct = (concept?: Concept) => concept?.role === 'product';
+
+export const isA = (concept: Concept | undefined, term: string) =>
+  [...(concept?.lineage ?? [])].some((broader) => broader.term === term);
 
 /** What a word has in common with its synonyms and inflections. */
 export const termOf = (word: string, meaning: Concept | undefined) =>
@@ -31,7 +35,7 @@ export const termOf = (word: string, meaning: Concept | undefined) =>
 
 /** The thing that a text names: its first product word in Arabic, its last in English. */
 export function headOf<T>(candidates: T[], text: string): T | undefined {
-  return candidates.at(isArabic(text) || /\b(?:for|with)\b/i.test(text) ? 0 : -1);
+  return candidates.at(isArabic(text) || /\b(?:for|with|and)\b/i.test(text) ? 0 : -1);
 }
 
 interface Word {
@@ -63,6 +67,7 @@ export class Vocabulary {
       ...this.groups(file.colours, 'colour'),
       ...this.groups(file.uses, 'use'),
       ...this.groups(file.qualities, 'quality'),
+      ...this.groups(file.counts, 'count'),
       ...this.groups(file.products, 'product'),
     ]);
     for (const file of files) this.relate(groupsOf(file));
@@ -98,6 +103,19 @@ export class Vocabulary {
 
   termOf(word: string): string {
     return termOf(word, this.meaningOf(word));
+  }
+
+  /** A text's words, but for colours that are none: `زان أحمر` is a timber, "light grey" no lamp. */
+  wordsIn(text: string): string[] {
+    const words = wordsOf(text);
+    return words.flatMap((word, at) => {
+      const beside = words[at + (isArabic(word) ? -1 : 1)];
+      if (beside === undefined) return word;
+      if (word === 'light') return this.meaningOf(beside)?.role === 'colour' ? 'pale' : word;
+      if (!TIMBER_REDS.includes(word)) return word;
+      const timber = this.meaningOf(beside);
+      return timber?.term !== '@wood' && isA(timber, '@wood') ? [] : word;
+    });
   }
 
   /** The kind that a word such as `زاوية` names when it leads a text, and where it stands. */

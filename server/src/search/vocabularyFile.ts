@@ -22,6 +22,7 @@ const groups = z
 const vocabularyFile = z.strictObject({
   products: groups,
   qualities: groups,
+  counts: groups,
   colours: groups,
   uses: groups,
   ignored: list,
@@ -30,9 +31,10 @@ const vocabularyFile = z.strictObject({
 
 export type VocabularyFile = z.output<typeof vocabularyFile>;
 
-export const groupsOf = ({ products, qualities, colours, uses }: VocabularyFile) => ({
+export const groupsOf = ({ products, qualities, counts, colours, uses }: VocabularyFile) => ({
   ...products,
   ...qualities,
+  ...counts,
   ...colours,
   ...uses,
 });
