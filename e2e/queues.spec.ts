@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, confirmAction, sendRefund, sheet } from './support/orders';
+import { button, chooseOption, confirmAction, sendRefund, sheet } from './support/orders';
 import { expect, keepEnglish, keepGuestOrders, shown, test } from './support/test';
 
 const MORE_THAN_A_PAGE = 27;
@@ -43,7 +43,7 @@ test('staff reach the end of queues longer than a page, and each side reads its 
   await expect(open).toContainText(last.number);
   await expect(open).toBeInViewport();
 
-  await button(page, 'إلغاء الطلب').click();
+  await chooseOption(page, 'cancel-order');
   await shown(staffPage, 'reject').click();
   await confirmAction(staffPage, 'The reference is wrong');
   // The news shows above the buyer's open sheet, and the preset is in the buyer's language.

@@ -79,6 +79,9 @@ export function matchingProofs(search: DeskSearch): SQL {
   const text = sql`concat_ws(' ', search_text(${proofs.reference}), search_text(${proofs.senderName}),
     search_heading(${orders.number}, ${orders.contactPhone}, ${orders.contactName}))`;
   const amounts = sql`array[${proofs.amountCents}, ${orders.dueCents}, ${orders.totalCents}]`;
-  return sql`exists (select from ${orders}
-    where ${and(eq(orders.id, proofs.orderId), matching(search, text, amounts))})`;
+  // Folding is dear, so it is done only for the proofs of orders that match.
+  const ofItsOrder = matching(search, orderSearch.text, orderSearch.amounts);
+  return sql`exists (select from ${orders} join ${orderSearch} using (seq)
+    where ${eq(orders.id, proofs.orderId)}
+    and case when ${ofItsOrder} then ${matching(search, text, amounts)} end)`;
 }

@@ -98,8 +98,8 @@ describe('a backup', () => {
       name: 'later',
       tables: shippedMigrations().at(-1).tables,
       statements: [
-        'alter table orders rename column total_cents to cents',
-        'update orders set cents = 2 * cents, subtotal_cents = 2 * subtotal_cents',
+        'alter table orders rename column subtotal_cents to cents',
+        'update orders set cents = 2 * cents, total_cents = 2 * total_cents',
       ],
     };
     await restoreBackup(storage, folder, await checkBackup(file, [...shippedMigrations(), later]));

@@ -48,6 +48,10 @@ it.each(named('.tar.gz'))('opens the shop in %s, which goes on trading', async (
     returns: [{ status: 'received', refundCents: 12_550 }],
     refunds: [{ status: 'sent', amountCents: 12_550, reference: 'RF67890' }],
   });
+  for (const q of [order.number.slice(2), order.contactName, '12345', 'f6789', '376.50']) {
+    const { items } = await counter.staff.get(`/staff/orders?q=${encodeURIComponent(q)}`);
+    expect(items.map(({ id }) => id)).toContain(order.id);
+  }
   const rug = await counter.variant(RUG);
   expect(rug.stock).toBe(8998);
   for (const key of [order.proofs[0].receiptKey, order.returns[0].photoKeys[0], rug.imageKeys[0]]) {

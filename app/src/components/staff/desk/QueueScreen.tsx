@@ -41,7 +41,7 @@ function QueueDesk<Item extends { id: string }>(props: Props<Item>) {
 
 /** A queue of cards on a phone; at a desk, a table beside the open card. */
 export function QueueScreen<Item extends { id: string }>(props: Props<Item>) {
-  if (useIsDesk()) return <QueueDesk {...props} />;
+  if (useIsDesk()) return <QueueDesk key={props.firstId} {...props} />;
   return (
     <Screen title={props.title} scroll={false}>
       <StaffList query={props.query} empty={<EmptyQueue title={props.emptyTitle} />}>
