@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SHEET_LIMITS } from '@showroom/domain/api/sheet';
+import { SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import { SECOND } from '@showroom/domain/time';
 import { FormData } from 'undici';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -55,7 +55,7 @@ it('an import reports at once, and outlasts a long silence', async () => {
 });
 
 it('the largest sheet reaches the shop', async () => {
-  const answer = await sendSheet('preview', Buffer.alloc(SHEET_LIMITS.fileBytes));
+  const answer = await sendSheet('preview', Buffer.alloc(SPREADSHEET_LIMITS.fileBytes));
   expect([answer.status, await answer.text()]).toEqual([200, expect.stringContaining('problems')]);
 });
 
