@@ -1,10 +1,10 @@
 // A script of its own, a hundredth of the app's size, that shows a pay link's amount and account.
 import type { LinkedBill } from '@showroom/domain/api/payLinks';
-import { formatCents } from '@showroom/domain/money';
 
 import { type Bill, isOpenBill, stageOf } from '@/components/payment/stage';
 import payment from '@/i18n/ar/payment';
-import { html } from '@/services/print/html';
+import { money } from '@/utils/format';
+import { html } from '@/utils/html';
 import { isolate, ltr } from '@/utils/ltr';
 
 import { dataOf, FIRST_VIEW_ID, type FirstData, payTokenInAddress } from './firstData';
@@ -17,7 +17,7 @@ function billView({ number, dueCents, payment: account }: Bill, demo: boolean) {
     <p class="body intro">${payment.link.intro.replace('{{number}}', ltr(number))}</p>
     <div class="card due">
       <p class="body quiet">${payment.amount}</p>
-      <b class="amount">${ltr(formatCents(dueCents))}</b>
+      <b class="amount">${money(dueCents)}</b>
       <p class="caption quiet">${payment.inDollars}</p>
     </div>
     <h2 class="heading step">${payment.copyStep}</h2>

@@ -11,7 +11,7 @@ import frame from '@/i18n/ar/frame';
 import { type ChunkName, chunkOf } from '@/navigation/chunkOf';
 import { buyerPaths, staffPaths, tabPaths } from '@/navigation/paths';
 import { money } from '@/utils/format';
-import { html, type Html } from '@/services/print/html';
+import { html, type Html } from '@/utils/html';
 
 import { FIRST_VIEW_ID, type FirstData } from './firstData';
 import { firstViewStyles } from './styles';

@@ -4,7 +4,7 @@ import { labelOf } from '@showroom/domain/labels';
 
 import browse from '@/i18n/ar/browse';
 import common from '@/i18n/ar/common';
-import { html } from '@/services/print/html';
+import { html } from '@/utils/html';
 import { money } from '@/utils/format';
 import { keepSizesInOrder } from '@/utils/ltr';
 

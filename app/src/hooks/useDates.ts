@@ -1,4 +1,4 @@
 import { useLanguage } from '@/i18n/language';
-import { dateFormats } from '@/utils/format';
+import { dateFormats } from '@/utils/dates';
 
 export const useDates = () => dateFormats(useLanguage());

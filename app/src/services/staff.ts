@@ -26,7 +26,7 @@ import {
 
 import { api } from './api';
 import { allItems, byCursor } from './paging';
-import { queryClient } from './queryClient';
+import { queryClient, refreshQueries } from './queryClient';
 import { saveFile } from './saveFile';
 
 const REFRESH_MS = 5 * SECOND;
@@ -34,6 +34,9 @@ const PAGE_SIZE = 25;
 
 /** Staff are not notified of other people's orders, so the screen in front asks again and again. */
 export const useRefreshInterval = () => useIsFocused() && REFRESH_MS;
+
+/** The queues' counts, and what the shop still has to set up. */
+export const refreshStaffHome = () => refreshQueries('staff', 'shop');
 
 export function useQueueCounts() {
   return useQuery({

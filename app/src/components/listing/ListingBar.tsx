@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Strip } from '@/components/catalogue/Strip';
-import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/Select';
@@ -63,16 +63,9 @@ export function ListingBar({ filters, total, facets, onChange }: Props) {
           onPress={() => setSheet('sort')}
           testID="open-sort"
         />
-        <AppText
-          role="status"
-          variant="caption"
-          color="quiet"
-          align="end"
-          style={styles.total}
-          testID="result-count"
-        >
+        <Hint role="status" align="end" style={styles.total} testID="result-count">
           {total ? t('common:items', { count: total }) : ''}
-        </AppText>
+        </Hint>
       </Row>
       {categories.length > 1 && <CategoryChips {...{ filters, categories, onChange }} />}
       {removable.length > 0 && (

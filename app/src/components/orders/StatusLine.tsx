@@ -1,7 +1,7 @@
 import type { TrackedOrder } from '@showroom/domain/api/orders';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
 
@@ -13,9 +13,7 @@ export function StatusLine({ order }: { order: TrackedOrder }) {
   return (
     <Row spread wrap>
       <StatusPill status={order.status} />
-      <AppText variant="caption" color="quiet">
-        {t('placedOn', { date: date(order.createdAt) })}
-      </AppText>
+      <Hint>{t('placedOn', { date: date(order.createdAt) })}</Hint>
     </Row>
   );
 }

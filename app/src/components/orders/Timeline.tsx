@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useChangeText } from '@/components/changes/useChangeText';
 import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -83,11 +84,7 @@ function StopRow({ stop, next }: { stop: Stop; next?: Stop }) {
           </AppText>
         ))}
         {!!note && <AppText variant="caption">{reasonText(note)}</AppText>}
-        {!!at && (
-          <AppText variant="caption" color="quiet">
-            {dateTime(at)}
-          </AppText>
-        )}
+        {!!at && <Hint>{dateTime(at)}</Hint>}
       </Stack>
     </Row>
   );

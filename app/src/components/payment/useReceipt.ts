@@ -6,7 +6,7 @@ import { useAddressText } from '@/components/account/addressText';
 import { useDates } from '@/hooks/useDates';
 import { useLocalName, useOptionsText } from '@/i18n/language';
 import type { PrintedPage } from '@/services/print';
-import { html, type Html } from '@/services/print/html';
+import { html, type Html } from '@/utils/html';
 import { useShop, useShopName } from '@/services/shop';
 import { money, phoneText } from '@/utils/format';
 import { isolate, ltr } from '@/utils/ltr';

@@ -1,31 +1,13 @@
-import { PICTURE_WIDTHS, nearestPictureWidth } from '@showroom/domain/pictures';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { fetchPicture } from '@/services/photos/fetchPicture';
+import { usePrivatePicture } from '@/services/photos/privatePicture';
 import { colors, radius } from '@/theme';
 
 const DENSITY = 2;
-
-/**
- * A receipt or a return photo as a data URI, by default at its largest. It is held in memory only,
- * and forgotten at sign-out.
- */
-export function usePrivatePicture(
-  imageKey: string | null | undefined,
-  { orderId, pixels = Math.max(...PICTURE_WIDTHS) }: { orderId?: string; pixels?: number } = {},
-) {
-  const w = nearestPictureWidth(pixels);
-  return useQuery({
-    queryKey: ['private-picture', imageKey, w],
-    queryFn: imageKey ? ({ signal }) => fetchPicture(imageKey, w, { orderId, signal }) : skipToken,
-    staleTime: Infinity,
-  });
-}
 
 interface Props extends Pick<ImageProps, 'contentFit' | 'testID'> {
   imageKey: string;

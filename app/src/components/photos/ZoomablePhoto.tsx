@@ -3,7 +3,8 @@ import { type ComponentProps, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoViewer } from './PhotoViewer';
-import { PrivatePicture, usePrivatePicture } from './PrivatePicture';
+import { PrivatePicture } from './PrivatePicture';
+import { usePrivatePicture } from '@/services/photos/privatePicture';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, radius, space } from '@/theme';

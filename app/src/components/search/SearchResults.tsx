@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Picture } from '@/components/catalogue/Picture';
 import { PriceNews } from '@/components/catalogue/PriceNews';
 import { AppText } from '@/components/ui/AppText';
+import { Hint } from '@/components/ui/Hint';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -57,9 +58,7 @@ export function SearchResults({ q, outdated, onSeeAll }: Props) {
           nothing
         ) : (
           <Stack gap="ms">
-            <AppText role="status" variant="caption" color="quiet">
-              {t('common:items', { count: total })}
-            </AppText>
+            <Hint role="status">{t('common:items', { count: total })}</Hint>
             {cards.slice(0, SHOWN).map((card) => (
               <Tappable
                 key={card.id}

@@ -2,7 +2,7 @@ import { SECOND } from '@showroom/domain/time';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSecondsLeft } from '@/hooks/useServerTime';
-import { formatCountdown } from '@/utils/format';
+import { formatCountdown } from '@/utils/dates';
 import { ltr } from '@/utils/ltr';
 import { AppText, type AppTextProps } from './AppText';
 

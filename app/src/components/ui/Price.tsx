@@ -25,15 +25,9 @@ export function Price({ cents, compareAtCents, from, variant = 'price', testID }
         {money(cents)}
       </AppText>
       {was && (
-        <AppText
-          variant="caption"
-          color="quiet"
-          role="note"
-          aria-label={t('wasPrice', { price: was })}
-          style={styles.struck}
-        >
+        <Hint role="note" aria-label={t('wasPrice', { price: was })} style={styles.struck}>
           {was}
-        </AppText>
+        </Hint>
       )}
     </Row>
   );

@@ -23,8 +23,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { ScreenProps } from '@/navigation/routes';
-import { refreshQueries } from '@/services/queryClient';
-import { useQueueCounts } from '@/services/staff';
+import { refreshStaffHome, useQueueCounts } from '@/services/staff';
 
 const MANAGEMENT = [
   {
@@ -53,7 +52,7 @@ export function StaffHomeScreen({ navigation }: ScreenProps<'StaffHome'>) {
   const { t } = useTranslation(['staff', 'frame']);
   const overdue = useQueueCounts().data?.overdue;
   return (
-    <Screen title={t('frame:titles.Staff')} onRefresh={() => refreshQueries('staff', 'shop')}>
+    <Screen title={t('frame:titles.Staff')} onRefresh={refreshStaffHome}>
       <SetupList />
       <Section title={t('home.waiting')}>
         <QueueTiles />

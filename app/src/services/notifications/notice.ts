@@ -4,7 +4,8 @@ import { i18n } from '@/i18n';
 import { currentLanguage, localName, optionsText } from '@/i18n/language';
 import { navigationRef } from '@/navigation/navigationRef';
 import { usePreferences } from '@/stores/preferences';
-import { dateFormats, money } from '@/utils/format';
+import { dateFormats } from '@/utils/dates';
+import { money } from '@/utils/format';
 import { isolate, ltr } from '@/utils/ltr';
 
 export type NoticeTarget = Pick<Notification, 'orderId' | 'productId' | 'variantId'>;

@@ -1,6 +1,6 @@
 import { currentLanguage } from '@/i18n/language';
 
-import { html, type Html } from './html';
+import { html, type Html } from '@/utils/html';
 import { sendToPrinter } from './printer';
 
 export interface PrintedPage {

@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '@showroom/domain/time';
-import { dateFormats, formatCountdown, money, phoneText } from '../format';
+import { dateFormats, formatCountdown } from '../dates';
+import { money, phoneText } from '../format';
 import { keepSizesInOrder } from '../ltr';
 
 it.each([

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/ErrorState';
 import { printPage } from '@/services/print';
-import { html } from '@/services/print/html';
+import { html } from '@/utils/html';
 
 import type { Round } from './useRounds';
 
