@@ -35,6 +35,7 @@ export interface Searchable {
 
 /** The share of its weight that a term adds when it was already found in a stronger place. */
 const ECHO = 0.1;
+const FEWEST_PIECES_OF_A_ROOM = 3;
 
 /** A colour, material, size or the like. They repeat all over a catalogue, so each is read once. */
 export interface Label {
@@ -97,10 +98,10 @@ export class TermReader {
     return { terms, variantLabels };
   }
 
-  private namesOf({ nameAr, nameEn, category }: Searchable) {
+  private namesOf({ nameAr, nameEn, category, description }: Searchable) {
     const { vocabulary } = this;
     const kinds = [nameAr, nameEn].map((name) => kindNamed(vocabulary, name));
-    const kind = kinds.find(Boolean) ?? this.kindOfCategory(category);
+    const kind = kinds.find(Boolean) ?? this.kindOfCategory(category, description);
     const names = [nameAr, nameEn].map((name, at) => {
       const own = kinds[at] ?? kind;
       return {
@@ -110,10 +111,19 @@ export class TermReader {
     return { names, kind };
   }
 
-  /** A piece may be named by its model alone. A room, such as `غرف نوم`, does not say its kind. */
-  private kindOfCategory(category: string): Kind | undefined {
-    const kinds = wordsOf(category).filter((word) => isProduct(this.vocabulary.meaningOf(word)));
-    const kind = kinds.length > 0 ? kindNamed(this.vocabulary, category) : undefined;
+  /**
+   * A piece may be named by its model alone. A room, such as `غرف نوم`, says its kind only when the
+   * description lists the room's pieces.
+   */
+  private kindOfCategory(category: string, description: string): Kind | undefined {
+    const kindsIn = (text: string) =>
+      new Set(
+        wordsOf(text)
+          .map((word) => this.vocabulary.meaningOf(word))
+          .filter(isProduct),
+      ).size;
+    const telling = kindsIn(category) > 0 || kindsIn(description) >= FEWEST_PIECES_OF_A_ROOM;
+    const kind = telling ? kindNamed(this.vocabulary, category) : undefined;
     return kind && { ...kind, certain: false };
   }
 

@@ -103,6 +103,13 @@ describe('a shop that writes specifications', () => {
     wardrobe: { nameAr: 'دولاب 3 ضلف ودرجين' },
     smallWardrobe: { nameAr: 'دولاب ضلفتين 3 أدراج' },
     files: { nameAr: 'دولاب مكتب' },
+    kidsRoom: { nameAr: 'قوس قزح', category: 'غرف أطفال', description: 'سرير ودولاب ومكتب' },
+    kidsThing: { nameAr: 'نجمة', category: 'غرف أطفال', description: 'تعلق فوق السرير' },
+    kitchen: { nameAr: 'مطبخ ألمنيوم' },
+    kitchenUnit: { nameAr: 'وحدة تخزين مطبخ' },
+    bathroomUnit: { nameAr: 'وحدة تخزين حمام' },
+    barStool: { nameAr: 'كرسي بار أسود' },
+    changingTable: { nameAr: 'وحدة تغيير للرضع' },
     commode: { nameAr: 'كومود' },
     drawers: { nameAr: 'وحدة أدراج' },
   });
@@ -123,6 +130,8 @@ describe('a shop that writes specifications', () => {
     ['light grey sofa', ['twoSeater']],
     ['كرسي أحمر', ['redChair']],
     ['كرسي أبيض', ['whiteChair']],
+    ['خزانة حمام', ['bathroomUnit']],
+    ['black chair', ['barStool']],
     ['مرتبة', []],
     ['بوفيه', ['forSix']],
   ])('%s finds only %j', (query, names) => expect(found(query)).toEqual(names));
@@ -132,6 +141,9 @@ describe('a shop that writes specifications', () => {
     ['armchair', ['armchair']],
     ['طاولة مع كراسي', ['forFour', 'forSix']],
     ['خزانة تياب', ['wardrobe', 'smallWardrobe']],
+    ['غرفة نوم ولادي', ['kidsRoom']],
+    ['مطبخ', ['kitchen']],
+    ['طاولة غيار', ['changingTable']],
     ['كومدينة', ['commode']],
     ['شوفنيرة', ['drawers']],
   ])('%s leads with %j', (query, leaders) => {
