@@ -79,6 +79,20 @@ test('rugs filter by origin and pile, stay filtered on a reload, and clear', asy
   await expect.poll(async () => (await card.boundingBox())?.width).toBe(163);
 });
 
+test('a category is a tap away from Home and above the grid', async ({ page }) => {
+  await page.goto('/');
+  await shown(page, 'category-tile').filter({ hasText: 'إضاءة' }).click();
+  await expect(shown(page, 'product-card-LMP-01')).toBeVisible();
+  await shown(page, 'category-chips').getByRole('radio', { name: 'غرف معيشة' }).click();
+  await expect(shown(page, 'product-card-LMP-01')).toBeHidden();
+  await shown(page, 'open-filters').click();
+  await page.getByLabel('السعر: إلى').fill('1,000');
+  await page.getByLabel('العمق: من').fill('90');
+  await shown(page, 'apply-filters').click();
+  await expect(page).toHaveURL(/maxPriceCents=100000/);
+  await expect(shown(page, 'product-card-SOF-01')).toContainText('العرض 160 سم');
+});
+
 test('one variant must match every filter, and the card shows that variant', async ({
   page,
   shop,

@@ -4,6 +4,8 @@ import {
   expectAccessible,
   expectPhoto,
   keepEnglish,
+  keepSession,
+  newPhone,
   openVariant,
   option,
   shown,
@@ -139,6 +141,27 @@ test('a press on Add straight after an option buys that option', async ({ page, 
   await shown(page, 'view-cart').click();
   await expect(page.getByRole('link', { name: /أخضر.*مخمل/ })).toBeVisible();
   await expect(page.getByRole('link', { name: /بيج/ })).toHaveCount(0);
+});
+
+test('the heart, Share and the dimensions follow a tap in its own render', async ({
+  page,
+  shop,
+}) => {
+  await keepSession(page, await shop.signIn(newPhone()));
+  await openVariant(page, shop, 'RUG-01-01');
+  const large = await shop.variant('RUG-01-02');
+  const saving = page.waitForRequest((request) => request.method() === 'PUT');
+  const dimensions = await option(page, '200×300').evaluate(async (size: HTMLElement) => {
+    const part = (query: string) => document.querySelector<HTMLElement>(query);
+    size.click();
+    await Promise.resolve();
+    part('[data-testid=gallery] [data-testid=favourite-heart]')?.click();
+    part('[aria-label=مشاركة]')?.click();
+    return part('[data-testid=dimensions]')?.textContent;
+  });
+  expect(dimensions).toMatch(/200.*300/);
+  expect((await saving).url()).toContain(`/favourites/${large.id}`);
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(large.id);
 });
 
 test('a held option gives, and only fades for those who want no motion', async ({ page, shop }) => {

@@ -13,7 +13,7 @@ export const PRODUCT_PAGE = {
 export const HERO = {
   ofWidth: 0.72,
   /** Leaves the departments in view under it. */
-  mostOfHeight: 0.5,
+  mostOfHeight: 0.6,
   fade: 104,
   /** How far down the fade the picture is nearly gone. */
   dimAt: 0.62,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { nearestInStock } from '@showroom/domain/variantChoice';
 import { photosOf } from '@showroom/domain/variantPhotos';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Picture } from '@/components/catalogue/Picture';
@@ -15,10 +16,11 @@ import { money } from '@/utils/format';
 import { useChoice } from './Choice';
 import { usePurchase } from './Purchase';
 
-function Quantity() {
+type QuantityProps = Pick<ReturnType<typeof usePurchase>, 'qty' | 'most' | 'inCart' | 'setQty'>;
+
+const Quantity = memo(function Quantity({ qty, most, inCart, setQty }: QuantityProps) {
   const { t } = useTranslation('product');
   const navigation = useNavigation();
-  const { qty, most, inCart, setQty } = usePurchase();
   return (
     <Row wrap style={styles.slot}>
       <AppText strong={most > 0} style={styles.label}>
@@ -39,7 +41,7 @@ function Quantity() {
       )}
     </Row>
   );
-}
+});
 
 function NearestInStock() {
   const { t } = useTranslation('product');
@@ -69,7 +71,10 @@ function NearestInStock() {
 
 /** The quantity to add or, at the same height, what to buy in place of a sold-out variant. */
 export function Availability() {
-  return useChoice().variant.stock === 0 ? <NearestInStock /> : <Quantity />;
+  const { variant, qty, most, inCart, setQty } = usePurchase();
+  if (variant.stock === 0) return <NearestInStock />;
+  // A stepper only asks whether there is one more, so most taps leave it as it is.
+  return <Quantity {...{ qty, inCart, setQty }} most={Math.min(most, qty + 1)} />;
 }
 
 const styles = StyleSheet.create({

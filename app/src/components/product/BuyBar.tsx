@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { photosOf } from '@showroom/domain/variantPhotos';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect } from 'react';
+import { memo, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { pictureUrl } from '@/components/catalogue/Picture';
@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row, Stack } from '@/components/ui/Stack';
+import { useLatest } from '@/hooks/useLatest';
 import { useOptionsText } from '@/i18n/language';
 import type { Navigation } from '@/navigation/routes';
 import { colors, radius, space } from '@/theme';
@@ -81,19 +82,23 @@ function Summary() {
   );
 }
 
+const SteadyButton = memo(Button);
+
 /** Adding shrinks to an icon where something else is the likelier next step. */
 function Actions() {
   const { t } = useTranslation('product');
   const navigation = useNavigation<Navigation>();
   const { variant, qty, inCart, add } = usePurchase();
-  const style = [styles.button, useProductLayout().sideBySide && styles.wideButton];
+  const latestAdd = useLatest(add);
+  const onPress = useCallback(() => latestAdd()(), [latestAdd]);
+  const style = useProductLayout().sideBySide ? styles.wideButton : styles.button;
   const adding = {
     label: t('addToCart'),
     disabled: qty === 0,
-    onPress: add,
+    onPress,
     testID: 'add-to-cart',
   };
-  if (variant.stock > 0 && inCart === 0) return <Button small {...adding} style={style} />;
+  if (variant.stock > 0 && inCart === 0) return <SteadyButton small {...adding} style={style} />;
   return (
     <>
       <IconButton once icon={Plus} ground="raised" {...adding} style={styles.again} />
@@ -136,5 +141,5 @@ const styles = StyleSheet.create({
   note: { lineHeight: 16 },
   again: { marginHorizontal: -space.xs },
   button: { flexShrink: 1, minHeight: 52, minWidth: 108, maxWidth: '38%', paddingVertical: 0 },
-  wideButton: { minWidth: 280 },
+  wideButton: { minWidth: 280, minHeight: 52 },
 });

@@ -9,6 +9,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { useLatest } from '@/hooks/useLatest';
 import { useSettled } from '@/hooks/useSettled';
 import type { Tap } from './VariantPickers';
 
@@ -30,11 +31,19 @@ interface Choice {
 }
 
 const ChoiceContext = createContext<Choice | null>(null);
+const LatestChoice = createContext<() => Choice | undefined>(() => undefined);
 
-export function useChoice(): Choice {
-  const choice = use(ChoiceContext);
-  if (!choice) throw new Error('useChoice needs a ChoiceProvider above it');
+function provided(choice: Choice | null | undefined): Choice {
+  if (!choice) throw new Error('The choice needs a ChoiceProvider above it');
   return choice;
+}
+
+export const useChoice = () => provided(use(ChoiceContext));
+
+/** Gives a handler the choice that is on screen, without drawing its button again on every tap. */
+export function useChosenOnPress(): () => Choice {
+  const latest = use(LatestChoice);
+  return () => provided(latest());
 }
 
 interface Props {
@@ -81,5 +90,13 @@ export function ChoiceProvider({ product, linkedId, onLink, children }: Props) {
     );
   }, [product, selection, onLink]);
 
-  return choice && <ChoiceContext value={choice}>{children}</ChoiceContext>;
+  const latest = useLatest(choice);
+
+  return (
+    choice && (
+      <LatestChoice value={latest}>
+        <ChoiceContext value={choice}>{children}</ChoiceContext>
+      </LatestChoice>
+    )
+  );
 }

@@ -1,6 +1,5 @@
 import type { Product } from '@showroom/domain/api/catalogue';
 import { TRAITS } from '@showroom/domain/variantChoice';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -11,19 +10,24 @@ import { useDirection, useLabel } from '@/i18n/language';
 import { isolate, ltr } from '@/utils/ltr';
 import { useChoice } from './Choice';
 
-const Fact = memo(ValueRow);
+function Sku({ label }: { label: string }) {
+  return <ValueRow label={label} value={ltr(useChoice().variant.sku)} testID="sku" />;
+}
 
-function VariantFacts() {
+/** The traits that all variants share. The others are named by their pickers. */
+function SharedTraits({ product: { variants } }: { product: Product }) {
   const { t } = useTranslation('product', { keyPrefix: 'axes' });
-  const { variant } = useChoice();
   const label = useLabel();
   return (
     <>
       {TRAITS.map((trait) => {
-        const value = variant[trait];
-        return !!value && <Fact key={trait} label={t(trait)} value={label(value)} />;
+        const [value, ...others] = new Set(variants.map((variant) => variant[trait]));
+        return (
+          !!value &&
+          others.length === 0 && <ValueRow key={trait} label={t(trait)} value={label(value)} />
+        );
       })}
-      <Fact label={t('sku')} value={ltr(variant.sku)} testID="sku" />
+      <Sku label={t('sku')} />
     </>
   );
 }
@@ -45,7 +49,7 @@ export function Details({ product }: { product: Product }) {
           const value = product[facet];
           return !!value && <ValueRow key={facet} label={t(facet)} value={label(facet, value)} />;
         })}
-        <VariantFacts />
+        <SharedTraits product={product} />
       </Card>
     </Section>
   );

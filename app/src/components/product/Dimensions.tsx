@@ -1,3 +1,4 @@
+import type { Product, Variant } from '@showroom/domain/api/catalogue';
 import { footprintOf, lengthMeaning } from '@showroom/domain/dimensions';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { FLOOR_TILE_CM, FloorPlan } from './FloorPlan';
 import { SOFA } from './planShapes';
 import { useProductLayout } from './ProductLayout';
 
-const Measure = memo(function Measure({ name, size }: { name: string; size: string }) {
+function Measure({ name, size }: { name: string; size: string }) {
   return (
     <Stack gap="none" grow accessible>
       <Hint align="center">{name}</Hint>
@@ -21,18 +22,21 @@ const Measure = memo(function Measure({ name, size }: { name: string; size: stri
       </AppText>
     </Stack>
   );
-});
+}
 
-function Plan() {
+interface Props extends Pick<Variant, 'sizeLabel' | 'widthCm' | 'lengthCm' | 'heightCm'> {
+  product: Product;
+}
+
+function Plan({ product, ...size }: Props) {
   const { t } = useTranslation('product');
-  const { product, variant } = useChoice();
   const width = useProductLayout().detailsWidth - 2 * space.md - 2;
   const largest = useMemo(() => {
     const all = product.variants.flatMap((one) => footprintOf(product, one) ?? []);
     const most = (side: 'across' | 'deep') => Math.max(...all.map((one) => one[side]));
     return { mostAcross: most('across'), mostDeep: most('deep') };
   }, [product]);
-  const footprint = footprintOf(product, variant);
+  const footprint = footprintOf(product, size);
   if (!footprint) return null;
 
   const rug = product.department === 'rugs';
@@ -40,10 +44,9 @@ function Plan() {
     sofa: t('cm', { size: SOFA.across }),
     tile: t('cm', { size: FLOOR_TILE_CM }),
   });
-  const fill = product.swatches?.[variant.colour ?? '']?.colours?.[0];
   return (
     <>
-      <FloorPlan {...footprint} {...largest} {...{ rug, fill, width, label }} />
+      <FloorPlan {...footprint} {...largest} {...{ rug, width, label }} />
       <Hint aria-hidden align="center">
         {label}
       </Hint>
@@ -51,14 +54,12 @@ function Plan() {
   );
 }
 
-/** Only the dimensions that the shop gave. */
-export function Dimensions() {
+const OfSize = memo(function OfSize(props: Props) {
   const { t } = useTranslation('product');
-  const { product, variant } = useChoice();
   const measures = [
-    ['width', variant.widthCm],
-    [lengthMeaning(product), variant.lengthCm],
-    ['height', variant.heightCm],
+    ['width', props.widthCm],
+    [lengthMeaning(props.product), props.lengthCm],
+    ['height', props.heightCm],
   ] as const;
   if (!measures.some(([, size]) => size)) return null;
   return (
@@ -70,8 +71,15 @@ export function Dimensions() {
               !!size && <Measure key={name} name={t(`size.${name}`)} size={t('cm', { size })} />,
           )}
         </Row>
-        <Plan />
+        <Plan {...props} />
       </Card>
     </Section>
   );
+});
+
+/** Only the dimensions that the shop gave. */
+export function Dimensions() {
+  const { product, variant } = useChoice();
+  const { sizeLabel, widthCm, lengthCm, heightCm } = variant;
+  return <OfSize {...{ product, sizeLabel, widthCm, lengthCm, heightCm }} />;
 }

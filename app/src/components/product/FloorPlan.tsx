@@ -1,10 +1,10 @@
 import type { Outline } from '@showroom/domain/dimensions';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { G, Path, Rect, Text } from 'react-native-svg';
+import Svg, { G, Path, Rect, Text, type RectProps } from 'react-native-svg';
 import { DirectionView } from '@/i18n/DirectionView';
 import { colors } from '@/theme';
 import { useFace } from '@/theme/fonts';
+import { useChoice } from './Choice';
 import { INNER_LINES, SHOES, SOFA } from './planShapes';
 
 export const FLOOR_TILE_CM = 50;
@@ -24,6 +24,13 @@ function linesAlong(origin: number, length: number, step: number) {
   return Array.from({ length: Math.ceil((length - first) / step) }, (_, at) => first + at * step);
 }
 
+/** Reads the colour for itself, so that a change of colour draws only this of the plan. */
+function InChosenColour(props: RectProps) {
+  const { product, variant } = useChoice();
+  const fill = product.swatches?.[variant.colour ?? '']?.colours?.[0] ?? colors.outline;
+  return <Rect {...props} fill={fill} />;
+}
+
 interface Props {
   /** The footprint, in centimetres. */
   across: number;
@@ -33,14 +40,13 @@ interface Props {
   mostDeep: number;
   rug: boolean;
   outline: Outline;
-  fill?: string;
   width: number;
   label: string;
 }
 
 /** The floor that a piece takes up, from above and to scale. */
-export const FloorPlan = memo(function FloorPlan(props: Props) {
-  const { across, deep, mostAcross, mostDeep, rug, outline, fill = colors.outline, width } = props;
+export function FloorPlan(props: Props) {
+  const { across, deep, mostAcross, mostDeep, rug, outline, width } = props;
   const { fontFamily } = useFace('strong');
   const companion = rug ? SOFA : SHOES;
   const [behind, inFront] = rug ? [SOFA.deep - OVERLAP_CM, 0] : [0, APART_CM + SHOES.deep];
@@ -75,8 +81,8 @@ export const FloorPlan = memo(function FloorPlan(props: Props) {
     >
       <Svg width={width} height={HEIGHT}>
         <Path d={floor.join('')} stroke={colors.line} />
-        <Rect
-          {...{ x, y, width: w, height: h, fill }}
+        <InChosenColour
+          {...{ x, y, width: w, height: h }}
           rx={outline === 'round' ? w / 2 : rug ? 1 : 5}
           stroke={colors.quiet}
           testID="drawn-size"
@@ -110,6 +116,6 @@ export const FloorPlan = memo(function FloorPlan(props: Props) {
       </Svg>
     </DirectionView>
   );
-});
+}
 
 const styles = StyleSheet.create({ sheet: { alignSelf: 'center' } });

@@ -72,11 +72,16 @@ export function Gallery() {
     <>
       <PhotoFrame role="group" aria-label={t('photos.title')} testID="gallery" {...{ onKeyDown }}>
         <Photos count={count} index={index} onIndexChange={setTurned} width={width} onTap={view} />
-        <Row wrap gap="xs" style={styles.offer}>
-          <DiscountBadge priceCents={variant.priceCents} compareAtCents={variant.compareAtCents} />
-          {variant.saleEndsAt && <SaleClock endsAt={variant.saleEndsAt} />}
-          {variant.borrowedPhoto && <OtherFabricBadge {...variant.borrowedPhoto} />}
-        </Row>
+        {(variant.compareAtCents || variant.borrowedPhoto) && (
+          <Row wrap gap="xs" style={styles.offer}>
+            <DiscountBadge
+              priceCents={variant.priceCents}
+              compareAtCents={variant.compareAtCents}
+            />
+            {variant.saleEndsAt && <SaleClock endsAt={variant.saleEndsAt} />}
+            {variant.borrowedPhoto && <OtherFabricBadge {...variant.borrowedPhoto} />}
+          </Row>
+        )}
         <GalleryControls count={count} index={index} onEnlarge={view} />
       </PhotoFrame>
       {sideBySide && count > 1 && (

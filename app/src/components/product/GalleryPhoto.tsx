@@ -23,13 +23,18 @@ interface Props {
   width: number;
 }
 
-export function GalleryPhoto({ page, inView, width }: Props) {
+/** The photos that are out of view wait until the buyer stays on a variant. */
+export function GalleryPhoto(props: Props) {
+  const { id } = useChoice().variant;
+  const lingering = useSettled(id) === id;
+  return (props.inView || lingering) && <Photo {...props} />;
+}
+
+function Photo({ page, inView, width }: Props) {
   const { product, variant } = useChoice();
   const labelOf = usePhotoLabel(product, variant);
-  const lingering = useSettled(variant.id) === variant.id;
   const key = photosOf(variant)[page];
-  // The other photos wait until the buyer stays on this variant.
-  if (!key || !(inView || lingering)) return null;
+  if (!key) return null;
 
   const url = pictureUrl(key, width);
   return (

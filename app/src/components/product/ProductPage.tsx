@@ -11,12 +11,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useLabel, useLocalName, useOptionsText } from '@/i18n/language';
+import { currentLanguage, localName, optionsText, useLabel, useLocalName } from '@/i18n/language';
 import { productLink } from '@/navigation/linking';
 import { shareText } from '@/services/deviceLinks';
 import { Availability } from './Availability';
 import { BuyBar } from './BuyBar';
-import { useChoice } from './Choice';
+import { useChoice, useChosenOnPress } from './Choice';
 import { Details } from './Details';
 import { Dimensions } from './Dimensions';
 import { Gallery } from './Gallery';
@@ -26,18 +26,17 @@ import { PurchaseProvider } from './Purchase';
 import { StockBadge } from './StockBadge';
 import { VariantPickers } from './VariantPickers';
 
-function ShareButton() {
-  const { t } = useTranslation('product');
-  const { product, variant } = useChoice();
-  const share = () => void shareText(productLink(product.id, variant.id), 'link');
-  return <IconButton icon={Share2} label={t('share')} onPress={share} />;
-}
-
-function AskAboutChoice() {
-  const { product, variant } = useChoice();
-  const words = [useLocalName()(product), useOptionsText()(variant)].filter(Boolean);
-  const link = productLink(product.id, variant.id);
-  return <AskOnWhatsApp about={{ product: words.join(' · '), link }} />;
+/** For buttons that look the same for every variant, and so are not drawn again by a tap. */
+function useDescribeChoice() {
+  const chosen = useChosenOnPress();
+  return () => {
+    const { product, variant } = chosen();
+    const words = [localName(product, currentLanguage()), optionsText(variant)];
+    return {
+      product: words.filter(Boolean).join(' · '),
+      link: productLink(product.id, variant.id),
+    };
+  };
 }
 
 function Choices() {
@@ -64,13 +63,15 @@ interface Props {
 /** Goes inside a `ChoiceProvider`. A tap draws again only the parts that read the variant. */
 export const ProductPage = memo(function ProductPage({ product, onRefresh }: Props) {
   const { t } = useTranslation('product');
+  const describeChoice = useDescribeChoice();
+  const share = () => void shareText(describeChoice().link, 'link');
   return (
     <PurchaseProvider>
       <Screen
         title={useLabel()(product.category)}
         cart
         wide={useProductLayout().sideBySide}
-        actions={<ShareButton />}
+        actions={<IconButton icon={Share2} label={t('share')} onPress={share} />}
         footer={<BuyBar />}
         onRefresh={onRefresh}
         testID="product-screen"
@@ -82,7 +83,7 @@ export const ProductPage = memo(function ProductPage({ product, onRefresh }: Pro
               <Choices />
               <Availability />
               <DeliveryPromise />
-              <AskAboutChoice />
+              <AskOnWhatsApp about={describeChoice} />
             </>
           }
           details={

@@ -1,6 +1,6 @@
 import { createContext, use, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/Toast';
+import { i18n } from '@/i18n';
 import { addToCart, maxQty, useCartQty } from '@/stores/cart';
 import { useChoice } from './Choice';
 import { summaryOf } from './summaryOf';
@@ -14,7 +14,6 @@ export function PurchaseProvider({ children }: { children: ReactNode }) {
 
 /** How many of the variant on screen can be added, given what the cart already holds. */
 export function usePurchase() {
-  const { t } = useTranslation('product');
   const { product, variant, show } = useChoice();
   const wanted = use(WantedQty);
   if (!wanted) throw new Error('usePurchase needs a PurchaseProvider above it');
@@ -25,7 +24,7 @@ export function usePurchase() {
 
   function add() {
     if (!addToCart(summaryOf(product, variant), qty)) {
-      return showToast(t('cartFull'), { tone: 'warning' });
+      return showToast(i18n.t('product:cartFull'), { tone: 'warning' });
     }
     setQty(1);
     show(variant.id);

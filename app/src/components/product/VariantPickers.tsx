@@ -8,11 +8,12 @@ import {
   type Option,
 } from '@showroom/domain/variantChoice';
 import { hasSwatch } from '@showroom/domain/values';
-import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hint } from '@/components/ui/Hint';
 import { Stack } from '@/components/ui/Stack';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useLatest } from '@/hooks/useLatest';
 import { longestPriceNote } from './optionLayout';
 import { Picker } from './Picker';
 import { useOptionWords } from './useOptionWords';
@@ -54,17 +55,17 @@ export function VariantPickers({ product, variant, onChange, width }: Props) {
   const tap = lastTap?.to.id === variant.id ? lastTap : undefined;
 
   // One function for good, so that a tap draws again only the options whose look it changes.
-  const latest = useRef({ variants, variant, tap, onChange });
-  useLayoutEffect(() => {
-    latest.current = { variants, variant, tap, onChange };
-  });
-  const pick = useCallback((axis: Axis, value: string | null) => {
-    const { variants, variant: from, tap, onChange } = latest.current;
-    const to = landingOf(variants, from, { axis, value, held: tap?.axis });
-    if (to.id === from.id) return;
-    setLastTap({ axis, from, to });
-    onChange(to, { axis, from, to });
-  }, []);
+  const latest = useLatest({ variants, variant, tap, onChange });
+  const pick = useCallback(
+    (axis: Axis, value: string | null) => {
+      const { variants, variant: from, tap, onChange } = latest();
+      const to = landingOf(variants, from, { axis, value, held: tap?.axis });
+      if (to.id === from.id) return;
+      setLastTap({ axis, from, to });
+      onChange(to, { axis, from, to });
+    },
+    [latest],
+  );
 
   // The captions under the options may follow a frame later: nothing is bought by them.
   const captioned = useDeferredValue(variant);

@@ -9,7 +9,8 @@ import { useShop } from '@/services/shop';
 type Subject = { product: string; link: string } | { orderNumber: string };
 
 interface Props extends Pick<ButtonProps, 'variant' | 'small' | 'style'> {
-  about?: Subject;
+  /** A function is asked when the button is pressed. */
+  about?: Subject | (() => Subject);
 }
 
 /** Draws nothing until the shop has set its WhatsApp number. */
@@ -17,11 +18,11 @@ export function AskOnWhatsApp({ about, variant = 'secondary', ...look }: Props) 
   const { t } = useTranslation('shop');
   const phone = useShop().data?.whatsappPhone;
   if (!phone) return null;
-  const message = !about
-    ? t('whatsapp.hello')
-    : 'link' in about
-      ? t('whatsapp.product', about)
-      : t('whatsapp.order', about);
+  function message() {
+    const subject = typeof about === 'function' ? about() : about;
+    if (!subject) return t('whatsapp.hello');
+    return 'link' in subject ? t('whatsapp.product', subject) : t('whatsapp.order', subject);
+  }
   return (
     <Button
       {...look}
@@ -29,7 +30,7 @@ export function AskOnWhatsApp({ about, variant = 'secondary', ...look }: Props) 
       variant={variant}
       icon={MessageCircle}
       label={t('whatsapp.ask')}
-      onPress={() => void openWhatsApp(phone, stripMarks(message))}
+      onPress={() => void openWhatsApp(phone, stripMarks(message()))}
       testID="ask-on-whatsapp"
     />
   );
