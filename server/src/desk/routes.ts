@@ -48,9 +48,12 @@ export const deskRoutes: Routes = (api, shop) => {
   api.get(
     '/staff/proofs',
     { schema: { querystring: desk.proofsQuery, response: { 200: pageOf(queuedProof) } } },
-    ({ viewer, query }) => {
+    async ({ viewer, query }) => {
       const { q, method } = query;
-      const filter = and(method && sentBy(method), q ? matchingProofs(deskSearchOf(q)) : undefined);
+      const filter = and(
+        method && sentBy(method),
+        q ? await matchingProofs(db.sql, deskSearchOf(q)) : undefined,
+      );
       return queuedProofs(db.sql, viewer, query, filter);
     },
   );

@@ -1,21 +1,21 @@
 /** The staff's search: any part of a number, phone, reference or name, or an amount. */
 import type { PageQuery } from '@showroom/domain/api/fields';
 import { isTooShort, type DeskSearch } from '@showroom/domain/desk';
-import { and, desc, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { paging, type Sql } from '../database';
+import { and, desc, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { isAnyOf, paging, type Sql } from '../database';
 import { orders } from '../orders/tables';
 import { proofs } from '../payments/tables';
 import { orderSearch } from './tables';
 
-/** Reading this many rows costs about as much as one look in the index. */
-const NEWEST = 2000;
+/** Reading this many rows costs a few milliseconds. */
+const FEW = 2000;
 
 const NOTHING = sql`false`;
 
 const among = (rows: { seq: string | number }[]) =>
-  inArray(
+  isAnyOf(
     orders.seq,
-    rows.map(({ seq }) => Number(seq)),
+    rows.map(({ seq }) => String(seq)),
   );
 
 function matching({ parts, cents }: DeskSearch, text: SQLWrapper, amounts: SQLWrapper): SQL {
@@ -52,7 +52,7 @@ export async function matchingOrders(
     .from(orders)
     .where(wanted)
     .orderBy(pages.order)
-    .limit(NEWEST)
+    .limit(FEW)
     .as('newest');
   const lately = await db
     .select({ seq: newest.seq })
@@ -61,7 +61,7 @@ export async function matchingOrders(
     .where(matching(search, orderSearch.text, orderSearch.amounts))
     .orderBy(desc(newest.seq))
     .limit(pages.limit);
-  if (lately.length === pages.limit || (await db.$count(newest)) < NEWEST) return among(lately);
+  if (lately.length === pages.limit || (await db.$count(newest)) < FEW) return among(lately);
 
   // Materialised, or the planner would walk every order in the hope of filling a page early.
   const { rows } = (await db.execute(sql`
@@ -75,13 +75,21 @@ export async function matchingOrders(
 }
 
 /** A waiting proof matches by its own reference, never by that of an earlier part of the payment. */
-export function matchingProofs(search: DeskSearch): SQL {
+export async function matchingProofs(db: Sql, search: DeskSearch): Promise<SQL> {
+  if (isTooShort(search)) return NOTHING;
   const text = sql`concat_ws(' ', search_text(${proofs.reference}), search_text(${proofs.senderName}),
     search_heading(${orders.number}, ${orders.contactPhone}, ${orders.contactName}))`;
   const amounts = sql`array[${proofs.amountCents}, ${orders.dueCents}, ${orders.totalCents}]`;
-  // Folding is dear, so it is done only for the proofs of orders that match.
   const ofItsOrder = matching(search, orderSearch.text, orderSearch.amounts);
+  // A rare text names its few orders. A common one is soon found by walking the queue.
+  const candidates = await db
+    .select({ seq: orderSearch.seq })
+    .from(orderSearch)
+    .where(indexed(search))
+    .limit(FEW);
+  const narrowed = candidates.length < FEW ? among(candidates) : undefined;
+  // Folding is dear, so it is done only for the proofs of orders that match.
   return sql`exists (select from ${orders} join ${orderSearch} using (seq)
-    where ${eq(orders.id, proofs.orderId)}
+    where ${and(eq(orders.id, proofs.orderId), narrowed)}
     and case when ${ofItsOrder} then ${matching(search, text, amounts)} end)`;
 }
