@@ -220,7 +220,6 @@ test('pages seen before stay readable without the shop, and others offer a retry
 
   await page.route('**/api/**', (route) => route.abort());
   await page.goto('/');
-  await expect(shown(page, 'offline-banner')).toBeVisible();
   await shown(page, 'department-rugs').click();
   await expect(shown(page, 'product-grid').getByTestId('product-card-RUG-01')).toContainText(
     '$400.00',
@@ -228,6 +227,7 @@ test('pages seen before stay readable without the shop, and others offer a retry
   await shown(page, 'back').click();
   await shown(page, 'department-furniture').click();
   await expect(shown(page, 'error-state')).toContainText('لا يوجد اتصال — أعد المحاولة');
+  await expect(shown(page, 'offline-banner')).toBeVisible();
 
   await page.unroute('**/api/**');
   await button(page, 'أعد المحاولة').click();
