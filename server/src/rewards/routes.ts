@@ -19,6 +19,7 @@ export const rewardRoutes: Routes = (api, { db }) => {
           ...getTableColumns(pointsEntries),
           orderId: orders.id,
           orderNumber: orders.number,
+          buyerId: orders.userId,
         })
         .from(pointsEntries)
         .leftJoin(orders, eq(orders.id, pointsEntries.refId))
@@ -27,12 +28,13 @@ export const rewardRoutes: Routes = (api, { db }) => {
         .limit(pages.limit);
       return {
         balance: user.pointsBalance,
-        ...pages.of(rows, ({ seq, delta, kind, at, orderId, orderNumber }) => ({
+        ...pages.of(rows, ({ seq, delta, kind, at, orderId, orderNumber, buyerId }) => ({
           id: String(seq),
           delta,
           kind,
           at: at.toISOString(),
-          orderId,
+          // A guest's order that moved to another phone no longer opens for this account.
+          orderId: buyerId === user.id ? orderId : null,
           orderNumber,
         })),
       };

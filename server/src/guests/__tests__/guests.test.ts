@@ -1,3 +1,4 @@
+import { damascusDay } from '@showroom/domain/time';
 import { expect, test } from 'vitest';
 import { balanceOf, photo, placeOrder, toHoms } from '../../__tests__/buying';
 import { newPhone } from '../../__tests__/client';
@@ -82,6 +83,38 @@ test("an account with only the phone sees none of the guest's details, anywhere"
   expectNoDetails(await stranger.post(`${order.path}/cancel`), receiptKey);
 });
 
+test('nor in what the guest or staff typed about them, though it reads why a proof failed', async () => {
+  const { stranger, order } = await mistypedOrder({ buy: { 'CSH-01-01': 3 } });
+  await idsOf(stranger);
+  const asStaff = (path, body) => shop.staff.post(`/staff${order.path}/${path}`, body);
+  await order.buyer.post(`${order.path}/cancel`, { reason: 'عنواني شارع خاص' });
+  await asStaff('reopen', { reason: 'اتصل الزبون' });
+  await shop.staff.post(`${await order.prove()}/reject`, { reason: 'لم تصل' });
+  await order.pay(order.totalCents + 100);
+  const [{ id: lineId, unitPriceCents }] = order.lines;
+  for (const change of [
+    { contactName: 'اسم خاص آخر', reason: 'صار اسم خاص آخر' },
+    { lines: [{ lineId, qty: 2 }], expectedTotalCents: order.totalCents - unitPriceCents },
+  ]) {
+    await shop.staff.post(`${order.path}/change`, { reason: 'طلب اسم خاص', ...change });
+  }
+  await asStaff('delivery-day', { day: damascusDay(Date.now()), note: 'الطابق خاص' });
+  expectNoDetails(await stranger.get(order.path));
+
+  await order.move('preparing');
+  await order.move('out_for_delivery', { note: 'إلى شارع خاص' });
+  await asStaff('step-back', { reason: 'لا أحد في شارع خاص' });
+  await order.move('out_for_delivery');
+  await order.move('delivered', { note: 'استلم اسم خاص' });
+  const lines = [{ lineId, qty: 1, reason: 'لا يناسب بيت خاص' }];
+  await shop.staff.post(`${order.path}/return`, { reason: 'اتصل اسم خاص', lines });
+
+  const { timeline, ...rest } = await stranger.get(order.path);
+  expectNoDetails([timeline, rest]);
+  expect(timeline.flatMap(({ note }) => note ?? [])).toEqual(['اتصل الزبون', 'لم تصل']);
+  expect((await order.buyer.get(order.path)).returns).toMatchObject([{ lines }]);
+});
+
 test('it can still pay, earn, return and exchange, and sees what it sent itself', async () => {
   const { stranger, order } = await mistypedOrder();
   await idsOf(stranger);
@@ -131,6 +164,8 @@ test('the token corrects the phone once, after delivery too; then only staff can
   const { items } = await stranger.get('/notifications');
   expect(items).toMatchObject([{ kind: 'order_moved', orderNumber: order.number }]);
   expect(JSON.stringify(items)).not.toContain(order.id);
+  const left = { orderId: null, orderNumber: order.number };
+  expect((await stranger.get('/points')).items).toMatchObject([left, left]);
   const owner = await shop.signIn(phone);
   expect([await balanceOf(stranger), await balanceOf(owner)]).toEqual([0, points]);
   await withToken(owner, order).post(`${order.path}/return`, { reason: 'سبب' });
