@@ -31,8 +31,6 @@ export default {
     text: 'Everything of yours leaves this device. Your account keeps its orders, addresses and cart for when you are back.',
     strays:
       'Orders placed under another phone number will not come back with your account. Note them, to track them with that number: {{numbers}}',
-    guestOrders:
-      'This device will also forget the orders placed on it without signing in. One made with another phone number is not in your account: note its number, to track it later.',
     confirm: 'Yes, sign out',
   },
   profile: {

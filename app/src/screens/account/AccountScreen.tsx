@@ -17,11 +17,10 @@ import { SignOutButton } from '@/components/account/SignOutButton';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import type { BuyerParamList, Navigation } from '@/navigation/routes';
 import { useUnreadCount } from '@/stores/seenNotices';
-import { useOrderTokens, useUser } from '@/stores/session';
+import { useUser } from '@/stores/session';
 
 type Destination = Exclude<
   keyof BuyerParamList,
