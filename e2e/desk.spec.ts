@@ -50,8 +50,8 @@ test.describe('with the queue empty', () => {
         contactPhone: `09550000${10 + count}`,
         paymentMethod: PAYMENT_METHODS[count % 3],
       });
-      // An order's number is random, so the endings hold a letter that none can match by chance.
-      const reference = `1846${7000 + count * 37}T${100 + count}`;
+      // An order's number is random, so each ending has a letter where no number does.
+      const reference = `1846${7000 + count * 37}${10 + count}K7`;
       const senderName = count === 4 ? 'إيمان مصطفى' : undefined;
       if (count !== 5) await sendProof(shop, order, { reference, senderName });
       transfers.push({ order, reference, ending: reference.slice(-4) });
@@ -62,7 +62,7 @@ test.describe('with the queue empty', () => {
 
     await page.goto('/staff/proofs');
     await expect(shown(page, 'proof-search')).toBeFocused();
-    await expect(rows.first()).toHaveText(/7000T100.*\$520\.00.*سامر الحلبي.*شام كاش/);
+    await expect(rows.first()).toHaveText(/700010K7.*\$520\.00.*سامر الحلبي.*شام كاش/);
     await expect(rows.nth(10)).toBeInViewport();
     await expect(shown(page, 'approve')).toBeInViewport();
     await expectAccessible(page);

@@ -38,7 +38,7 @@ test('staff reach the end of queues longer than a page, and each side reads its 
   await staffPage.goto('/staff/proofs');
   await expect(queued).toHaveCount(25);
   await button(staffPage, 'Show more').click();
-  await queued.filter({ hasText: last.proofs[0].reference.slice(-9) }).click();
+  await queued.filter({ hasText: last.proofs[0].reference }).click();
   await staffPage.reload();
   await expect(open).toContainText(last.number);
   await expect(open).toBeInViewport();

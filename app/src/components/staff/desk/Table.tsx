@@ -21,6 +21,11 @@ export const Cell = (props: AppTextProps) => (
   <AppText numberOfLines={1} maxFontSizeMultiplier={1.4} {...props} />
 );
 
+/** A long name loses its end, whichever way it and the page run. */
+export const NameCell = ({ name }: { name: string }) => (
+  <Cell style={{ writingDirection: /^[a-z]/i.test(name) ? 'ltr' : 'rtl' }}>{name}</Cell>
+);
+
 interface Props<Item> {
   label: string;
   query: UseInfiniteQueryResult<Item[]>;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { STATUS_TONES } from '@/components/orders/StatusPill';
 import { money } from '@/utils/format';
-import { isolate, ltr } from '@/utils/ltr';
+import { ltr } from '@/utils/ltr';
 
 import { useOrderFlag } from '../order/useOrderFlag';
 import { Age } from './Age';
-import { Cell, type Column } from './Table';
+import { Cell, type Column, NameCell } from './Table';
 
 type Owned = { contactName: string } & ({ number: string } | { orderNumber: string });
 
@@ -23,7 +23,7 @@ export function useOwnerColumns(): Column<Owned>[] {
     {
       title: t('columns.buyer'),
       share: 6,
-      cell: ({ contactName }) => <Cell>{isolate(contactName)}</Cell>,
+      cell: ({ contactName }) => <NameCell name={contactName} />,
     },
   ];
 }

@@ -13,18 +13,17 @@ import { money } from '@/utils/format';
 import { isolate, ltr } from '@/utils/ltr';
 
 import { Age } from '../desk/Age';
-import { Cell, type Column } from '../desk/Table';
+import { Cell, type Column, NameCell } from '../desk/Table';
 
 /** A statement is matched by a reference's last digits, so it is the start that is cut. */
-const SHOWN_OF_REFERENCE = 12;
-
 function Reference({ proof: { reference, needsAmount } }: { proof: QueuedProof }) {
   const { t } = useTranslation('staff');
-  const ending = reference?.slice(-SHOWN_OF_REFERENCE);
   return (
-    <Row gap="xs">
-      {ending ? (
-        <Cell strong>{ltr(ending === reference ? ending : `…${ending}`)}</Cell>
+    <Row gap="xs" style={styles.shrinks}>
+      {reference ? (
+        <Cell strong ellipsizeMode="head" style={styles.reference}>
+          {ltr(reference)}
+        </Cell>
       ) : (
         <Cell color="quiet">{t('proof.receipt')}</Cell>
       )}
@@ -36,14 +35,14 @@ function Reference({ proof: { reference, needsAmount } }: { proof: QueuedProof }
 const amountOf = ({ amountCents, defaultCents, order }: QueuedProof) =>
   money(amountCents ?? defaultCents ?? expectedOn(order));
 
-const senderOf = (proof: QueuedProof) => isolate(proof.senderName ?? proof.contactName);
+const senderOf = (proof: QueuedProof) => proof.senderName ?? proof.contactName;
 
 export function useProofColumns(): Column<QueuedProof>[] {
   const { t } = useTranslation(['staff', 'payment']);
   return [
     { title: t('proof.reference'), share: 7, cell: (proof) => <Reference proof={proof} /> },
     { title: t('columns.amount'), share: 5, cell: (proof) => <Cell>{amountOf(proof)}</Cell> },
-    { title: t('proof.sender'), share: 6, cell: (proof) => <Cell>{senderOf(proof)}</Cell> },
+    { title: t('proof.sender'), share: 6, cell: (proof) => <NameCell name={senderOf(proof)} /> },
     {
       title: t('columns.method'),
       share: 4.5,
@@ -61,14 +60,16 @@ export function ProofRow({ proof, onPress }: { proof: QueuedProof; onPress: () =
   return (
     <Tappable once onPress={onPress} testID="proof-row">
       <Card gap="none" style={styles.row}>
-        <Row spread wrap>
+        <Row spread>
           <Reference proof={proof} />
-          <Cell strong>{amountOf(proof)}</Cell>
+          <Cell strong style={styles.whole}>
+            {amountOf(proof)}
+          </Cell>
         </Row>
         <Row>
           <Stack grow>
             <Cell variant="caption" color="quiet">
-              {`${t(`methods.${proof.account.method}`)} · ${senderOf(proof)}`}
+              {`${t(`methods.${proof.account.method}`)} · ${isolate(senderOf(proof))}`}
             </Cell>
           </Stack>
           <Age since={proof.submittedAt} />
@@ -78,4 +79,10 @@ export function ProofRow({ proof, onPress }: { proof: QueuedProof; onPress: () =
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.sm },
+  whole: { flexShrink: 0 },
+  shrinks: { flexShrink: 1 },
+  // A browser knows no `head`, but cuts right-to-left text on its left.
+  reference: { flexShrink: 1, writingDirection: 'rtl' },
+});
