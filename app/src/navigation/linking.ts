@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import { shopUrl } from '@/services/shopUrl';
 
@@ -7,6 +7,8 @@ import type { RootStackParamList } from './routes';
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['showroom://', shopUrl],
+  // On a phone the path arrives with its fragment, such as a pay link's secret.
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/#.*/, ''), config),
   config: {
     // Whatever a link opens, going back leads to the shop.
     initialRouteName: 'Tabs',
