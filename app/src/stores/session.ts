@@ -2,6 +2,7 @@ import type { Session, User } from '@showroom/domain/api/account';
 import { LIMITS } from '@showroom/domain/limits';
 
 import { deviceStore, wipeDevice } from './deviceStore';
+import { useUnsavedSecrets } from './keychain';
 
 interface SessionState {
   token: string | null;
@@ -18,10 +19,12 @@ export const useSession = deviceStore(signedOut, {
   outlastsSignOut: true,
 });
 
+const ORDER_TOKENS = 'order-tokens';
+
 /** The tokens of orders placed as a guest. They outlive sign-in: naming a refund account needs one. */
 export const useOrderTokens = deviceStore<{ byOrderId: Record<string, string> }>(
   { byOrderId: {} },
-  { name: 'order-tokens', secure: true, outlastsSignOut: true },
+  { name: ORDER_TOKENS, secure: true, outlastsSignOut: true },
 );
 
 /** Sessions that were signed out of here, until the shop has heard so. Nothing else uses them. */
@@ -36,6 +39,8 @@ export const currentUser = () => useSession.getState().user;
 
 export const useHasOrderToken = (orderId: string) =>
   useOrderTokens((state) => orderId in state.byOrderId);
+
+export const useOrderTokensUnsaved = () => useUnsavedSecrets((unsaved) => unsaved[ORDER_TOKENS]);
 
 export const startSession = ({ token, user }: Pick<Session, 'token' | 'user'>) =>
   void useSession.setState({ token, user, expired: false });

@@ -75,6 +75,8 @@ export default {
     deadText:
       'It has ended, or was copied in part. Ask the buyer to send it again, and transfer nothing meanwhile.',
   },
+  notKept:
+    'This device could not save the order. Note its number, {{number}}. If you close the app, sign in with your phone to get back to it.',
   phone: {
     yours: 'Your phone: {{phone}}',
     notYours: 'Not yours?',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountDue } from '@/components/payment/AmountDue';
 import { AskToPay, useSharedPayToken } from '@/components/payment/AskToPay';
 import { Instructions } from '@/components/payment/Instructions';
+import { NotKept } from '@/components/payment/NotKept';
 import { NotYourPhone } from '@/components/payment/NotYourPhone';
 import { Outcome } from '@/components/payment/Outcome';
 import { PaidSoFar, Rejection } from '@/components/payment/PaymentNews';
@@ -45,6 +46,7 @@ function Payment({ order, ...frame }: Frame & { order: Order }) {
         {...page}
         actions={<Button variant="link" label={t('orderDetails')} {...openOrder} />}
       >
+        <NotKept order={order} />
         <Rejection order={order} />
         <PaidSoFar order={order} />
         <Stack gap="sm">
