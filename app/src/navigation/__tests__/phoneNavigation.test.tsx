@@ -12,6 +12,7 @@ import { buyerPaths, staffPaths } from '../paths';
 
 jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},
+  dismissAllNotificationsAsync: async () => undefined,
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
   getLastNotificationResponse: () => null,
   addNotificationResponseReceivedListener: () => ({ remove() {} }),

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
+import { onSignOut } from '@/stores/session';
 
 import type { Notice, NoticePermission, NoticeTarget } from './notice';
 
@@ -16,6 +17,8 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+onSignOut(() => void Notifications.dismissAllNotificationsAsync().catch(() => undefined));
 
 /** Android asks for permission only once a channel exists. */
 async function declareChannel() {
