@@ -11,6 +11,8 @@ export function CardList<Item>(props: FlatListProps<Item>) {
     <FlatList
       // A list that began empty draws past its first rows only when the browser is idle.
       key={props.data?.length ? 'filled' : 'empty'}
+      // Android would detach a card that the keyboard covers, and close the sheet that it opened.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={pageContent}
       CellRendererComponent={ListCell}

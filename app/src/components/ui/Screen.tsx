@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTakeOver } from '@/firstView/handover';
+import { useFieldInView } from '@/hooks/useFieldInView';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, layout, space } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
@@ -48,6 +49,7 @@ export function Screen({
   // The tab bar already keeps clear of the home bar.
   const paddingBottom = useNavigationState((state) => state.type === 'tab') ? 0 : insets.bottom;
   const refresh = usePullToRefresh(onRefresh);
+  const fieldInView = useFieldInView(scrollRef);
   const column = [styles.column, wide && styles.wide];
   const content = [column, padded && styles.padded];
 
@@ -61,7 +63,7 @@ export function Screen({
         <OfflineBanner />
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            {...fieldInView}
             role="main"
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from '@/hooks/useFieldInView';
 import { DirectionView } from '@/i18n/DirectionView';
 import { colors, layout, radius, space } from '@/theme';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ export interface SheetProps {
 export function Sheet({ visible, title, onClose, footer, children, testID }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   if (!visible) return null;
   return (
     <Modal
@@ -55,7 +57,11 @@ export function Sheet({ visible, title, onClose, footer, children, testID }: She
               </Stack>
               <IconButton icon={X} label={t('close')} onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              {...fieldInView}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {footer && (
