@@ -53,6 +53,8 @@ export default defineConfig(
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
     },
   },
+  // Each launch of the app loads its modules afresh.
+  { files: ['app/journeys/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbidImports(['app/**'], [theServer, ownStorage]),
   forbidImports(['app/src/stores/deviceStore.ts'], [theServer]),
   forbidImports(['server/**'], [theApp]),
