@@ -1,4 +1,5 @@
 /** What the person paying is told, whether that is the buyer or someone with a pay link. */
+import type { TransferAccount } from './api/orders';
 import type { PaymentProgress } from './api/payLinks';
 import { isOpenAt, type OpeningHours, WEEKDAYS } from './hours';
 import { hasPendingProof } from './books';
@@ -6,6 +7,11 @@ import { hasExpired, proofsExhausted, type OrderFacts } from './orderActions';
 import { DAY, damascusClock, damascusDay, damascusInstant } from './time';
 
 const PAY_LINK_AFTERLIFE = 7 * DAY;
+
+/** Whom a transfer names, without the shop's instructions and QR. */
+export function transferAccountOf({ method, holder, accountNumber }: TransferAccount) {
+  return { method, holder, accountNumber };
+}
 
 export function progressOf(
   order: Pick<OrderFacts, 'status' | 'paymentDeadline' | 'wasConfirmed' | 'heldCents' | 'proofs'>,

@@ -1,3 +1,4 @@
+/** An order in the API: first what a buyer sends, then the parts of the order that is answered. */
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { ORDER_ACTIONS } from '../orderActions';

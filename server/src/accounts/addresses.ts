@@ -4,7 +4,7 @@ import { LIMITS } from '@showroom/domain/limits';
 import { and, desc, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { only, type Sql } from '../database';
-import { change, forAccount, OK, type Routes } from '../http';
+import { answerOf, change, forAccount, OK, type Routes } from '../http';
 import { found, invalid } from '../refusal';
 import { activeGovernorate } from '../settings';
 import { governorates } from '../settings/tables';
@@ -18,11 +18,9 @@ async function addressesOf(db: Sql, userId: string): Promise<Address[]> {
     .innerJoin(governorates, eq(governorates.id, addresses.governorateId))
     .where(eq(addresses.userId, userId))
     .orderBy(desc(addresses.seq));
-  return rows.map(({ addresses: { seq, userId, ...saved }, governorates: { nameAr, nameEn } }) => ({
-    ...saved,
-    governorateAr: nameAr,
-    governorateEn: nameEn,
-  }));
+  return rows.map(({ addresses: saved, governorates: { nameAr, nameEn } }) =>
+    answerOf(address, { ...saved, governorateAr: nameAr, governorateEn: nameEn }),
+  );
 }
 
 /** Exactly one address is the default: the one asked for, else the one that was, else the newest. */

@@ -1,3 +1,4 @@
+/** Makes the change that `plan.ts` works out: stock, lines, points and place, then the books. */
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { changeInput, ChangeQuote } from '@showroom/domain/api/changes';
@@ -12,6 +13,7 @@ import { moveLockedStock, type Catalogue, type VariantForSale } from '../catalog
 import { correctContact } from '../guests';
 import { limitOf, spendAttempt } from '../limits';
 import {
+  pictured,
   requireOwner,
   settleOrder,
   takeStep,
@@ -21,7 +23,7 @@ import {
 } from '../orders';
 import { orderLines } from '../orders/tables';
 import { invalid, Refusal } from '../refusal';
-import { addPoints } from '../rewards';
+import { restorePoints } from '../rewards';
 import { lockAccount, type Viewer } from '../viewer';
 import type { Place } from './place';
 import { namesOnlyContact, requireChangeable, workOut, type WorkedOut } from './plan';
@@ -42,23 +44,12 @@ function requireAsShown(order: WholeOrder, request: ChangeRequest, quote: Change
     refundCents: request.expectedRefundCents ?? refundCents,
   };
   const now = { totalCents, dueCents, refundCents };
-  if (!isDeepStrictEqual(shown, now))
-    throw new Refusal('price_changed', 'The amounts have changed', now);
+  if (isDeepStrictEqual(shown, now)) return;
+  throw new Refusal('price_changed', 'The amounts have changed', now);
 }
 
-function pictured(catalogue: Catalogue, { stock, ...variant }: VariantForSale) {
-  return { ...variant, imageKey: catalogue.summaryOf(variant.variantId)?.imageKey ?? null };
-}
-
-function pieceOf({
-  name,
-  nameEn,
-  sku,
-  colour,
-  sizeLabel,
-  fabric,
-  unitPriceCents,
-}: Line | VariantForSale) {
+function pieceOf(piece: Line | VariantForSale) {
+  const { name, nameEn, sku, colour, sizeLabel, fabric, unitPriceCents } = piece;
   return { name, nameEn, sku, colour, sizeLabel, fabric, unitPriceCents };
 }
 
@@ -108,14 +99,7 @@ async function changeGoodsAndPlace(
     await moveLockedStock(tx, plan.stockDeltas);
     await replaceLines(order, catalogue, plan);
   }
-  if (userId) {
-    await addPoints(tx, {
-      userId,
-      delta: change.pointsRestored,
-      kind: 'reversal',
-      refId: order.id,
-    });
-  }
+  await restorePoints(tx, order, change.pointsRestored);
   // A delivery day belongs to the van that goes to one governorate.
   const sameVan = keepsFee(order, plan.place.address?.governorateId ?? null);
   const unplanned = !sameVan && { deliveryDay: null, deliveryNote: null };

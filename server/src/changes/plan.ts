@@ -2,8 +2,8 @@ import type { ChangeWish } from '@showroom/domain/api/changes';
 import { planChange } from '@showroom/domain/orderChange';
 import { variantsForSale } from '../catalogue';
 import type { Sql } from '../database';
-import { actsAsStaff, requireStep, type WholeOrder } from '../orders';
-import { invalid, quantityUnavailable, Refusal } from '../refusal';
+import { actsAsStaff, refuseShort, requireStep, type WholeOrder } from '../orders';
+import { invalid, Refusal } from '../refusal';
 import { requireTrusted, type Viewer } from '../viewer';
 import { namesPlace, placeAfter } from './place';
 
@@ -40,15 +40,7 @@ export async function workOut(
   const variants = await variantsForSale(db, variantIds, lock);
   const plan = planChange(order, { lines, deliveryFeeCents: place.deliveryFeeCents }, variants);
   if ('problem' in plan) throw invalid('lines', plan.problem, plan.message);
-  if (plan.short.length > 0) {
-    throw quantityUnavailable(
-      plan.short.map(({ variantId, stock, unitPriceCents }) => ({
-        variantId,
-        stock,
-        unitPriceCents,
-      })),
-    );
-  }
+  refuseShort(plan.short);
   return { ...plan, place };
 }
 

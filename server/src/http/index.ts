@@ -1,3 +1,4 @@
+export { answerOf } from './answers';
 export type { Routes } from './api';
 export { answerOrCloseKey, change, forgetOldKeys, logStaffAction, requiredKeyOf } from './change';
 export { errorBodyOf } from './errors';

@@ -39,14 +39,19 @@ export function visibleTo<Read extends WholeOrder>(viewer: Viewer, order: Read):
   return found(isStaff(viewer) || isBuyerOf(viewer, order) ? order : null, 'Order');
 }
 
+/** The same for what only the buyer may do. */
+export function boughtBy<Read extends WholeOrder>(viewer: Viewer, order: Read): Read {
+  return found(isBuyerOf(viewer, order) ? order : null, 'Order');
+}
+
 const answerFor = async (tx: Sql, id: string, { viewer }: ById) =>
   orderView(await readOrder(tx, id), viewer);
 
 /** The buyer's action on the order in the path. */
 export function buyerAction(shop: Storage, request: ById, action: Action): Promise<Order> {
   return change(shop, request, async (tx) => {
-    const order = await holdOrder(tx, request.params.id);
-    await action(found(isBuyerOf(request.viewer, order) ? order : null, 'Order'));
+    const order = boughtBy(request.viewer, await holdOrder(tx, request.params.id));
+    await action(order);
     return answerFor(tx, order.id, request);
   });
 }

@@ -2,7 +2,7 @@ import type { TransferAccount } from '@showroom/domain/api/orders';
 import { guestMayCancel } from '@showroom/domain/orderActions';
 import { sumQuantities } from '@showroom/domain/totals';
 import { moveStock } from '../catalogue';
-import { addPoints } from '../rewards';
+import { restorePoints } from '../rewards';
 import type { Viewer } from '../viewer';
 import { sendRefundsTo } from './refundAccount';
 import { checkRefundTo, requireOwner } from './rights';
@@ -14,11 +14,9 @@ export async function cancelOrder(
   step: 'cancelled_by_buyer' | 'cancelled_by_staff' | 'expired',
   { note, at, restock = true }: { note?: string | null; at?: Date; restock?: boolean },
 ): Promise<void> {
-  const { tx, userId } = order;
+  const { tx } = order;
   takeStep(order, step, { note, at });
-  if (userId) {
-    await addPoints(tx, { userId, delta: order.pointsUsed, kind: 'reversal', refId: order.id });
-  }
+  await restorePoints(tx, order, order.pointsUsed);
   if (restock) {
     await moveStock(
       tx,

@@ -1,4 +1,5 @@
 export {
+  boughtBy,
   buyerAction,
   onOrder,
   orderAction,
@@ -18,6 +19,7 @@ export { addEntry } from './entries';
 export { holdOrder, upToDate } from './hold';
 export { insertOrder, untouchedOrder } from './insert';
 export { orderTokenOf } from './place';
+export { pictured } from './pricing';
 export { listOrders } from './lists';
 export { orderHeading, queuePage, type Queue } from './queue';
 export { partOf, readOrder, readOrders, type WholeOrder } from './read';
@@ -33,5 +35,5 @@ export {
   wrongStatus,
   type HeldOrder,
 } from './steps';
-export { requireStock, takeUnits } from './units';
+export { refuseShort, requireStock, takeUnits } from './units';
 export { accountsShownOn, orderView, paymentOf, proofView, refundView, returnView } from './view';

@@ -13,7 +13,7 @@ import { activePaymentAccount } from '../settings';
 import { admitAccount, admitGuest } from './admission';
 import { destinationOf } from './destination';
 import { insertOrder, untouchedOrder } from './insert';
-import { priceLines, quoteOf } from './pricing';
+import { pictured, priceLines, quoteOf } from './pricing';
 import { recordStep } from './steps';
 import { orderView } from './view';
 
@@ -86,12 +86,12 @@ export async function placeOrder(
     ...destination,
     paymentMethod: request.paymentMethod,
     account,
-    lines: lines.map(({ stock, ...line }, position) => ({
-      ...line,
+    lines: lines.map((line, position) => ({
+      ...pictured(catalogue, line),
       id: randomUUID(),
       orderId: id,
       position,
-      imageKey: catalogue.summaryOf(line.variantId)?.imageKey ?? null,
+      qty: line.qty,
       returnedQty: 0,
       allowanceCents: 0,
     })),

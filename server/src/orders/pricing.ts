@@ -1,7 +1,7 @@
 import type { Quote } from '@showroom/domain/api/orders';
 import { LIMITS } from '@showroom/domain/limits';
 import { sumQuantities, totalsOf, valueOfLines } from '@showroom/domain/totals';
-import { variantsForSale, type VariantForSale } from '../catalogue';
+import { variantsForSale, type Catalogue, type VariantForSale } from '../catalogue';
 import type { Sql } from '../database';
 import { invalid } from '../refusal';
 
@@ -23,6 +23,11 @@ export async function priceLines(
     }
     return { ...variant, qty };
   });
+}
+
+/** What an order keeps of a variant: its words, its price and its picture as they are now. */
+export function pictured(catalogue: Catalogue, { stock, ...variant }: VariantForSale) {
+  return { ...variant, imageKey: catalogue.summaryOf(variant.variantId)?.imageKey ?? null };
 }
 
 export function quoteOf(

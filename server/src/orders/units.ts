@@ -2,14 +2,22 @@ import { moveLockedStock, variantsForSale } from '../catalogue';
 import type { Sql } from '../database';
 import { quantityUnavailable } from '../refusal';
 
-export function requireStock(
-  variants: readonly { variantId: string; stock: number; unitPriceCents: number }[],
-  wanted: ReadonlyMap<string, number>,
-): void {
-  const short = variants
-    .filter(({ variantId, stock }) => stock < (wanted.get(variantId) ?? 0))
-    .map(({ variantId, stock, unitPriceCents }) => ({ variantId, stock, unitPriceCents }));
-  if (short.length > 0) throw quantityUnavailable(short);
+interface Stocked {
+  variantId: string;
+  stock: number;
+  unitPriceCents: number;
+}
+
+/** If there are any variants of which too few are on sale, refuses and says what is left. */
+export function refuseShort(short: readonly Stocked[]): void {
+  if (short.length === 0) return;
+  throw quantityUnavailable(
+    short.map(({ variantId, stock, unitPriceCents }) => ({ variantId, stock, unitPriceCents })),
+  );
+}
+
+export function requireStock(variants: readonly Stocked[], wanted: ReadonlyMap<string, number>) {
+  refuseShort(variants.filter(({ variantId, stock }) => stock < (wanted.get(variantId) ?? 0)));
 }
 
 /** Takes units off sale as an order does: all of them, and none that is archived. */

@@ -1,3 +1,7 @@
+/**
+ * An order as each reader may see it: anyone who tracks it, its buyer, or staff. Every field is
+ * named, because nothing filters an answer after this.
+ */
 import type {
   Order,
   OrderLine,
@@ -18,6 +22,7 @@ import {
 } from '@showroom/domain/orderActions';
 import { revisionOf } from '@showroom/domain/orderChange';
 import { allowsStep, STEP_RULES } from '@showroom/domain/orderSteps';
+import { transferAccountOf } from '@showroom/domain/paying';
 import { planReturn } from '@showroom/domain/returns';
 import { isoOrNull, now } from '../clock';
 import { isOpen } from '../returns/tables';
@@ -107,7 +112,7 @@ export function accountsShownOn(order: WholeOrder): TransferAccount[] {
     ...order.formerAccounts,
     ...order.proofs.map(({ account }) => account),
     paymentOf(order),
-  ].map(({ method, holder, accountNumber }) => ({ method, holder, accountNumber }));
+  ].map(transferAccountOf);
   return [...new Map(shown.map((account) => [JSON.stringify(account), account])).values()];
 }
 

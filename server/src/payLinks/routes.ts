@@ -9,6 +9,7 @@ import { now } from '../clock';
 import { change, forBuyer, forPayer, type Routes } from '../http';
 import { limitOf, spendAttempt } from '../limits';
 import {
+  boughtBy,
   holdOrder,
   paymentOf,
   readOrder,
@@ -20,7 +21,7 @@ import {
 import { submitProof, switchMethod } from '../payments';
 import { found } from '../refusal';
 import { fingerprint, randomToken } from '../secrets';
-import { isBuyerOf, linkedOrderIdOf } from '../viewer';
+import { linkedOrderIdOf } from '../viewer';
 import { payLinks } from './tables';
 
 const linksOfOrder = limitOf('pay links', 50, DAY);
@@ -56,8 +57,7 @@ export const payLinkRoutes: Routes = (api, shop) => {
       const key = String(request.headers['idempotency-key'] ?? '');
       const tokenOf = (half: string) => fingerprint('pay link', half, key);
       const half = await change(shop, request, async (tx) => {
-        const held = await holdOrder(tx, request.params.id);
-        const order = found(isBuyerOf(request.viewer, held) ? held : null, 'Order');
+        const order = boughtBy(request.viewer, await holdOrder(tx, request.params.id));
         requireDue(order);
         await spendAttempt(tx, linksOfOrder(order.id));
         const made = randomToken();

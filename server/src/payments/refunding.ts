@@ -1,3 +1,4 @@
+/** A refund's way out: claimed by one cashier, then sent; released or unsent, it is due again. */
 import { isDeepStrictEqual } from 'node:util';
 import type { refundClaim, refundSending } from '@showroom/domain/api/staff';
 import { mayReleaseRefund } from '@showroom/domain/orderActions';

@@ -79,6 +79,16 @@ async function enterPayment(order: StaffHeldOrder, proof: ProofRow, amountCents:
 export const causeOfExcess = ({ status }: WholeOrder) =>
   status === 'cancelled' ? 'late_payment' : 'overpayment';
 
+const APPROVED_IN: Partial<Record<OrderStatus, OrderStep>> = {
+  payment_review: 'payment_confirmed',
+  cancelled: 'late_payment_received',
+};
+
+const REJECTED_IN: Partial<Record<OrderStatus, OrderStep>> = {
+  payment_review: 'proof_rejected',
+  cancelled: 'late_proof_rejected',
+};
+
 async function approve(
   order: StaffHeldOrder,
   proof: ProofRow,
@@ -90,23 +100,11 @@ async function approve(
   await enterPayment(order, proof, receivedCents);
   const { dueCents } = settle(order);
   const reviewed = order.status === 'payment_review';
+  const step = APPROVED_IN[order.status] ?? 'payment_received';
   if (reviewed && dueCents > 0) takeStep(order, 'payment_short', { amountCents: dueCents });
-  else
-    takeStep(order, APPROVED_IN[order.status] ?? 'payment_received', {
-      amountCents: receivedCents,
-    });
+  else takeStep(order, step, { amountCents: receivedCents });
   await settleOrder(order, { cause: causeOfExcess(order), leavesTime: true, dueIsTold: reviewed });
 }
-
-const APPROVED_IN: Partial<Record<OrderStatus, OrderStep>> = {
-  payment_review: 'payment_confirmed',
-  cancelled: 'late_payment_received',
-};
-
-const REJECTED_IN: Partial<Record<OrderStatus, OrderStep>> = {
-  payment_review: 'proof_rejected',
-  cancelled: 'late_proof_rejected',
-};
 
 export async function approveProof(
   order: StaffHeldOrder,

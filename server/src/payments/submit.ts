@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { proofInput, TransferAccount } from '@showroom/domain/api/orders';
+import type { proofInput } from '@showroom/domain/api/orders';
 import { awaitsProof, proofsExhausted } from '@showroom/domain/orderActions';
 import type { OrderStatus, OrderStep, PaymentMethod } from '@showroom/domain/orderSteps';
+import { transferAccountOf } from '@showroom/domain/paying';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import { now, nowDate } from '../clock';
@@ -27,14 +28,6 @@ const SENT_IN: Partial<Record<OrderStatus, OrderStep>> = {
   cancelled: 'late_proof_sent',
 };
 
-const accountShown = ({
-  account: { method, holder, accountNumber },
-}: HeldOrder): TransferAccount => ({
-  method,
-  holder,
-  accountNumber,
-});
-
 export async function submitProof(
   order: HeldOrder,
   viewer: Viewer,
@@ -52,7 +45,7 @@ export async function submitProof(
   const adding = addProof(tx).execute({
     ...transfer,
     ...{ orderId, receiptKey, senderName, amountCents, dueCents },
-    account: accountShown(order),
+    account: transferAccountOf(order.account),
     sentBy: viewer.user?.id,
     submittedAt: nowDate(),
   });

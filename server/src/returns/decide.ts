@@ -18,7 +18,7 @@ import {
   type HeldOrder,
 } from '../orders';
 import { invalid } from '../refusal';
-import { addPoints, syncPurchasePoints } from '../rewards';
+import { restorePoints, syncPurchasePoints } from '../rewards';
 import type { Viewer } from '../viewer';
 import { placeExchange, unitsHeldBy } from './exchange';
 import { OPEN, returns } from './tables';
@@ -101,11 +101,8 @@ export async function receiveReturn(order: HeldOrder, id: string, receipt: Recei
   const plan = planReturn(order, request.lines, { refundFee: feeRefunded });
 
   await updateLines(order, plan.lines);
-  if (userId) {
-    const delta = plan.quote.pointsRestored;
-    await addPoints(tx, { userId, delta, kind: 'reversal', refId: order.id });
-    await syncPurchasePoints(tx, order.id);
-  }
+  await restorePoints(tx, order, plan.quote.pointsRestored);
+  if (userId) await syncPurchasePoints(tx, order.id);
   await moveShelf(tx, forSale);
   takeStep(order, order.lines.some(unitsKept) ? 'part_returned' : 'all_returned');
 

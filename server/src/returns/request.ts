@@ -11,6 +11,7 @@ import { attachPhotos } from '../media';
 import {
   checkRefundTo,
   partOf,
+  pictured,
   requireOwner,
   requireStep,
   requireStock,
@@ -67,10 +68,9 @@ export async function priceReturn(
     if (variant?.productId !== line.productId) {
       throw invalid('lines', 'unknown', 'Exchange only for a variant of the same product');
     }
-    const { variantId, sku, colour, sizeLabel, fabric } = variant;
+    const { variantId, sku, colour, sizeLabel, fabric, imageKey } = pictured(catalogue, variant);
     const exchange = {
-      ...{ variantId, sku, colour, sizeLabel, fabric },
-      imageKey: catalogue.summaryOf(variantId)?.imageKey ?? null,
+      ...{ variantId, sku, colour, sizeLabel, fabric, imageKey },
       unitPriceCents: exchangePrice(line, variantId, variant.unitPriceCents),
     };
     return { ...part, exchangeFor, exchange };

@@ -1,4 +1,4 @@
-export { addPoints, hasEarned, payBonusOnce, spendPoints } from './points';
+export { addPoints, hasEarned, payBonusOnce, restorePoints, spendPoints } from './points';
 export {
   releasePurchasePoints,
   rewardPurchase,

@@ -23,7 +23,7 @@ export async function addPoints(
 export const claimHashOf = (kind: 'profile' | 'invite', phone: string) => fingerprint(kind, phone);
 
 export async function hasEarned(db: Sql, kind: 'profile' | 'invite', phone: string) {
-  return (await db.$count(bonusClaims, eq(bonusClaims.claimHash, fingerprint(kind, phone)))) > 0;
+  return (await db.$count(bonusClaims, eq(bonusClaims.claimHash, claimHashOf(kind, phone)))) > 0;
 }
 
 /** Pays a bonus unless the phone that earned it has earned it before. */
@@ -41,6 +41,15 @@ export async function payBonusOnce(
     .returning();
   if (claimed.length === 0) return;
   await addPoints(tx, { userId: paidTo, delta: BONUS_POINTS[kind], kind, refId: earner.id });
+}
+
+/** Gives an order's account back points that it paid with. */
+export async function restorePoints(
+  tx: Sql,
+  { id, userId }: { id: string; userId: string | null },
+  points: number,
+): Promise<void> {
+  if (userId) await addPoints(tx, { userId, delta: points, kind: 'reversal', refId: id });
 }
 
 /** Takes an order's points from an account again, if it still has them. */

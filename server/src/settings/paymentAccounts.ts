@@ -6,11 +6,12 @@ import {
   type PaymentAccount,
 } from '@showroom/domain/api/shop';
 import type { PaymentMethod } from '@showroom/domain/orderSteps';
+import { transferAccountOf } from '@showroom/domain/paying';
 import { and, eq, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { nowDate } from '../clock';
 import { lockNames, prepared, type Sql } from '../database';
-import { change, forOwner, type Routes } from '../http';
+import { answerOf, change, forOwner, type Routes } from '../http';
 import { publishPictures } from '../media';
 import { notify } from '../notifications';
 import { orders } from '../orders/tables';
@@ -38,12 +39,12 @@ const owingBy = (method: PaymentMethod) =>
   and(sql`${orders.dueCents} > 0`, eq(orders.paymentMethod, method));
 
 /** Those who owe may have paid it already, so their cashier must know of it. */
-async function rememberShown(tx: Sql, { method, holder, accountNumber }: PaymentAccount) {
-  const shown = JSON.stringify([{ method, holder, accountNumber }]);
+async function rememberShown(tx: Sql, account: PaymentAccount) {
+  const shown = JSON.stringify([transferAccountOf(account)]);
   await tx
     .update(orders)
     .set({ formerAccounts: sql`${orders.formerAccounts} || ${shown}::text::jsonb` })
-    .where(owingBy(method));
+    .where(owingBy(account.method));
 }
 
 async function warnThoseWhoOwe(tx: Sql, method: PaymentMethod): Promise<void> {
@@ -72,7 +73,10 @@ export const paymentAccountRoutes: Routes = (api, shop) => {
   api.get(
     '/staff/payment-accounts',
     { schema: { response: { 200: listOf(paymentAccount) } } },
-    async () => ({ items: await shop.db.sql.select().from(paymentAccounts) }),
+    async () => {
+      const rows = await shop.db.sql.select().from(paymentAccounts);
+      return { items: rows.map((row) => answerOf(paymentAccount, row)) };
+    },
   );
 
   api.put(

@@ -5,7 +5,7 @@ import { isOpenAt } from '@showroom/domain/hours';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { now } from '../clock';
 import { only, prepared, type Sql } from '../database';
-import { change, type Routes } from '../http';
+import { answerOf, change, type Routes } from '../http';
 import { found, invalid } from '../refusal';
 import { showrooms } from './tables';
 
@@ -25,8 +25,8 @@ export async function activeShowroom(db: Sql, id: string): Promise<ShowroomCopy>
   return place;
 }
 
-function showroomView({ seq, ...place }: typeof showrooms.$inferSelect): Showroom {
-  return { ...place, openNow: isOpenAt(place.hours, now()) };
+function showroomView(place: typeof showrooms.$inferSelect): Showroom {
+  return answerOf(showroom, { ...place, openNow: isOpenAt(place.hours, now()) });
 }
 
 export const showroomRoutes: Routes = (api, shop) => {

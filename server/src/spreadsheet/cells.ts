@@ -1,3 +1,4 @@
+/** Readers that turn one cell, as people really fill it, into a value or a `Fault`. */
 import type { SpreadsheetProblemKind } from '@showroom/domain/api/spreadsheet';
 import { labelOf } from '@showroom/domain/labels';
 import type { ParsedWhole } from '@showroom/domain/measures';

@@ -1,3 +1,7 @@
+/**
+ * The step between reading and planning: rows become products with their variants, and rows that
+ * repeat or contradict each other become problems.
+ */
 import type { SpreadsheetSummary } from '@showroom/domain/api/spreadsheet';
 import { comparableCode } from '@showroom/domain/codes';
 import { spellingKey } from '@showroom/domain/spelling';

@@ -1,13 +1,19 @@
-import type { StaffProduct, StaffVariant } from '@showroom/domain/api/manage-catalogue';
+import * as contract from '@showroom/domain/api/manage-catalogue';
 import type { Units } from '@showroom/domain/stock';
 import { eq } from 'drizzle-orm';
 import { isAnyOf, type Sql } from '../../database';
+import { answerOf } from '../../http';
 import { found } from '../../refusal';
 import { unitsOf } from '../held';
 import { readProducts } from '../stored';
 import { products, variants } from '../tables';
 
-const heldOf = (units?: Units) => ({ held: units?.held ?? 0, missing: units?.missing ?? 0 });
+const variantView = (variant: Omit<contract.StaffVariant, 'held' | 'missing'>, units?: Units) =>
+  answerOf(contract.staffVariant, {
+    ...variant,
+    held: units?.held ?? 0,
+    missing: units?.missing ?? 0,
+  });
 
 /** Read from the database and not the copy, so that an answer shows its own change. */
 export async function staffProducts(db: Sql, ids: string[]) {
@@ -31,35 +37,24 @@ export async function staffProducts(db: Sql, ids: string[]) {
       ),
     );
 
-  return stored.map(
-    ({
-      seq,
-      ratingSum,
-      ratingCount,
-      blurhashes,
-      values,
-      relatedIds,
-      ...product
-    }): StaffProduct => ({
+  return stored.map((product) =>
+    answerOf(contract.staffProduct, {
       ...product,
       collection: product.collection?.nameAr ?? null,
-      related: relatedIds.flatMap((id) => pieces.find((piece) => piece.id === id) ?? []),
-      variants: product.variants.map(({ sales, ...variant }) => ({
-        ...variant,
-        ...heldOf(units.get(variant.id)),
-        productId: product.id,
-      })),
+      related: product.relatedIds.flatMap((id) => pieces.find((piece) => piece.id === id) ?? []),
+      variants: product.variants.map((variant) =>
+        variantView({ ...variant, productId: product.id }, units.get(variant.id)),
+      ),
     }),
   );
 }
 
-export async function staffProduct(db: Sql, id: string): Promise<StaffProduct> {
+export async function staffProduct(db: Sql, id: string): Promise<contract.StaffProduct> {
   const [product] = await staffProducts(db, [id]);
   return found(product, 'Product');
 }
 
-export async function staffVariant(db: Sql, id: string): Promise<StaffVariant> {
+export async function staffVariant(db: Sql, id: string): Promise<contract.StaffVariant> {
   const [row] = await db.select().from(variants).where(eq(variants.id, id));
-  const { seq, stockMissing, ...variant } = found(row, 'Variant');
-  return { ...variant, ...heldOf((await unitsOf(db, [id])).get(id)) };
+  return variantView(found(row, 'Variant'), (await unitsOf(db, [id])).get(id));
 }
