@@ -16,9 +16,9 @@ export interface SmallPicture {
 const picture = (small: SmallPicture | undefined, label: string) =>
   small && html`<img src="${small.source}" data-key="${small.key}" alt="${label}" />`;
 
-export const loading = html`<p class="caption quiet loading" role="status">${common.loading}…</p>`;
+const loading = html`<p class="caption quiet loading" role="status">${common.loading}…</p>`;
 
-export const header = (title: string) => html`<h1 class="header heading">${title}</h1>`;
+const header = (title: string) => html`<h1 class="header heading">${title}</h1>`;
 
 export const optionsText = ({ colour, sizeLabel, fabric }: Variant) =>
   [colour, sizeLabel, fabric]

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 1000;
+const STEADY_AFTER_MS = 1000;
 
 /**
  * False for a moment after `subject` changes. A button that has just taken on a new meaning waits
@@ -9,7 +9,7 @@ const DOUBLE_TAP_MS = 1000;
 export function useSteady(subject: string): boolean {
   const [steady, setSteady] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setSteady(subject), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setSteady(subject), STEADY_AFTER_MS);
     return () => clearTimeout(timer);
   }, [subject]);
   return steady === subject;

@@ -10,7 +10,7 @@ import { LIMITS } from '@showroom/domain/limits';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { api } from './api';
-import { allItems, byCursor } from './paging';
+import { allItems, pagesAt } from './paging';
 import { refreshQueries } from './queryClient';
 import { useRetryKeys } from './retryKeys';
 
@@ -42,10 +42,8 @@ export const useRemoveMember = () =>
 
 function usePages<Item>(list: 'blocked' | 'unpaid') {
   return useInfiniteQuery({
-    ...byCursor,
+    ...pagesAt<Page<Item>>(`/staff/${list}`, { limit: LIMITS.pageSize }),
     queryKey: ['staff', list],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Page<Item>>(`/staff/${list}`, { params: { cursor, limit: LIMITS.pageSize }, signal }),
     select: allItems<Item>,
   });
 }

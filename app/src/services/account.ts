@@ -11,7 +11,7 @@ import {
 } from '@/stores/session';
 
 import { api, failedWith } from './api';
-import { byCursor } from './paging';
+import { pagesAt } from './paging';
 import { forgetPrivateQueries, queryClient, refreshQueries } from './queryClient';
 import { leaveSession } from './signOut';
 
@@ -79,8 +79,6 @@ export const useDeleteAccount = (onDeleted: () => void) =>
 
 export const usePoints = () =>
   useInfiniteQuery({
-    ...byCursor,
+    ...pagesAt<Points>('/points'),
     queryKey: ['account', 'points'],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Points>('/points', { params: { cursor }, signal }),
   });

@@ -11,7 +11,7 @@ import { noteReachability } from './connectivity';
 import { setServerTime } from './serverClock';
 import { shopUrl } from './shopUrl';
 
-export { ApiFailure, failedWith, type FailureCode, isTransient } from './apiFailure';
+export { ApiFailure, failedWith, isTransient, refusedFields } from './apiFailure';
 
 export interface RequestOptions extends Pick<
   AxiosRequestConfig,
@@ -37,7 +37,7 @@ const client = create({
 });
 
 /** The headers that say who is asking. Private pictures need them too. */
-export function authHeaders(orderId?: string): Record<string, string> {
+function authHeaders(orderId?: string): Record<string, string> {
   const { token } = useSession.getState();
   const orderToken = orderId && useOrderTokens.getState().byOrderId[orderId];
   return {

@@ -1,6 +1,6 @@
 import type { ErrorCode, ErrorDetails } from '@showroom/domain/errors';
 
-export type FailureCode = ErrorCode | 'offline' | 'timeout';
+type FailureCode = ErrorCode | 'offline' | 'timeout';
 
 export class ApiFailure extends Error {
   constructor(
@@ -17,6 +17,10 @@ export class ApiFailure extends Error {
 
 export const failedWith = (error: unknown, ...codes: FailureCode[]): error is ApiFailure =>
   error instanceof ApiFailure && codes.includes(error.code);
+
+/** What the shop objected to in each field, by its dotted path. Empty for any other failure. */
+export const refusedFields = (error: unknown) =>
+  (failedWith(error, 'invalid') && error.details.fields) || {};
 
 /** The shop gave no verdict: the request may or may not have been carried out. */
 export const isTransient = (error: unknown): boolean =>

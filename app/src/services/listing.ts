@@ -9,8 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { ListingParams } from '@/navigation/routes';
-import { api } from './api';
-import { byCursor, uniqueItems } from './paging';
+import { pagesAt, uniqueItems } from './paging';
 import { queryClient } from './queryClient';
 
 type Pages = InfiniteData<Listing, unknown>;
@@ -23,10 +22,8 @@ const flatten = (data: Pages) => ({
 
 const listingQuery = (params: ListingParams) =>
   infiniteQueryOptions({
-    ...byCursor,
+    ...pagesAt<Listing>('/products', params),
     queryKey: ['catalogue', 'listing', params],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Listing>('/products', { params: { ...params, cursor }, signal }),
     // Long enough for the filter sheet and Search to hand their answer to the listing.
     staleTime: 5 * SECOND,
   });

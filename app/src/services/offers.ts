@@ -1,13 +1,10 @@
 import type { Offers } from '@showroom/domain/api/catalogue';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { api } from './api';
-import { byCursor, uniqueItems } from './paging';
+import { pagesAt, uniqueItems } from './paging';
 
 export const useOffers = () =>
   useInfiniteQuery({
-    ...byCursor,
+    ...pagesAt<Offers>('/offers'),
     queryKey: ['catalogue', 'offers'],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Offers>('/offers', { params: { cursor }, signal }),
     select: (pages) => uniqueItems(pages, 'variantId'),
   });

@@ -18,8 +18,7 @@ import { useRetryKeys } from './retryKeys';
 
 const PAGE_SIZE = 20;
 
-export const orderKeys = {
-  all: ['orders'],
+const orderKeys = {
   list: ['orders', 'list'],
   detail: (orderId: string) => ['orders', 'detail', orderId] as const,
 } as const;

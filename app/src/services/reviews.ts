@@ -3,7 +3,7 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { useUser } from '@/stores/session';
 import { api, failedWith } from './api';
-import { byCursor } from './paging';
+import { pagesAt } from './paging';
 import { refreshQueries } from './queryClient';
 
 const PAGE_SIZE = 5;
@@ -14,10 +14,8 @@ export function useReviews(productId: string) {
   // `canReview` is the account's own, so a guest never reads that answer.
   const reader = useUser() ? 'account' : 'guest';
   return useInfiniteQuery({
-    ...byCursor,
+    ...pagesAt<Reviews>(pathOf(productId), { limit: PAGE_SIZE }),
     queryKey: ['catalogue', 'reviews', productId, reader],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Reviews>(pathOf(productId), { params: { cursor, limit: PAGE_SIZE }, signal }),
   });
 }
 

@@ -25,7 +25,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from './api';
-import { allItems, byCursor } from './paging';
+import { allItems, pagesAt } from './paging';
 import { queryClient, refreshQueries } from './queryClient';
 import { saveFile } from './saveFile';
 
@@ -59,13 +59,8 @@ export function useStaffList<Name extends keyof Lists>(
   { enabled = true } = {},
 ) {
   return useInfiniteQuery({
-    ...byCursor,
+    ...pagesAt<Page<Lists[Name]>>(`/staff/${name}`, { ...filter, limit: PAGE_SIZE }),
     queryKey: ['staff', name, filter],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Page<Lists[Name]>>(`/staff/${name}`, {
-        params: { ...filter, cursor, limit: PAGE_SIZE },
-        signal,
-      }),
     select: allItems<Lists[Name]>,
     enabled,
     // The rows stay in place while a search is typed.

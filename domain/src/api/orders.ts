@@ -27,7 +27,6 @@ export const quoteRequest = z.object({
   addressId: id.nullish(),
   address: deliveryAddress.pick({ governorateId: true }).nullish(),
 });
-export type QuoteRequest = z.input<typeof quoteRequest>;
 
 const totals = {
   subtotalCents: cents,

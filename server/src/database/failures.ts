@@ -14,7 +14,6 @@ export function sqlState(error: unknown): string | undefined {
   return fromDatabase ? String(cause.code) : undefined;
 }
 
-export const UNIQUE_VIOLATION = '23505';
 export const DEADLOCK = '40P01';
 export const LOCK_TIMEOUT = '55P03';
 /** Given to every statement that follows a failed one in its transaction. */

@@ -1,3 +1,3 @@
-export { kannelGateway, type SmsGateway, type WithMode } from './kannel';
+export { kannelGateway, type WithMode } from './kannel';
 export { sendOrderMessages } from './outbox';
 export { goesBySms, signInText } from './texts';

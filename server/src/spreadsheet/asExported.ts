@@ -24,7 +24,7 @@ const WHOLE = new RegExp(`^${VERSION}(?:${MARK}){${MARKED.length}}$`);
 const EACH = new RegExp(MARK, 'g');
 
 /** The same for a value, and for that value after it was written to a cell and read again. */
-export function markOf(name: Field, spelling: string): string {
+function markOf(name: Field, spelling: string): string {
   if (isBlank(spelling)) return EMPTY;
   const text = CODES.has(name) ? comparableCode(spelling) : tidyName(spelling);
   return (crc32(text) % 36 ** WIDTH).toString(36).padStart(WIDTH, '0');
@@ -38,7 +38,7 @@ export const readMarks: Reader<string> = (cell) => {
   return WHOLE.test(marks) ? marks : new Fault('damagedMarks');
 };
 
-export function markIn(marks: string, name: Field): string | undefined {
+function markIn(marks: string, name: Field): string | undefined {
   return marks.slice(VERSION.length).match(EACH)?.[MARKED.indexOf(name)];
 }
 

@@ -10,8 +10,9 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { UnsavedNotice } from '@/components/ui/UnsavedNotice';
 import { useSaveAddress } from '@/services/addresses';
-import { failedWith } from '@/services/api';
+import { refusedFields } from '@/services/api';
 
 import { AddressFields, blankAddress } from './AddressFields';
 
@@ -27,19 +28,10 @@ export function AddressSheet({ address, onClose }: { address?: Address; onClose:
   const { isDirty } = formState;
   const submit = handleSubmit((typed) => save.mutate(typed, { onSuccess: onClose }));
 
-  const governorateRefused =
-    failedWith(save.error, 'invalid') && !!save.error.details.fields?.governorateId;
-
   const footer = (
     <>
-      {askedToClose && (
-        <Notice
-          tone="warning"
-          text={t('unsaved.text')}
-          action={{ label: t('unsaved.discard'), onPress: onClose }}
-        />
-      )}
-      {governorateRefused ? (
+      {askedToClose && <UnsavedNotice onDiscard={onClose} />}
+      {refusedFields(save.error).governorateId ? (
         <Notice tone="error" text={t('checkout:chooseServed')} />
       ) : (
         <InlineError error={save.error} />

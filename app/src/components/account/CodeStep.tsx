@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row, Stack } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
 import { useSendCode, useSignIn } from '@/services/account';
-import { failedWith, isTransient } from '@/services/api';
+import { failedWith, isTransient, refusedFields } from '@/services/api';
 import { useShop } from '@/services/shop';
 import { usePreferences } from '@/stores/preferences';
 import { phoneText } from '@/utils/format';
@@ -29,7 +29,7 @@ interface Props {
 /** The field that a refusal belongs beside, if it is about one. */
 function fieldProblem(error: unknown) {
   if (failedWith(error, 'wrong_code')) return { name: 'code', message: error.code } as const;
-  const message = failedWith(error, 'invalid') && error.details.fields?.inviteCode;
+  const message = refusedFields(error).inviteCode;
   return message ? ({ name: 'inviteCode', message } as const) : null;
 }
 

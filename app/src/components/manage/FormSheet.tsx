@@ -12,7 +12,8 @@ import { InlineError } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
-import { failedWith } from '@/services/api';
+import { UnsavedNotice } from '@/components/ui/UnsavedNotice';
+import { refusedFields } from '@/services/api';
 import { useWrite, type Writer } from '@/services/manage/writes';
 
 import { changedPaths } from './edits';
@@ -43,7 +44,7 @@ export function FormSheet<Values extends FieldValues, Output, Answer>({
   explain,
   children,
 }: Props<Values, Output, Answer>) {
-  const { t } = useTranslation(['common', 'account']);
+  const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [askedToClose, setAskedToClose] = useState(false);
   // A field stays edited once sent: that save may have gone through though its reply was lost.
@@ -55,8 +56,7 @@ export function FormSheet<Values extends FieldValues, Output, Answer>({
   });
 
   function markFields(error: unknown) {
-    if (!failedWith(error, 'invalid')) return;
-    for (const [name, message] of Object.entries(error.details.fields ?? {})) {
+    for (const [name, message] of Object.entries(refusedFields(error))) {
       if (!(name in form.getValues())) continue;
       form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
       write.reset();
@@ -75,13 +75,7 @@ export function FormSheet<Values extends FieldValues, Output, Answer>({
   const explained = explain?.(write.error);
   const footer = (
     <>
-      {askedToClose && (
-        <Notice
-          tone="warning"
-          text={t('account:unsaved.text')}
-          action={{ label: t('account:unsaved.discard'), onPress: onClose }}
-        />
-      )}
+      {askedToClose && <UnsavedNotice onDiscard={onClose} />}
       {explained ? (
         <Notice tone="warning" text={explained} />
       ) : (

@@ -6,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import { usePhotos } from '@/components/photos/usePhotos';
-import { failedWith } from '@/services/api';
+import { refusedFields } from '@/services/api';
 import { type Payer, useSendProof } from '@/services/paying';
 import { discardPhotos } from '@/services/photos/drafts';
 import { photosOf } from '@/stores/photoDrafts';
@@ -42,9 +42,6 @@ export function useSpentDraft(payer: Payer, proofsSent = 0): boolean {
   }, [spent, draftId]);
   return spent;
 }
-
-const refusedFields = (error: unknown) =>
-  (failedWith(error, 'invalid') && error.details.fields) || {};
 
 export function useProofForm(payer: Payer, proofsSent: number) {
   const draftId = draftIdOf(payer);

@@ -22,10 +22,9 @@ interface Props {
   photos: Photos;
   label: string;
   hint?: string;
-  error?: string;
 }
 
-export function PhotoField({ photos, label, hint, error }: Props) {
+export function PhotoField({ photos, label, hint }: Props) {
   const { t } = useTranslation('photos');
   const failureText = useFailureText();
   const { items, max, pickState, failure } = photos;
@@ -80,7 +79,6 @@ export function PhotoField({ photos, label, hint, error }: Props) {
         />
       )}
       {pickState === 'unreadable' && <Notice tone="error" text={t('unreadable')} />}
-      {!!error && <Notice tone="error" text={error} />}
     </Stack>
   );
 }

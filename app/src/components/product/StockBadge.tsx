@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 /** At or below this many, buyers are told the number. */
 const FEW = 3;
 
-export function useStockLook(stock: number) {
+function useStockLook(stock: number) {
   const { t } = useTranslation(['product', 'common']);
   if (stock === 0) return { tone: 'error', label: t('common:soldOut') } as const;
   if (stock <= FEW) return { tone: 'warning', label: t('onlyLeft', { count: stock }) } as const;

@@ -11,7 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
-import { failedWith } from '@/services/api';
+import { refusedFields } from '@/services/api';
 import { useRequestReturn } from '@/services/orders';
 
 import type { ReturnDraft } from './useReturnForm';
@@ -46,8 +46,7 @@ export function ReturnFooter({ order, draft, forStaff, onSent }: Props) {
     onSent();
   });
   // The shop deletes an upload that has waited a day.
-  const photosExpired =
-    failedWith(request.error, 'invalid') && !!request.error.details.fields?.photoKeys;
+  const photosExpired = !!refusedFields(request.error).photoKeys;
 
   const empty = chosen.length === 0;
   const problem =

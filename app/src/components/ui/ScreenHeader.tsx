@@ -16,11 +16,9 @@ export interface HeaderProps {
   cart?: boolean;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
-  /** Replaces going back one screen. */
-  onBack?: () => void;
 }
 
-export function ScreenHeader({ title, cart = false, actions, onBack }: HeaderProps) {
+export function ScreenHeader({ title, cart = false, actions }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const isTab = useNavigationState((state) => state.type === 'tab');
@@ -32,13 +30,7 @@ export function ScreenHeader({ title, cart = false, actions, onBack }: HeaderPro
   return (
     <Row gap="xs" style={[styles.header, isTab && styles.ofTab]}>
       {!isTab && (
-        <IconButton
-          icon={ArrowLeft}
-          mirror
-          label={t('back')}
-          onPress={onBack ?? goBack}
-          testID="back"
-        />
+        <IconButton icon={ArrowLeft} mirror label={t('back')} onPress={goBack} testID="back" />
       )}
       <Stack grow>
         <AppText

@@ -11,21 +11,20 @@ interface Props {
   /** What is being counted, for screen readers. */
   label: string;
   value: number;
-  min?: number;
   max: number;
   onChange: (value: number) => void;
   testID?: string;
 }
 
-export function Stepper({ label, value, min = 1, max, onChange, testID }: Props) {
+export function Stepper({ label, value, max, onChange, testID }: Props) {
   const { t } = useTranslation();
   return (
     <Row gap="none" role="group" aria-label={label} style={styles.stepper}>
       <IconButton
         icon={Minus}
         label={t('decrease')}
-        disabled={value <= min}
-        onPress={() => onChange(Math.max(min, Math.min(max, value - 1)))}
+        disabled={value <= 1}
+        onPress={() => onChange(Math.max(1, Math.min(max, value - 1)))}
       />
       <AppText
         variant="lead"

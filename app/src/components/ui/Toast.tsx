@@ -24,7 +24,7 @@ const useToast = create<{ toast: Toast | null; openSheets: number }>(() => ({
 }));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export const hideToast = () => useToast.setState({ toast: null });
+const hideToast = () => useToast.setState({ toast: null });
 
 export function showToast(
   text: string,

@@ -8,7 +8,6 @@ export default {
   add: 'إضافة',
   edit: 'تعديل',
   delete: 'حذف',
-  remove: 'إزالة',
   removeNamed: 'إزالة {{name}}',
   done: 'تم',
   retry: 'أعد المحاولة',

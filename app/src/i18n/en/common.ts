@@ -8,7 +8,6 @@ export default {
   add: 'Add',
   edit: 'Edit',
   delete: 'Delete',
-  remove: 'Remove',
   removeNamed: 'Remove {{name}}',
   done: 'Done',
   retry: 'Retry',

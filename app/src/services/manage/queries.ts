@@ -4,7 +4,7 @@ import type { PaymentAccount, Showroom, StaffGovernorate } from '@showroom/domai
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { api } from '../api';
-import { allItems, byCursor } from '../paging';
+import { allItems, pagesAt } from '../paging';
 
 const PAGE_SIZE = 20;
 
@@ -22,10 +22,8 @@ const useList = <Item>(path: string) =>
 
 const usePages = <Item>(path: string, q?: string) =>
   useInfiniteQuery({
-    ...byCursor,
+    ...pagesAt<Page<Item>>(path, { q, limit: PAGE_SIZE }),
     queryKey: ['staff', 'manage', path, q],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get<Page<Item>>(path, { params: { q, cursor, limit: PAGE_SIZE }, signal }),
     select: allItems,
     placeholderData: keepPreviousData,
   });

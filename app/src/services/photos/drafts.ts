@@ -20,7 +20,7 @@ import { shrink } from './shrink';
 import { stopUpload, uploadPhoto } from './upload';
 
 /** The shop deletes an upload that is not used within a day. */
-const KEY_LIFE = DAY - HOUR;
+const UPLOAD_LIFE = DAY - HOUR;
 const DRAFT_LIFE = 10 * DAY;
 
 export function discardPhotos(unwanted: (photo: DraftPhoto) => boolean): void {
@@ -73,7 +73,7 @@ export async function resumeUploads(draftId: string): Promise<void> {
       continue;
     }
     noteActivity(id, { uri });
-    if (photo.uploaded && serverNow() - photo.uploaded.at < KEY_LIFE) continue;
+    if (photo.uploaded && serverNow() - photo.uploaded.at < UPLOAD_LIFE) continue;
     noteUploaded(id, undefined);
     uploadPhoto(photo, uri);
   }

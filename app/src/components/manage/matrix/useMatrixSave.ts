@@ -1,7 +1,7 @@
 import type { StaffProduct } from '@showroom/domain/api/manage-catalogue';
 import { useState } from 'react';
 
-import { failedWith, isTransient } from '@/services/api';
+import { isTransient, refusedFields } from '@/services/api';
 import { useAddVariants } from '@/services/manage/catalogue';
 
 import { type Cell, isNew, type Matrix, problemKey, type Problems, readMatrix } from './matrix';
@@ -14,9 +14,7 @@ export function useMatrixSave(product: StaffProduct, matrix: Matrix, cells: Cell
   const { variants, problems } = readMatrix(matrix, cells);
 
   const refused: Problems = new Map();
-  for (const [path, problem] of Object.entries(
-    failedWith(add.error, 'invalid') ? (add.error.details.fields ?? {}) : {},
-  )) {
+  for (const [path, problem] of Object.entries(refusedFields(add.error))) {
     const sku = path.endsWith('.sku') && add.variables?.[Number(path.split('.')[1])]?.sku;
     for (const cell of cells)
       if (isNew(cell) && cell.sku.trim() === sku) refused.set(problemKey(cell, 'sku'), problem);

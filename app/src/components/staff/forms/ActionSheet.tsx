@@ -20,7 +20,8 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
-import { failedWith } from '@/services/api';
+import { UnsavedNotice } from '@/components/ui/UnsavedNotice';
+import { failedWith, refusedFields } from '@/services/api';
 import type { StaffAction } from '@/services/staffActions';
 
 import { StaffError } from './StaffError';
@@ -59,7 +60,7 @@ export function ActionField<Values extends FieldValues, Body>(
 /** A small form that posts one staff action. It is mounted only while open. */
 export function ActionSheet<Values extends FieldValues, Body>(props: Props<Values, Body>) {
   const { title, text, confirmLabel = title, form, onClose } = props;
-  const { t } = useTranslation(['staff', 'common', 'account']);
+  const { t } = useTranslation(['staff', 'common']);
   const { isSubmitting, isDirty } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<unknown>();
   const [askedToClose, setAskedToClose] = useState(false);
@@ -70,7 +71,7 @@ export function ActionSheet<Values extends FieldValues, Body>(props: Props<Value
   );
 
   function showFailure(error: unknown) {
-    const refused = Object.entries((failedWith(error, 'invalid') && error.details.fields) || {});
+    const refused = Object.entries(refusedFields(error));
     const own = refused.filter(([name]) => name in form.getValues());
     for (const [name, message] of own) form.setError(name as FieldPath<Values>, { message });
     if (own.length === 0) setFailure(error);
@@ -94,13 +95,7 @@ export function ActionSheet<Values extends FieldValues, Body>(props: Props<Value
   const mayClose = !isDirty || askedToClose || overtaken;
   const footer = (
     <>
-      {askedToClose && (
-        <Notice
-          tone="warning"
-          text={t('account:unsaved.text')}
-          action={{ label: t('account:unsaved.discard'), onPress: onClose }}
-        />
-      )}
+      {askedToClose && <UnsavedNotice onDiscard={onClose} />}
       <StaffError error={failure} />
       {!!look.doubt && <Notice tone="warning" text={look.doubt} testID="doubt" />}
       {/* After a lost reply the order may already hold this action, and a preview would double it. */}
