@@ -11,7 +11,7 @@ const appId = process.env.SHOWROOM_APP_ID ?? 'com.example.showroom';
 const config: ExpoConfig = {
   name: 'المعرض',
   slug: 'showroom',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'showroom',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
