@@ -13,8 +13,8 @@ const fact = (label: string, value: string) =>
   html`<p class="caption quiet">${label}<b class="lead">${value}</b></p>`;
 
 function billView({ number, dueCents, payment: account }: Bill, demo: boolean) {
-  return html`${demo && html`<p class="body notice">${payment.demo}</p>`}
-    <p class="body intro">${payment.link.intro.replace('{{number}}', ltr(number))}</p>
+  return html`<p class="body">${payment.link.intro.replace('{{number}}', ltr(number))}</p>
+    ${demo && html`<p class="body notice">${payment.demo}</p>`}
     <div class="card due">
       <p class="body quiet">${payment.amount}</p>
       <b class="amount">${money(dueCents)}</b>

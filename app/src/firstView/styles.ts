@@ -19,7 +19,7 @@ const heroWidth = `min(100vw,${layout.wideColumn - 2 * layout.gridGutter}px)`;
 /** Each part stands where the app will draw it, so nothing jumps when the app takes over. */
 export const firstViewStyles = `
 ${view}{position:fixed;inset:0;z-index:1;overflow:auto;background:${colors.page};font-family:system-ui,sans-serif}
-${view} :where(*){margin:0;box-sizing:border-box;font-weight:400;overflow-wrap:anywhere}
+${view} :where(*){margin:0;box-sizing:border-box;overflow-wrap:anywhere}
 ${view} img{display:block;width:100%;height:100%;object-fit:cover}
 ${[...texts, ...inks].join('')}
 ${view} .header{display:flex;align-items:center;min-height:${HEADER_HEIGHT}px;padding-inline:${space.sm + layout.touch + space.xs}px}
@@ -34,7 +34,7 @@ ${view} .hero{width:${heroWidth};height:min(${HERO.ofWidth} * ${heroWidth},${HER
 ${view} .bare{height:${HERO.fade}px}
 .display{position:relative;padding-inline:${space.md}px}
 .bill{padding:${space.sm}px ${gutter}}
-${view} .notice{margin-bottom:${space.lg}px;padding:${space.ms}px;padding-inline-start:${2 * space.ms + 20}px;border-radius:${radius.card}px;background:${tints.warning}}
+${view} .notice{margin-top:${space.sm}px;padding:${space.ms}px;padding-inline-start:${2 * space.ms + 20}px;border-radius:${radius.card}px;background:${tints.warning}}
 ${view} .card{margin-top:${space.sm}px;padding:${space.md}px;border:1px solid ${colors.line};border-radius:${radius.card}px;background:${colors.card}}
 ${view} .due{padding-bottom:${space.md + 2 * space.sm + 1 + typeScale.body.lineHeight + typeScale.caption.lineHeight}px;border-color:${colors.action}}
 ${view} .step{margin-block:${space.lg + 2}px ${space.ms + 2}px}
