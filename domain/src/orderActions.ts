@@ -32,7 +32,8 @@ export type OrderAction = (typeof ORDER_ACTIONS)[number];
 type Instant = Date | string;
 const timeOf = (instant: Instant) => new Date(instant).getTime();
 
-export interface OrderFacts extends Pick<Books, 'proofs' | 'refunds' | 'returns'> {
+export interface OrderFacts extends Pick<Books, 'refunds' | 'returns'> {
+  proofs: readonly { result: string; receivedCents: number | null }[];
   status: OrderStatus;
   fulfilment: Fulfilment;
   /** When the order took its status. */
@@ -71,10 +72,15 @@ export function lateProofDeadline(order: Facts<'status' | 'statusAt'>): number |
 
 const before = (deadline: number | null, at: number) => deadline !== null && at < deadline;
 
-/** After these the buyer calls the shop, and staff record the payment themselves. */
-export function proofsExhausted({ proofs }: Facts<'proofs'>): boolean {
-  return proofs.filter(({ result }) => result === 'rejected').length >= LIMITS.rejectedProofs;
+/** A payment corrected to 0 is not one of them: the slip may have been the cashier's own. */
+export function rejectionsOf({ proofs }: Facts<'proofs'>): number {
+  return proofs.filter(({ result, receivedCents }) => result === 'rejected' && receivedCents !== 0)
+    .length;
 }
+
+/** After these the buyer calls the shop, and staff record the payment themselves. */
+export const proofsExhausted = (order: Facts<'proofs'>) =>
+  rejectionsOf(order) >= LIMITS.rejectedProofs;
 
 /** Whether a transfer is expected, or may still be shown, and no proof waits. */
 export function awaitsProof(order: OrderFacts, at: number): boolean {

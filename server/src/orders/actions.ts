@@ -9,7 +9,7 @@ import type { proofs, refunds } from '../payments/tables';
 import { found } from '../refusal';
 import type { returns } from '../returns/tables';
 import type { Storage } from '../storage';
-import { accountOf, isBuyerOf, isStaff, type Viewer } from '../viewer';
+import { accountOf, isBuyerOf, isStaff, isTrustedBuyerOf, type Viewer } from '../viewer';
 import { holdOrder } from './hold';
 import { readOrder, type WholeOrder } from './read';
 import type { HeldOrder, Staff } from './steps';
@@ -29,9 +29,9 @@ export function staffOf(request: { viewer: Viewer }): Staff {
   return { id, name: name ?? phone, owner };
 }
 
-/** On a buyer's route: staff act for the shop, except on an order of their own. */
+/** On a buyer's route: staff act for the shop, except on an order that they placed themselves. */
 export function actsAsStaff(viewer: Viewer, order: WholeOrder): boolean {
-  return isStaff(viewer) && !isBuyerOf(viewer, order);
+  return isStaff(viewer) && !isTrustedBuyerOf(viewer, order);
 }
 
 /** Anyone but staff and the buyer is told that the order does not exist. */

@@ -3,7 +3,9 @@ import { isUnclaimed } from '@showroom/domain/books';
 import { mayNameRefundAccount } from '@showroom/domain/orderActions';
 import { LIMITS } from '@showroom/domain/limits';
 import { DAY } from '@showroom/domain/time';
+import { eq } from 'drizzle-orm';
 import { limitOf, spendAttempt } from '../limits';
+import { isOpen, returns } from '../returns/tables';
 import type { Viewer } from '../viewer';
 import { requireOwner, requireRefundChoice } from './rights';
 import { updateRefund } from './settle';
@@ -15,6 +17,11 @@ const namingsOf = limitOf('refund accounts', LIMITS.refundAccountsPerOrderDay, D
 /** For refunds to come too. A claimed one keeps its destination unless it becomes due again. */
 export async function sendRefundsTo(order: HeldOrder, refundTo: TransferAccount | null) {
   await updateOrder(order, { refundTo });
+  // The newest choice also replaces the one that came with an open return.
+  for (const request of order.returns.filter(isOpen)) {
+    await order.tx.update(returns).set({ refundTo }).where(eq(returns.id, request.id));
+    request.refundTo = refundTo;
+  }
   for (const refund of order.refunds) {
     await updateRefund(order, refund, isUnclaimed(refund) ? { refundTo } : { renamed: true });
   }

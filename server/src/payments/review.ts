@@ -3,7 +3,7 @@ import type { PaymentRecord } from '@showroom/domain/api/books';
 import type { TransferAccount } from '@showroom/domain/api/orders';
 import type { approval } from '@showroom/domain/api/staff';
 import { settle } from '@showroom/domain/books';
-import { defaultReceived } from '@showroom/domain/orderActions';
+import { defaultReceived, rejectionsOf } from '@showroom/domain/orderActions';
 import type { OrderStatus, OrderStep, PaymentMethod } from '@showroom/domain/orderSteps';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
@@ -136,7 +136,7 @@ export async function dismissProofs(order: StaffHeldOrder, reason: string): Prom
 /** Only the first rejection moves the deadline, so false proofs cannot hold stock for ever. */
 export async function rejectProof(order: StaffHeldOrder, proofId: string, reason: string) {
   const proof = pendingProof(order, proofId);
-  const first = order.proofs.every(({ result }) => result !== 'rejected');
+  const first = rejectionsOf(order) === 0;
   await markRejected(order, proof, reason);
   takeStep(order, REJECTED_IN[order.status] ?? 'balance_proof_rejected', { note: reason });
   await settleOrder(order, { cause: causeOfExcess(order), leavesTime: first });

@@ -145,6 +145,7 @@ export class Ledger {
 
   nameAccount(order, account) {
     order.account = account;
+    for (const request of order.returns) request.refundTo = undefined;
     for (const refund of refundsIn(order, 'due')) refund.to = account;
     for (const refund of refundsIn(order, 'claimed', 'sent')) refund.renamed = true;
   }

@@ -12,7 +12,9 @@ import {
 } from './ledger';
 import { around, METHODS, reason, split } from './moves';
 
-const rejections = (order) => order.proofs.filter(({ result }) => result === 'rejected').length;
+const rejections = (order) =>
+  order.proofs.filter(({ result, received }) => result === 'rejected' && received === undefined)
+    .length;
 const counted = (order, reference, besides?) =>
   order.proofs.some(
     (one) => one !== besides && one.result === 'approved' && one.reference === reference,

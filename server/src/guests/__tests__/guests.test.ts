@@ -221,6 +221,16 @@ test("a deleted account's guest orders do not pass to the number's next holder",
   expect((await track(next, order)).afterSignIn).toBeNull();
 });
 
+test('a member of staff whose own phone the guest gave can correct it', async () => {
+  const [order, contactPhone] = [
+    await placeOrder(shop, { contactPhone: shop.staff.phone }),
+    newPhone(),
+  ];
+  expect(await idsOf(shop.staff)).toContain(order.id);
+  await shop.staff.post(`${order.path}/change`, { contactPhone, reason: 'كتب رقم الصالة' });
+  expect(await idsOf(await shop.signIn(contactPhone))).toEqual([order.id]);
+});
+
 test('an order cannot be corrected to a blocked phone', async () => {
   const [order, contactPhone] = [await placeOrder(shop), newPhone()];
   await shop.staff.put(`/staff/blocked/${encodeURIComponent(contactPhone)}`, { reason: 'سبب' });

@@ -118,6 +118,19 @@ describe('correcting a payment', () => {
 });
 
 describe('recording a payment', () => {
+  test('on the wrong order, once corrected, costs its buyer no proof and no time', async () => {
+    const order = await placeOrder(shop);
+    for (let slips = 0; slips < 3; slips++) {
+      const { proofs } = await record(order, order.totalCents);
+      await correct({ proofs: proofs.slice(-1) }, 0);
+    }
+    const proof = await order.prove();
+    passTime(50 * HOUR);
+    const { paymentDeadline, actions } = await shop.staff.post(`${proof}/reject`, { reason });
+    expect(Math.round((Date.parse(paymentDeadline) - Date.now()) / HOUR)).toBe(12);
+    expect(actions).toContain('pay');
+  });
+
   test('confirms the order and leaves another pending proof in the queue', async () => {
     const order = await placeOrder(shop);
     await order.prove();
@@ -157,6 +170,17 @@ describe('recording a payment', () => {
 });
 
 describe('a refund', () => {
+  test('of a return goes to the account that was named last', async () => {
+    const order = await signedInOrder();
+    await order.deliver();
+    await record(order, 100);
+    const request = await order.askReturn({ refundTo: { ...refundTo, accountNumber: '5556' } });
+    await order.buyer.post(`${order.path}/refund-account`, { refundTo });
+    await shop.staff.post(`${request}/approve`);
+    const { refunds } = await shop.staff.post(`${request}/receive`, { restock: true });
+    expect(refunds).toMatchObject([{ refundTo }, { refundTo, cause: 'return' }]);
+  });
+
   test('once claimed keeps its account through a cancellation, and names its sender', async () => {
     const cashier = await shop.signIn(undefined, { name: 'الصندوق' });
     await setRole(shop.db.sql, cashier.user.id, 'staff');
