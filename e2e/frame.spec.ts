@@ -87,6 +87,9 @@ test('Home needs one script, comes from the cache on a second visit, and a lost 
 
   await expect.poll(() => page.evaluate(() => localStorage.queries)).toContain('departments');
   await page.route('**/api/**', (route) => route.abort());
+  // The page that the service worker keeps, which brings no data of its own.
+  const bare = await page.request.get('/index.html');
+  await page.route('/', (route) => route.fulfill({ response: bare }));
   await page.goto('/');
   await expect(shown(page, 'offline-banner')).toBeVisible();
   await expect(rugs).toBeVisible();

@@ -10,6 +10,7 @@ import { firstPicture } from '@/firstView/handover';
 import { useOnline } from '@/hooks/useOnline';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { mediaUrl } from '@/services/api';
+import { noteReachability } from '@/services/connectivity';
 import { colors, space } from '@/theme';
 
 /** Denser pictures cost bytes that the eye does not repay. */
@@ -67,7 +68,10 @@ export function Picture({ imageKey, blurhash, width, height, label = '', style, 
           cachePolicy="memory-disk"
           transition={still ? 0 : 150}
           accessibilityLabel={label}
-          onError={() => setFailedAttempt(attempt)}
+          onError={() => {
+            setFailedAttempt(attempt);
+            noteReachability(false);
+          }}
           style={StyleSheet.absoluteFill}
           {...props}
         />
