@@ -10,17 +10,18 @@ export interface SetSwatch {
 
 type Pictured = Record<SwatchKind, string | null> & { imageKeys: string[] };
 
+export function swatchSetIn({ colours, imageKey }: SetSwatch): Swatch | undefined {
+  if (!imageKey && colours.length === 0) return undefined;
+  return { colours: colours.length > 0 ? colours : undefined, imageKey: imageKey ?? undefined };
+}
+
 /**
  * What staff set; else the colours that the name says; else a crop of `photo`. With none of these
  * there is no swatch, and the name stands alone.
  */
 export function swatchFor(name: string, set?: SetSwatch, photo?: string): Swatch | undefined {
-  if (set?.imageKey || set?.colours.length) {
-    return {
-      colours: set.colours.length > 0 ? set.colours : undefined,
-      imageKey: set.imageKey ?? undefined,
-    };
-  }
+  const own = set && swatchSetIn(set);
+  if (own) return own;
   const colours = hexesNamed(name);
   if (colours.length > 0) return { colours };
   return photo ? { imageKey: photo, cropped: true } : undefined;

@@ -55,7 +55,7 @@ export const card = z.object({
   ...picture,
   ...rating,
   colours: z.array(z.string()),
-  swatches,
+  swatches: swatches.describe('Only those that staff set: the rest follow from their names'),
   widthCm: z.int().optional().describe('Of furniture, where it is known'),
   pricesVary: z.boolean().describe('Dearer variants exist, so the price reads "from"'),
 });

@@ -1,6 +1,6 @@
 import type { Card, Offer, Product, Variant, VariantSummary } from '@showroom/domain/api/catalogue';
 import { priceAt, pricesAfterSale } from '@showroom/domain/price';
-import { swatchesOf } from '@showroom/domain/swatches';
+import { swatchesOf, swatchSetIn } from '@showroom/domain/swatches';
 import { photosOf, photosShownFor } from '@showroom/domain/variantPhotos';
 import { isoOrNull } from '../clock';
 import type { StoredProduct } from './stored';
@@ -146,7 +146,11 @@ export class ShownProduct {
     const variant = this.variants[position];
     if (!variant) throw new RangeError(`${this.stored.code} has no variant ${position}`);
     const colours = [...new Set(this.variants.flatMap(({ colour }) => colour ?? []))];
-    const swatches = Object.entries(this.swatches).filter(([name]) => colours.includes(name));
+    const swatches = this.stored.values.flatMap((value) => {
+      const isSet = value.kind === 'colour' && colours.includes(value.name);
+      const swatch = isSet && swatchSetIn(value);
+      return swatch ? [[value.name, swatch] as const] : [];
+    });
     return {
       id: this.stored.id,
       code: this.stored.code,
@@ -155,7 +159,7 @@ export class ShownProduct {
       ratingAvg: this.ratingAvg,
       ratingCount: this.stored.ratingCount,
       colours,
-      swatches: Object.fromEntries(swatches),
+      swatches: swatches.length > 0 ? Object.fromEntries(swatches) : undefined,
       widthCm: (this.stored.department === 'furniture' && variant.widthCm) || undefined,
       pricesVary: this.variants.some(({ priceCents }) => priceCents > variant.priceCents),
     };
