@@ -67,8 +67,10 @@ test('checkout: digits keep their order, the slider starts from the right, and C
 test('a picture from the cache does not turn the countdown back', async () => {
   const order = await shop.placeOrder();
   const phone = newDevice().keep({ orders: [order] });
-  const hoursAgo = { 'x-server-time': String(Date.now() - 5 * 3_600_000) };
-  phone.device.network.storedHeaders = (url) => (url.includes('/media/') ? hoursAgo : {});
+  // No other answer tells the time, or it would put the clock right again.
+  phone.device.network.storedHeaders = (url) => ({
+    'x-server-time': url.includes('/media/') ? String(Date.now() - 5 * 3_600_000) : '',
+  });
   await phone.launch(`/orders/${order.id}/pay`);
 
   await phone.tap('save-qr');
