@@ -44,6 +44,15 @@ async function showBill(payToken: string) {
     ?.insertAdjacentHTML('afterbegin', billView(bill, data.shop.demo).markup);
 }
 
+function preloadScreen() {
+  const links = document.head.querySelector('template');
+  links?.replaceWith(links.content);
+}
+
 const payToken = payTokenInAddress();
-// The app asks again, and says what went wrong.
-if (payToken) showBill(payToken).catch(() => undefined);
+if (payToken) {
+  showBill(payToken)
+    // The app asks again, and says what went wrong.
+    .catch(() => undefined)
+    .finally(preloadScreen);
+}

@@ -108,15 +108,22 @@ export const renderPage: RenderPage = async (href, source) => {
   const chunk = screen && chunkOf(screen === 'Home' ? 'Listing' : screen);
   const head = html`<title>${[page.title, shopName].filter(Boolean).join(' | ')}</title>
     ${previewTags(page, shopName, address)}
-    ${page.script && html`<script async src="${page.script}"></script>`}
-    ${chunk && BUILD.scripts[chunk].map((file) => html`<link rel="modulepreload" href="${file}" />`)}`;
+    ${page.script && html`<script async src="${page.script}"></script>`}`;
+  const files = chunk ? BUILD.scripts[chunk] : [];
+  const links = html`${files.map((file) => html`<link rel="modulepreload" href="${file}" />`)}`;
+  // A page's own script needs a free connection, and lets them out once it has its answer.
+  const preloads = page.script ? html`<template>${links}</template>` : links;
   const answers = JSON.stringify({ now: source.now, shop, ...page.data } satisfies FirstData);
   const view = html`<div id="${FIRST_VIEW_ID}" data-answers="${answers}">${page.view}</div>`;
 
   // Functions, since a replacement string would read the `$` of a price as a pattern.
-  return BUILD.page
-    .replace(/<title>.*<\/title>/, () => head.markup)
-    .replace('<!--first-view-->', () =>
-      page.view ? `<style>${firstViewStyles}</style>${view.markup}` : '',
-    );
+  return (
+    BUILD.page
+      .replace(/<title>.*<\/title>/, () => head.markup)
+      // After the app's own script, which is the longest and must not wait for a connection.
+      .replace('</head>', () => `${preloads.markup}</head>`)
+      .replace('<!--first-view-->', () =>
+        page.view ? `<style>${firstViewStyles}</style>${view.markup}` : '',
+      )
+  );
 };

@@ -5,7 +5,7 @@ export const buyerChunks = {
   listing: lazyChunk(() => import('./listingScreens')),
   product: lazyChunk(() => import('./productScreens')),
   buying: lazyChunk(() => import('./buyingScreens')),
-  gestures: lazyChunk(() => import('@/components/product/gestures')),
+  gestures: lazyChunk(() => import('@/components/photos/gestures')),
   later: lazyChunk(() => import('./laterScreens')),
 };
 

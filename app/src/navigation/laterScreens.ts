@@ -1,7 +1,7 @@
 // What a buyer opens off the straight way from Home to a payment.
 import '@/i18n/laterCatalogues';
 
-export { WriteReview } from '@/components/reviews/WriteReview';
+export { Reviews } from '@/components/reviews/Reviews';
 export { SearchScreen as Search } from '@/screens/search/SearchScreen';
 export { OffersScreen as Offers } from '@/screens/offers/OffersScreen';
 export { FavouritesScreen as Favourites } from '@/screens/favourites/FavouritesScreen';

@@ -10,6 +10,12 @@ import { pageFor } from './pages';
 const ASSETS = 'assets';
 const NOT_A_SCREEN = /^\/(api|assets)(\/|\?|$)/;
 
+function cachingOf(path: string): string {
+  if (basename(dirname(path)) === ASSETS) return FOREVER;
+  // A browser asks for the icon again at every change of screen.
+  return path.endsWith('.png') ? 'public, max-age=86400' : 'no-cache';
+}
+
 function noSuchRoute(): never {
   throw new Refusal('not_found', 'No such route');
 }
@@ -24,10 +30,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     cacheControl: false,
     logLevel: 'silent',
     setHeaders(response, path) {
-      response.setHeader(
-        'cache-control',
-        basename(dirname(path)) === ASSETS ? FOREVER : 'no-cache',
-      );
+      response.setHeader('cache-control', cachingOf(path));
     },
   });
 

@@ -2,12 +2,13 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { type ComponentProps, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoViewer } from './PhotoViewer';
-import { PrivatePicture } from './PrivatePicture';
 import { usePrivatePicture } from '@/services/photos/privatePicture';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, radius, space } from '@/theme';
+
+import { PrivatePicture } from './PrivatePicture';
+import { useGestures } from './useGestures';
 
 type Props = ComponentProps<typeof PrivatePicture>;
 
@@ -15,7 +16,8 @@ function FullSize({ imageKey, orderId, label, width, onClose }: Props & { onClos
   const small = usePrivatePicture(imageKey, { orderId, pixels: width });
   const large = usePrivatePicture(imageKey, { orderId });
   const photo = { source: large.data ?? small.data, cachePolicy: 'none', label } as const;
-  return <PhotoViewer photos={[photo]} onClose={onClose} />;
+  const gestures = useGestures();
+  return gestures && <gestures.PhotoViewer photos={[photo]} onClose={onClose} />;
 }
 
 /** A receipt or a return photo that opens over the whole screen. */

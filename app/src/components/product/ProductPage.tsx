@@ -1,10 +1,9 @@
 import type { Product } from '@showroom/domain/api/catalogue';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceNews } from '@/components/catalogue/PriceNews';
 import { ProductStrip } from '@/components/catalogue/ProductStrip';
-import { Reviews } from '@/components/reviews/Reviews';
 import { AskOnWhatsApp } from '@/components/shop/AskOnWhatsApp';
 import { DeliveryPromise } from '@/components/shop/DeliveryPromise';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,6 +20,7 @@ import { Details } from './Details';
 import { Dimensions } from './Dimensions';
 import { Gallery } from './Gallery';
 import { Headline } from './Headline';
+import { useReviewsPart } from './laterParts';
 import { ProductLayout, useProductLayout } from './ProductLayout';
 import { PurchaseProvider } from './Purchase';
 import { StockBadge } from './StockBadge';
@@ -55,6 +55,21 @@ function Choices() {
   );
 }
 
+function UnderThePiece({ product }: { product: Product }) {
+  const { t } = useTranslation('product');
+  const later = useReviewsPart();
+  return (
+    <>
+      {product.related.length > 0 && (
+        <Section title={t('completeRoom')}>
+          <ProductStrip cards={product.related} />
+        </Section>
+      )}
+      {later && <later.Reviews productId={product.id} />}
+    </>
+  );
+}
+
 interface Props {
   product: Product;
   onRefresh: () => Promise<unknown>;
@@ -63,6 +78,8 @@ interface Props {
 /** Goes inside a `ChoiceProvider`. A tap draws again only the parts that read the variant. */
 export const ProductPage = memo(function ProductPage({ product, onRefresh }: Props) {
   const { t } = useTranslation('product');
+  // What lies below the first screen is drawn after it.
+  const whole = useDeferredValue(true, false);
   const describeChoice = useDescribeChoice();
   const share = () => void shareText(describeChoice().link, 'link');
   return (
@@ -87,18 +104,15 @@ export const ProductPage = memo(function ProductPage({ product, onRefresh }: Pro
             </>
           }
           details={
-            <>
-              <Dimensions />
-              <Details product={product} />
-            </>
+            whole && (
+              <>
+                <Dimensions />
+                <Details product={product} />
+              </>
+            )
           }
         />
-        {product.related.length > 0 && (
-          <Section title={t('completeRoom')}>
-            <ProductStrip cards={product.related} />
-          </Section>
-        )}
-        <Reviews productId={product.id} />
+        {whole && <UnderThePiece product={product} />}
       </Screen>
     </PurchaseProvider>
   );

@@ -1,9 +1,6 @@
-// The product page's heavy parts. A phone has them on board; a browser sells the piece first.
-import { WriteReview } from '@/components/reviews/WriteReview';
-import * as gestures from './gestures';
+// A phone has all its code on board. A browser sells the piece before these have downloaded.
+import { Reviews } from '@/components/reviews/Reviews';
 
-export const useGestures = (): typeof gestures | undefined => gestures;
+export const useReviewsPart = (): { Reviews: typeof Reviews } | undefined => ({ Reviews });
 
-export const useReviewForm = (): { WriteReview: typeof WriteReview } | undefined => ({
-  WriteReview,
-});
+export const useHasCheckout = () => true;

@@ -1,9 +1,5 @@
-import { useEffect } from 'react';
 import { chunks } from '@/navigation/chunks.web';
 
-export function useGestures() {
-  useEffect(() => void chunks.gestures.load({ awaited: false }), []);
-  return chunks.gestures.useChunk().module;
-}
+export const useReviewsPart = () => chunks.later.useChunk().module;
 
-export const useReviewForm = () => chunks.later.useChunk().module;
+export const useHasCheckout = () => chunks.buying.useChunk(({ module }) => !!module);

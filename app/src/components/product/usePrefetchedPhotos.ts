@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Variant } from '@showroom/domain/api/catalogue';
 import { pickersFor, type Axis } from '@showroom/domain/variantChoice';
 import { photosOf } from '@showroom/domain/variantPhotos';
 import { useEffect } from 'react';
 import { pictureUrl } from '@/components/catalogue/Picture';
 import { useOnline } from '@/hooks/useOnline';
+import { useHasCheckout } from './laterParts';
 import { prefetchPhoto } from './prefetchPhoto';
 
 /** Lets the photo in view have the line to itself first. */
@@ -21,10 +23,11 @@ export function usePrefetchedPhotos(
   held: Axis | undefined,
   width: number,
 ) {
-  const online = useOnline();
+  // A guess must not take the line from checkout.
+  const lineIsFree = [useOnline(), useIsFocused(), useHasCheckout()].every(Boolean);
 
   useEffect(() => {
-    if (!online) return;
+    if (!lineIsFree) return;
     let wanted = true;
     const timer = setTimeout(async () => {
       const neighbours = pickersFor(variants, variant, held).flatMap(({ options }) => options);
@@ -38,5 +41,5 @@ export function usePrefetchedPhotos(
       wanted = false;
       clearTimeout(timer);
     };
-  }, [variants, variant, held, width, online]);
+  }, [variants, variant, held, width, lineIsFree]);
 }

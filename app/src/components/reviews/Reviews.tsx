@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReviewForm } from '@/components/product/laterParts';
 import { AppText } from '@/components/ui/AppText';
 import { InlineError } from '@/components/ui/ErrorState';
 import { Section } from '@/components/ui/Section';
@@ -10,12 +9,12 @@ import { allItems } from '@/services/paging';
 import { useReviews } from '@/services/reviews';
 import { RatingSummary } from './RatingSummary';
 import { ReviewCard } from './ReviewCard';
+import { WriteReview } from './WriteReview';
 
 export const Reviews = memo(function Reviews({ productId }: { productId: string }) {
   const { t } = useTranslation(['product', 'common']);
   const query = useReviews(productId);
   const { data, error } = query;
-  const form = useReviewForm();
   const first = data?.pages[0];
 
   return (
@@ -27,7 +26,7 @@ export const Reviews = memo(function Reviews({ productId }: { productId: string 
         ) : (
           <AppText color="quiet">{t('reviews.none')}</AppText>
         ))}
-      {first?.canReview && form && <form.WriteReview productId={productId} />}
+      {first?.canReview && <WriteReview productId={productId} />}
       {data && allItems(data).map((review) => <ReviewCard key={review.id} review={review} />)}
       {!data && <InlineError error={error} onRetry={() => void query.refetch()} />}
       {query.isFetchNextPageError && <InlineError error={error} />}

@@ -1,9 +1,9 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
 import type { PhotoKind } from '@/stores/photoDrafts';
 
-import { keepReadable } from './transparency';
+import { redraw } from './redraw';
 
 const ENCODINGS = {
   document: { longSide: 1600, format: SaveFormat.JPEG, compress: 0.6 },
@@ -26,16 +26,9 @@ function scaleOf({ width, height }: ImagePickerAsset, kind: PhotoKind): number {
 }
 
 /** Always re-encodes, since the picker may hand over raw HEIC. Resolves to the new file. */
-export async function shrink(asset: ImagePickerAsset, kind: PhotoKind): Promise<string> {
+export function shrink(asset: ImagePickerAsset, kind: PhotoKind): Promise<string> {
   const { format, compress } = ENCODINGS[kind];
   const scale = scaleOf(asset, kind);
   const size = { width: Math.round(asset.width * scale), height: Math.round(asset.height * scale) };
-  const context = ImageManipulator.manipulate(asset.uri);
-  if (scale < 1) context.resize({ width: size.width });
-  const save = keepReadable(context, { ...asset, ...size });
-  const image = await context.renderAsync();
-  const saved = await save(image, { format, compress });
-  image.release();
-  context.release();
-  return saved.uri;
+  return redraw(asset, { ...size, format, compress });
 }

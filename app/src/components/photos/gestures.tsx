@@ -1,7 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Pager, type PagerProps } from '@/components/photos/Pager';
+import { Pager, type PagerProps } from './Pager';
 
-export { PhotoViewer } from '@/components/photos/PhotoViewer';
+export { PhotoViewer } from './PhotoViewer';
 
 export const SwipedPhotos = (props: PagerProps) => (
   <GestureHandlerRootView>
