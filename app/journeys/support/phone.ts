@@ -42,12 +42,13 @@ class Phone {
   private library;
   private app;
 
-  /** As an earlier visit would have left the keychain. */
+  /** As an earlier visit would have left the phone. */
   keep({ session, orders = [] }) {
     const stored = (state) => JSON.stringify({ state, version: 0 });
     const byOrderId = Object.fromEntries(orders.map(({ id, accessToken }) => [id, accessToken]));
     if (session) this.device.keychain.session = stored(session);
     this.device.keychain['order-tokens'] = stored({ byOrderId });
+    void this.device.storage.setItem('language', stored({ language: 'ar' }));
     return this;
   }
 
