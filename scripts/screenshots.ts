@@ -52,7 +52,6 @@ async function photograph(shop: Shop): Promise<Buffer[]> {
   const paid = await shop.placeOrder(rug);
   const receiptKey = await uploadReceipt(shop, paid, await sharp(receipt).jpeg().toBuffer());
   await sendProof(shop, paid, { reference: 'TX482913', receiptKey });
-  await shop.advanceOrder(await shop.placeOrder(), 'payment_review');
 
   try {
     const shots = [await shoot('/', 'department-rugs')];
