@@ -4,6 +4,7 @@ import vm from 'node:vm';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { buyerPaths, staffPaths, tabPaths } from '../../app/src/navigation/paths';
+import { screenAt } from '../../app/src/navigation/screenAt';
 import { Shop } from '../support/api';
 import { everyPath, fillShop } from '../support/busyShop';
 import { AndroidPhone } from './support/androidPhone';
@@ -43,16 +44,12 @@ async function startPhone({ session, network } = {}) {
 
 const isOffline = (phone) => Boolean(phone.screen.byTestId('offline-banner'));
 
-const matches = (pattern, path) =>
-  new RegExp(`^/${pattern.replace(/\/:\w+\?/, '(/[^/]+)?').replace(/:\w+/g, '[^/]+')}$`).test(
-    new URL(path, shop.url).pathname,
-  );
-
 test('the Android bundle opens every route with no error', async () => {
   const filled = await fillShop(shop);
   const paths = ['/sign-in', ...everyPath(filled)];
-  const patterns = Object.values({ ...tabPaths, ...buyerPaths, ...staffPaths });
-  expect(patterns.filter((pattern) => !paths.some((path) => matches(pattern, path)))).toEqual([]);
+  const linked = paths.map((path) => screenAt(new URL(path, shop.url).pathname)?.screen);
+  const screens = Object.keys({ ...tabPaths, ...buyerPaths, ...staffPaths });
+  expect(screens.filter((screen) => !linked.includes(screen))).toEqual([]);
 
   const phone = await startPhone({ session: filled.owner });
   const home = phone.screen.text();

@@ -9,7 +9,7 @@ import { photosOf } from '@showroom/domain/variantPhotos';
 import browse from '@/i18n/ar/browse';
 import frame from '@/i18n/ar/frame';
 import { type ChunkName, chunkOf } from '@/navigation/chunkOf';
-import { buyerPaths, staffPaths, tabPaths } from '@/navigation/paths';
+import { screenAt } from '@/navigation/screenAt';
 import { money } from '@/utils/format';
 import { html, type Html } from '@/utils/html';
 
@@ -31,16 +31,6 @@ interface Page {
 }
 
 const SMALL_WIDTH = 400;
-const PATHS = { ...tabPaths, ...buyerPaths, ...staffPaths };
-
-function screenAt(path: string) {
-  for (const [screen, pattern] of Object.entries(PATHS)) {
-    const parts = pattern.replace(/\/:\w+\?/, '(?:/[^/]+)?').replace(/:\w+/g, '([^/]+)');
-    const match = new RegExp(`^/${parts}/?$`).exec(path);
-    if (match) return { screen: screen as keyof typeof PATHS, id: match[1] };
-  }
-  return undefined;
-}
 
 /** Inside the page, so that it has the line before any script, with no round trip of its own. */
 async function small(source: PageSource, key: string | null | undefined, framed: boolean) {
