@@ -1,7 +1,7 @@
 import type { TransferAccount } from '@showroom/domain/api/orders';
 import { guestMayCancel } from '@showroom/domain/orderActions';
 import { sumQuantities } from '@showroom/domain/totals';
-import { moveStock } from '../catalogue';
+import { lockVariants, moveLockedStock, writeOffHeld } from '../catalogue';
 import { restorePoints } from '../rewards';
 import type { Viewer } from '../viewer';
 import { sendRefundsTo } from './refundAccount';
@@ -17,12 +17,9 @@ export async function cancelOrder(
   const { tx } = order;
   takeStep(order, step, { note, at });
   await restorePoints(tx, order, order.pointsUsed);
-  if (restock) {
-    await moveStock(
-      tx,
-      sumQuantities(order.lines, (line) => line.variantId),
-    );
-  }
+  const units = sumQuantities(order.lines, (line) => line.variantId);
+  await lockVariants(tx, [...units.keys()]);
+  await (restock ? moveLockedStock(tx, units) : writeOffHeld(tx, units));
   await settleOrder(order, { cause: 'cancellation' });
 }
 
