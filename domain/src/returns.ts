@@ -80,10 +80,8 @@ export function planReturn<Line extends ReturnableLine, Variant extends Wanted>(
     lines,
     returns: [...order.returns, { feeRefunded: refundFee }],
   });
-  const creditCents = Math.min(
-    sum(exchanged, ({ moneyCents }) => moneyCents),
-    after.refundCents,
-  );
+  const exchangedCents = sum(exchanged, ({ moneyCents }) => moneyCents);
+  const creditCents = Math.min(exchangedCents, after.refundCents);
   const pointsMoved = sum(exchanged, ({ points }) => points);
   const exchangeOrder = settle({
     status: 'pending_payment',
@@ -104,7 +102,7 @@ export function planReturn<Line extends ReturnableLine, Variant extends Wanted>(
     pointsReversed:
       purchasePoints(sum(order.lines, valueKept)) - purchasePoints(sum(lines, valueKept)),
   };
-  return { quote, lines, exchanged, pointsMoved };
+  return { quote, lines, exchanged, exchangedCents, pointsMoved };
 }
 
 /** The reason of a return that has no words of its own. */

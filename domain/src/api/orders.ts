@@ -327,6 +327,7 @@ export const order = trackedOrder.extend({
   allowanceCents: cents.describe('On the goods kept'),
   creditInCents: cents.describe('From the order that this is an exchange of'),
   creditOutCents: cents.describe("Moved to this order's exchange orders"),
+  creditAwaitedCents: forStaff(cents),
   revision: z.int().describe('How many times it has been changed'),
   refundTo: refundTo.nullable().describe('Where new refunds go. Null: to the account that paid'),
   exchangeOfOrderId: id.nullable(),

@@ -31,6 +31,8 @@ const BREACHES = {
     status in ('pending_payment', 'payment_review') and due_cents = 0 or status = 'confirmed' and due_cents > 0`,
   'credit that leaves an order reaches its exchange orders': `select id from orders o where credit_out_cents <>
     (select coalesce(sum(credit_in_cents), 0) from orders where exchange_of_order_id = o.id)`,
+  "no more credit moves than the exchanged goods' money": `select r.id from returns r
+    join orders o on o.id = r.exchange_order_id where o.credit_in_cents > r.exchanged_cents`,
   'a balance is the sum of its entries': `select id from users u where points_balance <>
     (select coalesce(sum(delta), 0) from points_entries where user_id = u.id)`,
   'the last event has the status of the order': `select id from orders o where status is distinct from

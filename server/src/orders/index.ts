@@ -13,6 +13,7 @@ export {
 export { checkNotBlocked, lockPhones } from './admission';
 export { attachGuestOrders, detachGuestOrder } from './attach';
 export { cancelOrder } from './cancel';
+export { moveCredit, passOnCredit } from './credit';
 export { keepDeadlines, overdueAt } from './deadlines';
 export { chosenAddress, destinationOf } from './destination';
 export { addEntry } from './entries';

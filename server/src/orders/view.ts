@@ -14,6 +14,7 @@ import type {
 } from '@showroom/domain/api/orders';
 import type { PaymentAccount } from '@showroom/domain/api/shop';
 import { allowanceOn, settle } from '@showroom/domain/books';
+import { sum } from '@showroom/domain/money';
 import {
   actionsAt,
   isOverdue,
@@ -116,6 +117,9 @@ export function accountsShownOn(order: WholeOrder): TransferAccount[] {
   return [...new Map(shown.map((account) => [JSON.stringify(account), account])).values()];
 }
 
+export const creditAwaitedFrom = (order: WholeOrder) =>
+  sum(order.returns, ({ exchangedCents }) => exchangedCents) - order.creditOutCents;
+
 /** A plan counts only while the order is paid for and still to be delivered. */
 function deliveryOf(order: WholeOrder): Order['delivery'] {
   const { deliveryDay: day, deliveryNote: note } = order;
@@ -169,6 +173,7 @@ function wholeView(order: WholeOrder, viewer?: Viewer): Order {
     allowanceCents: allowanceOn(order),
     creditInCents: order.creditInCents,
     creditOutCents: order.creditOutCents,
+    creditAwaitedCents: forStaff(viewer, creditAwaitedFrom(order)),
     revision: revisionOf(order.events),
     refundTo: order.refundTo,
     exchangeOfOrderId: order.exchangeOfOrderId,

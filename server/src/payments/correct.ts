@@ -4,40 +4,15 @@ import { mayCorrect } from '@showroom/domain/orderActions';
 import type { PaymentMethod } from '@showroom/domain/orderSteps';
 import {
   addEntry,
-  holdOrder,
   partOf,
+  passOnCredit,
   settleOrder,
   takeStep,
   wrongStatus,
-  type HeldOrder,
   type StaffHeldOrder,
 } from '../orders';
 import { requireUncounted } from './reuse';
 import { accountAt, causeOfExcess, updateProof } from './review';
-
-/**
- * After an order lost money: the credit that it no longer covers comes back from its exchange
- * orders, the newest first, and from theirs in turn. They are always locked after it.
- */
-async function recallCredit(order: HeldOrder, lostCents: number, reason: string): Promise<void> {
-  const { owedCents, heldCents } = settle(order);
-  let left = Math.min(lostCents, owedCents - heldCents, order.creditOutCents);
-  for (const { exchangeOrderId } of order.returns.toReversed()) {
-    if (left <= 0 || !exchangeOrderId) continue;
-    const exchange = await holdOrder(order.tx, exchangeOrderId, order.staff);
-    const amountCents = Math.min(left, exchange.creditInCents);
-    if (amountCents === 0) continue;
-    left -= amountCents;
-    const back = { amountCents: -amountCents, reason };
-    await addEntry(order, { ...back, kind: 'credit_out', otherOrderId: exchange.id });
-    await addEntry(exchange, { ...back, kind: 'credit_in', otherOrderId: order.id });
-    for (const side of [order, exchange]) {
-      takeStep(side, 'credit_returned', { amountCents, note: reason });
-    }
-    await recallCredit(exchange, amountCents, reason);
-    await settleOrder(exchange, { cause: 'exchange', note: reason, leavesTime: true });
-  }
-}
 
 export async function correctPayment(
   order: StaffHeldOrder,
@@ -72,7 +47,7 @@ export async function correctPayment(
   const takenBack = receivedCents === 0 && unconfirms;
   if (takenBack) takeStep(order, 'approval_taken_back', { note: reason });
   else takeStep(order, 'payment_corrected', { note: reason, amountCents: receivedCents });
-  await recallCredit(order, before.cents - receivedCents, reason);
+  await passOnCredit(order, receivedCents - before.cents, reason);
   const cause = causeOfExcess(order);
   await settleOrder(order, { cause, note: reason, leavesTime: true, dueIsTold: takenBack });
 }

@@ -13,6 +13,7 @@ import {
   accountsShownOn,
   addEntry,
   partOf,
+  passOnCredit,
   settleOrder,
   takeStep,
   wrongStatus,
@@ -103,6 +104,7 @@ async function approve(
   const step = APPROVED_IN[order.status] ?? 'payment_received';
   if (reviewed && dueCents > 0) takeStep(order, 'payment_short', { amountCents: dueCents });
   else takeStep(order, step, { amountCents: receivedCents });
+  await passOnCredit(order, receivedCents);
   await settleOrder(order, { cause: causeOfExcess(order), leavesTime: true, dueIsTold: reviewed });
 }
 
@@ -162,5 +164,6 @@ export async function recordPayment(order: StaffHeldOrder, record: PaymentRecord
   order.proofs.push(proof);
   await enterPayment(order, proof, receivedCents);
   takeStep(order, 'payment_recorded', { amountCents: receivedCents, note: reference });
+  await passOnCredit(order, receivedCents);
   await settleOrder(order, { cause: causeOfExcess(order), leavesTime: true });
 }

@@ -110,6 +110,7 @@ export async function receiveReturn(order: HeldOrder, id: string, receipt: Recei
   const exchange = plan.exchanged.length > 0 ? await placeExchange(order, plan, refundTo) : null;
   await updateReturn(order, request, {
     ...{ status: 'received', feeRefunded, ...plan.quote },
+    exchangedCents: plan.exchangedCents,
     exchangeOrderId: exchange?.id ?? null,
     exchangeOrderNumber: exchange?.number ?? null,
   });

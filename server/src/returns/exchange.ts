@@ -8,9 +8,9 @@ import { nowDate } from '../clock';
 import {
   addEntry,
   insertOrder,
+  moveCredit,
   recordStep,
   settleOrder,
-  takeStep,
   untouchedOrder,
   type HeldOrder,
 } from '../orders';
@@ -75,12 +75,7 @@ export async function placeExchange(
       otherOrderId: first.id,
     });
   }
-  if (creditCents > 0) {
-    await addEntry(first, { kind: 'credit_out', amountCents: creditCents, otherOrderId: id });
-    await addEntry(order, { kind: 'credit_in', amountCents: creditCents, otherOrderId: first.id });
-    takeStep(first, 'credit_moved', { amountCents: creditCents });
-    takeStep(order, 'credit_received', { amountCents: creditCents });
-  }
+  if (creditCents > 0) await moveCredit(first, order, creditCents);
   await settleOrder(order, { cause: 'exchange' });
   return order;
 }

@@ -31,6 +31,8 @@ export const returns = pgTable(
     refundCents: amount().notNull(),
     dueCents: amount().notNull().default(0),
     creditCents: amount().notNull().default(0),
+    /** Once received: the exchanged units' money, which is the most that ever moves as credit. */
+    exchangedCents: amount().notNull().default(0),
     pointsRestored: amount().notNull(),
     pointsReversed: amount().notNull(),
     feeRefunded: boolean().notNull().default(false),

@@ -49,6 +49,8 @@ export default {
     shortfallCents: 'ينقص المعرضَ {{amount}}.',
     refundCents: 'يصبح {{amount}} مستحقاً للزبون.',
     becomes: 'تصبح حالة الطلب «{{status}}».',
+    creditMoves: 'يُنقل {{amount}} إلى طلب التبديل.',
+    creditReturns: 'يُسترجع {{amount}} من طلب التبديل.',
     staysCancelled: 'يبقى الطلب ملغى.',
   },
   columns: {

@@ -50,6 +50,8 @@ export default {
     shortfallCents: 'The shop is left {{amount}} short.',
     refundCents: '{{amount}} becomes a refund due.',
     becomes: 'The order becomes “{{status}}”.',
+    creditMoves: '{{amount}} moves to the exchange order.',
+    creditReturns: '{{amount}} comes back from the exchange order.',
     staysCancelled: 'The order stays cancelled.',
   },
   columns: {

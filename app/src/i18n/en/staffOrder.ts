@@ -67,8 +67,6 @@ export default {
     title: 'Correct the payment',
     text: '{{amount}} is counted now. The difference goes into today’s cashbook; earlier days stay as they were.',
     claimed: 'To correct it, first put the claimed refund back in the queue.',
-    exchanged:
-      'Some of this money moved to an exchange order. What it no longer covers comes back from there.',
     done: 'The payment is corrected.',
   },
   takeBack: {

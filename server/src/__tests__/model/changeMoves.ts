@@ -58,12 +58,12 @@ function change(ledger, order, dice, byStaff) {
     byStaff,
     request: [`/orders/${order.id}/change`, body],
     apply(answer) {
+      if (!restock) ledger.writeOff(line.variantId, leaves);
       order.lines = answer.lines.map(({ variantId, unitPriceCents, qty, allowanceCents }) => ({
         ...{ variantId, price: unitPriceCents, qty },
         ...{ returned: 0, allowance: allowanceCents },
       }));
       expect(contentsOf(order.lines)).toEqual(contentsOf(lines));
-      if (!restock) ledger.supply(line.variantId, -leaves);
       if (moves && order.status === 'ready_for_pickup') ledger.move(order, 'preparing');
       Object.assign(order, { points, pickup, fee, feeKept: fee });
       ledger.settle(order);

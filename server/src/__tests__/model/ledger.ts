@@ -75,7 +75,8 @@ export class Ledger {
     return this.variants.filter((variant) => variant.productId === productId);
   }
 
-  stockOf(variantId) {
+  /** Below 0, orders were promised units that a count did not find. */
+  spareOf(variantId) {
     const takenBy = (order) =>
       total(order.lines, (line) => (line.variantId === variantId ? kept(line) : 0)) +
       total(openReturn(order)?.parts ?? [], ({ wanted, qty }) =>
@@ -83,6 +84,34 @@ export class Ledger {
       );
     const live = this.orders.filter(({ status }) => status !== 'cancelled');
     return this.supplied.get(variantId) - total(live, takenBy);
+  }
+
+  stockOf(variantId) {
+    return Math.max(0, this.spareOf(variantId));
+  }
+
+  /** What open orders and exchanges wait for. */
+  heldOf(variantId) {
+    const waiting = this.orders.flatMap((order) => [
+      ...(UNDELIVERED.includes(order.status) ? order.lines : []),
+      ...(openReturn(order)?.parts ?? []).map(({ wanted, qty }) => ({
+        variantId: wanted?.id,
+        qty,
+      })),
+    ]);
+    return total(waiting, (units) => (units.variantId === variantId ? units.qty : 0));
+  }
+
+  /** Says what is on the shelf. Missing units that were delivered all the same have been found. */
+  recount(variantId) {
+    const shelf = this.spareOf(variantId) + this.heldOf(variantId);
+    this.supply(variantId, Math.max(0, -shelf));
+    return Math.max(0, shelf);
+  }
+
+  /** Before held units leave their order for good: the missing ones were written off by the count. */
+  writeOff(variantId, units) {
+    this.supply(variantId, -units + Math.min(units, Math.max(0, -this.spareOf(variantId))));
   }
 
   balanceOf(phone) {
@@ -151,9 +180,14 @@ export class Ledger {
   }
 
   cancel(order, { restock = true, at = this.now } = {}) {
+    for (const { id } of restock ? [] : this.variants) {
+      this.writeOff(
+        id,
+        total(order.lines, (line) => (line.variantId === id ? line.qty : 0)),
+      );
+    }
     this.move(order, 'cancelled');
     order.cancelledAt = at;
-    if (!restock) for (const line of order.lines) this.supply(line.variantId, -line.qty);
     this.settle(order);
   }
 

@@ -2,6 +2,7 @@ import { newReference } from '../buying';
 import {
   allowance,
   due,
+  excess,
   goods,
   kept,
   missing,
@@ -23,7 +24,21 @@ const counted = (order, reference, besides?) =>
 function count(ledger, order, proof, received, method = proof.method) {
   Object.assign(proof, { result: 'approved', received, method });
   ledger.book('in', method, received);
+  forwardCredit(ledger, order, received);
   ledger.settle(order, { time: true });
+}
+
+function forwardCredit(ledger, order, gained) {
+  let spare = Math.min(gained, excess(order));
+  for (const { exchange } of order.returns) {
+    const on = exchange ? Math.min(spare, exchange.worth - exchange.creditIn) : 0;
+    if (on <= 0) continue;
+    spare -= on;
+    order.creditOut += on;
+    exchange.creditIn += on;
+    forwardCredit(ledger, exchange, on);
+    ledger.settle(exchange, { time: true });
+  }
 }
 
 function recallCredit(ledger, order, lost) {
@@ -46,6 +61,7 @@ function correct(ledger, order, proof, received, method = proof.method) {
   ledger.book('in', method, received);
   Object.assign(proof, { result: received > 0 ? 'approved' : 'rejected', received, method });
   recallCredit(ledger, order, lost);
+  forwardCredit(ledger, order, -lost);
   ledger.settle(order, { time: true });
 }
 
@@ -144,7 +160,7 @@ export const PAYMENT_MOVES = {
         proof.received !== undefined &&
         refundsIn(order, 'claimed').length === 0 &&
         (receivedCents === 0 || !counted(order, proof.reference, proof)),
-      likely: order.creditOut > 0,
+      likely: order.returns.some(({ exchange }) => exchange),
       request: [`/staff/proofs/${proof.id}/correct`, { receivedCents, method, ...reason }],
       apply: () => correct(ledger, order, proof, receivedCents, method),
     };

@@ -105,8 +105,20 @@ export class Play {
     expect(await this.shop.staff.refusal(`/staff/variants/${id}/stock`, { delta })).toBe(
       allowed ? undefined : 'quantity_unavailable',
     );
-    if (allowed) this.ledger.supply(id, delta);
-    return allowed ? 'done' : 'refused';
+    if (!allowed) return 'refused';
+    this.ledger.recount(id);
+    this.ledger.supply(id, delta);
+    return 'done';
+  }
+
+  async countShort() {
+    const { ledger, dice } = this;
+    const { id } = dice.pick(ledger.variants);
+    if (ledger.heldOf(id) === 0) return undefined;
+    const [from, to] = [ledger.recount(id), dice.below(ledger.heldOf(id))];
+    await this.shop.staff.post(`/staff/variants/${id}/stock`, { from, to, onShelf: true });
+    ledger.supply(id, to - from);
+    return 'done';
   }
 
   async reprice() {

@@ -35,15 +35,13 @@ function moveSpareAllowance(order, exchanged) {
 }
 
 function placeExchange(ledger, first, exchanged, account) {
-  const credit = Math.min(
-    total(exchanged, ({ money }) => money),
-    excess(first),
-  );
+  const worth = total(exchanged, ({ money }) => money);
+  const credit = Math.min(worth, excess(first));
   first.creditOut += credit;
   const { phone, attached, token, pickup, method, generation } = first;
   const order = ledger.add({
     ...{ phone, attached, token, pickup, method, first, account },
-    ...{ fee: 0, creditIn: credit, generation: generation + 1 },
+    ...{ fee: 0, worth, creditIn: credit, generation: generation + 1 },
     lines: exchanged.map(({ wanted, qty, allowance }) => ({
       ...{ variantId: wanted.id, price: wanted.price },
       ...{ qty, returned: 0, allowance },
@@ -65,6 +63,7 @@ function receive(ledger, order, { restock, lines, refundDeliveryFee }) {
     const back = total(parts, ({ qty }) => qty);
     const forSale =
       lines.find(({ lineId }) => lineId === line.id)?.restockQty ?? (restock ? back : 0);
+    if (forSale > 0) ledger.recount(line.variantId);
     ledger.supply(line.variantId, forSale - back);
     return parts.map((part) => takeOut(order, part));
   });

@@ -1,7 +1,14 @@
 import { damascusDay, DAY } from '@showroom/domain/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { expectBooksToBalance } from '../../__tests__/books';
-import { balanceOf, buyerWithPoints, placeOrder, setStock, toHoms } from '../../__tests__/buying';
+import {
+  balanceOf,
+  buyerWithPoints,
+  newReference,
+  placeOrder,
+  setStock,
+  toHoms,
+} from '../../__tests__/buying';
 import { passTime, useShop } from '../../__tests__/harness';
 
 const shop = useShop();
@@ -139,4 +146,58 @@ test('credit that a corrected payment no longer covers comes back from the excha
     paidCents: 4000,
     dueCents: 6000,
   });
+});
+
+const correct = ({ proofs }, receivedCents) =>
+  shop.staff.post(`/staff/proofs/${proofs[0].id}/correct`, { receivedCents, reason: 'خطأ' });
+
+test('and goes forward again when the payment is corrected back, to an exchange of the exchange too', async () => {
+  const order = await delivered(SMALL, 2);
+  const first = await order.giveBack([forSku(order, SMALL)]);
+  const { id, lines } = await exchangeOrderOf(first);
+  for (const status of ['preparing', 'ready_for_pickup', 'delivered']) {
+    await shop.staff.post(`/staff/orders/${id}/status`, { status });
+  }
+  const again = { reason: 'مخدوش', lines: [forSku({ lines }, SMALL)] };
+  const { returns } = await order.buyer.post(`/orders/${id}/return`, again);
+  await shop.staff.post(`/staff/returns/${returns[0].id}/approve`);
+  const second = await shop.staff.post(`/staff/returns/${returns[0].id}/receive`, {
+    restock: false,
+  });
+
+  await correct(first, 2000);
+  expect(await exchangeOrderOf(second)).toMatchObject({ dueCents: 10_000 });
+  expect(await correct(first, 13_000)).toMatchObject({ dueCents: 0, refunds: [] });
+  expect(await exchangeOrderOf(second)).toMatchObject({ dueCents: 7000 });
+  expect(await correct(first, 20_500)).toMatchObject({
+    creditOutCents: 10_000,
+    refunds: [{ amountCents: 500 }],
+  });
+  expect(await exchangeOrderOf(first)).toMatchObject({ shortfallCents: 0, refunds: [] });
+  expect(await exchangeOrderOf(second)).toMatchObject({ status: 'confirmed', dueCents: 0 });
+});
+
+test.each([
+  ['corrected', (order, first) => correct(first, 20_000)],
+  [
+    'recorded',
+    ({ path }) =>
+      shop.staff.post(`/staff${path}/payments`, {
+        ...{ amountCents: 6000, method: 'ersal' },
+        reference: newReference(),
+      }),
+  ],
+  [
+    'approved',
+    (_order, { proofs }) =>
+      shop.staff.post(`/staff/proofs/${proofs[1].id}/approve`, { receivedCents: 6000 }),
+  ],
+])('money that was missing at the exchange reaches it once it is %s', async (_how, pay) => {
+  const order = await delivered(SMALL, 2);
+  await correct(await order.read(), 14_000);
+  await order.prove();
+  const first = await order.giveBack([forSku(order, LARGE)]);
+  expect(first).toMatchObject({ creditOutCents: 4000 });
+  expect(await pay(order, first)).toMatchObject({ creditOutCents: 10_000, refunds: [] });
+  expect(await exchangeOrderOf(first)).toMatchObject({ paidCents: 10_000, dueCents: 17_000 });
 });

@@ -8,7 +8,6 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MethodChoice } from '@/components/payment/MethodChoice';
-import { Notice } from '@/components/ui/Notice';
 import { useCorrectPayment } from '@/services/staffActions';
 import { money } from '@/utils/format';
 
@@ -44,15 +43,7 @@ export function CorrectSheet({ order, proof, takeBack = false, onClose }: Props)
   const cents = receivedCents.safeParse(useWatch({ control, name: 'receivedCents' })).data;
   const without = withPayment(order, -countedCents);
   const kind = takeBack ? 'takeBack' : 'correct';
-  const outcome =
-    order.creditOutCents > 0 ? (
-      <Notice text={t('correct.exchanged')} />
-    ) : (
-      <Outcome
-        order={order}
-        after={cents === undefined ? undefined : withPayment(without, cents)}
-      />
-    );
+  const after = cents === undefined ? undefined : withPayment(without, cents);
   return (
     <ActionSheet
       danger={takeBack}
@@ -65,7 +56,7 @@ export function CorrectSheet({ order, proof, takeBack = false, onClose }: Props)
       }
       title={t(`${kind}.title`)}
       text={t(`${kind}.text`, { amount: money(countedCents) })}
-      outcome={outcome}
+      outcome={<Outcome order={order} after={after} />}
       doneText={t(`${kind}.done`)}
       onClose={onClose}
     >
