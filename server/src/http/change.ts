@@ -2,7 +2,7 @@ import { KEY_LIFE } from '@showroom/domain/time';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { now, nowDate } from '../clock';
-import { lockNames, placeholders, prepared, sendAhead, sweepRows, type Sql } from '../database';
+import { only, placeholders, prepared, sendAhead, sweepRows, type Sql } from '../database';
 import { invalid, Refusal } from '../refusal';
 import { fingerprint } from '../secrets';
 import type { Storage } from '../storage';
@@ -12,15 +12,26 @@ import { idempotencyKeys, staffActions } from './tables';
 /** Stands for the request of a key that was closed unused: no real one matches it. */
 const CLOSED = 'closed';
 
-const firstAnswer = prepared('first_answer', (db) =>
+/** The answer of a key that this transaction has just claimed. No other ever sees it. */
+const UNANSWERED = '';
+
+const claim = prepared('claim_key', (db) =>
   db
-    .select({ requestHash: idempotencyKeys.requestHash, answer: idempotencyKeys.answer })
-    .from(idempotencyKeys)
-    .where(eq(idempotencyKeys.keyHash, sql.placeholder('keyHash'))),
+    .insert(idempotencyKeys)
+    .values({ ...placeholders('keyHash', 'requestHash', 'expiresAt'), answer: UNANSWERED })
+    // Changes nothing, but makes the statement return the row that is there.
+    .onConflictDoUpdate({
+      target: idempotencyKeys.keyHash,
+      set: { answer: idempotencyKeys.answer },
+    })
+    .returning({ requestHash: idempotencyKeys.requestHash, answer: idempotencyKeys.answer }),
 );
 
 const keepAnswer = prepared('keep_answer', (db) =>
-  db.insert(idempotencyKeys).values(placeholders('keyHash', 'requestHash', 'answer', 'expiresAt')),
+  db
+    .update(idempotencyKeys)
+    .set({ answer: sql`${sql.placeholder('answer')}` })
+    .where(eq(idempotencyKeys.keyHash, sql.placeholder('keyHash'))),
 );
 
 export function requiredKeyOf(request: FastifyRequest): string {
@@ -46,16 +57,17 @@ interface KeyUse {
 const keyHashOf = ({ method, url, caller, key }: KeyUse) =>
   fingerprint(method, url, caller ?? 'guest', key);
 
-/** Waits for a request that is using the key, and keeps out others until the transaction ends. */
-async function holdKey(tx: Sql, keyHash: string) {
-  await lockNames(tx, keyHash);
-  const [first] = await firstAnswer(tx).execute({ keyHash });
-  return first;
+/**
+ * Gives the key's first use, after waiting for it if it is under way. If there was none the key is
+ * this transaction's, which must `remember` an answer.
+ */
+async function claimKey(tx: Sql, use: { keyHash: string; requestHash: string }) {
+  const first = only(await claim(tx).execute({ ...use, expiresAt: new Date(now() + KEY_LIFE) }));
+  return first.answer === UNANSWERED ? undefined : first;
 }
 
-function remember(tx: Sql, use: { keyHash: string; requestHash: string }, answer: unknown) {
-  const expiresAt = new Date(now() + KEY_LIFE);
-  sendAhead(tx, keepAnswer(tx).execute({ ...use, answer: JSON.stringify(answer), expiresAt }));
+function remember(tx: Sql, keyHash: string, answer: unknown) {
+  sendAhead(tx, keepAnswer(tx).execute({ keyHash, answer: JSON.stringify(answer) }));
 }
 
 /** The answer that a key was given. If there was none, no request may use the key from now on. */
@@ -65,10 +77,10 @@ export async function answerOrCloseKey<Answer>(
   beforeClosing: () => Promise<void>,
 ): Promise<Answer | null> {
   const keyHash = keyHashOf(use);
-  const first = await holdKey(tx, keyHash);
+  const first = await claimKey(tx, { keyHash, requestHash: CLOSED });
   if (first) return JSON.parse(first.answer) as Answer | null;
   await beforeClosing();
-  remember(tx, { keyHash, requestHash: CLOSED }, null);
+  remember(tx, keyHash, null);
   return null;
 }
 
@@ -112,13 +124,13 @@ export function change<Answer>(
   const { access } = request.routeOptions.config;
   return db.transaction(async (tx) => {
     if (repeat) {
-      const first = await holdKey(tx, repeat.keyHash);
+      const first = await claimKey(tx, repeat);
       if (first?.requestHash === repeat.requestHash) return JSON.parse(first.answer) as Answer;
       if (first) throw new Refusal('idempotency_conflict', 'This key was used for another request');
     }
     const answer = await work(tx);
     if (access === 'staff' || access === 'owner') await logStaffAction(tx, request);
-    if (repeat) remember(tx, repeat, answer);
+    if (repeat) remember(tx, repeat.keyHash, answer);
     return answer;
   });
 }

@@ -65,15 +65,18 @@ async function reached(tx: Sql, limits: Limit[]) {
   });
 }
 
+export function tooManyUntil(freesAt: number): Refusal {
+  return new Refusal('too_many_attempts', 'Too many attempts; try again later', {
+    retryAfterSeconds: Math.max(1, Math.ceil((freesAt - now()) / SECOND)),
+  });
+}
+
 /** The refusal, if any limit is used up. Holds them until the transaction ends, so counts are exact. */
 export async function refusalAt(tx: Sql, ...limits: Limit[]): Promise<Refusal | undefined> {
   await lockNames(tx, ...limits.map(({ subject }) => subject));
   const usedUp = await reached(tx, limits);
   if (usedUp.length === 0) return undefined;
-  const wait = Math.max(...usedUp.map(({ freesAt }) => freesAt.getTime())) - now();
-  return new Refusal('too_many_attempts', 'Too many attempts; try again later', {
-    retryAfterSeconds: Math.max(1, Math.ceil(wait / SECOND)),
-  });
+  return tooManyUntil(Math.max(...usedUp.map(({ freesAt }) => freesAt.getTime())));
 }
 
 export async function holdWithin(tx: Sql, ...limits: Limit[]): Promise<void> {
