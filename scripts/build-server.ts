@@ -13,6 +13,8 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  // Flattens `...{ a, b }`, which V8 would build and then copy field by field.
+  minifySyntax: true,
   external: Object.keys(root.dependencies),
   // Bundled CommonJS packages still call require() for Node's own modules.
   banner: {

@@ -13,6 +13,7 @@ export {
   paging,
   placeholders,
   prepared,
+  rowsArgument,
   sweepRows,
 } from './statements';
 export { announce, sendAhead, together } from './transaction';

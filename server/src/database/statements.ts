@@ -1,5 +1,15 @@
 import type { Page, PageQuery } from '@showroom/domain/api/fields';
-import { asc, desc, gt, lt, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  asc,
+  desc,
+  getTableColumns,
+  gt,
+  lt,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Sql } from './database';
 
@@ -32,6 +42,14 @@ export function placeholders<Name extends string>(...names: Name[]) {
 export function listArgument(list: Placeholder, itemType: string): SQL {
   const type = sql.raw(`${itemType}[]`);
   return sql`(select ${list}::${type})::${type}`;
+}
+
+/** Selects a table's whole rows from one argument: a JSON list of them. */
+export function rowsArgument(table: PgTable, json: Placeholder): SQL {
+  const fields = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`select * from json_to_recordset(${json}::text::json) as given(${sql.join(fields, sql`, `)})`;
 }
 
 /** Like `inArray`, but one parameter however long the list. */

@@ -1,3 +1,3 @@
-export { notify } from './notify';
+export { notifierWith, notify, type Notice } from './notify';
 export { forgetOldNotifications } from './pruning';
 export { notificationRoutes } from './routes';

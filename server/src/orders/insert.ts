@@ -1,30 +1,32 @@
-import { placeholders, prepared, sendAhead, type Sql } from '../database';
+import { sql } from 'drizzle-orm';
+import { placeholders, prepared, rowsArgument, type Sql } from '../database';
 import { CLEAR_LETTERS, randomText } from '../secrets';
 import type { WholeOrder } from './read';
 import { orderLines, orders } from './tables';
 
-const addOrder = prepared('add_order', (db) =>
-  db
-    .insert(orders)
-    .values({
-      ...placeholders('id', 'number', 'userId', 'placedAsGuest', 'accessTokenHash'),
-      ...placeholders('contactName', 'contactPhone', 'fulfilment', 'address', 'showroom'),
-      ...placeholders('subtotalCents', 'deliveryFeeCents', 'pointsUsed', 'totalCents'),
-      ...placeholders('paymentMethod', 'status', 'statusAt', 'paymentDeadline', 'createdAt'),
-      ...placeholders('dueCents', 'refundTo', 'guestNetwork', 'phoneCorrected'),
-      ...placeholders('exchangeOfOrderId', 'exchangeOfOrderNumber'),
-    })
-    .onConflictDoNothing({ target: orders.number })
-    .returning({ id: orders.id }),
-);
-
-const addLine = prepared('add_line', (db) =>
-  db.insert(orderLines).values({
-    ...placeholders('id', 'orderId', 'position', 'variantId', 'productId', 'unitPriceCents', 'qty'),
-    ...placeholders('name', 'nameEn', 'sku', 'colour', 'sizeLabel', 'fabric', 'imageKey'),
-    ...placeholders('allowanceCents'),
-  }),
-);
+/** Gives no row, and stores nothing, if the number is taken. */
+const addOrder = prepared('add_order', (db) => {
+  const added = db.$with('added').as(
+    db
+      .insert(orders)
+      .values({
+        ...placeholders('id', 'number', 'userId', 'placedAsGuest', 'accessTokenHash'),
+        ...placeholders('contactName', 'contactPhone', 'fulfilment', 'address', 'showroom'),
+        ...placeholders('subtotalCents', 'deliveryFeeCents', 'pointsUsed', 'totalCents'),
+        ...placeholders('paymentMethod', 'status', 'statusAt', 'paymentDeadline', 'createdAt'),
+        ...placeholders('dueCents', 'refundTo', 'guestNetwork', 'phoneCorrected'),
+        ...placeholders('exchangeOfOrderId', 'exchangeOfOrderNumber'),
+      })
+      .onConflictDoNothing({ target: orders.number })
+      .returning({ id: orders.id }),
+  );
+  const lines = rowsArgument(orderLines, sql.placeholder('linesJson'));
+  return db
+    .with(added)
+    .insert(orderLines)
+    .select(sql`${lines} where exists (select from ${added})`)
+    .returning({ id: orderLines.id });
+});
 
 /** The fields of an order to which nothing has happened yet. */
 export const untouchedOrder = () => ({
@@ -41,8 +43,6 @@ export const untouchedOrder = () => ({
 export async function insertOrder(tx: Sql, draft: Omit<WholeOrder, 'number'>): Promise<WholeOrder> {
   const number = `${randomText(CLEAR_LETTERS, 1)}-${randomText('0123456789', 6)}`;
   const order = { ...draft, number };
-  const added = await addOrder(tx).execute(order);
-  if (added.length === 0) return insertOrder(tx, draft);
-  for (const line of order.lines) sendAhead(tx, addLine(tx).execute(line));
-  return order;
+  const added = await addOrder(tx).execute({ linesJson: JSON.stringify(order.lines), ...order });
+  return added.length > 0 ? order : insertOrder(tx, draft);
 }

@@ -2,7 +2,7 @@ import { allowsStep, STEP_RULES, type OrderStep } from '@showroom/domain/orderSt
 import { eq, sql } from 'drizzle-orm';
 import { nowDate } from '../clock';
 import { placeholders, prepared, sendAhead, type Sql } from '../database';
-import { notify } from '../notifications';
+import { notifierWith, type Notice } from '../notifications';
 import { Refusal } from '../refusal';
 import { goesBySms } from '../sms';
 import type { WholeOrder } from './read';
@@ -66,13 +66,26 @@ export async function updateLines(order: HeldOrder, lines: WholeOrder['lines']):
   order.lines = lines;
 }
 
-const addEvent = prepared('add_event', (db) =>
+const notifyOfEvent = notifierWith('add_event', (db) => [
   db
-    .insert(orderEvents)
-    .values(
-      placeholders('orderId', 'step', 'status', 'note', 'amountCents', 'change', 'staffName', 'at'),
+    .$with('event')
+    .as(
+      db
+        .insert(orderEvents)
+        .values(
+          placeholders(
+            'orderId',
+            'step',
+            'status',
+            'note',
+            'amountCents',
+            'change',
+            'staffName',
+            'at',
+          ),
+        ),
     ),
-);
+]);
 
 const storeStatus = prepared('set_status', (db) =>
   db
@@ -104,17 +117,17 @@ export function recordStep(order: HeldOrder, step: OrderStep, facts: StepFacts) 
     staffName: order.staff?.name ?? null,
   };
   const byBuyer = BUYER_STEPS.has(step) && !order.staff && !order.byPayLink;
-  sendAhead(order.tx, addEvent(order.tx).execute({ ...event, orderId: order.id }));
   order.events.push(event);
   const status = STEP_RULES[step].to;
-  notify(order.tx, {
+  const notice: Notice = {
     kind: status ? 'order' : 'order_update',
     userId: order.userId,
     orderId: order.id,
     facts: { orderNumber: order.number, status, step, amountCents, byBuyer, day: facts.day },
     at,
     alsoBySms: goesBySms(step) && !facts.inAppOnly,
-  });
+  };
+  notifyOfEvent(order.tx, notice, event);
 }
 
 /** The one way an order's status changes. */

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, DAY } from '@showroom/domain/time';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { balanceOf, checkoutFor, placeOrder, setStock, toHoms } from '../../__tests__/buying';
 import { newPhone, POINTS_PHONE, withKey } from '../../__tests__/client';
 import { passTime, setTime, useShop } from '../../__tests__/harness';
+import * as secrets from '../../secrets';
 
 const shop = useShop();
 const guestCheckout = (buy, more?) => checkoutFor(shop, shop.anyone, buy, more);
@@ -28,6 +29,23 @@ describe('pricing', () => {
       await shop.anyone.get(`/orders/${placed.id}`, undefined, { 'x-order-token': accessToken }),
     ).toEqual(placed);
     expect(placed.lines.map((line) => line.unitPriceCents)).toEqual([1999, 19900]);
+  });
+
+  test('an order whose number is taken gets another, and its lines once', async () => {
+    const first = await placeOrder(shop, { buy: { 'VAS-01-01': 1 } });
+    const checkout = await guestCheckout({ 'VAS-01-01': 2 });
+    const [letter, digits] = first.number.split('-');
+    const drawn = vi.spyOn(secrets, 'randomText');
+    drawn.mockReturnValueOnce(letter).mockReturnValueOnce(digits);
+    const { id, number, accessToken } = (await send(checkout)).body;
+    expect(drawn).toHaveBeenCalledTimes(4);
+    drawn.mockRestore();
+    expect(number).not.toBe(first.number);
+    const second = await shop.anyone.get(`/orders/${id}`, undefined, {
+      'x-order-token': accessToken,
+    });
+    expect(second.lines.map((line) => line.qty)).toEqual([2]);
+    expect((await first.read()).lines.map((line) => line.qty)).toEqual([1]);
   });
 
   test('a changed price creates nothing and says what it is now', async () => {
@@ -182,7 +200,8 @@ describe('limits', () => {
         { ...checkout, contactPhone: newPhone() },
         { ...withKey(), 'x-forwarded-for': '198.19.0.1' },
       );
-    for (let made = 0; made < 30; made++) expect((await another()).status).toBe(201);
+    const together = await Promise.all(Array.from({ length: 35 }, another));
+    expect(together.filter(({ status }) => status === 201)).toHaveLength(30);
     const refused = await another();
     expect(refused.code).toBe('too_many_attempts');
     expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(3000);
