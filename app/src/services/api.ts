@@ -46,6 +46,12 @@ function authHeaders(orderId?: string): Record<string, string> {
   };
 }
 
+/** For requests about no one order, and for an exchange order, which opens with its first order's. */
+export function everyOrderToken() {
+  const tokens = new Set(Object.values(useOrderTokens.getState().byOrderId));
+  return tokens.size > 0 ? { 'X-Order-Token': [...tokens].join(',') } : undefined;
+}
+
 function noteAnswer({ headers }: { headers: Record<string, unknown> }) {
   const time = Number(headers['x-server-time']);
   if (time > 0) setServerTime(time);

@@ -11,7 +11,7 @@ import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tan
 
 import { currentUser, saveOrderToken, useOrderTokens } from '@/stores/session';
 
-import { api, failedWith } from './api';
+import { api, everyOrderToken, failedWith } from './api';
 import { allItems, byCursor, uniqueItems } from './paging';
 import { queryClient, refreshQueries } from './queryClient';
 import { useRetryKeys } from './retryKeys';
@@ -27,12 +27,6 @@ type OrderPages = InfiniteData<Page<Order>, unknown>;
 
 const heldTokens = () => useOrderTokens.getState().byOrderId;
 
-/** Reads carry every token on the device: an exchange order opens with its first order's. */
-function everyToken() {
-  const tokens = [...new Set(Object.values(heldTokens()))];
-  return tokens.length > 0 ? { 'X-Order-Token': tokens.join(',') } : undefined;
-}
-
 /** Files the first order's token under its exchange order too, for the actions on that. */
 async function inheritToken({ id, exchangeOfOrderId }: Order): Promise<void> {
   const token = exchangeOfOrderId && heldTokens()[exchangeOfOrderId];
@@ -40,7 +34,7 @@ async function inheritToken({ id, exchangeOfOrderId }: Order): Promise<void> {
 }
 
 async function fetchOrder(orderId: string, signal: AbortSignal): Promise<Order> {
-  const order = await api.get<Order>(`/orders/${orderId}`, { headers: everyToken(), signal });
+  const order = await api.get<Order>(`/orders/${orderId}`, { headers: everyOrderToken(), signal });
   await inheritToken(order);
   return order;
 }
@@ -60,7 +54,7 @@ export function useOrder(orderId: string, refetchInterval: number | false = fals
 }
 
 async function fetchOrders(cursor: string | undefined, signal: AbortSignal): Promise<Page<Order>> {
-  const headers = everyToken();
+  const headers = everyOrderToken();
   const guest = !currentUser();
   if (guest && !headers) return { items: [] };
   try {

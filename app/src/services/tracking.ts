@@ -2,9 +2,7 @@ import type { Tracking } from '@showroom/domain/api/tracking';
 import { SECOND } from '@showroom/domain/time';
 import { useQuery } from '@tanstack/react-query';
 
-import { useOrderTokens } from '@/stores/session';
-
-import { api, failedWith } from './api';
+import { api, everyOrderToken, failedWith } from './api';
 
 const REFRESH_MS = 15 * SECOND;
 
@@ -15,8 +13,7 @@ export interface Tracked {
 
 /** With this device's order tokens, so that the answer says whether it can open the order. */
 export async function trackOrder(request: { number: string; phone: string }): Promise<Tracked> {
-  const tokens = new Set(Object.values(useOrderTokens.getState().byOrderId));
-  const headers = { 'X-Order-Token': [...tokens].join() || undefined };
+  const headers = everyOrderToken();
   const order = await api.post<Tracking>('/orders/track', request, { headers });
   return { order, phone: request.phone };
 }

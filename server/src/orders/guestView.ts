@@ -1,5 +1,5 @@
 import type { AddressCopy, Order, OrderChange, OrderReturn } from '@showroom/domain/api/orders';
-import type { OrderStep } from '@showroom/domain/orderSteps';
+import { PRESET_REASONS } from '@showroom/domain/presetReasons';
 import type { WholeOrder } from './read';
 
 function withoutStreet<Place extends { address: AddressCopy | null }>(place: Place): Place {
@@ -19,29 +19,22 @@ const withoutWordsOrPhotos = (request: OrderReturn): OrderReturn => ({
   photoKeys: [],
 });
 
-/** Whoever writes a note at these steps is likely to name the buyer, or where they live. */
-const ABOUT_THE_BUYER = new Set<OrderStep>([
-  'changed_by_buyer',
-  'changed_by_staff',
-  'contact_corrected',
-  'delivery_planned',
-  'delivery_unplanned',
-  'out_for_delivery',
-  'delivered',
-  'back_to_preparing',
-  'back_to_out_for_delivery',
-  'back_to_ready_for_pickup',
-]);
+const PRESETS = Object.values(PRESET_REASONS)
+  .flatMap((groups) => Object.values(groups))
+  .flatMap((group) => Object.values<string>(group));
 
-/** By their text, since the steps that follow from one repeat its note. */
-function privateNotesOf({ timeline }: Order, othersReturns: OrderReturn[]) {
+/** Any other typed text may name the buyer, or where they live. */
+function readableTexts({ timeline, proofs, refunds }: Order, ownReturns: OrderReturn[]) {
   // The guest's token cancels only an order that waits for payment; any other, the account did.
-  const isPrivate = ({ step }: { step: OrderStep }, at: number) =>
-    ABOUT_THE_BUYER.has(step) ||
-    (step === 'cancelled_by_buyer' && timeline[at - 1]?.status === 'pending_payment');
+  const ownCancellations = timeline.filter(
+    ({ step }, at) =>
+      step === 'cancelled_by_buyer' && timeline[at - 1]?.status !== 'pending_payment',
+  );
   return new Set([
-    ...timeline.filter(isPrivate).map(({ note }) => note),
-    ...othersReturns.map(({ reason }) => reason),
+    ...PRESETS,
+    ...[...proofs, ...refunds].map(({ reference }) => reference),
+    ...ownCancellations.map(({ note }) => note),
+    ...ownReturns.map(({ reason }) => reason),
   ]);
 }
 
@@ -54,22 +47,29 @@ export function withoutGuestDetails(view: Order, order: WholeOrder): Order {
     ...order.proofs.filter(({ sentBy }) => sentBy === order.userId).map(({ id }) => id),
     ...order.returns.filter(({ requestedBy }) => requestedBy === order.userId).map(({ id }) => id),
   ]);
-  const othersReturns = view.returns.filter(({ id }) => !own.has(id));
-  const privateNotes = privateNotesOf(view, othersReturns);
-  const withoutNote = <Noted extends { note: string | null }>(noted: Noted): Noted =>
-    privateNotes.has(noted.note) ? { ...noted, note: null } : noted;
+  const readable = readableTexts(
+    view,
+    view.returns.filter(({ id }) => own.has(id)),
+  );
+  const ifReadable = (text: string | null) => (readable.has(text) ? text : null);
+  const withoutNote = <Noted extends { note: string | null }>(noted: Noted): Noted => ({
+    ...noted,
+    note: ifReadable(noted.note),
+  });
   return {
     ...withoutStreet(view),
     detailsHidden: true,
     contactName: '',
     refundTo: null,
-    delivery: view.delivery && { ...view.delivery, note: null },
-    proofs: view.proofs.map((proof) =>
-      own.has(proof.id) ? proof : { ...proof, senderName: null, receiptKey: null },
-    ),
-    returns: view.returns.map((request) =>
-      own.has(request.id) ? request : withoutWordsOrPhotos(request),
-    ),
+    delivery: view.delivery && withoutNote(view.delivery),
+    proofs: view.proofs.map((proof) => ({
+      ...(own.has(proof.id) ? proof : { ...proof, senderName: null, receiptKey: null }),
+      rejectReason: ifReadable(proof.rejectReason),
+    })),
+    returns: view.returns.map((request) => ({
+      ...(own.has(request.id) ? request : withoutWordsOrPhotos(request)),
+      staffNote: ifReadable(request.staffNote),
+    })),
     refunds: view.refunds.map((refund) => ({ ...refund, refundTo: null })),
     events: view.events.map(withoutNote),
     timeline: view.timeline.map((entry) => ({

@@ -36,10 +36,9 @@ function UncountedTransfer({ order }: { order: Order }) {
     );
   }
   if (!cancelled) return null;
-  if (proof?.rejectReason) {
-    return (
-      <Notice tone="warning" title={t('money.notFound')} text={reasonText(proof.rejectReason)} />
-    );
+  if (proof?.result === 'rejected') {
+    const text = proof.rejectReason ? reasonText(proof.rejectReason) : t('noteHidden');
+    return <Notice tone="warning" title={t('money.notFound')} text={text} />;
   }
   return order.paidCents === 0 && <AppText>{t('money.nothingPaid')}</AppText>;
 }

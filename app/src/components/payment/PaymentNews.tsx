@@ -7,7 +7,7 @@ import { useReasonText } from '@/i18n/presets';
 import { money } from '@/utils/format';
 
 export function Rejection({ order }: { order: Order }) {
-  const { t } = useTranslation('payment');
+  const { t } = useTranslation(['payment', 'orders']);
   const reasonText = useReasonText();
   const last = order.proofs.at(-1);
   if (last?.result !== 'rejected') return null;
@@ -15,7 +15,11 @@ export function Rejection({ order }: { order: Order }) {
     <Notice
       tone="error"
       title={t('rejected.title')}
-      text={last.rejectReason ? t('rejected.text', { reason: reasonText(last.rejectReason) }) : ''}
+      text={
+        last.rejectReason
+          ? t('rejected.text', { reason: reasonText(last.rejectReason) })
+          : t('orders:noteHidden')
+      }
       testID="proof-rejected"
     />
   );

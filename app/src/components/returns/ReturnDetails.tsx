@@ -88,6 +88,9 @@ export function ReturnDetails({ order, request }: { order: Order; request: Order
         </Row>
       )}
       <Quoted label={t('instructions')} text={request.staffNote} />
+      {order.detailsHidden &&
+        !request.staffNote &&
+        (status === 'approved' || status === 'rejected') && <Hint>{t('noteHidden')}</Hint>}
       {status !== 'rejected' && status !== 'withdrawn' && (
         <ReturnSumRows sums={request} feeCents={request.feeRefunded ? order.deliveryFeeCents : 0} />
       )}

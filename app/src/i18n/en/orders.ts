@@ -59,6 +59,7 @@ export default {
   },
   detailsHidden:
     'This order was placed on another phone, so its name and address are not shown here. Change it from that phone, or call us.',
+  noteHidden: 'Call us for the details. They show only on the phone that placed the order.',
   timeToPay: 'Time left to pay',
   balance: '{{amount}} is left to pay',
   callToPay: 'We could not confirm your transfers. Call us and we will check them with you.',

@@ -1,4 +1,5 @@
-import { damascusDay } from '@showroom/domain/time';
+import { PRESET_REASONS } from '@showroom/domain/presetReasons';
+import { damascusDay, DAY } from '@showroom/domain/time';
 import { expect, test } from 'vitest';
 import { balanceOf, photo, placeOrder, toHoms } from '../../__tests__/buying';
 import { newPhone } from '../../__tests__/client';
@@ -83,14 +84,19 @@ test("an account with only the phone sees none of the guest's details, anywhere"
   expectNoDetails(await stranger.post(`${order.path}/cancel`), receiptKey);
 });
 
-test('nor in what the guest or staff typed about them, though it reads why a proof failed', async () => {
+test('nor in what the guest or staff typed about them, though it reads the preset reasons', async () => {
   const { stranger, order } = await mistypedOrder({ buy: { 'CSH-01-01': 3 } });
   await idsOf(stranger);
   const asStaff = (path, body) => shop.staff.post(`/staff${order.path}/${path}`, body);
   await order.buyer.post(`${order.path}/cancel`, { reason: 'عنواني شارع خاص' });
-  await asStaff('reopen', { reason: 'اتصل الزبون' });
-  await shop.staff.post(`${await order.prove()}/reject`, { reason: 'لم تصل' });
+  await asStaff('reopen', { reason: 'اتصل اسم خاص' });
+  await asStaff('deadline', { paymentDeadline: new Date(Date.now() + 3 * DAY), reason: 'سفر خاص' });
+  const preset = PRESET_REASONS.ar.proofRejected.missing;
+  for (const reason of [preset, 'المرسل ليس اسم خاص']) {
+    await shop.staff.post(`${await order.prove()}/reject`, { reason });
+  }
   await order.pay(order.totalCents + 100);
+  await asStaff('allowance', { amountCents: 100, reason: 'حسم خاص' });
   const [{ id: lineId, unitPriceCents }] = order.lines;
   for (const change of [
     { contactName: 'اسم خاص آخر', reason: 'صار اسم خاص آخر' },
@@ -107,12 +113,18 @@ test('nor in what the guest or staff typed about them, though it reads why a pro
   await order.move('out_for_delivery');
   await order.move('delivered', { note: 'استلم اسم خاص' });
   const lines = [{ lineId, qty: 1, reason: 'لا يناسب بيت خاص' }];
-  await shop.staff.post(`${order.path}/return`, { reason: 'اتصل اسم خاص', lines });
+  const { returns } = await shop.staff.post(`${order.path}/return`, { reason: 'بيت خاص', lines });
+  await shop.staff.post(`/staff/returns/${returns[0].id}/reject`, { reason: 'تلف في بيت خاص' });
+  const own = (await stranger.post(`${order.path}/return`, { reason: 'تالف' })).returns[1];
+  await shop.staff.post(`/staff/returns/${own.id}/approve`, { note: 'نأتي إلى شارع خاص' });
 
   const { timeline, ...rest } = await stranger.get(order.path);
   expectNoDetails([timeline, rest]);
-  expect(timeline.flatMap(({ note }) => note ?? [])).toEqual(['اتصل الزبون', 'لم تصل']);
-  expect((await order.buyer.get(order.path)).returns).toMatchObject([{ lines }]);
+  expect(timeline.flatMap(({ note }) => note ?? [])).toEqual([preset, 'تالف']);
+  expect((await order.buyer.get(order.path)).returns).toMatchObject([
+    { lines },
+    { staffNote: 'نأتي إلى شارع خاص' },
+  ]);
 });
 
 test('it can still pay, earn, return and exchange, and sees what it sent itself', async () => {
@@ -219,6 +231,22 @@ test("a deleted account's guest orders do not pass to the number's next holder",
   const next = await shop.signIn(leaving.phone);
   expect([await idsOf(next), await balanceOf(next)]).toEqual([[], 0]);
   expect((await track(next, order)).afterSignIn).toBeNull();
+});
+
+test("deleting the phone's account ends only the tokens that it shows", async () => {
+  const { stranger, order } = await mistypedOrder();
+  const its = await placeOrder(shop, { contactPhone: stranger.phone });
+  await order.deliver();
+  await its.deliver();
+  await idsOf(stranger);
+  await withToken(stranger, its).delete('/me');
+  expect((await its.buyer.call('GET', its.path)).status).toBeOneOf([401, 404]);
+
+  expect(await order.buyer.get(order.path)).toMatchObject({ contactName: 'اسم خاص' });
+  const owner = await shop.signIn();
+  await correct(order, owner.phone);
+  expect(await balanceOf(owner)).toBe(Math.floor(order.subtotalCents / 100));
+  await owner.post(`${order.path}/return`, { reason: 'سبب' });
 });
 
 test('a member of staff whose own phone the guest gave can correct it', async () => {
