@@ -12,19 +12,27 @@ import {
 import { amount, id, instant, sequence } from '../database/columns';
 import { governorates } from '../settings/tables';
 
-export const users = pgTable('users', {
-  id: id(),
-  /** Null once the account is deleted; the blank row keeps orders and the staff log whole. */
-  phone: text().unique(),
-  name: text(),
-  email: text(),
-  role: text({ enum: ROLES }).notNull().default('customer'),
-  owner: boolean().notNull().default(false),
-  pointsBalance: amount().notNull().default(0),
-  inviteCode: text().notNull().unique('users_invite_code_unique'),
-  invitedBy: uuid().references((): AnyPgColumn => users.id),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: id(),
+    /** Null once the account is deleted; the blank row keeps orders and the staff log whole. */
+    phone: text().unique(),
+    name: text(),
+    email: text(),
+    role: text({ enum: ROLES }).notNull().default('customer'),
+    owner: boolean().notNull().default(false),
+    pointsBalance: amount().notNull().default(0),
+    inviteCode: text().notNull().unique('users_invite_code_unique'),
+    invitedBy: uuid().references((): AnyPgColumn => users.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('users_staff')
+      .on(table.id)
+      .where(sql`${table.role} = 'staff'`),
+  ],
+);
 
 /** How colleagues know a member of staff. */
 export const staffName = sql<string | null>`coalesce(${users.name}, ${users.phone})`;

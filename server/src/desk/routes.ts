@@ -3,9 +3,10 @@ import { pageOf } from '@showroom/domain/api/fields';
 import { order } from '@showroom/domain/api/orders';
 import { cashbook, queueCounts, queuedProof } from '@showroom/domain/api/staff';
 import { cashbookFileName, deskSearchOf } from '@showroom/domain/desk';
+import { sum } from '@showroom/domain/money';
 import { PAYMENT_METHODS, type PaymentMethod } from '@showroom/domain/orderSteps';
 import { damascusDay } from '@showroom/domain/time';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { now, nowDate } from '../clock';
 import type { Routes } from '../http';
@@ -19,7 +20,7 @@ import { cashbookCsv } from './cashbookCsv';
 import { planDelivery, toDeliverOn } from './deliveries';
 import { matchingOrders, matchingProofs } from './search';
 
-const sentBy = (method: PaymentMethod) => sql`${proofs.account} ->> 'method' = ${method}`;
+const sentBy = sql<PaymentMethod>`${proofs.account} ->> 'method'`;
 
 const OWING = {
   due: () => sql`${orders.dueCents} > 0
@@ -51,8 +52,8 @@ export const deskRoutes: Routes = (api, shop) => {
     async ({ viewer, query }) => {
       const { q, method } = query;
       const filter = and(
-        method && sentBy(method),
-        q ? await matchingProofs(db.sql, deskSearchOf(q)) : undefined,
+        method && eq(sentBy, method),
+        q ? matchingProofs(deskSearchOf(q)) : undefined,
       );
       return queuedProofs(db.sql, viewer, query, filter);
     },
@@ -60,20 +61,22 @@ export const deskRoutes: Routes = (api, shop) => {
 
   api.get('/staff/counts', { schema: { response: { 200: queueCounts } } }, async () => {
     const lengthOf = ({ table, waiting }: Queue) => db.sql.$count(table, waiting);
-    const proofsByMethod: Partial<Record<PaymentMethod, number>> = {};
-    for (const method of PAYMENT_METHODS) {
-      proofsByMethod[method] = await db.sql.$count(
-        proofs,
-        and(PROOF_QUEUE.waiting, sentBy(method)),
-      );
-    }
-    return {
-      proofs: await lengthOf(PROOF_QUEUE),
-      returns: await lengthOf(RETURN_QUEUE),
-      refunds: await lengthOf(REFUND_QUEUE),
-      overdue: await db.sql.$count(orders, OWING.overdue()),
-      proofsByMethod,
-    };
+    const [byMethod, returns, refunds, overdue] = await Promise.all([
+      db.sql
+        .select({ method: sentBy, waiting: count() })
+        .from(proofs)
+        .where(PROOF_QUEUE.waiting)
+        .groupBy(sentBy),
+      lengthOf(RETURN_QUEUE),
+      lengthOf(REFUND_QUEUE),
+      db.sql.$count(orders, OWING.overdue()),
+    ]);
+    const proofsByMethod = Object.fromEntries([
+      ...PAYMENT_METHODS.map((method) => [method, 0]),
+      ...byMethod.map(({ method, waiting }) => [method, waiting]),
+    ]);
+    const waitingProofs = sum(byMethod, ({ waiting }) => waiting);
+    return { proofs: waitingProofs, returns, refunds, overdue, proofsByMethod };
   });
 
   api.post(

@@ -75,21 +75,9 @@ export async function matchingOrders(
 }
 
 /** A waiting proof matches by its own reference, never by that of an earlier part of the payment. */
-export async function matchingProofs(db: Sql, search: DeskSearch): Promise<SQL> {
+export function matchingProofs(search: DeskSearch): SQL {
   if (isTooShort(search)) return NOTHING;
-  const text = sql`concat_ws(' ', search_text(${proofs.reference}), search_text(${proofs.senderName}),
-    search_heading(${orders.number}, ${orders.contactPhone}, ${orders.contactName}))`;
-  const amounts = sql`array[${proofs.amountCents}, ${orders.dueCents}, ${orders.totalCents}]`;
-  const ofItsOrder = matching(search, orderSearch.text, orderSearch.amounts);
-  // A rare text names its few orders. A common one is soon found by walking the queue.
-  const candidates = await db
-    .select({ seq: orderSearch.seq })
-    .from(orderSearch)
-    .where(indexed(search))
-    .limit(FEW);
-  const narrowed = candidates.length < FEW ? among(candidates) : undefined;
-  // Folding is dear, so it is done only for the proofs of orders that match.
-  return sql`exists (select from ${orders} join ${orderSearch} using (seq)
-    where ${and(eq(orders.id, proofs.orderId), narrowed)}
-    and case when ${ofItsOrder} then ${matching(search, text, amounts)} end)`;
+  const { proofPlace, proofText, proofAmounts } = orderSearch;
+  return sql`${proofs.place} in (select ${proofPlace} from ${orderSearch}
+    where ${proofPlace} is not null and ${matching(search, proofText, proofAmounts)})`;
 }

@@ -99,6 +99,16 @@ it('follows a corrected name, and a refund that is sent', async () => {
   expect(await orders({ q: '14159' })).toEqual(['later']);
 });
 
+it('follows a waiting proof through a corrected name, a rejection and the next proof', async () => {
+  const order = (made.twice = await placeOrder(shop, { contactName: 'ميساء' }));
+  const first = await order.prove({ reference: 'ONE27182' });
+  await shop.staff.post(`${order.path}/change`, { contactName: 'ليلى', reason: 'خطأ' });
+  expect([await proofs({ q: 'ميساء' }), await proofs({ q: 'ليلي' })]).toEqual([[], ['twice']]);
+  await shop.staff.post(`${first}/reject`, { reason: 'لم تصل' });
+  await order.prove({ reference: 'TWO16180' });
+  expect([await proofs({ q: '27182' }), await proofs({ q: '16180' })]).toEqual([[], ['twice']]);
+});
+
 it('pages through matches that lie behind thousands of newer orders', async () => {
   await shop.db.sql.execute(sql`
     insert into orders overriding user value
