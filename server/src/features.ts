@@ -1,4 +1,10 @@
-import { accountRoutes, addressRoutes, forgetOldSignIns, memberRoutes } from './accounts';
+import {
+  accountRoutes,
+  addressRoutes,
+  forgetOldSignIns,
+  memberRoutes,
+  recordRoles,
+} from './accounts';
 import { attemptRoutes } from './attempts';
 import { blockRoutes } from './blocks';
 import { cartRoutes } from './cart';
@@ -21,7 +27,6 @@ import { settingsRoutes } from './settings';
 import { spreadsheetRoutes } from './spreadsheet';
 import type { Shop } from './shop';
 import { sendOrderMessages } from './sms';
-import type { Job } from './timedWork';
 import { uploadRoutes } from './uploads';
 
 export const ROUTES: Routes<Shop>[] = [
@@ -48,12 +53,16 @@ export const ROUTES: Routes<Shop>[] = [
   spreadsheetRoutes,
 ];
 
+/** Does whatever is due. It must be safe to run on several servers at once. */
+export type Job = (shop: Shop, stop?: AbortSignal) => Promise<void>;
+
 export const JOBS: Job[] = [
   keepDeadlines,
   renewDemoSales,
   announceStartedSales,
   repairCatalogue,
   sendOrderMessages,
+  recordRoles,
   discardUnusedUploads,
   forgetOldKeys,
   forgetOldAttempts,

@@ -2,12 +2,9 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@showroom/domain/time';
 import { isOutage } from './database';
-import { JOBS } from './features';
+import { JOBS, type Job } from './features';
 import { log, logFailure } from './log';
 import type { Shop } from './shop';
-
-/** Does whatever is due. It must be safe to run on several servers at once. */
-export type Job = (shop: Shop, stop?: AbortSignal) => Promise<void>;
 
 /** Logs an outage once when the first job meets it, and once when the last is past it. */
 function outageLog() {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { endStaffSessions } from '../accounts';
+import { endStaffSessions, withdrawLostRoles } from '../accounts';
 import { announce, shippedMigrations, tablesAfter, type Migration, type Sql } from '../database';
 import type { FileStore } from '../media';
 import { CommandRefusal } from '../refusal';
@@ -113,6 +113,7 @@ export function restoreBackup(
     await runAll(tx, statementsOf(pending));
     // Somebody may have been removed from the staff since, or have lost their phone.
     await endStaffSessions(tx);
+    await withdrawLostRoles(tx, files);
     announce(tx, 'product', 'all');
     await lastly?.(tx);
   });

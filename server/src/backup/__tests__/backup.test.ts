@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { newDatabase, useShop } from '../../__tests__/harness';
+import { findOrAddUser, membersOf, recordRoles, setRole } from '../../accounts';
 import { filesInMemory } from '../../media';
 import { kannelGateway } from '../../sms';
 import { startGateway } from '../../sms/__tests__/standIn';
@@ -147,6 +148,26 @@ describe('a restore', () => {
     expect(await contentsOf(storage)).toEqual(before);
     await restoreBackup(storage, folder, backup);
     expect((await contentsOf(storage)).orders).toHaveLength(1);
+  });
+
+  it('into the same data folder gives back no right that was taken since', async () => {
+    const roles = async (...wanted) => {
+      for (const [at, role] of wanted.entries()) {
+        const { id } = await findOrAddUser(shop.db.sql, `+96395500000${at}`);
+        await setRole(shop.db.sql, id, role);
+      }
+      await recordRoles(shop);
+    };
+    await roles('staff', 'owner', 'owner', 'staff', 'staff');
+    await takeBackup(shop, folder, join(folder, 'staffed'));
+    await roles('customer', 'customer', 'staff', 'owner', 'customer');
+    await roles('customer', 'customer', 'staff', 'owner', 'staff');
+
+    const { db } = await emptyStorage();
+    await restoreBackup({ ...shop, db }, folder, await checkBackup(join(folder, 'staffed')));
+    expect((await membersOf(db.sql)).slice(1)).toEqual(
+      [2, 3, 4].map((at) => ({ phone: `+96395500000${at}`, name: null, owner: false })),
+    );
   });
 
   it('refuses a file that is cut short, has a byte changed, or is something else', async () => {
