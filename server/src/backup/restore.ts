@@ -3,10 +3,9 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { endStaffSessions, withdrawLostRoles } from '../accounts';
 import { announce, shippedMigrations, tablesAfter, type Migration, type Sql } from '../database';
-import type { FileStore } from '../media';
 import { CommandRefusal } from '../refusal';
 import { SHOP_VOCABULARY_FILE } from '../search';
-import type { Storage } from '../storage';
+import type { FileStore, Storage } from '../storage';
 import { notABackup, readArchive } from './archive';
 import { FORMAT, manifest, MANIFEST_PART, pictureOf, tableOf, type Manifest } from './layout';
 import {

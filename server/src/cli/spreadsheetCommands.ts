@@ -5,7 +5,6 @@ import { pipeline } from 'node:stream/promises';
 import { setFlagsFromString } from 'node:v8';
 import { SPREADSHEET_FORMATS, SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import type { Command } from 'commander';
-import type { FileStore } from '../media';
 import { CommandRefusal } from '../refusal';
 import {
   describeProblems,
@@ -14,6 +13,7 @@ import {
   loadSpreadsheet,
   picturesInFolder,
 } from '../spreadsheet';
+import type { FileStore } from '../storage';
 import { dataOption, withDatabase, withStorage } from './storage';
 
 interface ImportOptions {

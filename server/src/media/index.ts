@@ -1,5 +1,4 @@
 export { filesInFolder, filesInMemory, mediaFolderIn } from './files';
-export type { FileStore } from '../storage';
 export { attachPhotos, publishPictures } from './ownership';
 export {
   discardUnusedUploads,

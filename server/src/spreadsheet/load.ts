@@ -20,8 +20,6 @@ export interface LoadOptions {
   record?: (tx: Sql) => Promise<void>;
 }
 
-const unwatched: Progress = () => undefined;
-
 /** All of the sheet or, by throwing, none of it. */
 export async function saveSpreadsheet(
   tx: Sql,
@@ -29,7 +27,7 @@ export async function saveSpreadsheet(
   pictures: Pictures,
   options: LoadOptions,
 ) {
-  const { setStock = false, progress = unwatched } = options;
+  const { setStock = false, progress } = options;
   const lists = await ValueLists.lock(tx);
   const plan = await makePlan(
     tx,
@@ -48,7 +46,7 @@ export async function loadSpreadsheet(
   bytes: Buffer,
   options: LoadOptions,
 ): Promise<SpreadsheetOutcome> {
-  const { setStock = false, dryRun, progress = unwatched } = options;
+  const { setStock = false, dryRun, progress } = options;
   try {
     const sheet = await readSpreadsheet(
       bytes,

@@ -5,9 +5,9 @@ export type Progress = (done: number) => void;
 
 /** The progress of one stretch of a larger job. */
 export const stretch =
-  (progress: Progress, from: number, to: number): Progress =>
+  (progress: Progress | undefined, from: number, to: number): Progress =>
   (done) =>
-    progress(from + (to - from) * done);
+    progress?.(from + (to - from) * done);
 
 export const BATCH = 500;
 

@@ -2,10 +2,15 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { comparableFileName, SPREADSHEET_LIMITS } from '@showroom/domain/api/spreadsheet';
 import { isAnyOf, type Sql } from '../database';
-import { publishPictures, registerPictures, storePublicPicture } from '../media';
-import type { FileStore, PublicPicture } from '../media';
+import {
+  publishPictures,
+  registerPictures,
+  storePublicPicture,
+  type PublicPicture,
+} from '../media';
 import { media } from '../media/tables';
 import { Refusal } from '../refusal';
+import type { FileStore } from '../storage';
 import type { Viewer } from '../viewer';
 import { Fault } from './cells';
 import { inParts, type Progress } from './pace';
@@ -16,15 +21,16 @@ export type Picture = Pick<PublicPicture, 'key' | 'contentHash'>;
 export type Pictures = Map<string, Picture | Fault>;
 
 export interface PictureSource {
-  find(names: string[], progress: Progress): Promise<Pictures>;
+  find(names: string[], progress?: Progress): Promise<Pictures>;
   /** Makes the pictures that were found part of the catalogue. */
   keep(tx: Sql): Promise<void>;
 }
 
 const AT_ONCE = 4;
 
-/** Pictures that `load` stores, or says are not there. */
+/** Pictures that `load` stores in `files`, or says are not there. */
 export function loadedPictures(
+  files: FileStore,
   load: (name: string) => Promise<PublicPicture | Fault>,
 ): PictureSource {
   const stored: PublicPicture[] = [];
@@ -42,7 +48,10 @@ export function loadedPictures(
       }
       return pictures;
     },
-    keep: (tx) => registerPictures(tx, stored),
+    async keep(tx) {
+      await files.flush();
+      await registerPictures(tx, stored);
+    },
   };
 }
 
@@ -51,7 +60,7 @@ export async function picturesInFolder(files: FileStore, folder?: string): Promi
   const listing = folder ? await readdir(folder, { recursive: true }) : [];
   const exact = new Set(listing);
   const loose = new Map(listing.map((path) => [comparableFileName(path), path]));
-  return loadedPictures(async (name) => {
+  return loadedPictures(files, async (name) => {
     const listed = exact.has(name) ? name : loose.get(comparableFileName(name));
     if (!folder || !listed) return new Fault('unknownPicture');
     const path = join(folder, listed);

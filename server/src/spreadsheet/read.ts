@@ -34,7 +34,7 @@ function startsHeader(header: Header | undefined, { number, cells }: Row): boole
 /** Reads CSV or XLSX, whatever the file is called. */
 export async function readSpreadsheet(
   bytes: Buffer,
-  progress: Progress,
+  progress?: Progress,
   codes = new CatalogueCodes(),
 ) {
   const sheet = new Spreadsheet(codes);

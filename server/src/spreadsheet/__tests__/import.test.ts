@@ -108,13 +108,19 @@ it('takes pictures by file name, from a folder or from uploads', async () => {
   onTestFinished(() => rm(folder, { recursive: true }));
   await writeFile(join(folder, 'Front.JPG'), await photo('#123456'));
   await writeFile(join(folder, 'notes.jpg'), 'not a picture');
+  let unflushed = 0;
+  const files = {
+    write: (name, bytes) => (unflushed++, shop.files.write(name, bytes)),
+    flush: async () => (unflushed = 0),
+  };
   const fromFolder = async (images) =>
     loadSpreadsheet(shop.db, Buffer.from(csvOf([newRow('PIC-1', { images })])), {
-      pictures: await picturesInFolder(shop.files, folder),
+      pictures: await picturesInFolder(files, folder),
     });
   const refused = await fromFolder(`notes.jpg|${join(folder, 'Front.JPG')}`);
   expect(refused.problems.map(({ kind }) => kind)).toEqual(['unreadablePicture', 'unknownPicture']);
   await fromFolder('front.jpg');
+  expect(unflushed).toBe(0);
 
   const rows = [newRow('PIC-1', { images: 'front.jpg', room_images: 'غرفة.jpg' })];
   expect((await send('preview', rows)).summary.pictureNames).toEqual(['front.jpg', 'غرفة.jpg']);
