@@ -101,26 +101,18 @@ function hexOf({ colour, tone }: Said): string {
   return `#${digits.join('').toUpperCase()}`;
 }
 
-/** The colours that a name says, in its order. Empty if it says none. */
-export const coloursNamed = (name: string): NamedColour[] =>
-  read(name).said.map(({ colour }) => colour);
-
-/** The same colours in hex, as light or dark as the name says. */
+/** The colours that a name says, in its order and as light or dark as it says. */
 export const hexesNamed = (name: string): string[] =>
   [...new Set(read(name).said.map(hexOf))].slice(0, MOST_COLOURS);
+
+function englishOf({ colour, tone }: Said): string {
+  const [english = ''] = colour.en;
+  return tone ? `${tone === 'light' ? 'Light' : 'Dark'} ${english.toLowerCase()}` : english;
+}
 
 /** `بيج فاتح × بني` is `Light beige / Brown`. A name that says anything more has no translation. */
 export function colourInEnglish(name: string): string | undefined {
   const { said, whole } = read(name);
   if (!whole || said.length === 0 || /[a-z]{2}/i.test(name)) return undefined;
-  return said
-    .map(
-      ({
-        colour: {
-          en: [english = ''],
-        },
-        tone,
-      }) => (tone ? `${tone === 'light' ? 'Light' : 'Dark'} ${english.toLowerCase()}` : english),
-    )
-    .join(' / ');
+  return said.map(englishOf).join(' / ');
 }

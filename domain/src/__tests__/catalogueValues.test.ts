@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { coloursNamed, hexesNamed, NAMED_COLOURS } from '../colours';
+import { hexesNamed, NAMED_COLOURS } from '../colours';
 import { footprintOf, lengthMeaning } from '../dimensions';
 import { labelOf } from '../labels';
 import { sizesInOrder } from '../sizes';
@@ -41,7 +41,7 @@ describe('a colour’s name', () => {
   it('belongs to one colour only', () => {
     for (const colour of NAMED_COLOURS) {
       for (const name of [...colour.ar, ...colour.en])
-        expect(coloursNamed(name), name).toEqual([colour]);
+        expect(hexesNamed(name), name).toEqual([colour.hex]);
     }
   });
 });

@@ -13,107 +13,98 @@ export const SPREADSHEET_LIMITS = {
 export const SPREADSHEET_FORMATS = ['csv', 'xlsx'] as const;
 export type SpreadsheetFormat = (typeof SPREADSHEET_FORMATS)[number];
 
-const SPREADSHEET_PROBLEMS = [
+export type SpreadsheetProblemKind =
   // The file
-  'fileTooLarge',
-  'unpacksTooLarge',
-  'tooManyRows',
-  'notUtf8',
-  'notASheet',
-  'noHeader',
-  'missingColumn',
-  'repeatedColumn',
-  'openQuote',
-  'wrongCellCount',
+  | 'fileTooLarge'
+  | 'unpacksTooLarge'
+  | 'tooManyRows'
+  | 'notUtf8'
+  | 'notASheet'
+  | 'noHeader'
+  | 'missingColumn'
+  | 'repeatedColumn'
+  | 'openQuote'
+  | 'wrongCellCount'
   // A cell
-  'required',
-  'tooLong',
-  'outOfRange',
-  'ambiguous',
-  'notAnAmount',
-  'otherCurrency',
-  'notWhole',
-  'notADepartment',
-  'notAPile',
-  'tooManyItems',
-  'dateCell',
-  'roundedCode',
-  'brokenFormula',
-  'damagedMarks',
+  | 'required'
+  | 'tooLong'
+  | 'outOfRange'
+  | 'ambiguous'
+  | 'notAnAmount'
+  | 'otherCurrency'
+  | 'notWhole'
+  | 'notADepartment'
+  | 'notAPile'
+  | 'tooManyItems'
+  | 'dateCell'
+  | 'roundedCode'
+  | 'brokenFormula'
+  | 'damagedMarks'
   // A row beside the others, or beside the catalogue
-  'notAbovePrice',
-  'editedTwice',
-  'lookAlike',
-  'unknownSku',
-  'disagrees',
-  'repeatedSku',
-  'skuOfOtherProduct',
-  'unknownRelated',
-  'relatedToItself',
-  'unknownPicture',
-  'unreadablePicture',
-] as const;
-export type SpreadsheetProblemKind = (typeof SPREADSHEET_PROBLEMS)[number];
+  | 'notAbovePrice'
+  | 'editedTwice'
+  | 'lookAlike'
+  | 'unknownSku'
+  | 'disagrees'
+  | 'repeatedSku'
+  | 'skuOfOtherProduct'
+  | 'unknownRelated'
+  | 'relatedToItself'
+  | 'unknownPicture'
+  | 'unreadablePicture';
 
-const spreadsheetProblem = z.object({
-  kind: z.enum(SPREADSHEET_PROBLEMS),
+export interface SpreadsheetProblem {
+  kind: SpreadsheetProblemKind;
   /** Absent when the file has one tab. */
-  tab: z.string().optional(),
+  tab?: string;
   /** As the spreadsheet numbers it. Absent when the whole file is at fault. */
-  row: z.int().optional(),
-  column: z.string().optional(),
-  value: z.string().optional(),
+  row?: number;
+  column?: string;
+  value?: string;
   /** The row, code or value that this one clashes with, or the headings that were wanted. */
-  other: z.string().optional(),
-});
-export type SpreadsheetProblem = z.infer<typeof spreadsheetProblem>;
+  other?: string;
+}
 
-const tally = z.object({ added: z.int(), changed: z.int(), unchanged: z.int() });
+type Tally = Record<'added' | 'changed' | 'unchanged', number>;
 
 /** `code` is a product code or a SKU. */
-const cellChange = z.object({
-  code: z.string(),
-  column: z.string(),
-  from: z.string(),
-  to: z.string(),
-});
+interface CellChange {
+  code: string;
+  column: string;
+  from: string;
+  to: string;
+}
 
-const spreadsheetSummary = z.object({
-  products: tally,
-  variants: tally,
+export interface SpreadsheetSummary {
+  products: Tally;
+  variants: Tally;
   /** Every change to what is already stored. */
-  changes: z.array(cellChange),
-  newRows: z.array(
-    z.object({
-      sku: z.string(),
-      nameAr: z.string(),
-      options: z.string(),
-      priceCents: z.int(),
-      stock: z.int(),
-    }),
-  ),
+  changes: CellChange[];
+  newRows: {
+    sku: string;
+    nameAr: string;
+    options: string;
+    priceCents: number;
+    stock: number;
+  }[];
   /** Changes made in the shop since the file was exported, which the file leaves alone. */
-  newerKept: z.array(cellChange),
+  newerKept: CellChange[];
   /** The SKUs that buyers will not see, since they or their products are archived. */
-  archived: z.array(z.string()),
+  archived: string[];
   /** Stored variants whose stock the sheet contradicts, left alone for want of `setStock`. */
-  stockKept: z.int(),
+  stockKept: number;
   /** With `setStock`: variants counted at fewer units than open orders hold. */
-  oversold: z.int(),
-  ignoredColumns: z.array(z.string()),
+  oversold: number;
+  ignoredColumns: string[];
   /** Visible tabs with no header. */
-  ignoredTabs: z.array(z.string()),
+  ignoredTabs: string[];
   /** Rows skipped as headings between products. */
-  headingRows: z.array(z.object({ tab: z.string().optional(), row: z.int(), text: z.string() })),
-  pictureNames: z.array(z.string()),
-});
-export type SpreadsheetSummary = z.infer<typeof spreadsheetSummary>;
+  headingRows: { tab?: string; row: number; text: string }[];
+  pictureNames: string[];
+}
 
-export const spreadsheetOutcome = z.union([
-  z.object({ summary: spreadsheetSummary }),
-  z.object({ problems: z.array(spreadsheetProblem), problemCount: z.int() }),
-]);
-export type SpreadsheetOutcome = z.infer<typeof spreadsheetOutcome>;
+export type SpreadsheetOutcome =
+  { summary: SpreadsheetSummary } | { problems: SpreadsheetProblem[]; problemCount: number };
 
 /**
  * POST /staff/sheet/preview and /staff/sheet/import take multipart: these as JSON in the field

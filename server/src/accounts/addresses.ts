@@ -33,7 +33,7 @@ async function settleDefault(tx: Sql, userId: string, wantedId?: string): Promis
   return saved.map((one) => ({ ...one, isDefault: one.id === defaultId }));
 }
 
-async function saved(tx: Sql, userId: string, id: string, makeDefault?: boolean) {
+async function savedAddress(tx: Sql, userId: string, id: string, makeDefault?: boolean) {
   const all = await settleDefault(tx, userId, makeDefault ? id : undefined);
   return only(all.filter((one) => one.id === id));
 }
@@ -66,7 +66,7 @@ export const addressRoutes: Routes = (api, shop) => {
         }
         const row = { ...request.body, userId, isDefault: false };
         const { id } = only(await tx.insert(addresses).values(row).returning());
-        return saved(tx, userId, id, request.body.isDefault);
+        return savedAddress(tx, userId, id, request.body.isDefault);
       });
       return reply.code(201).send(added);
     },
@@ -90,7 +90,7 @@ export const addressRoutes: Routes = (api, shop) => {
           .set({ ...changes, userId })
           .where(own(userId, request.params.id))
           .returning();
-        return saved(tx, userId, found(row, 'Address').id, isDefault);
+        return savedAddress(tx, userId, found(row, 'Address').id, isDefault);
       }),
   );
 

@@ -26,8 +26,24 @@ export type StoredProduct = Omit<typeof products.$inferSelect, 'collectionId' | 
 };
 
 const { collectionId, createdAt, ...productColumns } = getTableColumns(products);
-const { seq: collectionOrder, ...collectionColumns } = getTableColumns(collections);
-export { collectionColumns };
+
+// These two go into answers as they are, so they name their fields.
+export const collectionColumns = {
+  id: collections.id,
+  department: collections.department,
+  nameAr: collections.nameAr,
+  nameEn: collections.nameEn,
+  featured: collections.featured,
+};
+
+export const valueColumns = {
+  kind: catalogueValues.kind,
+  name: catalogueValues.name,
+  formerNames: catalogueValues.formerNames,
+  nameEn: catalogueValues.nameEn,
+  colours: catalogueValues.colours,
+  imageKey: catalogueValues.imageKey,
+};
 
 const {
   seq: variantOrder,
@@ -35,14 +51,6 @@ const {
   stockMissing,
   ...variantColumns
 } = getTableColumns(variants);
-
-const {
-  id: valueId,
-  seq: valueOrder,
-  described,
-  ...valueColumns
-} = getTableColumns(catalogueValues);
-export { valueColumns };
 
 /** The arguments of `json_build_object` for these columns. */
 const fieldsOf = (columns: Record<string, Column>) =>
@@ -76,8 +84,8 @@ const selectProducts = (db: Sql) =>
         ))
       )`,
       values: sql<Value[]>`(
-        select coalesce(json_agg(json_build_object(${fieldsOf(valueColumns)}) order by ${valueOrder}), '[]')
-        from ${catalogueValues} where ${described} and ${valueColumns.name} = any(array(
+        select coalesce(json_agg(json_build_object(${fieldsOf(valueColumns)}) order by ${catalogueValues.seq}), '[]')
+        from ${catalogueValues} where ${catalogueValues.described} and ${valueColumns.name} = any(array(
           select unnest(array[${variants.colour}, ${variants.fabric}, ${variants.sizeLabel}])
           from ${variants} where ${owner} = ${products.id}
         ) || array[${products.category}, ${collections.nameAr}, ${products.material},

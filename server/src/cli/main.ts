@@ -1,6 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { Command } from 'commander';
-import { causeOf, isOutage, sqlState } from '../database';
+import { isOutage, sqlState } from '../database';
+import { causeOf } from '../log';
 import { CommandRefusal, Refusal } from '../refusal';
 import { addBackupCommands } from './backupCommands';
 import { addServeCommands } from './serveCommands';

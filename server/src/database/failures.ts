@@ -1,12 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import { causeOf } from '../log';
 
 /** The database could not be reached at all. */
 export class DatabaseDown extends Error {}
-
-/** What the driver threw, without drizzle's wrapper, whose message lists the parameters. */
-export function causeOf(error: unknown): unknown {
-  return error instanceof DrizzleQueryError ? error.cause : error;
-}
 
 export function sqlState(error: unknown): string | undefined {
   const cause = causeOf(error);

@@ -3,7 +3,7 @@ import { unlessFromLaterVersion } from './migrations';
 
 export type { Changed } from './changes';
 export { embeddedFolderIn, type Database, type Sql } from './database';
-export { causeOf, isOutage, sqlState } from './failures';
+export { isOutage, sqlState } from './failures';
 export { shippedMigrations, tablesAfter, type Migration } from './migrations';
 export {
   isAnyOf,
