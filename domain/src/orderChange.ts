@@ -1,6 +1,6 @@
 /** Changing an order before it leaves: the app's preview, the quote and the change are one plan. */
 import type { ChangeQuote, LineChange } from './api/changes';
-import { settle, type Books } from './books';
+import { allowanceOn, settle, type Books } from './books';
 import {
   planLines,
   type ChangeableLine,
@@ -26,6 +26,8 @@ export interface ChangePlan<Line, Variant> extends LinesPlan<Line, Variant> {
     totalCents: number;
   };
   quote: ChangeQuote;
+  /** What the units that leave take with them. The total does not show it, so it has to be said. */
+  allowanceLostCents: number;
 }
 
 export const staffMayChange = (order: { status: OrderStatus; fulfilment: Fulfilment }) =>
@@ -58,6 +60,7 @@ export function planChange<Line extends ChangeableLine, Variant extends Swappabl
     ...plan,
     totals: { subtotalCents, deliveryFeeCents, pointsUsed, totalCents },
     quote: { totalCents, dueCents, refundCents, pointsRestored: order.pointsUsed - pointsUsed },
+    allowanceLostCents: allowanceOn(order) - allowanceOn(plan),
   };
 }
 

@@ -274,6 +274,7 @@ const orderChange = z.object({
   place: z.object({ from: place, to: place }).nullable(),
   totalCents: z.object({ from: cents, to: cents }),
   pointsRestored: z.int(),
+  allowanceLostCents: cents.optional().describe('It left with the pieces'),
 });
 export type OrderChange = z.infer<typeof orderChange>;
 

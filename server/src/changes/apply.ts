@@ -56,13 +56,15 @@ function pieceOf(piece: Line | VariantForSale) {
 
 const placeOf = ({ fulfilment, address, showroom }: Place) => ({ fulfilment, address, showroom });
 
-function recordOf(order: WholeOrder, { moves, place, quote }: WorkedOut): OrderChange {
+function recordOf(order: WholeOrder, plan: WorkedOut): OrderChange {
+  const { moves, place, quote, allowanceLostCents } = plan;
   const places = { from: placeOf(order), to: placeOf(place) };
   return {
     pieces: moves.map(({ from, to, qty }) => ({ qty, from: pieceOf(from), to: to && pieceOf(to) })),
     place: isDeepStrictEqual(places.from, places.to) ? null : places,
     totalCents: { from: order.totalCents, to: quote.totalCents },
     pointsRestored: quote.pointsRestored,
+    allowanceLostCents: allowanceLostCents || undefined,
   };
 }
 

@@ -43,7 +43,7 @@ export function ChangeFooter({ order, draft, forStaff, onInvalid, onDone }: Prop
   const change = useOwnerAction(order, useChangeOrder(order.id));
   const obstacle = useObstacle(draft);
   const { form, plan, touched } = draft;
-  const quote = touched && plan && 'quote' in plan ? plan.quote : undefined;
+  const { quote, allowanceLostCents } = touched && plan && 'quote' in plan ? plan : {};
 
   const submit = form.handleSubmit(async (checked) => {
     if (!quote) return;
@@ -74,6 +74,13 @@ export function ChangeFooter({ order, draft, forStaff, onInvalid, onDone }: Prop
           <Hint>
             {t('totalMoves', { from: money(order.totalCents), to: money(quote.totalCents) })}
           </Hint>
+        )}
+        {!!allowanceLostCents && (
+          <AppText color="warning" testID="allowance-lost">
+            {t(forStaff ? 'staff.allowanceLost' : 'allowanceLost', {
+              amount: money(allowanceLostCents),
+            })}
+          </AppText>
         )}
         {!!quote?.dueCents && hasPendingProof(order) && <Hint>{t('outcome.underReview')}</Hint>}
         {!!obstacle && (

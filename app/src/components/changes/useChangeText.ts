@@ -21,7 +21,7 @@ export function useChangeText(): (change: OrderChange) => string[] {
   const placeText = ({ address, showroom }: Place) =>
     showroom ? isolate(localName(showroom)) : address ? addressText(address) : '';
 
-  return ({ pieces, place, totalCents, pointsRestored }) =>
+  return ({ pieces, place, totalCents, pointsRestored, allowanceLostCents = 0 }) =>
     [
       ...pieces.map(({ qty, from, to }) =>
         t(to ? 'record.swapped' : 'record.removed', {
@@ -33,6 +33,7 @@ export function useChangeText(): (change: OrderChange) => string[] {
       place && t('record.place', { from: placeText(place.from), to: placeText(place.to) }),
       totalCents.from !== totalCents.to &&
         t('totalMoves', { from: money(totalCents.from), to: money(totalCents.to) }),
+      allowanceLostCents > 0 && t('record.allowance', { amount: money(allowanceLostCents) }),
       pointsRestored > 0 && t('record.points', { points: pointsRestored }),
     ].filter((sentence) => typeof sentence === 'string');
 }

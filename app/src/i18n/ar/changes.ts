@@ -36,6 +36,7 @@ export default {
   sinceConfirmed: 'عُدّل هذا الطلب بعد تأكيده',
   newTotals: 'الطلب بعد التعديل',
   totalMoves: 'الإجمالي من {{from}} إلى {{to}}',
+  allowanceLost: 'يسقط حسم {{amount}} مع القطع التي تُزال أو تُبدَّل.',
   toAdd: 'لإضافة قطع، أرسل طلباً جديداً.',
   parts: { pieces: 'القطع', place: 'المكان', contact: 'المستلم' },
   contact: { name: 'اسم المستلم', phone: 'رقم الموبايل' },
@@ -67,6 +68,7 @@ export default {
     onSale: 'تعود للبيع',
     offSale: 'لا تعود للبيع',
     chooseRestock: 'حدّد هل تعود القطع الخارجة للبيع.',
+    allowanceLost: 'يسقط حسم {{amount}} مع هذه القطع. يمكنك منحه من جديد بعد التعديل.',
     giveReason: 'اكتب سبب التعديل.',
     reason: 'سبب التعديل (يراه الزبون)',
     reasons: {
@@ -98,6 +100,7 @@ export default {
     swapped: '{{piece}}: من {{from}} إلى {{to}}',
     removed: 'أُزيل {{piece}} ({{from}})',
     place: 'الاستلام: من {{from}} إلى {{to}}',
+    allowance: 'سقط حسم {{amount}} مع هذه القطع',
     points: 'النقاط المعادة: {{points}}',
   },
   swapInstead: {

@@ -36,6 +36,7 @@ export default {
   sinceConfirmed: 'This order changed after it was confirmed',
   newTotals: 'After the change',
   totalMoves: 'Total from {{from}} to {{to}}',
+  allowanceLost: 'A discount of {{amount}} goes with the pieces that are removed or swapped.',
   toAdd: 'To add pieces, place another order.',
   parts: { pieces: 'Pieces', place: 'Where', contact: 'Contact' },
   contact: { name: 'Who receives it', phone: 'Mobile number' },
@@ -67,6 +68,8 @@ export default {
     onSale: 'Go back on sale',
     offSale: 'Stay off sale',
     chooseRestock: 'Say whether the pieces that leave go back on sale.',
+    allowanceLost:
+      'A discount of {{amount}} goes with these pieces. You can give it again afterwards.',
     giveReason: 'Give the reason for the change.',
     reason: 'Reason (the buyer reads it)',
     reasons: {
@@ -98,6 +101,7 @@ export default {
     swapped: '{{piece}}: from {{from}} to {{to}}',
     removed: 'Removed {{piece}} ({{from}})',
     place: 'Handover: from {{from}} to {{to}}',
+    allowance: 'A discount of {{amount}} went with these pieces',
     points: 'Points restored: {{points}}',
   },
   swapInstead: {

@@ -116,6 +116,14 @@ describe('the pieces', () => {
     ]);
   });
 
+  test('so does a swapped one, and the timeline says so', async () => {
+    const order = await paidOrder();
+    await shop.staff.post(`/staff${order.path}/allowance`, { amountCents: 400, reason });
+    const { allowanceCents, timeline } = await change(order, await swap(shop, order, BLUE, 4));
+    expect(allowanceCents).toBe(0);
+    expect(timeline.find(({ change }) => change).change.allowanceLostCents).toBe(400);
+  });
+
   test('what cannot be done, or is no longer as shown, changes nothing', async () => {
     const order = await paidOrder();
     const before = await order.read();
