@@ -72,17 +72,24 @@ const termsShown = ({ lines, totals, choices, user }) =>
 const reached = new Set();
 let confirmsMade = 0;
 
+const offeredNow = async () => ({
+  paymentMethods: ['sham_cash'],
+  showrooms: (await shop.anyone.get('/showrooms')).items,
+  governorates: (await shop.anyone.get('/governorates')).items,
+  addresses: [],
+});
+
+const variantOf = async (piece) =>
+  (await shop.anyone.get(`/variants?id=${variantIds[piece]}`)).items[0];
+
+const sessionOf = ({ headers, user }) => ({ token: headers.authorization.slice(7), user });
+
 async function play(script) {
   const disk = new Map();
   const otherPhone = await shop.signIn();
   const gift = { userId: otherPhone.user.id, delta: 1000, kind: 'review', refId: variantIds[0] };
   await shop.db.transaction((tx) => addPoints(tx, gift));
-  const offered = {
-    paymentMethods: ['sham_cash'],
-    showrooms: (await shop.anyone.get('/showrooms')).items,
-    governorates: (await shop.anyone.get('/governorates')).items,
-    addresses: [],
-  };
+  const offered = await offeredNow();
   /** The units that the buyer has asked for and not ordered. */
   const wanted = [0, 0, 0];
   let [signIns, repricings, session, last] = [0, 0, null, null];
@@ -134,8 +141,7 @@ async function play(script) {
 
   const moves = {
     async add({ piece, qty }) {
-      const [variant] = (await shop.anyone.get(`/variants?id=${variantIds[piece]}`)).items;
-      app.addToCart(variant, qty);
+      app.addToCart(await variantOf(piece), qty);
       wanted[piece] += qty;
     },
     remove({ piece }) {
@@ -169,7 +175,7 @@ async function play(script) {
       if (session && app.currentUser()) return;
       if (!session) signIns++;
       session ??= await shop.signIn(otherPhone.phone);
-      app.startSession({ token: session.headers.authorization.slice(7), user: session.user });
+      app.startSession(sessionOf(session));
     },
     deliverDelayed: () => Promise.all(line.delayed.splice(0).map((arrive) => arrive())),
     kill: () => void app.kill(),
@@ -228,3 +234,44 @@ test('an order is exactly what its Confirm showed, and the cart keeps all the re
     ]),
   );
 }, 900_000);
+
+test('a phone whose keychain refuses, killed mid-order, finds that order again', async () => {
+  const disk = new Map();
+  const line = {
+    keychainRefuses: true,
+    fateOf: (path) => (path === '/orders' ? 'killed waiting' : 'answered'),
+  };
+  const killed = await openApp(shop.url, disk, line);
+  killed.addToCart(await variantOf(0));
+  const [cart, offered] = [killed.useCart.getState(), await offeredNow()];
+  const typed = { contactName: 'زبون', contactPhone: newPhone(), address: homs };
+  void killed.confirmReview(killed.reviewOf({ cart, draft: {}, offered, user: null }), typed);
+  await killed.killed;
+
+  const app = await openApp(shop.url, disk, line);
+  await app.syncCart();
+  const { items } = await (await shop.signIn(typed.contactPhone)).get('/orders');
+  expect(items).toMatchObject([{ id: app.useCheckout.getState().outcome?.order.id }]);
+  expect(Object.keys(app.useOrderTokens.getState().byOrderId)).toEqual([items[0].id]);
+  expect(app.useCart.getState().lines).toEqual([]);
+  expect(disk.get('order-attempt')).not.toContain('idempotencyKey');
+});
+
+test('a session that ends away from checkout leaves no cart or address, and loses no edit', async () => {
+  const [disk, buyer] = [new Map(), await shop.signIn()];
+  const app = await openApp(shop.url, disk, { fateOf: () => 'answered' });
+  app.startSession(sessionOf(buyer));
+  app.addToCart(await variantOf(0), 2);
+  await app.syncCart();
+  app.changeDraft({ typed: { contactName: 'اسم خاص', address: homs } });
+  app.addToCart(await variantOf(1));
+  await buyer.post('/auth/sign-out');
+  await expect(app.syncCart()).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(app.useCart.getState().lines).toEqual([]);
+  expect(app.useCheckoutDraft.getState()).toEqual({});
+  expect([...disk.values()].join()).not.toMatch(/خاص|الحضارة/);
+
+  app.startSession(sessionOf(await shop.signIn(buyer.phone)));
+  await app.syncCart();
+  expect(quantities(app.useCart.getState().lines)).toEqual([2, 1, 0]);
+});

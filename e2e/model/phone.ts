@@ -28,9 +28,19 @@ export async function openApp(url, disk, line) {
   };
   const storage = {
     getItem: async (key) => disk.get(key) ?? null,
-    getAllKeys: async () => [...disk.keys()],
+    getAllKeys: async () => [...disk.keys()].filter((key) => !key.startsWith('keychain ')),
     setItem: (key, value) => write(() => disk.set(key, value)),
+    removeItem: (key) => write(() => disk.delete(key)),
     multiRemove: (keys) => write(() => keys.forEach((key) => disk.delete(key))),
+  };
+
+  const keychain = {
+    AFTER_FIRST_UNLOCK: 0,
+    getItemAsync: (key) => storage.getItem(`keychain ${key}`),
+    setItemAsync: (key, value) =>
+      line.keychainRefuses
+        ? Promise.reject(new Error())
+        : storage.setItem(`keychain ${key}`, value),
   };
 
   async function adapter(config) {
@@ -49,9 +59,12 @@ export async function openApp(url, disk, line) {
   const device = {
     axios: { ...axios, create: (config) => axios.create({ ...config, adapter, proxy: false }) },
     'expo-crypto': { getRandomValues: (bytes) => webcrypto.getRandomValues(bytes) },
-    'react-native': { AppState: { addEventListener: () => undefined } },
+    'react-native': {
+      Platform: { OS: 'android' },
+      AppState: { addEventListener: () => undefined },
+    },
     '@react-native-async-storage/async-storage': { default: storage },
-    '@/services/secureStorage': { secureStorage: storage },
+    'expo-secure-store': keychain,
     '@/services/connectivity': { noteReachability: () => undefined },
     '@/services/shopUrl': { shopUrl: url },
     '@/components/ui/Toast': { showToast: () => undefined },

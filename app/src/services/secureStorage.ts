@@ -34,3 +34,17 @@ export const secureStorage: StateStorage = {
     ),
   removeItem: (key) => SecureStore.deleteItemAsync(key, options),
 };
+
+/**
+ * For a secret that does more harm lost than kept outside the keychain. While that refuses it, it is
+ * in the app's own storage, which is then the newer copy.
+ */
+export const lastingStorage: StateStorage = {
+  ...secureStorage,
+  getItem: async (key) => (await AsyncStorage.getItem(key)) ?? read(key),
+  async setItem(key, value) {
+    await secureStorage.setItem(key, value);
+    const refused = useUnsavedSecrets.getState()[key];
+    await (refused ? AsyncStorage.setItem(key, value) : AsyncStorage.removeItem(key));
+  },
+};

@@ -3,3 +3,4 @@ import type { StateStorage } from 'zustand/middleware';
 
 /** A browser has no keychain: the origin's own storage is the most private place it offers. */
 export const secureStorage: StateStorage = AsyncStorage;
+export const lastingStorage: StateStorage = AsyncStorage;

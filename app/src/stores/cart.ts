@@ -1,22 +1,23 @@
 import type { VariantSummary } from '@showroom/domain/api/catalogue';
 import { sum } from '@showroom/domain/money';
 
+import { type CartLine, lineOf } from './cartLines';
 import {
   type CartAction,
   cartFromVersion0,
-  type CartLine,
   cartReducer,
   type CartState,
   emptyCart,
-  lineOf,
+  withoutAccountLines,
 } from './cartReducer';
+import { isBuying } from './checkout';
 import { deviceStore } from './deviceStore';
 
-export { type CartLine, maxQty } from './cartReducer';
+export { type CartLine, maxQty } from './cartLines';
 
 export const useCart = deviceStore(emptyCart, {
   name: 'cart',
-  outlastsExpiry: true,
+  afterExpiry: (cart) => (isBuying() ? cart : withoutAccountLines(cart)),
   version: 1,
   migrate: (stored) => cartFromVersion0(stored as Partial<CartState>),
 });

@@ -6,11 +6,8 @@
 import type { CartChanges } from '@showroom/domain/api/account';
 import type { VariantSummary } from '@showroom/domain/api/catalogue';
 import { LIMITS } from '@showroom/domain/limits';
-import { sum } from '@showroom/domain/money';
 
-export interface CartLine extends VariantSummary {
-  qty: number;
-}
+import { type CartLine, lineOf, maxQty } from './cartLines';
 
 type Quantity = Pick<CartLine, 'variantId' | 'qty'>;
 
@@ -61,14 +58,9 @@ export function cartFromVersion0(stored: Partial<CartState>): CartState {
   return { ...emptyCart, lines, seen: lines, ownerId, merge, overruling: Object.keys(unsent) };
 }
 
-export const maxQty = ({ stock }: { stock: number }) => Math.min(stock, LIMITS.lineQty);
-
-export const isShort = ({ qty, stock }: CartLine) => qty > stock;
-
-export const subtotalOf = (lines: CartLine[]) => sum(lines, (line) => line.priceCents * line.qty);
-
-export const lineOf = <Line extends { variantId: string }>(lines: Line[], variantId: string) =>
-  lines.find((line) => line.variantId === variantId);
+/** The shop has an account's lines. Edits that it has yet to hear wait, unseen, for its sign-in. */
+export const withoutAccountLines = (cart: CartState): CartState =>
+  cart.ownerId ? { ...cart, lines: [], seen: [], overruling: [] } : cart;
 
 const qtyIn = (lines: Quantity[], variantId: string) => lineOf(lines, variantId)?.qty ?? 0;
 
@@ -185,26 +177,4 @@ export function cartReducer(state: CartState, action: CartAction): CartState {
     case 'fetched':
       return overlay(state, action.lines);
   }
-}
-
-/** Something that happened to a line without the buyer: `line` is as it is now, or as it was. */
-export interface CartChange {
-  kind: 'price' | 'qty' | 'added' | 'removed';
-  line: CartLine;
-  before: number;
-}
-
-export function changesIn({ lines, seen }: Pick<CartState, 'lines' | 'seen'>): CartChange[] {
-  const changes: CartChange[] = [];
-  for (const line of lines) {
-    const was = lineOf(seen, line.variantId);
-    if (!was) changes.push({ kind: 'added', line, before: 0 });
-    if (was && was.priceCents !== line.priceCents)
-      changes.push({ kind: 'price', line, before: was.priceCents });
-    if (was && was.qty !== line.qty) changes.push({ kind: 'qty', line, before: was.qty });
-  }
-  for (const line of seen) {
-    if (!lineOf(lines, line.variantId)) changes.push({ kind: 'removed', line, before: line.qty });
-  }
-  return changes;
 }

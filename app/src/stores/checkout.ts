@@ -1,3 +1,7 @@
+import { useEffect } from 'react';
+
+import { lastingStorage } from '@/services/secureStorage';
+
 import {
   type CheckoutEvent,
   type CheckoutState,
@@ -7,11 +11,11 @@ import {
 } from './checkoutMachine';
 import { deviceStore } from './deviceStore';
 
-/** In secure storage, because an attempt's key yields a guest's order token. */
+/** An attempt's key yields a guest's order token, but one that is forgotten means a second order. */
 export const useCheckout = deviceStore<CheckoutState>(choosing, {
   name: 'order-attempt',
-  secure: true,
-  outlastsExpiry: true,
+  keptIn: lastingStorage,
+  afterExpiry: (state) => state,
   partialize: ({ attempt }) => ({ attempt }),
   merge: (stored) => stateAfterRestart((stored as Partial<CheckoutState> | undefined)?.attempt),
 });
@@ -20,3 +24,15 @@ export const useCheckout = deviceStore<CheckoutState>(choosing, {
 export async function moveCheckout(event: CheckoutEvent): Promise<void> {
   await useCheckout.setState((state) => nextState(state, event), true);
 }
+
+let openScreens = 0;
+
+/** For the checkout screen, whose buyer must lose nothing if the shop ends their session. */
+export function useCheckoutOpen(): void {
+  useEffect(() => {
+    openScreens++;
+    return () => void openScreens--;
+  }, []);
+}
+
+export const isBuying = () => openScreens > 0 || useCheckout.getState().phase !== 'choosing';

@@ -2,6 +2,7 @@ import type { DeliveryAddress } from '@showroom/domain/api/account';
 import type { Fulfilment, PaymentMethod } from '@showroom/domain/orderSteps';
 import type { Totals } from '@showroom/domain/totals';
 
+import { isBuying } from './checkout';
 import { deviceStore } from './deviceStore';
 import { useSession } from './session';
 
@@ -29,13 +30,16 @@ export interface CheckoutDraft {
 
 export const useCheckoutDraft = deviceStore<CheckoutDraft>(
   {},
-  { name: 'checkout-draft', outlastsExpiry: true },
+  {
+    name: 'checkout-draft',
+    afterExpiry: (draft) => (isBuying() ? { ...draft, sessionEnded: true } : {}),
+  },
 );
 
 export const changeDraft = (change: CheckoutDraft) => void useCheckoutDraft.setState(change);
 
 export const clearDraft = () => void useCheckoutDraft.setState({}, true);
 
-useSession.subscribe(({ token, expired }, before) => {
-  if (token !== before.token && (expired || before.expired)) changeDraft({ sessionEnded: !token });
+useSession.subscribe(({ token }, before) => {
+  if (token && before.expired) changeDraft({ sessionEnded: false });
 });

@@ -4,27 +4,31 @@
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
+import {
+  createJSONStorage,
+  persist,
+  type PersistOptions,
+  type StateStorage,
+} from 'zustand/middleware';
 
-import { secureStorage } from '@/services/secureStorage';
-
-/** A store with any flag must be named in `restore.ts`, so that it is loaded before any wipe. */
+/** A store with any of these must be named in `restore.ts`, so that it is loaded before any wipe. */
 interface Options<State> extends Omit<PersistOptions<State, unknown>, 'storage'> {
-  /** In the keychain. */
-  secure?: boolean;
+  /** Instead of the app's own storage. */
+  keptIn?: StateStorage;
   outlastsSignOut?: boolean;
-  /** Stays when the shop ends the session, which the person did not ask for. */
-  outlastsExpiry?: boolean;
+  /** What stays when the shop ends the session, which the person did not ask for. */
+  afterExpiry?: (state: State) => State;
 }
 
 const loaded = new Map<string, (expired: boolean) => void>();
 
 export function deviceStore<State>(initial: State, options: Options<State>) {
-  const { secure, outlastsSignOut, outlastsExpiry, ...persisting } = options;
-  const storage = createJSONStorage(() => (secure ? secureStorage : AsyncStorage));
+  const { keptIn = AsyncStorage, outlastsSignOut, afterExpiry, ...persisting } = options;
+  const storage = createJSONStorage(() => keptIn);
   const store = create(persist(() => initial, { ...persisting, storage }));
   loaded.set(options.name, (expired) => {
-    if (!outlastsSignOut && !(expired && outlastsExpiry)) store.setState(initial, true);
+    if (outlastsSignOut) return;
+    store.setState(expired && afterExpiry ? afterExpiry : initial, true);
   });
   return store;
 }

@@ -1,6 +1,8 @@
 import type { Session, User } from '@showroom/domain/api/account';
 import { LIMITS } from '@showroom/domain/limits';
 
+import { secureStorage } from '@/services/secureStorage';
+
 import { deviceStore, wipeDevice } from './deviceStore';
 import { useUnsavedSecrets } from './keychain';
 
@@ -15,7 +17,7 @@ const signedOut: SessionState = { token: null, user: null, expired: false };
 
 export const useSession = deviceStore(signedOut, {
   name: 'session',
-  secure: true,
+  keptIn: secureStorage,
   outlastsSignOut: true,
 });
 
@@ -24,13 +26,13 @@ const ORDER_TOKENS = 'order-tokens';
 /** The tokens of orders placed as a guest. They outlive sign-in: naming a refund account needs one. */
 export const useOrderTokens = deviceStore<{ byOrderId: Record<string, string> }>(
   { byOrderId: {} },
-  { name: ORDER_TOKENS, secure: true, outlastsSignOut: true },
+  { name: ORDER_TOKENS, keptIn: secureStorage, outlastsSignOut: true },
 );
 
 /** Sessions that were signed out of here, until the shop has heard so. Nothing else uses them. */
 export const useEndedSessions = deviceStore<{ tokens: string[] }>(
   { tokens: [] },
-  { name: 'ended-sessions', secure: true, outlastsSignOut: true },
+  { name: 'ended-sessions', keptIn: secureStorage, outlastsSignOut: true },
 );
 
 export const useUser = () => useSession((state) => state.user);

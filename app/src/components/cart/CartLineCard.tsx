@@ -14,7 +14,7 @@ import { showToast } from '@/components/ui/Toast';
 import { useOpenProduct } from '@/hooks/useOpenProduct';
 import { useLocalName } from '@/i18n/language';
 import { addToCart, type CartLine, maxQty, setCartQty } from '@/stores/cart';
-import { type CartChange, isShort } from '@/stores/cartReducer';
+import { type CartChange, isShort } from '@/stores/cartLines';
 import { money } from '@/utils/format';
 
 import { LineHeading } from './LineHeading';

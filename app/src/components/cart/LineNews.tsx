@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import type { CartChange, CartLine } from '@/stores/cartReducer';
+import type { CartChange, CartLine } from '@/stores/cartLines';
 import { money } from '@/utils/format';
 
 /** What happened to one line without the buyer. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { type CartLine, setCartQty } from '@/stores/cart';
-import { isShort } from '@/stores/cartReducer';
+import { isShort } from '@/stores/cartLines';
 
 /** Says that a line asks for more than is left, and mends it in one tap. */
 export function Shortage({ line }: { line: CartLine }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLocalName } from '@/i18n/language';
-import type { CartChange } from '@/stores/cartReducer';
+import type { CartChange } from '@/stores/cartLines';
 import { money } from '@/utils/format';
 import { isolate } from '@/utils/ltr';
 

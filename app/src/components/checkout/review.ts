@@ -7,7 +7,8 @@ import type { Checkout } from '@showroom/domain/api/orders';
 import { LIMITS } from '@showroom/domain/limits';
 import { type Totals, totalsOf } from '@showroom/domain/totals';
 
-import { type CartState, changesIn, isShort, subtotalOf } from '@/stores/cartReducer';
+import { changesIn, isShort, subtotalOf } from '@/stores/cartLines';
+import type { CartState } from '@/stores/cartReducer';
 import type { CheckoutDraft, SeenTerms } from '@/stores/checkoutDraft';
 import type { OrderWish } from '@/stores/checkoutMachine';
 

@@ -3,6 +3,8 @@ export default {
   empty: {
     title: 'Your cart is empty',
     text: 'Choose the pieces you like, and they will wait for you here.',
+    signedOut: 'Your session has ended. Sign in to get your account’s cart back.',
+    signIn: 'Sign in',
     action: 'Browse the collection',
   },
   quantityOf: 'Quantity of {{name}}',

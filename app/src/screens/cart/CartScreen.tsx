@@ -19,7 +19,7 @@ import { useWhileInFront } from '@/hooks/useWhileInFront';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCartSync } from '@/services/cartSync';
 import { acknowledgeCart, useCart, useCartCount } from '@/stores/cart';
-import { changesIn, isShort, subtotalOf } from '@/stores/cartReducer';
+import { changesIn, isShort, subtotalOf } from '@/stores/cartLines';
 import { useCheckout } from '@/stores/checkout';
 import { money } from '@/utils/format';
 

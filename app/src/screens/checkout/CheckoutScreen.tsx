@@ -18,7 +18,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useCartSync } from '@/services/cartSync';
 import { refreshCheckout } from '@/services/checkout';
 import { useCartCount } from '@/stores/cart';
-import { moveCheckout, useCheckout } from '@/stores/checkout';
+import { moveCheckout, useCheckout, useCheckoutOpen } from '@/stores/checkout';
 
 function missingIn({ paymentMethods, showrooms, governorates }: Offered) {
   if (paymentMethods.length === 0) return 'paymentAccount';
@@ -32,6 +32,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
   const offered = useOffered();
   const state = useCheckout();
   const inFront = useIsFocused();
+  useCheckoutOpen();
   useWhileInFront(refreshCheckout);
   useEffect(() => () => void moveCheckout({ type: 'outcomeRead' }), []);
 

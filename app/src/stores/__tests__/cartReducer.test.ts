@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { cartFromVersion0, cartReducer, changesIn, emptyCart } from '../cartReducer';
+import { changesIn } from '../cartLines';
+import { cartFromVersion0, cartReducer, emptyCart } from '../cartReducer';
 
 const variant = (variantId, stock = 3) => ({ variantId, stock, priceCents: 1000 });
 const add = (variantId, qty, stock) => ({ type: 'add', variant: variant(variantId, stock), qty });
