@@ -1,5 +1,3 @@
-import { PRESET_REASONS } from '@showroom/domain/presetReasons';
-
 import { addCatalogues } from '@/i18n';
 import accessAr from './ar/access';
 import accountAr from './ar/account';
@@ -8,6 +6,7 @@ import changesAr from './ar/changes';
 import checkoutAr from './ar/checkout';
 import ordersAr from './ar/orders';
 import paymentAr from './ar/payment';
+import reasonsAr from './ar/reasons';
 import trackingAr from './ar/tracking';
 import accessEn from './en/access';
 import accountEn from './en/account';
@@ -16,6 +15,7 @@ import changesEn from './en/changes';
 import checkoutEn from './en/checkout';
 import ordersEn from './en/orders';
 import paymentEn from './en/payment';
+import reasonsEn from './en/reasons';
 import trackingEn from './en/tracking';
 import './productCatalogues';
 
@@ -29,7 +29,7 @@ export const laterCatalogues = {
     checkout: checkoutAr,
     orders: ordersAr,
     payment: paymentAr,
-    reasons: PRESET_REASONS.ar,
+    reasons: reasonsAr,
     tracking: trackingAr,
   },
   en: {
@@ -40,7 +40,7 @@ export const laterCatalogues = {
     checkout: checkoutEn,
     orders: ordersEn,
     payment: paymentEn,
-    reasons: PRESET_REASONS.en,
+    reasons: reasonsEn,
     tracking: trackingEn,
   },
 };

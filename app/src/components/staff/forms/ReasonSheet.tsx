@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { refusal } from '@showroom/domain/api/staff';
-import type { PRESET_REASONS } from '@showroom/domain/presetReasons';
 import type { ComponentProps, ReactNode } from 'react';
 import { type FieldValues, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ReasonField } from '@/components/ui/ReasonField';
+import type reasons from '@/i18n/en/reasons';
 import type { Reasoned, StaffAction } from '@/services/staffActions';
 
 import { type ActionProps, ActionSheet } from './ActionSheet';
 
-type Presets = keyof typeof PRESET_REASONS.en;
+type Presets = keyof typeof reasons;
 
 type FieldProps<Values extends FieldValues, Body> = ComponentProps<
   typeof ReasonField<Values, Body>

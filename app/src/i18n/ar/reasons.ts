@@ -1,0 +1,3 @@
+import { PRESET_REASONS } from '@showroom/domain/presetReasons';
+
+export default PRESET_REASONS.ar;
