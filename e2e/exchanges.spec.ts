@@ -117,6 +117,26 @@ test('a return starts with nothing ticked, and two pieces keep their own reasons
   ]);
 });
 
+test('of six chairs, two are refunded and a third is replaced', async ({ page, shop }) => {
+  const { order, stored } = await livingRoom(page, shop, 'delivered');
+  await shop.addStock('CHR-01-01', 1);
+  await chooseOption(page, 'return-piece');
+  await tick(page, 'بردى', 'غيّرت رأيي');
+  await shown(page, 'return-qty').getByRole('button').last().click();
+  await shown(page, 'add-return-part').click();
+  const second = shown(page, 'return-part').last();
+  await second.getByRole('radio', { name: 'وصلت متضررة' }).click();
+  await second.getByRole('radio', { name: 'قطعة بديلة' }).click();
+  await expect(outcome(page)).toContainText('$480.00');
+  await expectAccessible(page);
+  await send(page);
+  const { id: lineId, variantId } = lineOf(order, 'CHR');
+  expect((await stored()).returns[0]?.lines).toMatchObject([
+    { lineId, qty: 2, reason: 'غيّرت رأيي' },
+    { lineId, qty: 1, reason: 'وصلت متضررة', exchangeFor: variantId },
+  ]);
+});
+
 test('staff open a return for a buyer who phones', async ({ page, shop, staffPage }) => {
   const { order } = await livingRoom(page, shop, 'delivered');
   await staffPage.goto(`/staff/orders/${order.id}/return`);

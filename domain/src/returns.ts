@@ -3,7 +3,7 @@
  * Exchanged units take their money, points and allowances to a new order instead of to the buyer.
  */
 import { allowanceLeaving, withAllowance } from './allowances';
-import type { ReturnQuote } from './api/orders';
+import type { ReturnLine, ReturnQuote } from './api/orders';
 import { chargeFor, pointsOnKept, settle, valueKept, type BookLine, type Books } from './books';
 import { sum } from './money';
 import { pointsCap, purchasePoints } from './points';
@@ -27,6 +27,16 @@ export interface ReturnPart<Variant extends Wanted = Wanted> {
 /** A replacement costs what was paid; another variant, what it costs now. */
 export function exchangePrice(line: Wanted, variantId: string, priceNowCents: number): number {
   return variantId === line.variantId ? line.unitPriceCents : priceNowCents;
+}
+
+/** Parts of a line with the same reason and outcome are one part. */
+export function joinAlike(chosen: readonly ReturnLine[]): ReturnLine[] {
+  const parts = new Map<string, ReturnLine>();
+  for (const part of chosen) {
+    const key = JSON.stringify([part.lineId, part.reason ?? null, part.exchangeFor ?? null]);
+    parts.set(key, { ...part, qty: part.qty + (parts.get(key)?.qty ?? 0) });
+  }
+  return [...parts.values()];
 }
 
 /** Takes the parts out of the order one by one, each with its share of points and allowance. */

@@ -1,7 +1,7 @@
 import type { ReturnedLine, returnInput, ReturnLine } from '@showroom/domain/api/orders';
 import { unitsKept } from '@showroom/domain/books';
 import { actionsAt } from '@showroom/domain/orderActions';
-import { exchangePrice, planReturn, reasonOfLines } from '@showroom/domain/returns';
+import { exchangePrice, joinAlike, planReturn, reasonOfLines } from '@showroom/domain/returns';
 import { sumQuantities } from '@showroom/domain/totals';
 import type * as z from 'zod';
 import { variantsForSale, type Catalogue } from '../catalogue';
@@ -42,12 +42,7 @@ function partsOf(order: WholeOrder, chosen?: ReturnLine[]): ReturnLine[] {
     if (!line) throw invalid('lines', 'unknown', 'No such line on this order');
     if (qty > unitsKept(line)) throw invalid('lines', 'outOfRange', 'More than is left to return');
   }
-  const parts = new Map<string, ReturnLine>();
-  for (const part of chosen) {
-    const key = JSON.stringify([part.lineId, part.reason ?? null, part.exchangeFor ?? null]);
-    parts.set(key, { ...part, qty: part.qty + (parts.get(key)?.qty ?? 0) });
-  }
-  return [...parts.values()];
+  return joinAlike(chosen);
 }
 
 /** The return's lines, each exchange with a copy of its variant at the price that it will cost. */

@@ -1,10 +1,14 @@
 import type { OrderLine } from '@showroom/domain/api/orders';
 import { unitsKept } from '@showroom/domain/books';
+import { sum } from '@showroom/domain/money';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VariantSwap } from '@/components/changes/VariantSwap';
 import { LinePicture, useLineName } from '@/components/orders/LineRow';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/ChipChoice';
 import { RadioCard } from '@/components/ui/RadioCard';
@@ -17,15 +21,79 @@ import type { ChosenLine, ReturnDraft } from './useReturnForm';
 
 const WANTS = ['refund', 'exchange'] as const;
 
-/** One piece to tick, and under it how many, why, and what is wanted in its place. */
+interface PartProps {
+  line: OrderLine;
+  part: ChosenLine;
+  /** The line's units that no part has. */
+  spare: number;
+  onChange: (part: ChosenLine) => void;
+  onRemove?: () => void;
+}
+
+/** Some of a line's units: how many, why, and what is wanted in their place. */
+function PartFields({ line, part, spare, onChange, onRemove }: PartProps) {
+  const { t } = useTranslation('orders');
+  const name = useLineName()(line);
+  const kept = unitsKept(line);
+  const edit = (changes: Partial<ChosenLine>) => onChange({ ...part, ...changes });
+  return (
+    <Stack testID="return-part">
+      {kept > 1 && (
+        <Row spread wrap>
+          <Row gap="ms">
+            <Stepper
+              label={t('return.qtyOf', { name })}
+              value={part.qty}
+              max={part.qty + spare}
+              onChange={(qty) => edit({ qty })}
+              testID="return-qty"
+            />
+            <AppText color="quiet">{t('return.ofQty', { qty: kept })}</AppText>
+          </Row>
+          {onRemove && (
+            <Button small variant="link" label={t('return.removePart')} onPress={onRemove} />
+          )}
+        </Row>
+      )}
+      <ChipChoice
+        label={t('return.why')}
+        options={Object.values<string>(t('return.reasons', { returnObjects: true }))}
+        labelOf={(reason) => reason}
+        value={part.reason}
+        onChange={(reason) => edit({ reason })}
+      />
+      <ChipChoice
+        label={t('return.wants.title')}
+        options={WANTS}
+        labelOf={(wants) => t(`return.wants.${wants}`)}
+        value={part.exchangeFor ? 'exchange' : 'refund'}
+        onChange={(wants) =>
+          edit({ exchangeFor: wants === 'refund' ? null : (part.exchangeFor ?? line.variantId) })
+        }
+      />
+      {!!part.exchangeFor && (
+        <VariantSwap
+          replacing
+          line={line}
+          variantId={part.exchangeFor}
+          onChange={(exchangeFor) => edit({ exchangeFor })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+/** One piece to tick. Of several units, some can be refunded and others exchanged. */
 export function ReturnLineField({ line, draft }: { line: OrderLine; draft: ReturnDraft }) {
   const { t } = useTranslation('orders');
   const name = useLineName()(line);
   const options = useOptionsText()(line);
-  const kept = unitsKept(line);
-  const pick = draft.chosen.find(({ lineId }) => lineId === line.id);
-  const edit = (changes: Partial<ChosenLine>) =>
-    pick && draft.choose(line, { ...pick, ...changes });
+  const parts = draft.chosen.filter(({ lineId }) => lineId === line.id);
+  const spare = unitsKept(line) - sum(parts, ({ qty }) => qty);
+  const ticked = parts.length > 0;
+  const addPart = () => draft.choose(line, [...parts, draft.ticked(line)]);
+  const replace = (at: number, ...others: ChosenLine[]) =>
+    draft.choose(line, [...parts.slice(0, at), ...others, ...parts.slice(at + 1)]);
 
   return (
     <Stack testID="return-line">
@@ -34,52 +102,29 @@ export function ReturnLineField({ line, draft }: { line: OrderLine; draft: Retur
         title={name}
         detail={[options, money(line.unitPriceCents)].filter(Boolean).join('\n')}
         trailing={<LinePicture line={line} />}
-        selected={!!pick}
-        onPress={() => draft.choose(line, pick ? null : draft.ticked(line))}
+        selected={ticked}
+        onPress={ticked ? () => draft.choose(line, []) : addPart}
       />
-      {pick && (
-        <>
-          {kept > 1 && (
-            <Row gap="ms">
-              <Stepper
-                label={t('return.qtyOf', { name })}
-                value={pick.qty}
-                max={kept}
-                onChange={(qty) => edit({ qty })}
-                testID="return-qty"
-              />
-              <AppText color="quiet">{t('return.ofQty', { qty: kept })}</AppText>
-            </Row>
-          )}
-          <ChipChoice
-            label={t('return.why')}
-            options={Object.values<string>(t('return.reasons', { returnObjects: true }))}
-            labelOf={(reason) => reason}
-            value={pick.reason}
-            onChange={(reason) => edit({ reason })}
+      {parts.map((part, at) => (
+        <Fragment key={at}>
+          <PartFields
+            {...{ line, part, spare }}
+            onChange={(changed) => replace(at, changed)}
+            onRemove={parts.length > 1 ? () => replace(at) : undefined}
           />
-          <ChipChoice
-            label={t('return.wants.title')}
-            options={WANTS}
-            labelOf={(wants) => t(`return.wants.${wants}`)}
-            value={pick.exchangeFor ? 'exchange' : 'refund'}
-            onChange={(wants) =>
-              edit({
-                exchangeFor: wants === 'refund' ? null : (pick.exchangeFor ?? line.variantId),
-              })
-            }
-          />
-          {!!pick.exchangeFor && (
-            <VariantSwap
-              replacing
-              line={line}
-              variantId={pick.exchangeFor}
-              onChange={(exchangeFor) => edit({ exchangeFor })}
+          {at === parts.length - 1 && spare > 0 && (
+            <Button
+              small
+              variant="link"
+              icon={Plus}
+              label={t('return.addPart')}
+              onPress={addPart}
+              testID="add-return-part"
             />
           )}
           <Divider />
-        </>
-      )}
+        </Fragment>
+      ))}
     </Stack>
   );
 }

@@ -8,7 +8,7 @@ import {
 import { unitsKept } from '@showroom/domain/books';
 import { LIMITS } from '@showroom/domain/limits';
 import { sum } from '@showroom/domain/money';
-import { exchangePrice, planReturn } from '@showroom/domain/returns';
+import { exchangePrice, joinAlike, planReturn } from '@showroom/domain/returns';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -74,11 +74,11 @@ export function useReturnForm(order: Order, exchanging: boolean) {
   const { value: chosen = [], onChange } = useController({ control, name: 'lines' }).field;
 
   return {
-    ...usePreview(order, chosen),
+    ...usePreview(order, joinAlike(chosen)),
     ...{ form, photos, returnable, chosen, ticked },
-    /** Null unticks the line. */
-    choose(line: OrderLine, pick: ChosenLine | null) {
-      onChange([...chosen.filter(({ lineId }) => lineId !== line.id), ...(pick ? [pick] : [])]);
+    /** With no parts the line is unticked. */
+    choose(line: OrderLine, parts: ChosenLine[]) {
+      onChange([...chosen.filter(({ lineId }) => lineId !== line.id), ...parts]);
       if (form.formState.isSubmitted) void form.trigger('reason');
     },
     forget() {

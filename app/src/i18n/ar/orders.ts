@@ -245,6 +245,8 @@ export default {
     seeOrder: 'عرض الطلب',
     pieces: 'ماذا تريد أن تُرجع؟',
     qtyOf: 'كمية {{name}}',
+    addPart: 'قطعة أخرى منها، بسبب أو اختيار مختلف',
+    removePart: 'إزالة',
     ofQty: 'من {{qty}}',
     pickOne: 'اختر قطعة واحدة على الأقل.',
     why: 'ما السبب؟',

@@ -243,6 +243,8 @@ export default {
     seeOrder: 'See the order',
     pieces: 'What are you returning?',
     qtyOf: 'Quantity of {{name}}',
+    addPart: 'Another one, with a different choice',
+    removePart: 'Remove',
     ofQty: 'of {{qty}}',
     pickOne: 'Choose at least one piece.',
     why: 'Why?',
