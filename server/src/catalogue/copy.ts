@@ -4,7 +4,7 @@
 //   catalogue.ts      rereads the products that a commit names, and puts them here
 //   shown.ts          a product as buyers see it until its next change of price: page and cards
 //   filterTable.ts    gives each product a slot: a bit in a set for each value that it has
-//                     (slotSet.ts), and a row of integers for its variants
+//                     (slotSet.ts), and a row of integers for each variant
 //   listing.ts        answers a query: filter.ts meets the sets and counts the facets,
 //                     variantFilter.ts checks what one variant must pass, pagePicker.ts keeps a page
 //   offers.ts, home.ts   are worked out again only after a change that they would show

@@ -31,9 +31,10 @@ export function filterProducts(
   let byColour: SlotSet[] | undefined;
   if (variants.isBounded) {
     byColour = Array.from({ length: table.facets.colour.size + 1 }, () => pool.empty());
-    variants.sortByColour(candidates, byColour);
-    candidates.fill(0);
-    for (const set of byColour) addAll(candidates, set);
+    variants.sortByColour(byColour);
+    const inAnyColour = pool.empty();
+    for (const set of byColour) addAll(inAnyColour, set);
+    keepShared(candidates, inAnyColour);
   }
   const slotsOf = (facet: Facet, { number, slots }: FacetValue) =>
     (facet === 'colour' && byColour?.[number]) || slots;

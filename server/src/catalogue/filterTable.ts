@@ -1,14 +1,17 @@
+import type { Card } from '@showroom/domain/api/catalogue';
+import { LIMITS } from '@showroom/domain/limits';
 import { type Facet, FACETS } from '@showroom/domain/listing';
 import { spellingKey } from '@showroom/domain/spelling';
 import type { ShownProduct } from './shown';
 import { addSlot, removeSlot, type SlotSet, wordsFor } from './slotSet';
 
-/** A product's row is these cells, followed by those of each variant. */
-export const [SEQ, LOWEST_PRICE, HIGHEST_PRICE, VARIANT_COUNT, FIRST_VARIANT] = [0, 1, 2, 3, 4];
-export const [COLOUR, PRICE, STOCK, WIDTH, LENGTH, VARIANT_CELLS] = [0, 1, 2, 3, 4, 5];
-
-/** In the cell of a colour or a dimension that the variant does not have. */
+/** For a colour or a dimension that the variant does not have. */
 const NOT_GIVEN = 0;
+
+export const VACANT = -1;
+
+const columnsOf = <Name extends string>(...names: Name[]) =>
+  Object.fromEntries(names.map((name) => [name, [] as number[]])) as Record<Name, number[]>;
 
 export interface FacetValue {
   value: string;
@@ -24,15 +27,15 @@ function valuesOf({ stored, variants }: ShownProduct, facet: Facet) {
   return value ? [value] : [];
 }
 
-function enlarged(array: Int32Array, length: number): Int32Array {
-  const larger = new Int32Array(length);
-  larger.set(array);
+function enlarged(set: SlotSet, words: number): SlotSet {
+  const larger = new Int32Array(words);
+  larger.set(set);
   return larger;
 }
 
 /**
  * All that filters and sorting look at, packed into bits and integers. A product is known by its
- * slot, which is the order that it was first seen in.
+ * slot, which is the order that it was first seen in. Its variants have neighbouring rows.
  */
 export class FilterTable {
   readonly products: ShownProduct[] = [];
@@ -44,16 +47,21 @@ export class FilterTable {
   >;
   /** By facet and `spellingKey`, under former names too. */
   private readonly spellings = new Map<string, FacetValue>();
-  cells: Int32Array = new Int32Array(0);
-  /** By slot, where its row is in `cells`. */
-  readonly starts: number[] = [];
-  private readonly sizes: number[] = [];
+  readonly bySlot = columnsOf('seq', 'lowestPrice', 'highestPrice', 'firstRow', 'rows', 'room');
+  /** A row that holds no variant now has the slot `VACANT`. */
+  readonly byRow = columnsOf('slot', 'colour', 'price', 'stock', 'width', 'length');
   private readonly slots = new Map<string, number>();
-  private used = 0;
 
   productOf(id: string): ShownProduct | undefined {
     const slot = this.slots.get(id);
     return slot === undefined ? undefined : this.products[slot];
+  }
+
+  cardAt(row: number): Card {
+    const slot = this.byRow.slot[row] ?? VACANT;
+    const product = this.products[slot];
+    if (!product) throw new RangeError(`Row ${row} holds no variant`);
+    return product.card(row - (this.bySlot.firstRow[slot] ?? 0));
   }
 
   /** The value that a query means, however it is spelled. */
@@ -68,7 +76,7 @@ export class FilterTable {
     if (before) for (const set of this.setsOf(before)) removeSlot(set, slot);
     for (const set of this.setsOf(product)) addSlot(set, slot);
     this.products[slot] = product;
-    this.writeRow(slot, product);
+    this.writeColumns(slot, product);
     this.learnSpellings(product);
     return slot;
   }
@@ -118,20 +126,38 @@ export class FilterTable {
     return known;
   }
 
-  private writeRow(slot: number, { stored, variants }: ShownProduct): void {
+  private writeColumns(slot: number, { stored, variants }: ShownProduct): void {
+    const { bySlot, byRow } = this;
+    const firstRow = this.vacantRows(slot, variants.length);
     const prices = variants.map(({ priceCents }) => priceCents);
-    const row = [stored.seq, Math.min(...prices), Math.max(...prices), variants.length];
-    for (const { colour, priceCents, stock, widthCm, lengthCm } of variants) {
-      const colourNumber = colour ? this.facetValue('colour', colour).number : NOT_GIVEN;
-      row.push(colourNumber, priceCents, stock, widthCm ?? NOT_GIVEN, lengthCm ?? NOT_GIVEN);
-    }
+    bySlot.seq[slot] = stored.seq;
+    bySlot.lowestPrice[slot] = Math.min(LIMITS.priceCents, ...prices);
+    bySlot.highestPrice[slot] = Math.max(0, ...prices);
+    bySlot.rows[slot] = variants.length;
+    variants.forEach(({ colour, priceCents, stock, widthCm, lengthCm }, position) => {
+      const row = firstRow + position;
+      byRow.slot[row] = slot;
+      byRow.colour[row] = colour ? this.facetValue('colour', colour).number : NOT_GIVEN;
+      byRow.price[row] = priceCents;
+      byRow.stock[row] = stock;
+      byRow.width[row] = widthCm ?? NOT_GIVEN;
+      byRow.length[row] = lengthCm ?? NOT_GIVEN;
+    });
+  }
 
-    const room = this.sizes[slot] ?? 0;
-    if (row.length > room) {
-      this.starts[slot] = this.used;
-      this.used += this.sizes[slot] = Math.max(row.length, 2 * room);
-      if (this.used > this.cells.length) this.cells = enlarged(this.cells, 2 * this.used);
+  /** Empties a product's rows, and moves it to the end if they are too few. Gives the first. */
+  private vacantRows(slot: number, needed: number): number {
+    const { bySlot, byRow } = this;
+    const [first = 0, room = 0] = [bySlot.firstRow[slot], bySlot.room[slot]];
+    byRow.slot.fill(VACANT, first, first + room);
+    const fits = needed <= room;
+    bySlot.room[slot] = fits ? room : Math.max(needed, 2 * room);
+    bySlot.firstRow[slot] = fits ? first : byRow.slot.length;
+    if (!fits) {
+      for (const column of Object.values(byRow)) {
+        column.push(...Array<number>(bySlot.room[slot]).fill(VACANT));
+      }
     }
-    this.cells.set(row, this.starts[slot]);
+    return bySlot.firstRow[slot];
   }
 }

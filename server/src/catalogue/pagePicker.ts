@@ -2,13 +2,13 @@ import type { Card, ListingQuery } from '@showroom/domain/api/catalogue';
 import type { Page } from '@showroom/domain/api/fields';
 import { LIMITS } from '@showroom/domain/limits';
 import type { Hit } from '../search';
-import * as layout from './filterTable';
+import type { FilterTable } from './filterTable';
 import type { VariantFilter } from './variantFilter';
-
-const { FIRST_VARIANT, HIGHEST_PRICE, LOWEST_PRICE, PRICE, SEQ, STOCK, VARIANT_CELLS } = layout;
 
 // Numbers, since the order is looked at for every match.
 const ORDER = { newest: 0, price_asc: 1, price_desc: 2, best: 3, inStockFirst: 4 } as const;
+
+const AT_BEST = -1;
 
 const RANKS = LIMITS.priceCents;
 const TIES = 1e7;
@@ -27,14 +27,15 @@ function relevanceRank(hit: Hit | undefined, inStock: boolean): number {
  * and a page's last key is the cursor, so a product added meanwhile repeats no card.
  */
 export class PagePicker {
-  /** One more than a page, to know whether another follows. */
-  private readonly leaders: { key: number; slot: number; hit?: Hit }[] = [];
+  // The leaders, in order: one more than a page, to know whether another follows.
+  private readonly keys: number[] = [];
+  private readonly rows: number[] = [];
   /** A key must be below this to get in. */
   private worst = Infinity;
   private readonly order: (typeof ORDER)[keyof typeof ORDER];
 
   constructor(
-    private readonly table: layout.FilterTable,
+    private readonly table: FilterTable,
     private readonly variants: VariantFilter,
     private readonly query: ListingQuery,
     sort: keyof typeof ORDER,
@@ -43,50 +44,48 @@ export class PagePicker {
   }
 
   offer(slot: number, hit?: Hit): void {
-    const start = this.table.starts[slot] ?? 0;
     // Most matches lose even at their best, and are spared the choice of a variant.
-    if (this.keyFor(start, undefined, hit) >= this.worst) return;
-    const position = this.variants.cardVariant(slot, hit?.variants);
-    const key = this.keyFor(start, start + FIRST_VARIANT + position * VARIANT_CELLS, hit);
+    if (this.keyFor(slot, AT_BEST, hit) >= this.worst) return;
+    const row = this.variants.cardRow(slot, hit?.variants);
+    const key = this.keyFor(slot, row, hit);
     const { cursor = -1, limit } = this.query;
     if (key <= cursor || key >= this.worst) return;
 
-    const { leaders } = this;
-    let at = Math.min(leaders.length, limit);
-    for (let ahead; at > 0 && (ahead = leaders[at - 1]) && ahead.key > key; at--)
-      leaders[at] = ahead;
-    leaders[at] = { key, slot, hit };
-    this.worst = leaders[limit]?.key ?? Infinity;
+    const { keys, rows } = this;
+    let at = Math.min(keys.length, limit);
+    for (; at > 0 && (keys[at - 1] ?? 0) > key; at--) {
+      keys[at] = keys[at - 1] ?? 0;
+      rows[at] = rows[at - 1] ?? 0;
+    }
+    keys[at] = key;
+    rows[at] = row;
+    if (keys.length > limit) this.worst = keys[limit] ?? Infinity;
   }
 
   page(): Page<Card> {
-    const { leaders, table, variants } = this;
-    const shown = leaders.slice(0, this.query.limit);
+    const { limit } = this.query;
     return {
-      items: shown
-        .map(({ slot, hit }) =>
-          table.products[slot]?.card(variants.cardVariant(slot, hit?.variants)),
-        )
-        .filter((card) => card !== undefined),
-      nextCursor: leaders.length > shown.length ? String(shown.at(-1)?.key) : undefined,
+      items: this.rows.slice(0, limit).map((row) => this.table.cardAt(row)),
+      nextCursor: this.keys.length > limit ? String(this.keys[limit - 1]) : undefined,
     };
   }
 
-  /** The key with the variant whose cells start at `variant`; with none, the lowest it can be. */
-  private keyFor(start: number, variant: number | undefined, hit?: Hit): number {
-    const { cells } = this.table;
-    const seq = cells[start + SEQ] ?? 0;
+  /** The key with the variant of a row on its card; `AT_BEST`, the lowest that it can be. */
+  private keyFor(slot: number, row: number, hit?: Hit): number {
+    const { bySlot, byRow } = this.table;
+    const seq = bySlot.seq[slot] ?? 0;
+    const atBest = row === AT_BEST;
     switch (this.order) {
       case ORDER.newest:
         return RANKS * TIES - 1 - seq;
       case ORDER.price_asc:
-        return keyOf((cells[variant ? variant + PRICE : start + LOWEST_PRICE] ?? 0) - 1, seq);
+        return keyOf(((atBest ? bySlot.lowestPrice[slot] : byRow.price[row]) ?? 0) - 1, seq);
       case ORDER.price_desc:
-        return keyOf(RANKS - (cells[variant ? variant + PRICE : start + HIGHEST_PRICE] ?? 0), seq);
+        return keyOf(RANKS - ((atBest ? bySlot.highestPrice[slot] : byRow.price[row]) ?? 0), seq);
       case ORDER.inStockFirst:
-        return keyOf(Number(!!variant && cells[variant + STOCK] === 0), seq);
+        return keyOf(Number(!atBest && byRow.stock[row] === 0), seq);
       case ORDER.best:
-        return keyOf(relevanceRank(hit, !variant || cells[variant + STOCK] !== 0), seq);
+        return keyOf(relevanceRank(hit, atBest || byRow.stock[row] !== 0), seq);
     }
   }
 }

@@ -1,4 +1,4 @@
-/** A set of product slots, one bit each, so that sets are met and counted 32 products at a time. */
+/** A set of slots or rows, one bit each, so that sets are met and counted 32 at a time. */
 export type SlotSet = Int32Array;
 
 export const wordsFor = (slots: number) => (slots + 31) >> 5;
@@ -19,6 +19,19 @@ export function addAll(set: SlotSet, other: SlotSet): void {
 
 export function keepShared(set: SlotSet, other: SlotSet): void {
   for (let at = 0; at < set.length; at++) set[at] = (set[at] ?? 0) & (other[at] ?? 0);
+}
+
+/** Keeps the places whose number in the column is within the range. */
+export function keepWithin(set: SlotSet, column: number[], least: number, most: number): void {
+  for (let word = 0, at = 0; word < set.length; word++) {
+    let inside = 0;
+    for (const end = Math.min(at + 32, column.length); at < end; at++) {
+      const value = column[at] ?? 0;
+      // The sign of a margin, not a branch: the processor would guess half of them wrong.
+      inside |= (~((value - least) | (most - value)) >>> 31) << at;
+    }
+    set[word] = (set[word] ?? 0) & inside;
+  }
 }
 
 export function countShared(set: SlotSet, other: SlotSet): number {

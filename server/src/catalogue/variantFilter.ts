@@ -1,91 +1,84 @@
 import type { ListingQuery } from '@showroom/domain/api/catalogue';
 import { cardRank, WORST_CARD_RANK } from '@showroom/domain/variantChoice';
-import * as layout from './filterTable';
-import { addSlot, slotBelow, type SlotSet } from './slotSet';
-
-const { COLOUR, FIRST_VARIANT, LENGTH, PRICE, STOCK, VARIANT_CELLS, VARIANT_COUNT, WIDTH } = layout;
+import { VACANT, type FilterTable } from './filterTable';
+import { addSlot, hasSlot, keepWithin, SlotSetPool, wordsFor, type SlotSet } from './slotSet';
 
 const NOT_ASKED_FOR = WORST_CARD_RANK + 1;
 const UNBOUNDED = 2 ** 30 - 1;
 
-/** The filters that one and the same variant must pass: stock, price, size and colour. */
+const pool = new SlotSetPool();
+
+/** The rows that pass the bounds on stock, price and size, or nothing if there are no bounds. */
+function rowsWithin({ byRow }: FilterTable, query: ListingQuery): SlotSet | undefined {
+  let rows: SlotSet | undefined;
+  function keep(column: number[], least = 0, most = UNBOUNDED) {
+    if (least === 0 && most === UNBOUNDED) return;
+    rows ??= pool.empty().fill(-1);
+    keepWithin(rows, column, Math.min(least, UNBOUNDED), Math.min(most, UNBOUNDED));
+  }
+  // A piece with no such dimension passes no bound on it.
+  const keepSize = (column: number[], least = 0, most?: number) =>
+    keep(column, Math.max(least, Number(most !== undefined)), most);
+
+  pool.reset(wordsFor(byRow.slot.length));
+  keep(byRow.stock, query.inStock ? 1 : 0);
+  keep(byRow.price, query.minPriceCents, query.maxPriceCents);
+  keepSize(byRow.width, query.minWidthCm, query.maxWidthCm);
+  keepSize(byRow.length, query.minLengthCm, query.maxLengthCm);
+  return rows;
+}
+
+/**
+ * The filters that one and the same variant must pass: stock, price, size and colour. It holds until
+ * the next one is made.
+ */
 export class VariantFilter {
-  /** Whether any filter but colour is set. */
-  readonly isBounded: boolean;
-  private readonly bounds;
+  private readonly within?: SlotSet;
   private readonly colours?: (number | undefined)[];
 
   constructor(
-    private readonly table: layout.FilterTable,
+    private readonly table: FilterTable,
     query: ListingQuery,
   ) {
-    const least = (bound = 0) => Math.min(bound, UNBOUNDED);
-    const most = (bound = UNBOUNDED) => least(bound);
-    // A piece with no such dimension passes no bound on it.
-    const leastSize = (min?: number, max?: number) =>
-      Math.max(least(min), Number(max !== undefined));
-    this.bounds = {
-      minStock: query.inStock ? 1 : 0,
-      minPrice: least(query.minPriceCents),
-      minWidth: leastSize(query.minWidthCm, query.maxWidthCm),
-      minLength: leastSize(query.minLengthCm, query.maxLengthCm),
-      maxPrice: most(query.maxPriceCents),
-      maxWidth: most(query.maxWidthCm),
-      maxLength: most(query.maxLengthCm),
-    };
-    const { maxPrice, maxWidth, maxLength, ...lower } = this.bounds;
-    this.isBounded =
-      Math.min(maxPrice, maxWidth, maxLength) < UNBOUNDED || Object.values(lower).some(Boolean);
+    this.within = rowsWithin(table, query);
     this.colours = query.colour?.map((colour) => table.valueNamed('colour', colour)?.number);
   }
 
+  /** Whether any filter but colour is set. */
+  get isBounded(): boolean {
+    return this.within !== undefined;
+  }
+
   /** Adds each product to the set of every colour in which it has a variant within the bounds. */
-  sortByColour(products: SlotSet, byColour: SlotSet[]): void {
-    const { cells, starts } = this.table;
-    for (let slot = starts.length; (slot = slotBelow(products, slot)) >= 0;) {
-      const start = starts[slot] ?? 0;
-      const end = start + FIRST_VARIANT + VARIANT_CELLS * (cells[start + VARIANT_COUNT] ?? 0);
-      for (let at = start + FIRST_VARIANT; at < end; at += VARIANT_CELLS) {
-        const set = this.isWithinBounds(at) && byColour[cells[at + COLOUR] ?? 0];
+  sortByColour(byColour: SlotSet[]): void {
+    const { slot: slots, colour: colours } = this.table.byRow;
+    const { within } = this;
+    for (let word = 0; within && word < within.length; word++) {
+      for (let bits = within[word] ?? 0; bits !== 0; bits &= bits - 1) {
+        const row = (word << 5) + 31 - Math.clz32(bits & -bits);
+        const slot = slots[row] ?? VACANT;
+        const set = slot !== VACANT && byColour[colours[row] ?? 0];
         if (set) addSlot(set, slot);
       }
     }
   }
 
-  /** The position of the variant on a matching product's card. Those a search asked for go first. */
-  cardVariant(slot: number, askedFor?: number[]): number {
-    const { cells, starts } = this.table;
-    const start = starts[slot] ?? 0;
-    let best = 0;
+  /** The row of the variant on a matching product's card. Those a search asked for go first. */
+  cardRow(slot: number, askedFor?: number[]): number {
+    const { within, colours } = this;
+    const { bySlot, byRow } = this.table;
+    const first = bySlot.firstRow[slot] ?? 0;
+    let best = first;
     let bestRank = UNBOUNDED;
-    for (let position = 0; position < (cells[start + VARIANT_COUNT] ?? 0); position++) {
-      const at = start + FIRST_VARIANT + position * VARIANT_CELLS;
-      if (!this.isWithinBounds(at) || this.colours?.includes(cells[at + COLOUR]) === false)
-        continue;
-      let rank = cardRank(cells[at + PRICE] ?? 0, cells[at + STOCK] ?? 0);
-      if (askedFor && !askedFor.includes(position)) rank += NOT_ASKED_FOR;
+    for (let row = first, end = first + (bySlot.rows[slot] ?? 0); row < end; row++) {
+      if (within && !hasSlot(within, row)) continue;
+      if (colours && !colours.includes(byRow.colour[row])) continue;
+      let rank = cardRank(byRow.price[row] ?? 0, byRow.stock[row] ?? 0);
+      if (askedFor && !askedFor.includes(row - first)) rank += NOT_ASKED_FOR;
       if (rank >= bestRank) continue;
-      best = position;
+      best = row;
       bestRank = rank;
     }
     return best;
-  }
-
-  private isWithinBounds(at: number): boolean {
-    const { bounds } = this;
-    const { cells } = this.table;
-    const price = cells[at + PRICE] ?? 0;
-    const width = cells[at + WIDTH] ?? 0;
-    const length = cells[at + LENGTH] ?? 0;
-    // Any bound that is broken gives a negative margin, whose sign survives the "or".
-    const margins =
-      ((cells[at + STOCK] ?? 0) - bounds.minStock) |
-      (price - bounds.minPrice) |
-      (bounds.maxPrice - price) |
-      (width - bounds.minWidth) |
-      (bounds.maxWidth - width) |
-      (length - bounds.minLength) |
-      (bounds.maxLength - length);
-    return margins >= 0;
   }
 }
