@@ -7,7 +7,6 @@ import { MINUTE } from '@showroom/domain/time';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import { FOREVER, OK } from '.';
 import { now } from '../clock';
 import { ROUTES } from '../features';
@@ -16,19 +15,8 @@ import type { Shop } from '../shop';
 import { guardRoutes } from './access';
 import type { Api } from './api';
 import { answerError } from './errors';
+import { setSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './web';
-
-// Made once; Fastify's helmet plugin would build it again for every request.
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    directives: {
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: ["'self'", 'data:', 'blob:'],
-      // The demo is reached over plain HTTP on a local network.
-      upgradeInsecureRequests: null,
-    },
-  },
-});
 
 /** A POST with nothing to say may come with no body, whatever its content type claims. */
 function acceptEmptyBodies(api: Api): void {
@@ -87,9 +75,7 @@ export async function buildServer(shop: Shop, proxies = 0): Promise<FastifyInsta
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);
-  app.addHook('onRequest', (request, reply, next) =>
-    setSecurityHeaders(request.raw, reply.raw, () => next()),
-  );
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

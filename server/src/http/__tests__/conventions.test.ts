@@ -130,3 +130,20 @@ test('the time comes with every answer but those that a cache keeps', async () =
   expect(Math.abs((await timeOn('/shop')) - Date.now())).toBeLessThan(60_000);
   expect(await timeOn(`/media/${imageKeys[0]}?w=400`)).toBeNull();
 });
+
+test.each(['/products', '/staff/counts', '/no-such-route'])(
+  'the answer to %s cannot be run, framed or sniffed as a page',
+  async (path) => {
+    const { headers } = await shop.anyone.call('GET', path);
+    expect(headers.get('content-security-policy')).toBe(
+      "default-src 'none';frame-ancestors 'none'",
+    );
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+  },
+);
+
+test("anything outside the API has a page's policy", async () => {
+  const { headers } = await fetch(`${shop.url}/assets/none.js`);
+  expect(headers.get('content-security-policy')).toContain("script-src 'self'");
+  expect(headers.get('referrer-policy')).toBe('no-referrer');
+});
