@@ -25,12 +25,12 @@ const lastRecorded = new WeakMap<FileStore, string>();
 /** As timed work, it sees a change from the app, from the command and from a deleted account alike. */
 export async function recordRoles({ db, files }: Storage): Promise<void> {
   const present = await storedRoles(db.sql);
-  if (present.join() === (lastRecorded.get(files) ?? '')) return;
+  if (present.join() === lastRecorded.get(files)) return;
   const former = [...(await recordedRoles(files)).keys()].map((id) => [id, 'customer'] as const);
   const lines = [...new Map<unknown, string>([...former, ...present])].map(
     ([id, role]) => `${id} ${role}\n`,
   );
-  await files.write(FILE, Buffer.from(lines.join('')));
+  if (lines.length > 0) await files.write(FILE, Buffer.from(lines.join('')));
   await files.flush();
   lastRecorded.set(files, present.join());
 }
