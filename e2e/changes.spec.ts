@@ -101,6 +101,19 @@ test('the sofa turns grey in five taps after paying, and a dearer one asks for t
   await expect(shown(page, 'amount-due')).toContainText('$170.00');
 });
 
+test('a swap says that it ends the discount on that piece', async ({ page, shop }) => {
+  const { order } = await livingRoom(page, shop, 'pending_payment');
+  const allowance = { amountCents: 1500, lineId: lineOf(order, 'SOF').id, reason: 'خدش' };
+  await shop.asStaff('POST', `/staff/orders/${order.id}/allowance`, allowance);
+  await shop.addStock('SOF-01-04', 1);
+  await chooseOption(page, 'change-pieces');
+  await piece(page, 'الياسمين').getByTestId('swap-line').click();
+  await option(page, 'رمادي').click();
+  await expect(shown(page, 'allowance-lost')).toContainText('$15.00');
+  await confirmChange(page);
+  await expect(shown(page, 'timeline')).toHaveText(/سقط حسم .\$15\.00/);
+});
+
 test('staff take one broken chair out, and it stays off sale', async ({
   page,
   shop,

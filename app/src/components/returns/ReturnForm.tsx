@@ -3,7 +3,7 @@ import { LIMITS } from '@showroom/domain/limits';
 import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { CodeNeeded } from '@/components/orders/CodeNeeded';
 import { RefundAccountField } from '@/components/orders/RefundAccountField';
@@ -14,9 +14,7 @@ import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { Section, SectionHeading } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
-import { Unfolding } from '@/components/ui/Unfolding';
 import { useDates } from '@/hooks/useDates';
-import { space } from '@/theme';
 
 import { ReturnFooter } from './ReturnFooter';
 import { ReturnLineField } from './ReturnLineField';
@@ -55,9 +53,7 @@ export function ReturnForm({ exchanging, ...props }: Props) {
         )}
       </Stack>
       {draft.returnable.map((line) => (
-        <Unfolding key={line.id} scrollRef={scrollRef} style={styles.close}>
-          <ReturnLineField line={line} draft={draft} />
-        </Unfolding>
+        <ReturnLineField key={line.id} line={line} draft={draft} scrollRef={scrollRef} />
       ))}
       {chosen.length > 0 && (
         <Stack>
@@ -100,5 +96,3 @@ export function ReturnForm({ exchanging, ...props }: Props) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ close: { marginTop: -space.ms } });

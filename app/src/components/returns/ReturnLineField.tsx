@@ -2,8 +2,9 @@ import type { OrderLine } from '@showroom/domain/api/orders';
 import { unitsKept } from '@showroom/domain/books';
 import { sum } from '@showroom/domain/money';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment } from 'react';
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import { VariantSwap } from '@/components/changes/VariantSwap';
 import { LinePicture, useLineName } from '@/components/orders/LineRow';
@@ -14,7 +15,9 @@ import { ChipChoice } from '@/components/ui/ChipChoice';
 import { RadioCard } from '@/components/ui/RadioCard';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
+import { Unfolding } from '@/components/ui/Unfolding';
 import { useOptionsText } from '@/i18n/language';
+import { space } from '@/theme';
 import { money } from '@/utils/format';
 
 import type { ChosenLine, ReturnDraft } from './useReturnForm';
@@ -83,48 +86,66 @@ function PartFields({ line, part, spare, onChange, onRemove }: PartProps) {
   );
 }
 
+interface Props {
+  line: OrderLine;
+  draft: ReturnDraft;
+  scrollRef: RefObject<ScrollView | null>;
+}
+
 /** One piece to tick. Of several units, some can be refunded and others exchanged. */
-export function ReturnLineField({ line, draft }: { line: OrderLine; draft: ReturnDraft }) {
+export function ReturnLineField({ line, draft, scrollRef }: Props) {
   const { t } = useTranslation('orders');
   const name = useLineName()(line);
   const options = useOptionsText()(line);
   const parts = draft.chosen.filter(({ lineId }) => lineId === line.id);
   const spare = unitsKept(line) - sum(parts, ({ qty }) => qty);
-  const ticked = parts.length > 0;
+  const [first, ...further] = parts;
   const addPart = () => draft.choose(line, [...parts, draft.ticked(line)]);
   const replace = (at: number, ...others: ChosenLine[]) =>
     draft.choose(line, [...parts.slice(0, at), ...others, ...parts.slice(at + 1)]);
 
-  return (
-    <Stack testID="return-line">
-      <RadioCard
-        role="checkbox"
-        title={name}
-        detail={[options, money(line.unitPriceCents)].filter(Boolean).join('\n')}
-        trailing={<LinePicture line={line} />}
-        selected={ticked}
-        onPress={ticked ? () => draft.choose(line, []) : addPart}
+  const fieldsOf = (part: ChosenLine, at: number) => (
+    <>
+      <PartFields
+        {...{ line, part, spare }}
+        onChange={(changed) => replace(at, changed)}
+        onRemove={parts.length > 1 ? () => replace(at) : undefined}
       />
-      {parts.map((part, at) => (
-        <Fragment key={at}>
-          <PartFields
-            {...{ line, part, spare }}
-            onChange={(changed) => replace(at, changed)}
-            onRemove={parts.length > 1 ? () => replace(at) : undefined}
-          />
-          {at === parts.length - 1 && spare > 0 && (
-            <Button
-              small
-              variant="link"
-              icon={Plus}
-              label={t('return.addPart')}
-              onPress={addPart}
-              testID="add-return-part"
-            />
-          )}
-          <Divider />
-        </Fragment>
+      {at === parts.length - 1 && spare > 0 && (
+        <Button
+          small
+          variant="link"
+          icon={Plus}
+          label={t('return.addPart')}
+          onPress={addPart}
+          testID="add-return-part"
+        />
+      )}
+      <Divider />
+    </>
+  );
+
+  // Each part unfolds by itself, so that the screen scrolls to the one that was tapped.
+  return (
+    <>
+      <Unfolding scrollRef={scrollRef} style={styles.close} testID="return-line">
+        <RadioCard
+          role="checkbox"
+          title={name}
+          detail={[options, money(line.unitPriceCents)].filter(Boolean).join('\n')}
+          trailing={<LinePicture line={line} />}
+          selected={!!first}
+          onPress={first ? () => draft.choose(line, []) : addPart}
+        />
+        {first && fieldsOf(first, 0)}
+      </Unfolding>
+      {further.map((part, index) => (
+        <Unfolding key={index} scrollRef={scrollRef} style={styles.close}>
+          {fieldsOf(part, index + 1)}
+        </Unfolding>
       ))}
-    </Stack>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ close: { marginTop: -space.ms } });
