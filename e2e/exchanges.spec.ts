@@ -122,7 +122,7 @@ test('of six chairs, two are refunded and a third is replaced', async ({ page, s
   await shop.addStock('CHR-01-01', 1);
   await chooseOption(page, 'return-piece');
   await tick(page, 'بردى', 'غيّرت رأيي');
-  await button(piece(page, 'بردى'), 'زيادة').click();
+  await button(piece(page, 'بردى'), 'زيادة الكمية').click();
   await shown(page, 'add-return-part').click();
   const second = shown(page, 'return-part').last();
   await second.getByRole('radio', { name: 'وصلت متضررة' }).click();

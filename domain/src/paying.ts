@@ -1,5 +1,5 @@
 /** What the person paying is told, whether that is the buyer or someone with a pay link. */
-import type { TransferAccount } from './api/orders';
+import type { TransferAccount } from './api/payments';
 import type { PaymentProgress } from './api/payLinks';
 import { isOpenAt, type OpeningHours, WEEKDAYS } from './hours';
 import { hasPendingProof } from './books';

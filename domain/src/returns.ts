@@ -3,7 +3,7 @@
  * Exchanged units take their money, points and allowances to a new order instead of to the buyer.
  */
 import { allowanceLeaving, withAllowance } from './allowances';
-import type { ReturnLine, ReturnQuote } from './api/orders';
+import type { ReturnLine, ReturnQuote } from './api/returns';
 import { chargeFor, pointsOnKept, settle, valueKept, type BookLine, type Books } from './books';
 import { sum } from './money';
 import { pointsCap, purchasePoints } from './points';

@@ -3,7 +3,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { Session } from '@showroom/domain/api/account';
 import type { Listing, Product, Variant } from '@showroom/domain/api/catalogue';
 import type { Page } from '@showroom/domain/api/fields';
-import type { Checkout, Order, PlacedOrder, Quote } from '@showroom/domain/api/orders';
+import type { Checkout, Quote } from '@showroom/domain/api/checkout';
+import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
 import type { Governorate, Showroom } from '@showroom/domain/api/shop';
 import { nextFulfilmentStep, type OrderStatus } from '@showroom/domain/orderSteps';
 

@@ -1,12 +1,8 @@
 import type { ChangeInput } from '@showroom/domain/api/changes';
 import type { Page } from '@showroom/domain/api/fields';
-import type {
-  CancelInput,
-  Order,
-  PlacedOrder,
-  ReturnInput,
-  TransferAccount,
-} from '@showroom/domain/api/orders';
+import type { CancelInput, Order, PlacedOrder } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
+import type { ReturnInput } from '@showroom/domain/api/returns';
 import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { currentUser, saveOrderToken, useOrderTokens } from '@/stores/session';

@@ -1,4 +1,5 @@
-import type { Order, ProofInput } from '@showroom/domain/api/orders';
+import type { Order } from '@showroom/domain/api/orders';
+import type { ProofInput } from '@showroom/domain/api/payments';
 import type { LinkedBill, PayLink } from '@showroom/domain/api/payLinks';
 import type { PaymentMethod } from '@showroom/domain/orderSteps';
 import { SECOND } from '@showroom/domain/time';

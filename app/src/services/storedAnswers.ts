@@ -1,6 +1,7 @@
 // Brings the answers that version 1 kept on the device up to today's shapes, so that orders and
 // pages still open with no connection after an upgrade. Nothing of what is added could exist then.
-import type { Order, OrderReturn } from '@showroom/domain/api/orders';
+import type { Order } from '@showroom/domain/api/orders';
+import type { OrderReturn } from '@showroom/domain/api/returns';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { InfiniteData } from '@tanstack/react-query';
 

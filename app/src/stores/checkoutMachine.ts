@@ -12,7 +12,7 @@
  * shop's word on the attempt's key, which also stops a request that is still on its way.
  */
 import type { AttemptedOrder } from '@showroom/domain/api/attempts';
-import type { Checkout } from '@showroom/domain/api/orders';
+import type { Checkout } from '@showroom/domain/api/checkout';
 import type { Totals } from '@showroom/domain/totals';
 
 /** What one press of Confirm asked for, exactly as the screen showed it. */

@@ -1,4 +1,5 @@
-import type { Order, ReturnInput } from '@showroom/domain/api/orders';
+import type { Order } from '@showroom/domain/api/orders';
+import type { ReturnInput } from '@showroom/domain/api/returns';
 
 import { deviceStore } from './deviceStore';
 

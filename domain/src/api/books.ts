@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import * as field from './fields';
-import { orderStatus, transferCents } from './orders';
+import { orderStatus } from './orders';
+import { transferCents } from './payments';
 import { paymentMethod } from './shop';
 
 const { id, cents, instant } = field;

@@ -122,3 +122,9 @@ export interface Page<Item> {
 
 /** The answer of a route that has nothing to say. */
 export const done = z.object({ ok: z.literal(true) });
+
+/** Text in an answer, which may have none. */
+export const note = z.string().nullable();
+
+export const forStaff = <Schema extends z.ZodType>(schema: Schema) =>
+  schema.optional().describe('Only staff are told');

@@ -1,143 +1,21 @@
-/** An order in the API: first what a buyer sends, then the parts of the order that is answered. */
+/** An order as it is answered: to anyone who tracks it, to its buyer, and to staff. */
 import * as z from 'zod';
-import { LIMITS } from '../limits';
 import { ORDER_ACTIONS } from '../orderActions';
 import { FULFILMENTS, ORDER_STATUSES, ORDER_STEPS } from '../orderSteps';
-import { POINTS_STEP } from '../points';
-import { cartLines, deliveryAddress } from './account';
 import { variantOptions } from './catalogue';
+import { totals } from './checkout';
 import * as field from './fields';
+import { proof, refund, refundTo, transferAccount } from './payments';
+import { orderReturn } from './returns';
 import { paymentAccount, paymentMethod } from './shop';
 
-const { id, cents, instant, optional } = field;
-const note = z.string().nullable();
-
-export const transferCents = cents.min(1).max(LIMITS.transferCents);
-
-const forStaff = <Schema extends z.ZodType>(schema: Schema) =>
-  schema.optional().describe('Only staff are told');
+const { id, cents, instant, note, forStaff } = field;
 
 export const orderStatus = z.enum(ORDER_STATUSES);
-
-/** POST /orders/quote. It never refuses for stock: each line says what is left. */
-export const quoteRequest = z.object({
-  lines: cartLines.min(1),
-  fulfilment: z.enum(FULFILMENTS),
-  pointsUsed: z.int().min(0).multipleOf(POINTS_STEP).default(0),
-  addressId: id.nullish(),
-  address: deliveryAddress.pick({ governorateId: true }).nullish(),
-});
-
-const totals = {
-  subtotalCents: cents,
-  deliveryFeeCents: cents,
-  pointsUsed: z.int(),
-  pointsDiscountCents: cents,
-  totalCents: cents,
-};
-
-export const quote = z.object({
-  ...totals,
-  maxPoints: z.int(),
-  lines: z.array(z.object({ variantId: id, qty: z.int(), unitPriceCents: cents, stock: z.int() })),
-});
-export type Quote = z.infer<typeof quote>;
-
-const checkoutLine = cartLines.element.extend({
-  unitPriceCents: cents.optional().describe('As the buyer saw it; another is `price_changed`'),
-});
-
-/** POST /orders */
-export const checkout = quoteRequest.extend({
-  lines: z.array(checkoutLine).min(1).max(LIMITS.orderLines),
-  contactName: field.name,
-  contactPhone: field.mobile,
-  paymentMethod,
-  showroomId: id.nullish(),
-  address: deliveryAddress.nullish(),
-  expectedTotalCents: cents,
-});
-export type Checkout = z.input<typeof checkout>;
-
-/** POST /orders/:id/proof, also for a late proof on a cancelled order. */
-export const proofInput = z
-  .object({
-    reference: optional(field.reference),
-    receiptKey: field.mediaKey.nullish(),
-    senderName: field.optionalName,
-    amountCents: transferCents.nullish().describe('How much was sent'),
-  })
-  .refine((proof) => proof.reference || proof.receiptKey, {
-    path: ['reference'],
-    message: 'referenceOrReceipt',
-  });
-export type ProofInput = z.input<typeof proofInput>;
-
-/** POST /orders/:id/payment-method */
-export const methodChange = z.object({ paymentMethod });
-
-/** An account at a transfer service: the shop's, or a buyer's. */
-export const transferAccount = z.object({
-  method: paymentMethod,
-  holder: field.name,
-  accountNumber: field.accountNumber,
-});
-export type TransferAccount = z.output<typeof transferAccount>;
-
-/** On an order placed as a guest it needs the order token too, else `forbidden`. */
-const refundTo = transferAccount;
-
-/** POST /orders/:id/refund-account. Null: back to the account that paid. */
-export const refundAccountInput = z.object({ refundTo: refundTo.nullable() });
 
 /** POST /orders/:id/cancel */
 export const cancelInput = z.object({ reason: field.optionalText, refundTo: refundTo.nullish() });
 export type CancelInput = z.input<typeof cancelInput>;
-
-const returnLine = z.object({
-  lineId: id,
-  qty: field.qty,
-  reason: field.optionalText,
-  exchangeFor: id
-    .nullish()
-    .describe('A variant of the same product; the same one is a replacement'),
-});
-export type ReturnLine = z.infer<typeof returnLine>;
-
-/** POST /orders/:id/return/quote. No lines means all that is left. */
-export const returnSelection = z.object({
-  lines: z
-    .array(returnLine)
-    .min(1)
-    .max(2 * LIMITS.orderLines)
-    .optional(),
-});
-
-/** POST /orders/:id/return */
-export const returnInput = returnSelection
-  .extend({
-    reason: field.optionalText.describe('Required of staff, and unless every line has its own'),
-    photoKeys: z.array(field.mediaKey).max(LIMITS.returnPhotos).default([]),
-    refundTo: refundTo.nullish(),
-    expected: z
-      .object({ dueCents: cents, refundCents: cents })
-      .optional()
-      .describe('The quote on the screen. If it is no longer true: `price_changed`'),
-  })
-  .refine(({ reason, lines }) => reason || lines?.every((line) => line.reason), {
-    path: ['reason'],
-    message: 'required',
-  });
-export type ReturnInput = z.input<typeof returnInput>;
-
-export const returnQuote = z.object({
-  refundCents: cents.describe("What goes back to the buyer, an exchange's excess included"),
-  dueCents: cents.describe('What the buyer pays on the exchange order'),
-  creditCents: cents.describe('What moves to the exchange order'),
-  pointsRestored: z.int(),
-  pointsReversed: z.int(),
-});
-export type ReturnQuote = z.infer<typeof returnQuote>;
 
 const orderLine = z.object({
   id,
@@ -153,89 +31,6 @@ const orderLine = z.object({
 });
 const ownLine = orderLine.extend({ allowanceCents: cents.describe('On the units kept') });
 export type OrderLine = z.infer<typeof orderLine>;
-
-export const PROOF_RESULTS = ['pending', 'approved', 'rejected'] as const;
-
-export const proof = z.object({
-  id,
-  result: z.enum(PROOF_RESULTS),
-  reference: note,
-  receiptKey: note,
-  senderName: note,
-  rejectReason: note,
-  amountCents: cents.nullable().describe('What the buyer said was sent'),
-  receivedCents: cents.nullable().describe('After corrections. Corrected to 0, it is `rejected`'),
-  account: transferAccount.describe("The shop's account that was shown, or that the money reached"),
-  submittedAt: instant,
-  reviewedBy: forStaff(id.nullable()),
-  reviewedByName: forStaff(note),
-});
-export type Proof = z.infer<typeof proof>;
-
-export const RETURN_STATUSES = [
-  'requested',
-  'approved',
-  'rejected',
-  'received',
-  'withdrawn',
-] as const;
-
-/** The variant that an exchange asks for, as it was at the request. */
-const wantedVariant = z.object({
-  variantId: id,
-  ...variantOptions,
-  imageKey: z.string().nullable(),
-  unitPriceCents: cents,
-});
-
-const returnedLine = z.object({
-  lineId: id,
-  qty: z.int(),
-  reason: z.string().optional(),
-  exchangeFor: id.optional(),
-  exchange: wantedVariant.optional(),
-});
-export type ReturnedLine = z.infer<typeof returnedLine>;
-
-export const orderReturn = returnQuote.extend({
-  id,
-  status: z.enum(RETURN_STATUSES),
-  lines: z.array(returnedLine),
-  reason: z.string(),
-  photoKeys: z.array(z.string()),
-  staffNote: note.describe("The shop's instructions, or why it refused"),
-  feeRefunded: z.boolean(),
-  exchangeOrderId: id.nullable(),
-  exchangeOrderNumber: note,
-  requestedAt: instant,
-});
-export type OrderReturn = z.infer<typeof orderReturn>;
-
-export const REFUND_CAUSES = [
-  'cancellation',
-  'overpayment',
-  'late_payment',
-  'return',
-  'exchange',
-  'allowance',
-  'change',
-] as const;
-
-export const refund = z.object({
-  id,
-  amountCents: cents,
-  status: z.enum(['due', 'sent']),
-  cause: z.enum(REFUND_CAUSES),
-  refundTo: refundTo.nullable().describe('Null: back to the account that paid'),
-  reference: note,
-  createdAt: instant,
-  claimedAt: instant.nullable().describe('When a member of staff began the transfer'),
-  sentAt: instant.nullable(),
-  sentVia: paymentMethod.nullable().describe('The service that it really went through'),
-  claimedByName: forStaff(note),
-  claimedByMe: forStaff(z.boolean()),
-});
-export type Refund = z.infer<typeof refund>;
 
 const addressCopy = z.object({
   governorateId: id,

@@ -1,15 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import * as field from './fields';
-import {
-  order,
-  orderReturn,
-  orderStatus,
-  proof,
-  refund,
-  transferAccount,
-  transferCents,
-} from './orders';
+import { order, orderStatus } from './orders';
+import { proof, refund, transferAccount, transferCents } from './payments';
+import { orderReturn } from './returns';
 import { paymentMethod } from './shop';
 
 const { id, cents, instant } = field;

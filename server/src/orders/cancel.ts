@@ -1,4 +1,4 @@
-import type { TransferAccount } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
 import { guestMayCancel } from '@showroom/domain/orderActions';
 import { sumQuantities } from '@showroom/domain/totals';
 import { lockVariants, moveLockedStock, writeOffHeld } from '../catalogue';

@@ -1,9 +1,5 @@
-import type {
-  AddressCopy,
-  checkout,
-  quoteRequest,
-  ShowroomCopy,
-} from '@showroom/domain/api/orders';
+import type { checkout, quoteRequest } from '@showroom/domain/api/checkout';
+import type { AddressCopy, ShowroomCopy } from '@showroom/domain/api/orders';
 import { and, eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import { addresses, type UserRow } from '../accounts/tables';

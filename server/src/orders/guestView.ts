@@ -1,4 +1,5 @@
-import type { AddressCopy, Order, OrderChange, OrderReturn } from '@showroom/domain/api/orders';
+import type { AddressCopy, Order, OrderChange } from '@showroom/domain/api/orders';
+import type { OrderReturn } from '@showroom/domain/api/returns';
 import { PRESET_REASONS } from '@showroom/domain/presetReasons';
 import type { WholeOrder } from './read';
 

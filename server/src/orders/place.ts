@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { checkout, Order, Quote } from '@showroom/domain/api/orders';
+import type { checkout, Quote } from '@showroom/domain/api/checkout';
+import type { Order } from '@showroom/domain/api/orders';
 import { PAYMENT_WINDOW } from '@showroom/domain/orderActions';
 import type * as z from 'zod';
 import { takeFromCart } from '../cart';

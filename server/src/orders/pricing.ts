@@ -1,4 +1,4 @@
-import type { Quote } from '@showroom/domain/api/orders';
+import type { Quote } from '@showroom/domain/api/checkout';
 import { LIMITS } from '@showroom/domain/limits';
 import { sumQuantities, totalsOf, valueOfLines } from '@showroom/domain/totals';
 import { variantsForSale, type Catalogue, type VariantForSale } from '../catalogue';

@@ -1,4 +1,4 @@
-import type { TransferAccount } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
 import { isUnclaimed } from '@showroom/domain/books';
 import { mayNameRefundAccount } from '@showroom/domain/orderActions';
 import { LIMITS } from '@showroom/domain/limits';

@@ -1,4 +1,4 @@
-import type { TransferAccount } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
 import { Refusal } from '../refusal';
 import { ownsOrder, type Viewer } from '../viewer';
 import type { WholeOrder } from './read';

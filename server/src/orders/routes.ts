@@ -1,5 +1,7 @@
+import { checkout, quote, quoteRequest } from '@showroom/domain/api/checkout';
 import { pageOf, pageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/orders';
+import { refundAccountInput } from '@showroom/domain/api/payments';
 import { tracking } from '@showroom/domain/api/tracking';
 import type { WithCatalogue } from '../catalogue';
 import { change, forAnyone, forBuyer, requiredKeyOf, type Routes } from '../http';
@@ -26,7 +28,7 @@ export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
 
   api.post(
     '/orders/quote',
-    { config: forAnyone, schema: { body: schemas.quoteRequest, response: { 200: schemas.quote } } },
+    { config: forAnyone, schema: { body: quoteRequest, response: { 200: quote } } },
     async ({ viewer: { user }, body }) =>
       quoteOf(await priceLines(db.sql, body.lines), await deliveryFeeOf(db.sql, user, body), {
         wanted: body.pointsUsed,
@@ -38,7 +40,7 @@ export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
     '/orders',
     {
       config: forAnyone,
-      schema: { body: schemas.checkout, response: { 201: schemas.placedOrder } },
+      schema: { body: checkout, response: { 201: schemas.placedOrder } },
     },
     async (request, reply) => {
       const idempotencyKey = requiredKeyOf(request);
@@ -80,7 +82,7 @@ export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
 
   api.post(
     '/orders/:id/refund-account',
-    { config: forBuyer, schema: { ...onOrder, body: schemas.refundAccountInput } },
+    { config: forBuyer, schema: { ...onOrder, body: refundAccountInput } },
     (request) =>
       buyerAction(shop, request, (order) =>
         nameRefundAccount(order, request.viewer, request.body.refundTo),

@@ -1,4 +1,4 @@
-import type { Refund, TransferAccount } from '@showroom/domain/api/orders';
+import type { Refund, TransferAccount } from '@showroom/domain/api/payments';
 import { isUnclaimed, settle, type Settlement } from '@showroom/domain/books';
 import { sum } from '@showroom/domain/money';
 import { PAYMENT_GRACE } from '@showroom/domain/orderActions';

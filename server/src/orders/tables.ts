@@ -1,9 +1,5 @@
-import type {
-  AddressCopy,
-  OrderChange,
-  TransferAccount,
-  ShowroomCopy,
-} from '@showroom/domain/api/orders';
+import type { AddressCopy, OrderChange, ShowroomCopy } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
 import {
   FULFILMENTS,
   ORDER_STATUSES,

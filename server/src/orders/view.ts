@@ -2,16 +2,9 @@
  * An order as each reader may see it: anyone who tracks it, its buyer, or staff. Every field is
  * named, because nothing filters an answer after this.
  */
-import type {
-  Order,
-  OrderLine,
-  OrderReturn,
-  Proof,
-  Refund,
-  TimelineEntry,
-  TrackedOrder,
-  TransferAccount,
-} from '@showroom/domain/api/orders';
+import type { Order, OrderLine, TimelineEntry, TrackedOrder } from '@showroom/domain/api/orders';
+import type { Proof, Refund, TransferAccount } from '@showroom/domain/api/payments';
+import type { OrderReturn } from '@showroom/domain/api/returns';
 import type { PaymentAccount } from '@showroom/domain/api/shop';
 import { allowanceOn, settle } from '@showroom/domain/books';
 import { sum } from '@showroom/domain/money';

@@ -1,6 +1,6 @@
 /** A pay link lets anyone pay for one order, and shows them nothing of the buyer or the goods. */
 import { idParams } from '@showroom/domain/api/fields';
-import { methodChange, proofInput } from '@showroom/domain/api/orders';
+import { methodChange, proofInput } from '@showroom/domain/api/payments';
 import { linkedBill, payLink, type LinkedBill } from '@showroom/domain/api/payLinks';
 import { payLinkHasEnded, progressOf } from '@showroom/domain/paying';
 import { DAY } from '@showroom/domain/time';

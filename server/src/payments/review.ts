@@ -1,6 +1,6 @@
 /** How a transfer becomes a payment: by approving its proof, or by recording it without one. */
 import type { PaymentRecord } from '@showroom/domain/api/books';
-import type { TransferAccount } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
 import type { approval } from '@showroom/domain/api/staff';
 import { settle } from '@showroom/domain/books';
 import { defaultReceived, rejectionsOf } from '@showroom/domain/orderActions';

@@ -1,6 +1,6 @@
 import * as books from '@showroom/domain/api/books';
 import { listOf, pageOf, pageQuery, reference } from '@showroom/domain/api/fields';
-import { methodChange, proofInput } from '@showroom/domain/api/orders';
+import { methodChange, proofInput } from '@showroom/domain/api/payments';
 import * as staff from '@showroom/domain/api/staff';
 import * as z from 'zod';
 import { forBuyer, type Routes } from '../http';

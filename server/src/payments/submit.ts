@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { proofInput } from '@showroom/domain/api/orders';
+import type { proofInput } from '@showroom/domain/api/payments';
 import { awaitsProof, proofsExhausted } from '@showroom/domain/orderActions';
 import type { OrderStatus, OrderStep, PaymentMethod } from '@showroom/domain/orderSteps';
 import { transferAccountOf } from '@showroom/domain/paying';

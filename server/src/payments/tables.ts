@@ -1,4 +1,4 @@
-import { PROOF_RESULTS, REFUND_CAUSES, type TransferAccount } from '@showroom/domain/api/orders';
+import { PROOF_RESULTS, REFUND_CAUSES, type TransferAccount } from '@showroom/domain/api/payments';
 import { PAYMENT_METHODS } from '@showroom/domain/orderSteps';
 import { sql, type Column } from 'drizzle-orm';
 import {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { ReturnedLine, TransferAccount } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
+import type { ReturnedLine } from '@showroom/domain/api/returns';
 import { allowanceOn } from '@showroom/domain/books';
 import { PAYMENT_WINDOW } from '@showroom/domain/orderActions';
 import type { planReturn } from '@showroom/domain/returns';

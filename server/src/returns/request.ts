@@ -1,4 +1,4 @@
-import type { ReturnedLine, returnInput, ReturnLine } from '@showroom/domain/api/orders';
+import type { ReturnedLine, returnInput, ReturnLine } from '@showroom/domain/api/returns';
 import { unitsKept } from '@showroom/domain/books';
 import { actionsAt } from '@showroom/domain/orderActions';
 import { exchangePrice, joinAlike, planReturn, reasonOfLines } from '@showroom/domain/returns';

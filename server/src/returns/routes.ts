@@ -1,5 +1,5 @@
 import { idParams, pageOf, pageQuery } from '@showroom/domain/api/fields';
-import { returnInput, returnQuote, returnSelection } from '@showroom/domain/api/orders';
+import { returnInput, returnQuote, returnSelection } from '@showroom/domain/api/returns';
 import * as staff from '@showroom/domain/api/staff';
 import { feeKept } from '@showroom/domain/books';
 import type { WithCatalogue } from '../catalogue';

@@ -1,8 +1,5 @@
-import {
-  RETURN_STATUSES,
-  type TransferAccount,
-  type ReturnedLine,
-} from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
+import { RETURN_STATUSES, type ReturnedLine } from '@showroom/domain/api/returns';
 import { sql, type Column } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';

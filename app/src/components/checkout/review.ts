@@ -3,7 +3,7 @@
  * that Confirm sends is made from this same object, so the two cannot differ.
  */
 import type { DeliveryAddress, User } from '@showroom/domain/api/account';
-import type { Checkout } from '@showroom/domain/api/orders';
+import type { Checkout } from '@showroom/domain/api/checkout';
 import { LIMITS } from '@showroom/domain/limits';
 import { type Totals, totalsOf } from '@showroom/domain/totals';
 

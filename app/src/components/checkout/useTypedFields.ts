@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type DeliveryAddress, deliveryAddress } from '@showroom/domain/api/account';
-import { checkout } from '@showroom/domain/api/orders';
+import { checkout } from '@showroom/domain/api/checkout';
 import { stripMarks } from '@showroom/domain/typed';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Order, refundAccountInput } from '@showroom/domain/api/orders';
+import type { Order } from '@showroom/domain/api/orders';
+import { refundAccountInput } from '@showroom/domain/api/payments';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,5 @@
-import type { Order, OrderReturn, TimelineEntry, TrackedOrder } from '@showroom/domain/api/orders';
+import type { Order, TimelineEntry, TrackedOrder } from '@showroom/domain/api/orders';
+import type { OrderReturn } from '@showroom/domain/api/returns';
 import {
   isUnpaid,
   nextFulfilmentStep,

@@ -1,4 +1,4 @@
-import type { TransferAccount } from '@showroom/domain/api/orders';
+import type { TransferAccount } from '@showroom/domain/api/payments';
 import { useTranslation } from 'react-i18next';
 
 import { isolate, ltr } from '@/utils/ltr';

@@ -1,4 +1,5 @@
-import type { Order, Proof } from '@showroom/domain/api/orders';
+import type { Order } from '@showroom/domain/api/orders';
+import type { Proof } from '@showroom/domain/api/payments';
 import { useTranslation } from 'react-i18next';
 
 import { ZoomablePhoto } from '@/components/photos/ZoomablePhoto';

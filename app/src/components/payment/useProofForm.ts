@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import * as field from '@showroom/domain/api/fields';
-import { proofInput, transferCents } from '@showroom/domain/api/orders';
+import { proofInput, transferCents } from '@showroom/domain/api/payments';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';

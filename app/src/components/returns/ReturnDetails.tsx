@@ -1,4 +1,5 @@
-import type { Order, OrderLine, OrderReturn, ReturnedLine } from '@showroom/domain/api/orders';
+import type { Order, OrderLine } from '@showroom/domain/api/orders';
+import type { OrderReturn, ReturnedLine } from '@showroom/domain/api/returns';
 import { reasonOfLines } from '@showroom/domain/returns';
 import { useTranslation } from 'react-i18next';
 

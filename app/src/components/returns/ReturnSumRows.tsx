@@ -1,4 +1,4 @@
-import type { ReturnQuote } from '@showroom/domain/api/orders';
+import type { ReturnQuote } from '@showroom/domain/api/returns';
 import { useTranslation } from 'react-i18next';
 
 import { Stack } from '@/components/ui/Stack';

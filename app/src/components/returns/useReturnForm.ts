@@ -1,10 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  type Order,
-  type OrderLine,
-  type ReturnInput,
-  returnInput,
-} from '@showroom/domain/api/orders';
+import type { Order, OrderLine } from '@showroom/domain/api/orders';
+import { type ReturnInput, returnInput } from '@showroom/domain/api/returns';
 import { unitsKept } from '@showroom/domain/books';
 import { LIMITS } from '@showroom/domain/limits';
 import { sum } from '@showroom/domain/money';

@@ -1,5 +1,5 @@
 import { typedAmount } from '@showroom/domain/api/fields';
-import { transferCents } from '@showroom/domain/api/orders';
+import { transferCents } from '@showroom/domain/api/payments';
 import { isFarFrom } from '@showroom/domain/desk';
 import { useTranslation } from 'react-i18next';
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { paymentCorrection } from '@showroom/domain/api/books';
 import { typedAmount } from '@showroom/domain/api/fields';
-import type { Proof } from '@showroom/domain/api/orders';
+import type { Proof } from '@showroom/domain/api/payments';
 import { expectedOn, withPayment } from '@showroom/domain/desk';
 import { plainAmount } from '@showroom/domain/money';
 import { useController, useForm, useWatch } from 'react-hook-form';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Order, Refund } from '@showroom/domain/api/orders';
+import type { Order } from '@showroom/domain/api/orders';
+import type { Refund } from '@showroom/domain/api/payments';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountText } from '@/components/orders/useAccountText';

@@ -1,4 +1,4 @@
-import type { Proof } from '@showroom/domain/api/orders';
+import type { Proof } from '@showroom/domain/api/payments';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

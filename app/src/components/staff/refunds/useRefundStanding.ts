@@ -1,4 +1,4 @@
-import type { Refund } from '@showroom/domain/api/orders';
+import type { Refund } from '@showroom/domain/api/payments';
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '@/theme';
