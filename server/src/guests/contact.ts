@@ -44,7 +44,7 @@ async function relativesOf({ tx, id, accessTokenHash, staff }: HeldOrder): Promi
     .where(and(eq(orders.accessTokenHash, accessTokenHash), ne(orders.id, id)))
     .orderBy(orders.seq);
   const held = [];
-  for (const row of rows) held.push({ ...(await holdOrder(tx, row.id)), staff });
+  for (const row of rows) held.push(await holdOrder(tx, row.id, staff));
   return held;
 }
 

@@ -20,7 +20,8 @@ function change(ledger, order, dice, byStaff) {
   const stays = dice.below(line.qty + 1);
   const swapped = dice.below(line.qty - stays + 1);
   const leaves = line.qty - stays;
-  const restock = !byStaff || dice.below(4) > 0;
+  const short = ledger.spareOf(line.variantId) < 0;
+  const restock = !byStaff || dice.below(4) > (short ? 2 : 0);
   const moves = leaves === 0 || dice.below(4) === 0;
   const pickup = moves ? !order.pickup : order.pickup;
 
@@ -56,6 +57,7 @@ function change(ledger, order, dice, byStaff) {
       swapped <= ledger.stockOf(other.id) &&
       body.expectedTotalCents === goods + fee - points,
     byStaff,
+    likely: short,
     request: [`/orders/${order.id}/change`, body],
     apply(answer) {
       if (!restock) ledger.writeOff(line.variantId, leaves);

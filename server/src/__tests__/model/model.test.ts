@@ -9,7 +9,7 @@ const SEED = Number(process.env.MODEL_SEED ?? 1);
 const STEPS_A_SHOP = 400;
 
 const WEIGHTS = {
-  ...{ place: 7, attach: 1, restock: 5, countShort: 1, reprice: 2, wait: 2 },
+  ...{ place: 7, attach: 1, restock: 6, countShort: 2, reprice: 2, wait: 2 },
   ...{ prove: 9, switchMethod: 1, approve: 14, reject: 3, record: 4, correct: 4, takeBack: 1 },
   ...{ allow: 4, extend: 1, advance: 36, stepBack: 2, cancel: 2, cancelAsStaff: 1, reopen: 2 },
   ...{ claim: 3, release: 3, sendRefund: 4, unsend: 2, nameAccount: 2 },

@@ -58,8 +58,10 @@ export const ORDER_MOVES = {
   },
 
   cancelAsStaff(ledger, order, dice) {
-    const restock = dice.below(4) > 0;
+    const short = order.lines.some(({ variantId }) => ledger.spareOf(variantId) < 0);
+    const restock = dice.below(4) > (short ? 2 : 0);
     return {
+      likely: short,
       allowed: UNDELIVERED.includes(order.status),
       request: [`/staff/orders/${order.id}/status`, { status: 'cancelled', note: 'سبب', restock }],
       apply: () => ledger.cancel(order, { restock }),

@@ -253,6 +253,7 @@ export class Play {
       (select coalesce(json_agg(rule), '[]') from (${BREACHES_SQL}) as breaches) as breaches,
       (select json_object_agg(phone, points_balance) from users) as balances,
       (select json_object_agg(id, stock) from variants where sku in ('${SKUS.join("','")}')) as stock,
+      (select json_object_agg(id, stock_missing) from variants where sku in ('${SKUS.join("','")}')) as missing,
       (select coalesce(sum(case when kind like 'payment%' then amount_cents else -amount_cents end), 0)::float
         from money_entries where method is not null) as till,
       (select md5(string_agg(entry::text, '' order by seq)) from money_entries as entry
@@ -269,6 +270,9 @@ export class Play {
       breaches: [],
       balances: Object.fromEntries(phones.map((phone) => [phone, ledger.balanceOf(phone)])),
       stock,
+      missing: Object.fromEntries(
+        ledger.variants.map(({ id }) => [id, stock[id] - ledger.spareOf(id)]),
+      ),
       till: total(ledger.orders, (order) => held(order) + onItsWay(order)),
       past: this.pastEntries,
     });
