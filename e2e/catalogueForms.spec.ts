@@ -191,6 +191,29 @@ test("a form keeps a colleague's edits of other fields", async ({ shop, page }) 
   });
 });
 
+test.describe(() => {
+  test.use({ server: 'fresh' });
+
+  test("a change of delivery days or of one name keeps a colleague's fee and other name", async ({
+    shop,
+    page,
+  }) => {
+    const { governorateId } = await shop.addressIn('Homs');
+    await page.goto('/staff/governorates');
+    await button(page, /حمص/).click();
+    await shop.asStaff('PATCH', `/staff/governorates/${governorateId}`, { deliveryFeeCents: 2200 });
+    await save(page, { 'أقل مدة بالأيام': '1', 'أطول مدة بالأيام': '9' });
+    await expect(button(page, /حمص/)).toContainText('$22.00');
+
+    await page.goto('/staff/settings');
+    await page.getByRole('main').getByRole('button').first().click();
+    await shop.asStaff('PATCH', '/staff/shop', { nameEn: 'Rabwa' });
+    await page.getByRole('textbox').first().fill('الربوة');
+    await save(page);
+    expect(await shop.get('/shop')).toMatchObject({ nameAr: 'الربوة', nameEn: 'Rabwa' });
+  });
+});
+
 test('of 14 photos, those left out are named, and a large PNG stays large', async ({
   shop,
   page,

@@ -1,8 +1,15 @@
 import type { Page } from '@showroom/domain/api/fields';
 import type { Collection } from '@showroom/domain/api/manage-catalogue';
-import type { Governorate, ShopInfo, ShopTerms, Showroom } from '@showroom/domain/api/shop';
+import type {
+  Governorate,
+  governoratePatch,
+  ShopInfo,
+  ShopTerms,
+  Showroom,
+} from '@showroom/domain/api/shop';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
 
 import { useLanguage } from '@/i18n/language';
 
@@ -35,8 +42,11 @@ export type ShopSettings = ShopInfo & ShopTerms;
 export const saveShopSettings = (send: Writer, settings: Partial<ShopSettings>) =>
   send.patch<ShopInfo>('/staff/shop', settings);
 
-export const saveGovernorate = (send: Writer, id: string, change: object) =>
-  send.patch(`/staff/governorates/${id}`, change);
+export const saveGovernorate = (
+  send: Writer,
+  id: string,
+  change: z.input<typeof governoratePatch>,
+) => send.patch(`/staff/governorates/${id}`, change);
 
 const useShopList = <Item>(name: string, enabled = true) =>
   useQuery({

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/ErrorState';
+import type { Binding } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row, Stack } from '@/components/ui/Stack';
@@ -16,7 +17,6 @@ import { mediaUrl } from '@/services/api';
 import { colors, radius } from '@/theme';
 import { isolate } from '@/utils/ltr';
 
-import type { Bound } from './fields';
 import { type PhotoList, usePhotoQueue } from './usePhotoQueue';
 
 const THUMBNAIL = 92;
@@ -26,7 +26,7 @@ export function PhotosField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: Bound<Values, Output> & Omit<Props, 'keys' | 'onChange'>) {
+}: Binding<Values, Output> & Omit<Props, 'keys' | 'onChange'>) {
   const { value, onChange } = useController({ control, name }).field;
   return <PhotosInput {...props} keys={value} onChange={onChange} />;
 }

@@ -1,20 +1,15 @@
 import type { ValueKind } from '@showroom/domain/values';
 import type { ComponentProps } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 
 import type { CaptionProps } from '@/components/ui/Caption';
 import { ChipChoice } from '@/components/ui/ChipChoice';
-import { FormField } from '@/components/ui/FormField';
+import { type Binding, FormField } from '@/components/ui/FormField';
 import { Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLabel } from '@/i18n/language';
 
 import { Suggestions } from './Suggestions';
-
-export interface Bound<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}
 
 type FieldProps<Values extends FieldValues, Output> = ComponentProps<
   typeof FormField<Values, Output>
@@ -24,7 +19,7 @@ export function FormSwitch<Values extends FieldValues, Output>({
   control,
   name,
   ...caption
-}: Bound<Values, Output> & CaptionProps) {
+}: Binding<Values, Output> & CaptionProps) {
   const { value, onChange } = useController({ control, name }).field;
   return <SwitchRow {...caption} value={!!value} onChange={onChange} />;
 }
@@ -36,7 +31,7 @@ export function FormChips<Values extends FieldValues, Output>({
   label,
   options,
   optional = false,
-}: Bound<Values, Output> & { label: string; options: readonly string[]; optional?: boolean }) {
+}: Binding<Values, Output> & { label: string; options: readonly string[]; optional?: boolean }) {
   const { value, onChange } = useController({ control, name }).field;
   const labelOf = useLabel();
   return (
@@ -73,5 +68,5 @@ export function CountField<Values extends FieldValues, Output>(props: FieldProps
 }
 
 export function CodeField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
-  return <FormField {...props} ltr autoCapitalize="none" autoCorrect={false} />;
+  return <FormField {...props} ltr />;
 }

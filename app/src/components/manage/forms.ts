@@ -52,15 +52,18 @@ export const variantForm = variantFields.extend({ archived: z.boolean(), onShelf
 const damascusTime = (day: string, time: string) =>
   new Date(damascusInstant(day, time)).toISOString();
 
+const saleFields = z.object({
+  salePriceCents: price,
+  startDay: z.iso.date(),
+  endDay: z.iso.date(),
+  endsAt: timeOfDay,
+});
+
 export const flashSaleForm = z
-  .object({
-    salePriceCents: price,
-    startsNow: z.boolean(),
-    startDay: z.iso.date(),
-    startsAt: timeOfDay,
-    endDay: z.iso.date(),
-    endsAt: timeOfDay,
-  })
+  .discriminatedUnion('startsNow', [
+    saleFields.extend({ startsNow: z.literal(true), startsAt: z.string() }),
+    saleFields.extend({ startsNow: z.literal(false), startsAt: timeOfDay }),
+  ])
   .transform(({ salePriceCents, startsNow, startDay, startsAt, endDay, endsAt }) => ({
     salePriceCents,
     startsAt: startsNow ? undefined : damascusTime(startDay, startsAt),

@@ -3,7 +3,7 @@ import { useFieldErrorText } from '@/i18n/errorText';
 import { Select, type SelectProps } from './Select';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface Binding<Values extends FieldValues, Output> {
+export interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -6,6 +6,7 @@ import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { onlyEdited } from '@/components/manage/edits';
 import { FormSheet } from '@/components/manage/FormSheet';
 import { PhotosField } from '@/components/manage/PhotosField';
 import { useUploading } from '@/components/manage/usePhotoQueue';
@@ -17,13 +18,12 @@ import { Palette } from './Palette';
 
 const schema = valuePatch.omit({ imageKey: true }).extend({ textures: z.array(field.mediaKey) });
 
-/** Only what was edited is sent, so a colleague's change to another field stays. */
 function patchOf(
   { textures, ...fields }: z.output<typeof schema>,
   edited: ReadonlySet<string>,
 ): ValuePatch {
   return {
-    ...Object.fromEntries(Object.entries(fields).filter(([name]) => edited.has(name))),
+    ...onlyEdited(fields, edited),
     ...(edited.has('textures') && { imageKey: textures[0] ?? null }),
   };
 }

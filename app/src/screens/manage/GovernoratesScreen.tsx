@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { onlyEdited } from '@/components/manage/edits';
 import { AmountField, CountField, FormSwitch } from '@/components/manage/fields';
 import { amountText, typedWhole } from '@/components/manage/forms';
 import { FormSheet } from '@/components/manage/FormSheet';
@@ -55,7 +56,7 @@ function FeeSheet({
     <FormSheet
       title={nameOf(governorate)}
       form={form}
-      save={(send, values) => saveGovernorate(send, id, values)}
+      save={(send, values, edited) => saveGovernorate(send, id, onlyEdited(values, edited))}
       onClose={onClose}
     >
       <AmountField

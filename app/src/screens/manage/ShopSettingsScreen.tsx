@@ -11,6 +11,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
+import { onlyEdited } from '@/components/manage/edits';
 import { FormSheet } from '@/components/manage/FormSheet';
 import { TermsLink } from '@/components/shop/TermsLink';
 import { AppText } from '@/components/ui/AppText';
@@ -27,7 +28,6 @@ const PHONE = { input: { ltr: true, inputMode: 'tel' }, shown: phoneText } as co
 const WORDS = { input: {}, shown: (text: string) => isolate(truncate(text, { length: 80 })) };
 const TERMS = { ...WORDS, input: { multiline: true } };
 
-/** Each is saved alone, so that two people editing different ones do not undo each other. */
 const GROUPS = [
   { name: 'name', icon: Store, fields: ['nameAr', 'nameEn'], ...WORDS },
   { name: 'line', icon: Phone, fields: ['managementPhone'], ...PHONE },
@@ -51,7 +51,7 @@ function GroupForm({ group, settings, onClose }: GroupProps & { onClose: () => v
     <FormSheet
       title={t(`settings.${group.name}.title`)}
       form={form}
-      save={saveShopSettings}
+      save={(send, values, edited) => saveShopSettings(send, onlyEdited(values, edited))}
       onClose={onClose}
     >
       <AppText color="quiet">{t(`settings.${group.name}.hint`)}</AppText>
