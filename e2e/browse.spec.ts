@@ -93,6 +93,24 @@ test('a category is a tap away from Home and above the grid', async ({ page }) =
   await expect(shown(page, 'product-card-SOF-01')).toContainText('العرض 160 سم');
 });
 
+test('a double tap on a card opens the piece, and presses nothing on it', async ({ page }) => {
+  await page.goto('/products?department=furniture');
+  const card = shown(page, 'product-card-SOF-02');
+  await card.click();
+  await expect(shown(page, 'add-to-cart')).toBeVisible();
+  await page.goBack();
+  await page.waitForTimeout(500);
+
+  await page.evaluate(() =>
+    addEventListener('click', ({ target }) => (window.pressed = target), true),
+  );
+  await card.dblclick({ delay: 60 });
+  await expect(shown(page, 'add-to-cart')).toBeVisible();
+  expect(await page.evaluate(() => !!window.pressed.closest('[data-testid=product-screen]'))).toBe(
+    false,
+  );
+});
+
 test('one variant must match every filter, and the card shows that variant', async ({
   page,
   shop,

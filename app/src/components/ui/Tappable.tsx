@@ -7,15 +7,15 @@ import { shieldFinger } from './TapShield';
 
 export interface TappableProps extends PressSurfaceProps {
   onPress: () => void;
-  /** A double tap counts as one, and its second half reaches nothing else. */
+  /** A double tap counts as one, and its second half reaches nothing else. A link's default. */
   once?: boolean;
 }
 
 /** The base of everything that can be pressed: it gives under the finger and ticks. */
 export function Tappable({
   onPress,
-  once,
   role = 'button',
+  once = role === 'link',
   disabled,
   style,
   ...props
