@@ -9,4 +9,6 @@ export const motion = {
   pulse: { duration: 800, useNativeDriver, isInteraction: false },
 } as const;
 
+export const FAINTEST_PULSE = 0.5;
+
 export const pressedLook = { opacity: 0.8, scale: 0.97 };

@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, layout, radius, space } from '@/theme';
-import { motion } from '@/theme/motion';
+import { Pulse } from './Pulse';
 
 /** A grey stand-in for content on its way. Goes inside `Loading`. */
 export function Skeleton(size: Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'flex'>) {
@@ -13,26 +12,10 @@ export function Skeleton(size: Pick<ViewStyle, 'width' | 'height' | 'aspectRatio
 /** Makes its skeletons pulse, and tells screen readers that something is loading. */
 export function Loading({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const still = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (still) return;
-    const fades = [0.5, 1].map((toValue) => Animated.timing(opacity, { ...motion.pulse, toValue }));
-    const pulse = Animated.loop(Animated.sequence(fades));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity, still]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={[styles.group, { opacity }]}
-    >
+    <Pulse accessible role="progressbar" aria-label={t('loading')} style={styles.group}>
       {children}
-    </Animated.View>
+    </Pulse>
   );
 }
 
