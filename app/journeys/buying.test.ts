@@ -116,7 +116,8 @@ test('a guest who has paid cancels with the code, one sheet at a time', async ()
 test('a pay link opens the bill, and takes a receipt from someone with no account', async () => {
   const order = await shop.placeOrder();
   const { token } = await shop.post(`/orders/${order.id}/pay-link`, {}, order);
-  const phone = await newDevice().launch(`/pay#${token}`);
+  // A chat app may take the full stop after a link as a part of it.
+  const phone = await newDevice().launch(`/pay#${token}.`);
 
   await phone.isOn('PayLink');
   await phone.sees('amount-due', '$520.00');

@@ -15,6 +15,3 @@ export interface FirstData {
 }
 
 export const dataOf = (view: HTMLElement): FirstData => JSON.parse(String(view.dataset.answers));
-
-// A chat app may take the punctuation after a link as a part of it.
-export const payTokenInAddress = () => /^#([\w-]+)/.exec(window.location.hash)?.[1];

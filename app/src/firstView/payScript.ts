@@ -6,8 +6,9 @@ import payment from '@/i18n/ar/payment';
 import { money } from '@/utils/format';
 import { html } from '@/utils/html';
 import { isolate, ltr } from '@/utils/ltr';
+import { payTokenIn } from '@/utils/payToken';
 
-import { dataOf, FIRST_VIEW_ID, type FirstData, payTokenInAddress } from './firstData';
+import { dataOf, FIRST_VIEW_ID, type FirstData } from './firstData';
 
 const fact = (label: string, value: string) =>
   html`<p class="caption quiet">${label}<b class="lead">${value}</b></p>`;
@@ -49,7 +50,7 @@ function preloadScreen() {
   links?.replaceWith(links.content);
 }
 
-const payToken = payTokenInAddress();
+const payToken = payTokenIn(window.location.hash);
 if (payToken) {
   showBill(payToken)
     // The app asks again, and says what went wrong.

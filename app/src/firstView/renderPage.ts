@@ -8,6 +8,7 @@ import { photosOf } from '@showroom/domain/variantPhotos';
 
 import browse from '@/i18n/ar/browse';
 import frame from '@/i18n/ar/frame';
+import { joinOptions } from '@/i18n/valueText';
 import { type ChunkName, chunkOf } from '@/navigation/chunkOf';
 import { screenAt } from '@/navigation/screenAt';
 import { money } from '@/utils/format';
@@ -15,7 +16,7 @@ import { html, type Html } from '@/utils/html';
 
 import { FIRST_VIEW_ID, type FirstData } from './firstData';
 import { firstViewStyles } from './styles';
-import { homeView, optionsText, payView, productView, type SmallPicture } from './views';
+import { homeView, payView, productView, type SmallPicture } from './views';
 
 /** Written in by `scripts/build-web.ts`. */
 declare const BUILD: { page: string; payScript: string; scripts: Record<ChunkName, string[]> };
@@ -48,7 +49,7 @@ async function productPage(source: PageSource, id: string, linkedId: string | nu
   const photo = await small(source, variant.borrowedPhoto ? null : imageKey, true);
   return {
     title: product.nameAr,
-    description: [money(variant.priceCents), optionsText(variant)].filter(Boolean).join(' · '),
+    description: [money(variant.priceCents), joinOptions(variant)].filter(Boolean).join(' · '),
     imageKey,
     view: productView(product, variant, photo),
     data: { product },

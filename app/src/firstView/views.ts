@@ -4,9 +4,9 @@ import { labelOf } from '@showroom/domain/labels';
 
 import browse from '@/i18n/ar/browse';
 import common from '@/i18n/ar/common';
+import { joinOptions } from '@/i18n/valueText';
 import { html } from '@/utils/html';
 import { money } from '@/utils/format';
-import { keepSizesInOrder } from '@/utils/ltr';
 
 export interface SmallPicture {
   key: string;
@@ -19,11 +19,6 @@ const picture = (small: SmallPicture | undefined, label: string) =>
 const loading = html`<p class="caption quiet loading" role="status">${common.loading}…</p>`;
 
 const header = (title: string) => html`<h1 class="header heading">${title}</h1>`;
-
-export const optionsText = ({ colour, sizeLabel, fabric }: Variant) =>
-  [colour, sizeLabel, fabric]
-    .flatMap((value) => (value ? keepSizesInOrder(labelOf(value, 'ar')) : []))
-    .join(' · ');
 
 export function productView(product: Product, variant: Variant, photo: SmallPicture | undefined) {
   const { priceCents, compareAtCents, stock } = variant;
@@ -39,7 +34,7 @@ export function productView(product: Product, variant: Variant, photo: SmallPict
           ${was && html`<s class="caption quiet">${money(was)}</s>`}
           ${stock === 0 && html`<span class="caption error">${common.soldOut}</span>`}
         </p>
-        <p class="body quiet">${optionsText(variant)}</p>
+        <p class="body quiet">${joinOptions(variant)}</p>
         ${loading}
       </div>
     </div>

@@ -1,10 +1,10 @@
 import type { Value } from '@showroom/domain/api/values';
-import { labelOf, type Language } from '@showroom/domain/labels';
+import type { Language } from '@showroom/domain/labels';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { i18n } from '@/i18n';
 import { deviceStore } from '@/stores/deviceStore';
-import { isolate, keepSizesInOrder } from '@/utils/ltr';
+import { joinOptions, type Label, labelIn, type Options } from './valueText';
 
 export type Direction = 'rtl' | 'ltr';
 
@@ -27,8 +27,6 @@ export const useDirection = (): Direction => (useLanguage() === 'ar' ? 'rtl' : '
 
 /** 1 when the next page lies to the right, -1 when it lies to the left. */
 export const useForwardSign = () => (useDirection() === 'rtl' ? -1 : 1);
-
-type Options = Partial<Record<'colour' | 'sizeLabel' | 'fabric', string | null>>;
 
 interface Named {
   nameAr: string;
@@ -56,27 +54,17 @@ export function setEnglishNames(values: Value[]): void {
     useGivenNames.setState(new Map(names), true);
 }
 
-type Label = (value: string) => string;
-
-const labelIn =
-  (language: Language, given: ReadonlyMap<string, string>): Label =>
-  (value) =>
-    keepSizesInOrder((language === 'en' && given.get(value)) || labelOf(value, language));
-
 /** Words a catalogue value: a colour, material, size, category or the like. */
 export function useLabel(): Label {
   const [language, given] = [useLanguage(), useGivenNames()];
   return useMemo(() => labelIn(language, given), [language, given]);
 }
 
-/** `أخضر · ثلاثة مقاعد · مخمل`. Components take it from `useOptionsText`. */
-export const optionsText = (
-  { colour, sizeLabel, fabric }: Options,
-  label = labelIn(currentLanguage(), useGivenNames.getState()),
-) =>
-  [colour, sizeLabel, fabric].flatMap((value) => (value ? isolate(label(value)) : [])).join(' · ');
+/** For code outside components. */
+export const optionsText = (options: Options) =>
+  joinOptions(options, labelIn(currentLanguage(), useGivenNames.getState()));
 
 export function useOptionsText() {
   const label = useLabel();
-  return (options: Options) => optionsText(options, label);
+  return (options: Options) => joinOptions(options, label);
 }

@@ -1,4 +1,6 @@
 import { useLinkingURL } from 'expo-linking';
 
+import { payTokenIn } from '@/utils/payToken';
+
 /** The secret of the pay link that opened the app. */
-export const usePayToken = () => useLinkingURL()?.split('#')[1];
+export const usePayToken = () => payTokenIn(useLinkingURL() ?? '');

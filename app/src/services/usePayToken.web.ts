@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { payTokenInAddress } from '@/firstView/firstData';
+import { payTokenIn } from '@/utils/payToken';
+
+const payTokenInAddress = () => payTokenIn(window.location.hash);
 
 /** The secret of the open pay link. A browser sends no server what follows the `#`. */
 export function usePayToken(): string | undefined {
