@@ -1,11 +1,10 @@
 import type { Favourite } from '@showroom/domain/api/account';
-import type { Page } from '@showroom/domain/api/fields';
-import { LIMITS } from '@showroom/domain/limits';
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useUser } from '@/stores/session';
 
 import { api } from './api';
+import { fetchAll } from './paging';
 import { queryClient } from './queryClient';
 
 export type FavouriteAlerts = Partial<Pick<Favourite, 'alertPrice' | 'alertStock'>>;
@@ -13,17 +12,7 @@ export type FavouriteAlerts = Partial<Pick<Favourite, 'alertPrice' | 'alertStock
 /** Every heart asks the same list, so it is fetched whole. */
 const favouritesQuery = queryOptions({
   queryKey: ['account', 'favourites'],
-  queryFn: async ({ signal }) => {
-    const favourites: Favourite[] = [];
-    let cursor: string | undefined;
-    do {
-      const params = { cursor, limit: LIMITS.pageSize };
-      const page = await api.get<Page<Favourite>>('/favourites', { params, signal });
-      favourites.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor);
-    return favourites;
-  },
+  queryFn: ({ signal }) => fetchAll<Favourite>('/favourites', signal),
 });
 
 /** Disabled for a guest. */

@@ -1,4 +1,5 @@
 import type { Page } from '@showroom/domain/api/fields';
+import { LIMITS } from '@showroom/domain/limits';
 import type { InfiniteData } from '@tanstack/react-query';
 
 import { api } from './api';
@@ -15,6 +16,19 @@ export const pagesAt = <Answer extends { nextCursor?: string }>(path: string, pa
   queryFn: ({ pageParam: cursor, signal }: { pageParam?: string; signal: AbortSignal }) =>
     api.get<Answer>(path, { params: { ...params, cursor }, signal }),
 });
+
+/** A whole list, a page after another. */
+export async function fetchAll<Item>(path: string, signal: AbortSignal, filter?: object) {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const params = { ...filter, cursor, limit: LIMITS.pageSize };
+    const page = await api.get<Page<Item>>(path, { params, signal });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
 
 export const allItems = <Item>({ pages }: InfiniteData<Page<Item>, unknown>) =>
   pages.flatMap((page) => page.items);

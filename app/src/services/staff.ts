@@ -11,7 +11,6 @@ import type {
   QueuedReturn,
 } from '@showroom/domain/api/staff';
 import { cashbookFileName } from '@showroom/domain/desk';
-import { LIMITS } from '@showroom/domain/limits';
 import { SECOND } from '@showroom/domain/time';
 import {
   type InfiniteData,
@@ -25,7 +24,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from './api';
-import { allItems, pagesAt } from './paging';
+import { allItems, fetchAll, pagesAt } from './paging';
 import { queryClient, refreshQueries } from './queryClient';
 import { saveFile } from './saveFile';
 
@@ -114,17 +113,7 @@ export function useStaffLog(orderId: string) {
 export function useDeliveries(deliveryDay: string) {
   return useQuery({
     queryKey: ['staff', 'deliveries', deliveryDay],
-    queryFn: async ({ signal }) => {
-      const orders: Order[] = [];
-      let cursor: string | undefined;
-      do {
-        const params = { deliveryDay, cursor, limit: LIMITS.pageSize };
-        const page = await api.get<Page<Order>>('/staff/orders', { params, signal });
-        orders.push(...page.items);
-        cursor = page.nextCursor;
-      } while (cursor);
-      return orders;
-    },
+    queryFn: ({ signal }) => fetchAll<Order>('/staff/orders', signal, { deliveryDay }),
     refetchInterval: useRefreshInterval(),
   });
 }
