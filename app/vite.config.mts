@@ -17,6 +17,9 @@ const characters = SCRIPTS.flatMap(([first, last]) =>
   Array.from({ length: last - first + 1 }, (_, at) => String.fromCodePoint(first + at)),
 ).join('');
 
+/** Hints are a quarter of a font, and a phone's screen is too dense to need them. */
+const WEB_FONT = { targetFormat: 'woff2', noHinting: true } as const;
+
 /** Requiring a TTF gives the address of a WOFF2 that holds only those characters. */
 const smallFonts: Plugin = {
   name: 'small-fonts',
@@ -24,7 +27,7 @@ const smallFonts: Plugin = {
   load: {
     filter: { id: /\.ttf$/ },
     async handler(file) {
-      const source = await subsetFont(await readFile(file), characters, { targetFormat: 'woff2' });
+      const source = await subsetFont(await readFile(file), characters, WEB_FONT);
       const asset = this.emitFile({
         type: 'asset',
         name: `${path.parse(file).name}.woff2`,

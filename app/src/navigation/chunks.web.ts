@@ -4,6 +4,7 @@ import { lazyChunk } from './lazyChunk.web';
 export const buyerChunks = {
   listing: lazyChunk(() => import('./listingScreens')),
   product: lazyChunk(() => import('./productScreens')),
+  dates: lazyChunk(() => import('@/utils/dates')),
   buying: lazyChunk(() => import('./buyingScreens')),
   gestures: lazyChunk(() => import('@/components/photos/gestures')),
   later: lazyChunk(() => import('./laterScreens')),

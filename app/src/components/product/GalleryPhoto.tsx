@@ -7,6 +7,7 @@ import { PlainPhoto } from '@/components/catalogue/PlainPhoto';
 import { useSettled } from '@/hooks/useSettled';
 import { useLocalName, useOptionsText } from '@/i18n/language';
 import { useChoice } from './Choice';
+import { useHasCheckout } from './laterParts';
 import { isOnDevice } from './usePrefetchedPhotos';
 
 export function usePhotoLabel(product: Product, variant: Variant) {
@@ -23,11 +24,12 @@ interface Props {
   width: number;
 }
 
-/** The photos that are out of view wait until the buyer stays on a variant. */
+/** The photos that are out of view wait until the buyer stays on a variant, and for checkout. */
 export function GalleryPhoto(props: Props) {
   const { id } = useChoice().variant;
   const lingering = useSettled(id) === id;
-  return (props.inView || lingering) && <Photo {...props} />;
+  const lineIsFree = useHasCheckout();
+  return (props.inView || (lingering && lineIsFree)) && <Photo {...props} />;
 }
 
 function Photo({ page, inView, width }: Props) {

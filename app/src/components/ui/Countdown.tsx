@@ -2,9 +2,9 @@ import { SECOND } from '@showroom/domain/time';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSecondsLeft } from '@/hooks/useServerTime';
-import { formatCountdown } from '@/utils/dates';
 import { ltr } from '@/utils/ltr';
 import { AppText, type AppTextProps } from './AppText';
+import { useCountdownFormat } from './useCountdownFormat';
 
 interface Props extends AppTextProps {
   endsAt: string;
@@ -14,6 +14,7 @@ interface Props extends AppTextProps {
 /** hh:mm:ss until an instant, by the shop's clock. */
 export function Countdown({ endsAt, onEnd, style, ...props }: Props) {
   const seconds = useSecondsLeft(endsAt);
+  const format = useCountdownFormat();
   const ended = seconds === 0;
   const announceEnd = useEffectEvent(() => onEnd?.());
   useEffect(() => {
@@ -22,7 +23,7 @@ export function Countdown({ endsAt, onEnd, style, ...props }: Props) {
 
   return (
     <AppText role="timer" strong {...props} style={[styles.digits, style]}>
-      {ltr(formatCountdown(seconds * SECOND))}
+      {ltr(format?.(seconds * SECOND) ?? '--:--:--')}
     </AppText>
   );
 }
