@@ -164,7 +164,8 @@ test('a flash price decides the order, and Back returns to the same place in an 
     await grid.evaluate((list) => list.scrollBy(0, 900));
     await expect(dearest).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50] });
-  await dearest.scrollIntoViewIfNeeded();
+  // Hovering scrolls as the click would, and waits for the card to stand still.
+  await dearest.getByRole('link').hover();
   const before = await dearest.boundingBox();
   await dearest.getByRole('link').click();
   await expect(grid).toBeHidden();

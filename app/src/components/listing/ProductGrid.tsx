@@ -2,6 +2,7 @@ import type { Card } from '@showroom/domain/api/catalogue';
 import chunk from 'lodash/chunk';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { ProductCard } from '@/components/catalogue/ProductCard';
+import { SCREENS_KEPT } from '@/components/ui/CardList';
 import { ListCell } from '@/components/ui/ListCell';
 import { pageContent } from '@/components/ui/Screen';
 import { Loading, Skeleton } from '@/components/ui/Skeleton';
@@ -9,8 +10,6 @@ import { Row } from '@/components/ui/Stack';
 import { GRID_GAP, useProductGrid } from '@/hooks/useGrid';
 
 const FIRST_ROWS = 4;
-/** Screens of cards kept mounted, which bounds memory however long the list grows. */
-const WINDOW = 7;
 
 interface Props extends Omit<FlatListProps<Card[]>, 'data' | 'renderItem'> {
   cards: Card[];
@@ -33,7 +32,7 @@ export function ProductGrid({ cards, ...props }: Props) {
       CellRendererComponent={ListCell}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={FIRST_ROWS}
-      windowSize={WINDOW}
+      windowSize={SCREENS_KEPT}
       contentContainerStyle={pageContent}
       testID="product-grid"
     />

@@ -3,6 +3,9 @@ import { space } from '@/theme';
 import { ListCell } from './ListCell';
 import { pageContent } from './Screen';
 
+/** Screens of a list that stay mounted, which bounds memory and work however long it grows. */
+export const SCREENS_KEPT = 7;
+
 const Separator = () => <View style={styles.separator} />;
 
 /** The list that fills a screen with `scroll={false}`. */
@@ -13,6 +16,7 @@ export function CardList<Item>(props: FlatListProps<Item>) {
       key={props.data?.length ? 'filled' : 'empty'}
       // Android would detach a card that the keyboard covers, and close the sheet that it opened.
       removeClippedSubviews={false}
+      windowSize={SCREENS_KEPT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={pageContent}
       CellRendererComponent={ListCell}

@@ -207,7 +207,6 @@ export default {
     kept: 'Stays {{to}}; the file has {{from}}',
     archived: 'Archived: buyers will not see these',
     headingRows: 'Rows skipped as headings',
-    more: 'Show more ({{lines}})',
     ignoredTabs: 'Tabs with no header, not read: {{tabs}}',
     change: 'From {{from}} to {{to}}',
     stockKept: 'Items that keep a stock other than the sheet’s: {{variants}}',

@@ -12,7 +12,6 @@ export default {
     weave: 'Weaves',
   },
   find: 'Search the list',
-  more: 'The list has more. Type part of a name to reach it.',
   empty: 'Nothing here',
   emptyText: 'A name joins the list when you first type it in a product or in the sheet.',
   noSwatch: 'No swatch',

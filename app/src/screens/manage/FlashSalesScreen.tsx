@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FlashSaleSheet } from '@/components/manage/FlashSaleSheet';
 import { ProductPicker } from '@/components/manage/ProductPicker';
-import { VariantRow } from '@/components/manage/VariantRow';
+import { VariantRows } from '@/components/manage/VariantRows';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -104,15 +104,10 @@ export function FlashSalesScreen() {
           {(product) => (
             <Card gap="xs">
               <AppText strong>{nameOf(product)}</AppText>
-              {product.variants
-                .filter(({ archived }) => !archived)
-                .map((variant) => (
-                  <VariantRow
-                    key={variant.id}
-                    variant={variant}
-                    onPress={() => setAdding({ name: nameOf(product), variant })}
-                  />
-                ))}
+              <VariantRows
+                variants={product.variants.filter(({ archived }) => !archived)}
+                onOpen={(variant) => setAdding({ name: nameOf(product), variant })}
+              />
             </Card>
           )}
         </ProductPicker>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MatchingPieces } from '@/components/manage/MatchingPieces';
 import { ProductSheet } from '@/components/manage/ProductSheet';
-import { VariantRow } from '@/components/manage/VariantRow';
+import { VariantRows } from '@/components/manage/VariantRows';
 import { VariantSheet } from '@/components/manage/VariantSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -67,9 +67,7 @@ function Variants({ product }: { product: StaffProduct }) {
         <Notice tone="warning" text={t('product.needsVariant')} />
       ) : (
         <Card gap="xs">
-          {product.variants.map((variant) => (
-            <VariantRow key={variant.id} variant={variant} onPress={() => setOpened({ variant })} />
-          ))}
+          <VariantRows variants={product.variants} onOpen={(variant) => setOpened({ variant })} />
         </Card>
       )}
       <Button

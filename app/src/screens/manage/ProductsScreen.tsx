@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProductSearchBox } from '@/components/manage/ProductSearchBox';
-import { VariantRow } from '@/components/manage/VariantRow';
+import { VariantRows } from '@/components/manage/VariantRows';
 import { VariantSheet } from '@/components/manage/VariantSheet';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -47,13 +47,10 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
           onPress={() => navigation.navigate('ProductEdit', { productId: product.id })}
         />
       </Row>
-      {product.variants.map((variant) => (
-        <VariantRow
-          key={variant.id}
-          variant={variant}
-          onPress={() => setOpened({ product, variant })}
-        />
-      ))}
+      <VariantRows
+        variants={product.variants}
+        onOpen={(variant) => setOpened({ product, variant })}
+      />
     </Card>
   );
 

@@ -12,7 +12,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Hint } from '@/components/ui/Hint';
+import { FirstFew } from '@/components/ui/FirstFew';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -23,10 +23,9 @@ import { ValueSheet } from '@/components/values/ValueSheet';
 import { useStaffValues } from '@/services/manage/values';
 import { isolate, keepSizesInOrder } from '@/utils/ltr';
 
-/** A longer list is narrowed by typing. */
-const MOST_SHOWN = 150;
+const FIRST_VALUES = 40;
 
-function ValueRow({ value, onPress }: { value: StaffValue; onPress: () => void }) {
+function ListedValue({ value, onPress }: { value: StaffValue; onPress: () => void }) {
   const { t } = useTranslation(['values', 'common']);
   const swatch = hasSwatch(value.kind) ? swatchFor(value.name, value) : undefined;
   const facts = [
@@ -78,10 +77,11 @@ export function ValuesScreen() {
             return <EmptyState icon={Palette} title={t('empty')} text={t('emptyText')} />;
           return (
             <Card gap="xs">
-              {found.slice(0, MOST_SHOWN).map((value) => (
-                <ValueRow key={value.id} value={value} onPress={() => setOpened({ value })} />
-              ))}
-              {found.length > MOST_SHOWN && <Hint>{t('more')}</Hint>}
+              <FirstFew key={kind} items={found} first={FIRST_VALUES}>
+                {(value) => (
+                  <ListedValue key={value.id} value={value} onPress={() => setOpened({ value })} />
+                )}
+              </FirstFew>
             </Card>
           );
         }}

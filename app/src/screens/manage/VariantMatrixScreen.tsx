@@ -1,9 +1,17 @@
 import { MOST_VARIANTS_AT_ONCE, type StaffProduct } from '@showroom/domain/api/manage-catalogue';
 import { SWATCH_KINDS } from '@showroom/domain/values';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cellsOf, countOf, isNew, matrixOf } from '@/components/manage/matrix/matrix';
+import {
+  cellsOf,
+  countOf,
+  isNew,
+  matrixOf,
+  type Scope,
+  type Typed,
+  withEntry,
+} from '@/components/manage/matrix/matrix';
 import { MatrixPhotos } from '@/components/manage/matrix/MatrixPhotos';
 import { NameList } from '@/components/manage/matrix/NameList';
 import { PriceGrid } from '@/components/manage/matrix/PriceGrid';
@@ -52,6 +60,12 @@ function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props,
     problems.has(key) ? errorText({ message: problems.get(key) }) : undefined;
   const unpriced = cells.filter((cell) => isNew(cell) && !cell.priceCents.trim()).length;
   const skuIsWrong = [...problems.keys()].some((key) => key.endsWith(' sku'));
+  // The boxes stay once a SKU was refused, or mending it would take them from under the cursor.
+  if (skuIsWrong && !editingSkus) setEditingSkus(true);
+  const addEntry = useCallback(
+    (scope: Scope, typed: Partial<Typed>) => setMatrix((now) => withEntry(now, scope, typed)),
+    [],
+  );
   const hasUnlisted = SWATCH_KINDS.some((kind) => unlisted[kind].trim());
 
   const productId = product.id;
@@ -117,17 +131,14 @@ function Editor({ product, navigation }: { product: StaffProduct } & Pick<Props,
         <PriceGrid
           matrix={matrix}
           cells={cells}
-          showSkus={editingSkus || skuIsWrong}
-          onChange={(next) => {
-            if (skuIsWrong) setEditingSkus(true);
-            setMatrix(next);
-          }}
+          showSkus={editingSkus}
+          onEntry={addEntry}
           errorAt={errorAt}
         />
         <SwitchRow
           title={t('matrix.editSkus')}
           detail={t('matrix.skusHint', { sku: ltr(cells.find(isNew)?.sku ?? product.code) })}
-          value={editingSkus || skuIsWrong}
+          value={editingSkus}
           onChange={setEditingSkus}
         />
       </Section>

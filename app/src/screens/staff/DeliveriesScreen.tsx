@@ -14,14 +14,16 @@ import { DeliveryDaySheet } from '@/components/staff/order/DeliveryDaySheet';
 import { StaleNotice } from '@/components/staff/StaleNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { SectionHeading } from '@/components/ui/Section';
 import { Row, Stack } from '@/components/ui/Stack';
 import { useDates } from '@/hooks/useDates';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/routes';
 import { serverNow } from '@/services/serverClock';
 import { useDeliveries } from '@/services/staff';
@@ -68,17 +70,9 @@ export function DeliveriesScreen({ route, navigation }: ScreenProps<'Deliveries'
   const tabs = { [days.earliest]: t('today'), [addDays(days.earliest, 1)]: t('tomorrow') };
   const heading = unplanned ? t('unplanned') : t('titleOn', { day: dates.day(day) });
 
-  const list = rounds.map(({ id, name, stops }) => (
-    <Section key={id} title={name}>
-      {stops.map((stop) => (
-        <Stop
-          key={stop.order.id}
-          stop={stop}
-          onOpen={() => navigation.navigate('StaffOrder', { orderId: stop.order.id })}
-        />
-      ))}
-    </Section>
-  ));
+  const stops = rounds.flatMap(({ name, stops }) =>
+    stops.map((stop, at) => ({ stop, opensRound: at === 0 ? name : undefined })),
+  );
   const empty = unplanned ? (
     <EmptyState icon={Truck} title={t('allPlanned')} />
   ) : (
@@ -88,24 +82,41 @@ export function DeliveriesScreen({ route, navigation }: ScreenProps<'Deliveries'
       action={{ label: t('toUnplanned'), onPress: () => show('none') }}
     />
   );
+  const header = (
+    <Stack gap="sm">
+      <FilterTabs
+        label={t('day')}
+        options={[...Object.keys(tabs), 'none']}
+        labelOf={(tab) => tabs[tab] ?? t('unplanned')}
+        value={shown}
+        onChange={show}
+      />
+      {!unplanned && <DayButton {...days} label={t('day')} value={day} onChange={show} />}
+      <StaleNotice query={query} />
+    </Stack>
+  );
   return (
     <Screen
       title={t('title')}
-      onRefresh={query.refetch}
+      scroll={false}
       footer={rounds.length > 0 && <PrintRounds title={heading} rounds={rounds} />}
     >
-      <Stack gap="sm">
-        <FilterTabs
-          label={t('day')}
-          options={[...Object.keys(tabs), 'none']}
-          labelOf={(tab) => tabs[tab] ?? t('unplanned')}
-          value={shown}
-          onChange={show}
-        />
-        {!unplanned && <DayButton {...days} label={t('day')} value={day} onChange={show} />}
-      </Stack>
-      <StaleNotice query={query} />
-      <QueryView query={query}>{() => (rounds.length > 0 ? list : empty)}</QueryView>
+      <CardList
+        {...usePullToRefresh(query.refetch)}
+        data={stops}
+        keyExtractor={({ stop }) => stop.order.id}
+        renderItem={({ item: { stop, opensRound } }) => (
+          <Stack gap="ms">
+            {!!opensRound && <SectionHeading title={opensRound} />}
+            <Stop
+              stop={stop}
+              onOpen={() => navigation.navigate('StaffOrder', { orderId: stop.order.id })}
+            />
+          </Stack>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,14 +23,17 @@ import {
   type Matrix,
   problemKey,
   type Scope,
-  withEntry,
+  type Typed,
 } from './matrix';
+
+/** One function for good, so that a keystroke draws again only the lines that it changes. */
+type OnEntry = (scope: Scope, typed: Partial<Typed>) => void;
 
 interface Props {
   matrix: Matrix;
   cells: Cell[];
   showSkus: boolean;
-  onChange: (matrix: Matrix) => void;
+  onEntry: OnEntry;
   errorAt: (key: string) => string | undefined;
 }
 
@@ -54,22 +58,24 @@ function Headings({ title }: { title: string }) {
   );
 }
 
-interface LineProps extends Props {
+type Errors = Partial<Record<'priceCents' | 'stock' | 'sku', string>>;
+
+interface LineProps {
   scope: Scope;
+  /** The new variants in the scope. */
+  covered: Cell[];
   name: string;
-  /** Given when the line is one variant. */
-  cell?: Cell;
-  children?: ReactNode;
+  onEntry: OnEntry;
+  errors?: Errors;
+  children: ReactNode;
 }
 
 /** A price and a stock for every new variant in a scope. A box shows what they have in common. */
-function Line({ matrix, cells, onChange, errorAt, scope, name, cell, children }: LineProps) {
+function Line({ scope, covered, name, onEntry, errors, children }: LineProps) {
   const { t } = useTranslation('manage');
-  const covered = cells.filter((one) => isNew(one) && covers(scope, one));
-  if (!cell && covered.length === 0) return null;
   return (
     <Row style={styles.line}>
-      <Row grow>{children ?? <AppText style={styles.name}>{name}</AppText>}</Row>
+      <Row grow>{children}</Row>
       {covered.length > 0 &&
         FIGURES.map(({ field, label, inputMode }) => {
           const [common = '', ...others] = new Set(covered.map((one) => one[field]));
@@ -79,10 +85,10 @@ function Line({ matrix, cells, onChange, errorAt, scope, name, cell, children }:
                 ltr
                 inputMode={inputMode}
                 aria-label={`${t(label)}: ${name}`}
-                invalid={!!cell && !!errorAt(problemKey(cell, field))}
+                invalid={!!errors?.[field]}
                 placeholder={others.length > 0 ? '…' : field === 'stock' ? '0' : undefined}
                 value={others.length > 0 ? '' : common}
-                onChangeText={(text) => onChange(withEntry(matrix, scope, { [field]: text }))}
+                onChangeText={(text) => onEntry(scope, { [field]: text })}
               />
             </View>
           );
@@ -91,11 +97,25 @@ function Line({ matrix, cells, onChange, errorAt, scope, name, cell, children }:
   );
 }
 
-function VariantLine({ cell, ...props }: Props & { cell: Cell }) {
+const FillLine = memo(function FillLine({
+  label,
+  ...line
+}: Omit<LineProps, 'children'> & { label?: string }) {
+  return (
+    line.covered.length > 0 && (
+      <Line {...line}>
+        <AppText style={styles.name}>{label ?? line.name}</AppText>
+      </Line>
+    )
+  );
+}, isEqual);
+
+type VariantProps = Pick<Props, 'showSkus' | 'onEntry'> & { cell: Cell; errors: Errors };
+
+const VariantLine = memo(function VariantLine({ cell, errors, showSkus, onEntry }: VariantProps) {
   const { t } = useTranslation('manage');
   const labelOf = useLabel();
   const optionsText = useOptionsText();
-  const { matrix, onChange, errorAt, showSkus } = props;
   const { scope, size, stored, ticked } = cell;
   const name = optionsText({ ...scope, sizeLabel: size.sizeLabel }) || t('matrix.piece');
   const label = scope.colour ? labelOf(scope.colour) : t('matrix.piece');
@@ -107,42 +127,51 @@ function VariantLine({ cell, ...props }: Props & { cell: Cell }) {
       </Row>
     );
   }
-  const errors = ['priceCents', 'stock', 'sku'].map((field) => errorAt(problemKey(cell, field)));
+  const error = errors.priceCents ?? errors.stock ?? errors.sku;
   return (
     <Stack gap="xs">
-      <Line {...props} scope={scope} name={name} cell={cell}>
+      <Line {...{ scope, name, errors, onEntry }} covered={ticked ? [cell] : []}>
         <Chip
           label={label}
           aria-label={name}
           selected={ticked}
           leading={ticked && <Icon icon={Check} size={16} color="onAction" />}
-          onPress={() => onChange(withEntry(matrix, scope, { ticked: !ticked }))}
+          onPress={() => onEntry(scope, { ticked: !ticked })}
         />
       </Line>
       {ticked && showSkus && (
         <TextBox
           ltr
           aria-label={`${t('variant.sku')}: ${name}`}
-          invalid={!!errors[2]}
+          invalid={!!errors.sku}
           value={cell.sku}
-          onChangeText={(sku) => onChange(withEntry(matrix, scope, { sku }))}
+          onChangeText={(sku) => onEntry(scope, { sku })}
         />
       )}
-      {errors.some(Boolean) && (
+      {!!error && (
         <AppText variant="caption" color="error">
-          {errors.find(Boolean)}
+          {error}
         </AppText>
       )}
     </Stack>
   );
-}
+}, isEqual);
 
 /** Lines that fill many variants at once, then a card of colours for each size and fabric. */
-export function PriceGrid(props: Props) {
+export function PriceGrid({ matrix, cells, showSkus, onEntry, errorAt }: Props) {
   const { t } = useTranslation('manage');
   const labelOf = useLabel();
   const optionsText = useOptionsText();
-  const { matrix, cells } = props;
+  const filling = (scope: Scope) => ({
+    scope,
+    onEntry,
+    covered: cells.filter((cell) => isNew(cell) && covers(scope, cell)),
+  });
+  const errorsOf = (cell: Cell): Errors => ({
+    priceCents: errorAt(problemKey(cell, 'priceCents')),
+    stock: errorAt(problemKey(cell, 'stock')),
+    sku: errorAt(problemKey(cell, 'sku')),
+  });
   const axes = [
     filledSizes(matrix).map(({ id, sizeLabel }) => ({ scope: { sizeId: id }, name: sizeLabel })),
     matrix.fabrics.map((fabric) => ({ scope: { fabric }, name: fabric })),
@@ -154,9 +183,9 @@ export function PriceGrid(props: Props) {
       {cells.filter(isNew).length > 1 && (
         <Card gap="sm">
           <Headings title={t('matrix.fill')} />
-          <Line {...props} scope={{}} name={t('matrix.all')} />
+          <FillLine {...filling({})} name={t('matrix.all')} />
           {axes.flat().map(({ scope, name }) => (
-            <Line key={JSON.stringify(scope)} {...props} scope={scope} name={labelOf(name)} />
+            <FillLine key={JSON.stringify(scope)} {...filling(scope)} name={labelOf(name)} />
           ))}
         </Card>
       )}
@@ -169,12 +198,18 @@ export function PriceGrid(props: Props) {
           <Card key={key} gap="sm">
             <Headings title={title} />
             {row.length > 1 && rows.length > 1 && (
-              <Line {...props} scope={{ fabric, sizeId }} name={title}>
-                <AppText style={styles.name}>{t('matrix.allColours')}</AppText>
-              </Line>
+              <FillLine
+                {...filling({ fabric, sizeId })}
+                name={title}
+                label={t('matrix.allColours')}
+              />
             )}
             {row.map((cell) => (
-              <VariantLine key={cell.key} {...props} cell={cell} />
+              <VariantLine
+                key={cell.key}
+                {...{ cell, showSkus, onEntry }}
+                errors={errorsOf(cell)}
+              />
             ))}
           </Card>
         );

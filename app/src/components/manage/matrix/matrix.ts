@@ -22,7 +22,7 @@ export interface Scope {
   sizeId?: number;
 }
 
-interface Typed {
+export interface Typed {
   ticked: boolean;
   priceCents: string;
   stock: string;

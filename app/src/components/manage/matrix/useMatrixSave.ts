@@ -11,7 +11,6 @@ export function useMatrixSave(product: StaffProduct, matrix: Matrix, cells: Cell
   const add = useAddVariants(product.id);
   const [tried, setTried] = useState(false);
   const [unanswered, setUnanswered] = useState<string[]>([]);
-  const { variants, problems } = readMatrix(matrix, cells);
 
   const refused: Problems = new Map();
   for (const [path, problem] of Object.entries(refusedFields(add.error))) {
@@ -22,6 +21,7 @@ export function useMatrixSave(product: StaffProduct, matrix: Matrix, cells: Cell
 
   function save() {
     setTried(true);
+    const { variants, problems } = readMatrix(matrix, cells);
     if (problems.size > 0 || variants.length === 0) return;
     add.mutate(variants, {
       onError: (error) => isTransient(error) && setUnanswered(variants.map(({ sku }) => sku)),
@@ -31,7 +31,7 @@ export function useMatrixSave(product: StaffProduct, matrix: Matrix, cells: Cell
   const isStored = (sku: string) => product.variants.some((variant) => variant.sku === sku);
   return {
     save,
-    problems: new Map([...refused, ...(tried ? problems : [])]),
+    problems: new Map([...refused, ...(tried ? readMatrix(matrix, cells).problems : [])]),
     busy: add.isPending,
     error: add.error,
     saved: add.isSuccess,

@@ -1,12 +1,12 @@
 import type { SpreadsheetSummary } from '@showroom/domain/api/spreadsheet';
 import { foldText } from '@showroom/domain/spelling';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
+import { FirstFew } from '@/components/ui/FirstFew';
 import { Row } from '@/components/ui/Stack';
 import { useSettled } from '@/hooks/useSettled';
 import { money } from '@/utils/format';
@@ -15,7 +15,6 @@ import { isolate, ltr } from '@/utils/ltr';
 import { ProductSearchBox } from '../ProductSearchBox';
 
 const FIRST_LINES = 20;
-const MORE_LINES = 200;
 
 interface Props<Item> {
   title: string;
@@ -25,26 +24,23 @@ interface Props<Item> {
 }
 
 function Lines<Item>({ title, items, search, lineOf }: Props<Item>) {
-  const { t } = useTranslation('manage');
-  const [shown, setShown] = useState(FIRST_LINES);
-  const holds = (item: Item) => foldText(Object.values(lineOf(item)).join(' ')).includes(search);
-  const found = search ? items.filter(holds) : items;
+  // Searched as the sheet has them: wording every line would take seconds.
+  const found = useMemo(() => {
+    const textOf = (item: Item) =>
+      (item instanceof Object ? Object.values(item) : [item]).join(' ');
+    return search ? items.filter((item) => foldText(textOf(item)).includes(search)) : items;
+  }, [items, search]);
   if (found.length === 0) return null;
   return (
     <Card role="group" aria-label={title}>
       <AppText strong>{`${title} (${found.length})`}</AppText>
-      {found.slice(0, shown).map((item, position) => (
-        <Row key={position}>
-          <Caption {...lineOf(item)} />
-        </Row>
-      ))}
-      {found.length > shown && (
-        <Button
-          variant="link"
-          label={t('spreadsheet.more', { lines: found.length - shown })}
-          onPress={() => setShown(shown + MORE_LINES)}
-        />
-      )}
+      <FirstFew items={found} first={FIRST_LINES}>
+        {(item, position) => (
+          <Row key={position}>
+            <Caption {...lineOf(item)} />
+          </Row>
+        )}
+      </FirstFew>
     </Card>
   );
 }

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Picture } from '@/components/catalogue/Picture';
 import { Badge } from '@/components/ui/Badge';
+import { FirstFew } from '@/components/ui/FirstFew';
 import { ListRow } from '@/components/ui/ListRow';
 import { useOptionsText } from '@/i18n/language';
 import { radius } from '@/theme';
 import { money } from '@/utils/format';
 import { ltr } from '@/utils/ltr';
 
+const FIRST_VARIANTS = 24;
 const THUMBNAIL = { width: 48, height: 48, style: { borderRadius: radius.button } };
 
-export function VariantRow({ variant, onPress }: { variant: StaffVariant; onPress: () => void }) {
+function VariantRow({ variant, onPress }: { variant: StaffVariant; onPress: () => void }) {
   const { t } = useTranslation(['manage', 'common']);
   const optionsText = useOptionsText();
   const { sku, stock, priceCents, archived, imageKeys, roomImageKeys } = variant;
@@ -32,3 +34,14 @@ export function VariantRow({ variant, onPress }: { variant: StaffVariant; onPres
     />
   );
 }
+
+interface Props {
+  variants: StaffVariant[];
+  onOpen: (variant: StaffVariant) => void;
+}
+
+export const VariantRows = ({ variants, onOpen }: Props) => (
+  <FirstFew items={variants} first={FIRST_VARIANTS}>
+    {(variant) => <VariantRow key={variant.id} variant={variant} onPress={() => onOpen(variant)} />}
+  </FirstFew>
+);
