@@ -1,4 +1,5 @@
 import type { StaffVariant } from '@showroom/domain/api/manage-catalogue';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Picture } from '@/components/catalogue/Picture';
@@ -40,8 +41,15 @@ interface Props {
   onOpen: (variant: StaffVariant) => void;
 }
 
-export const VariantRows = ({ variants, onOpen }: Props) => (
-  <FirstFew items={variants} first={FIRST_VARIANTS}>
-    {(variant) => <VariantRow key={variant.id} variant={variant} onPress={() => onOpen(variant)} />}
-  </FirstFew>
-);
+export function VariantRows({ variants, onOpen }: Props) {
+  const { length } = variants;
+  const [atFirst] = useState(length);
+  // What has just been added comes last, and must be seen.
+  return (
+    <FirstFew key={length} items={variants} first={length > atFirst ? length : FIRST_VARIANTS}>
+      {(variant) => (
+        <VariantRow key={variant.id} variant={variant} onPress={() => onOpen(variant)} />
+      )}
+    </FirstFew>
+  );
+}
