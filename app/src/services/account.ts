@@ -10,7 +10,7 @@ import {
   useUser,
 } from '@/stores/session';
 
-import { api, everyOrderToken, failedWith } from './api';
+import { api, failedWith } from './api';
 import { pagesAt } from './paging';
 import { forgetPrivateQueries, queryClient, refreshQueries } from './queryClient';
 import { leaveSession } from './signOut';
@@ -70,7 +70,7 @@ export const useSaveProfile = () =>
 
 export const useDeleteAccount = (onDeleted: () => void) =>
   useMutation({
-    mutationFn: () => api.delete('/me', { headers: everyOrderToken() }),
+    mutationFn: () => api.delete('/me'),
     onSuccess: () => {
       onDeleted();
       endSession();

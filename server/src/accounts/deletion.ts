@@ -1,15 +1,15 @@
 import { hasPendingProof } from '@showroom/domain/books';
 import { HOLDING_STATUSES } from '@showroom/domain/orderSteps';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { cartLines } from '../cart/tables';
-import { isAnyOf, type Sql } from '../database';
+import type { Sql } from '../database';
 import { favourites } from '../favourites/tables';
 import { notifications } from '../notifications/tables';
 import { attachGuestOrders, readOrders, wrongStatus, type WholeOrder } from '../orders';
 import { orders } from '../orders/tables';
-import { accountOf, lockAccount, type Viewer } from '../viewer';
+import { lockAccount } from '../viewer';
 import { requireAnotherOwner } from './members';
-import { addresses, sessions, users } from './tables';
+import { addresses, sessions, users, type UserRow } from './tables';
 
 function isUnfinished(order: WholeOrder): boolean {
   return (
@@ -21,18 +21,12 @@ function isUnfinished(order: WholeOrder): boolean {
 }
 
 /** Orders stay, as the shop's books; the account that they point to is left blank. */
-export async function deleteAccount(tx: Sql, viewer: Viewer): Promise<void> {
-  const { id: userId, phone } = accountOf({ viewer });
+export async function deleteAccount(tx: Sql, { id: userId, phone }: UserRow): Promise<void> {
   await requireAnotherOwner(tx, userId);
-  // Or the number's next holder would get them.
+  // The update also locks the orders, so none can be reopened between the check and the commit.
+  await tx.update(orders).set({ accessTokenHash: null }).where(eq(orders.userId, userId));
+  // Or the number's next holder would get them. They keep their tokens: the phone may be mistyped.
   if (phone) await attachGuestOrders(tx, userId, phone);
-  // A token that the account cannot show may be a stranger's, who mistyped their phone. The update
-  // also locks the orders, so none can be reopened between the check and the commit.
-  const shown = isAnyOf(orders.id, viewer.tokenOrderIds);
-  await tx
-    .update(orders)
-    .set({ accessTokenHash: sql`case when not ${shown} then ${orders.accessTokenHash} end` })
-    .where(eq(orders.userId, userId));
   // Second, as in every action on an order: the other way round, the two could deadlock.
   await lockAccount(tx, userId);
   const unfinished = (await readOrders(tx, eq(orders.userId, userId))).find(isUnfinished);

@@ -41,7 +41,7 @@ export const accountRoutes: Routes<WithMode> = (api, shop) => {
   );
 
   api.delete('/me', { config: forAccount, schema: answersDone }, async (request) => {
-    await db.transaction((tx) => deleteAccount(tx, request.viewer));
+    await db.transaction((tx) => deleteAccount(tx, accountOf(request)));
     return OK;
   });
 };

@@ -54,7 +54,7 @@ describe('deleting an account', () => {
     const { refunds } = await buyer.post(`${order.path}/cancel`);
     expect((await buyer.call('DELETE', '/me')).code).toBe('wrong_status');
     await shop.staff.post(`/staff/refunds/${refunds[0].id}/sent`, { reference: 'BACK1' });
-    await buyer.with({ 'x-order-token': order.accessToken }).delete('/me');
+    await buyer.delete('/me');
 
     expect((await buyer.call('GET', '/me')).code).toBe('unauthenticated');
     expect((await order.buyer.call('GET', order.path)).code).toBe('not_found');
