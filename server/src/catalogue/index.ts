@@ -13,7 +13,7 @@ export { type VariantForSale, variantsForSale } from './forSale';
 export { announceStartedSales } from './staff/flashSales';
 export { ValueLists } from './valueLists';
 export { HELD, IS_HELD, unitColumns } from './held';
-export { lockVariants, moveLockedStock, moveShelf, moveStock, writeOffHeld } from './stock';
+export { lockVariants, moveLockedStock, moveShelf, moveStock } from './stock';
 
 export const catalogueRoutes: Routes<WithCatalogue> = (api, shop) => {
   for (const routes of [

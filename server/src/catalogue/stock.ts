@@ -1,5 +1,5 @@
 import { onShelf, shareShelf } from '@showroom/domain/stock';
-import { and, asc, eq, gt, sql } from 'drizzle-orm';
+import { asc, sql } from 'drizzle-orm';
 import { announce, isAnyOf, listArgument, prepared, type Sql } from '../database';
 import { quantityUnavailable } from '../refusal';
 import { alertBackInStock } from './alerts';
@@ -57,19 +57,6 @@ export async function moveLockedStock(tx: Sql, deltas: ReadonlyMap<string, numbe
 export async function moveStock(tx: Sql, deltas: ReadonlyMap<string, number>): Promise<void> {
   await lockVariants(tx, [...deltas.keys()]);
   await moveLockedStock(tx, deltas);
-}
-
-/**
- * For held units that leave their order but not for sale, on variants that are locked already. As
- * far as any are missing, these are taken to be the ones.
- */
-export async function writeOffHeld(tx: Sql, units: ReadonlyMap<string, number>): Promise<void> {
-  for (const [id, qty] of units) {
-    await tx
-      .update(variants)
-      .set({ stockMissing: sql`greatest(${variants.stockMissing} - ${qty}, 0)` })
-      .where(and(eq(variants.id, id), gt(variants.stockMissing, 0)));
-  }
 }
 
 /** For units that reach or leave the shelf itself: a count, a supplier's delivery, a return. */

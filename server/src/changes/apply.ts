@@ -7,10 +7,9 @@ import { LIMITS } from '@showroom/domain/limits';
 import { guestMayCancel } from '@showroom/domain/orderActions';
 import { keepsFee, revisionOf } from '@showroom/domain/orderChange';
 import { DAY } from '@showroom/domain/time';
-import { sumQuantities } from '@showroom/domain/totals';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
-import { moveLockedStock, writeOffHeld, type Catalogue, type VariantForSale } from '../catalogue';
+import { moveLockedStock, type Catalogue, type VariantForSale } from '../catalogue';
 import { correctContact } from '../guests';
 import { limitOf, spendAttempt } from '../limits';
 import {
@@ -99,11 +98,6 @@ async function changeGoodsAndPlace(
     takeStep(order, 'back_to_preparing');
   }
   if (change.pieces.length > 0) {
-    const offSale = plan.moves.filter(({ restock }) => !restock);
-    await writeOffHeld(
-      tx,
-      sumQuantities(offSale, ({ from }) => from.variantId),
-    );
     await moveLockedStock(tx, plan.stockDeltas);
     await replaceLines(order, catalogue, plan);
   }

@@ -1,7 +1,7 @@
 import type { TransferAccount } from '@showroom/domain/api/payments';
 import { guestMayCancel } from '@showroom/domain/orderActions';
 import { sumQuantities } from '@showroom/domain/totals';
-import { lockVariants, moveLockedStock, writeOffHeld } from '../catalogue';
+import { moveStock } from '../catalogue';
 import { restorePoints } from '../rewards';
 import type { Viewer } from '../viewer';
 import { sendRefundsTo } from './refundAccount';
@@ -17,9 +17,12 @@ export async function cancelOrder(
   const { tx } = order;
   takeStep(order, step, { note, at });
   await restorePoints(tx, order, order.pointsUsed);
-  const units = sumQuantities(order.lines, (line) => line.variantId);
-  await lockVariants(tx, [...units.keys()]);
-  await (restock ? moveLockedStock(tx, units) : writeOffHeld(tx, units));
+  if (restock) {
+    await moveStock(
+      tx,
+      sumQuantities(order.lines, (line) => line.variantId),
+    );
+  }
   await settleOrder(order, { cause: 'cancellation' });
 }
 

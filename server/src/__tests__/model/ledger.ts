@@ -109,9 +109,8 @@ export class Ledger {
     return Math.max(0, shelf);
   }
 
-  /** Before held units leave their order for good: the missing ones were written off by the count. */
   writeOff(variantId, units) {
-    this.supply(variantId, -units + Math.min(units, Math.max(0, -this.spareOf(variantId))));
+    this.supply(variantId, -units);
   }
 
   balanceOf(phone) {
