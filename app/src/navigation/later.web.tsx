@@ -32,10 +32,6 @@ export function later(name: LaterName): ComponentType {
     const { module, failed } = useChunk();
     const online = useOnline();
     useEffect(() => retry(), [online]);
-    // Asked for any later, it would wait on a slow line behind all the listing's pictures.
-    useEffect(() => {
-      if (name === 'Listing') void chunks.product.load({ awaited: false });
-    }, []);
 
     const Loaded = (module as Record<string, ComponentType> | undefined)?.[name];
     if (Loaded) return <Loaded {...props} />;

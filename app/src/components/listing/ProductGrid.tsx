@@ -1,5 +1,6 @@
 import type { Card } from '@showroom/domain/api/catalogue';
 import chunk from 'lodash/chunk';
+import { useLayoutEffect } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { ProductCard } from '@/components/catalogue/ProductCard';
 import { SCREENS_KEPT } from '@/components/ui/CardList';
@@ -9,6 +10,8 @@ import { Loading, Skeleton } from '@/components/ui/Skeleton';
 import { Row } from '@/components/ui/Stack';
 import { GRID_GAP, useProductGrid } from '@/hooks/useGrid';
 
+import { fetchProductPage } from './fetchProductPage';
+
 const FIRST_ROWS = 4;
 
 interface Props extends Omit<FlatListProps<Card[]>, 'data' | 'renderItem'> {
@@ -17,6 +20,8 @@ interface Props extends Omit<FlatListProps<Card[]>, 'data' | 'renderItem'> {
 
 export function ProductGrid({ cards, ...props }: Props) {
   const { columns, width } = useProductGrid();
+  // After the cards' answer, and before their pictures take every connection of a slow line.
+  useLayoutEffect(() => fetchProductPage(), []);
   return (
     <FlatList
       {...props}

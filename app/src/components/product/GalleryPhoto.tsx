@@ -7,8 +7,7 @@ import { PlainPhoto } from '@/components/catalogue/PlainPhoto';
 import { useSettled } from '@/hooks/useSettled';
 import { useLocalName, useOptionsText } from '@/i18n/language';
 import { useChoice } from './Choice';
-import { useHasCheckout } from './laterParts';
-import { isOnDevice } from './usePrefetchedPhotos';
+import { isOnDevice, useLineIsFree } from './usePrefetchedPhotos';
 
 export function usePhotoLabel(product: Product, variant: Variant) {
   const { t } = useTranslation('product');
@@ -24,11 +23,11 @@ interface Props {
   width: number;
 }
 
-/** The photos that are out of view wait until the buyer stays on a variant, and for checkout. */
+/** The photos that are out of view wait until the buyer stays on a variant. */
 export function GalleryPhoto(props: Props) {
   const { id } = useChoice().variant;
   const lingering = useSettled(id) === id;
-  const lineIsFree = useHasCheckout();
+  const lineIsFree = useLineIsFree();
   return (props.inView || (lingering && lineIsFree)) && <Photo {...props} />;
 }
 

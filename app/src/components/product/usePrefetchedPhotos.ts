@@ -16,6 +16,9 @@ const fetched = new Set<string>();
 
 export const isOnDevice = (url: string) => fetched.has(url);
 
+/** A photo that nobody has asked for must not take the line from checkout. */
+export const useLineIsFree = () => [useOnline(), useIsFocused(), useHasCheckout()].every(Boolean);
+
 /** Fetches, one by one, the first photos of the variants a tap away from `variant`. */
 export function usePrefetchedPhotos(
   variants: Variant[],
@@ -23,8 +26,7 @@ export function usePrefetchedPhotos(
   held: Axis | undefined,
   width: number,
 ) {
-  // A guess must not take the line from checkout.
-  const lineIsFree = [useOnline(), useIsFocused(), useHasCheckout()].every(Boolean);
+  const lineIsFree = useLineIsFree();
 
   useEffect(() => {
     if (!lineIsFree) return;

@@ -1,0 +1,2 @@
+/** A phone has it on board. */
+export const fetchProductPage = (): void => undefined;

@@ -1,0 +1,3 @@
+import { chunks } from '@/navigation/chunks.web';
+
+export const fetchProductPage = () => void chunks.product.load({ awaited: false });
