@@ -39,8 +39,8 @@ export async function variantsForSale(db: Sql, ids: readonly string[], lock?: 'l
   const rows = await (lock ? lockForSale : readForSale)(db).execute({ ids, now: nowDate() });
   const at = now();
   return rows.map(({ sales, priceCents, ...variant }) => ({
-    ...variant,
     unitPriceCents: priceAt({ priceCents, compareAtCents: null }, sales, at).priceCents,
+    ...variant,
   }));
 }
 

@@ -25,5 +25,5 @@ export function listProducts(table: FilterTable, query: ListingQuery, hits?: Hit
     for (let slot = table.products.length; (slot = slotBelow(matches, slot)) >= 0;)
       picker.offer(slot);
   }
-  return { ...picker.page(), total: countShared(matches, matches), facets };
+  return { total: countShared(matches, matches), facets, ...picker.page() };
 }

@@ -86,8 +86,8 @@ export class ShownProduct {
     if (!variant) return undefined;
     const { sku, colour, sizeLabel, fabric, stock, borrowedPhoto } = variant;
     return {
-      ...this.face(variant),
       productId: this.stored.id,
+      ...this.face(variant),
       ...{ sku, colour, sizeLabel, fabric, stock, borrowedPhoto },
       archived: !listed,
     };

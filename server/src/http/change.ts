@@ -62,7 +62,7 @@ const keyHashOf = ({ method, url, caller, key }: KeyUse) =>
  * this transaction's, which must `remember` an answer.
  */
 async function claimKey(tx: Sql, use: { keyHash: string; requestHash: string }) {
-  const first = only(await claim(tx).execute({ ...use, expiresAt: new Date(now() + KEY_LIFE) }));
+  const first = only(await claim(tx).execute({ expiresAt: new Date(now() + KEY_LIFE), ...use }));
   return first.answer === UNANSWERED ? undefined : first;
 }
 

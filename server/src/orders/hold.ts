@@ -22,7 +22,7 @@ export async function holdOrder(
   staff: Staff | null = null,
 ): Promise<HeldOrder> {
   await lockOrder(tx).execute({ id });
-  const order = { ...(await readOrder(tx, id)), tx, staff: null };
+  const order = { tx, staff: null, ...(await readOrder(tx, id)) };
   if (hasExpired(order, now())) {
     // A late rejection can put an order back to waiting after its deadline.
     const lastStepAt = order.events.at(-1)?.at ?? order.statusAt;

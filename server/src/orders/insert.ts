@@ -40,9 +40,12 @@ export const untouchedOrder = () => ({
 });
 
 /** Stores a new order and its lines under a random number that no other order has. */
-export async function insertOrder(tx: Sql, draft: Omit<WholeOrder, 'number'>): Promise<WholeOrder> {
+export async function insertOrder(
+  tx: Sql,
+  draft: Omit<WholeOrder, 'number'> & { number?: never },
+): Promise<WholeOrder> {
   const number = `${randomText(CLEAR_LETTERS, 1)}-${randomText('0123456789', 6)}`;
-  const order = { ...draft, number };
+  const order = { number, ...draft };
   const added = await addOrder(tx).execute({ linesJson: JSON.stringify(order.lines), ...order });
   return added.length > 0 ? order : insertOrder(tx, draft);
 }

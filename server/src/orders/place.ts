@@ -75,8 +75,8 @@ export async function placeOrder(
   const id = randomUUID();
   const at = nowDate();
   const inserting = insertOrder(tx, {
-    ...untouchedOrder(),
     id,
+    ...untouchedOrder(),
     userId: user?.id ?? null,
     placedAsGuest: !user,
     guestNetwork,
@@ -88,8 +88,8 @@ export async function placeOrder(
     paymentMethod: request.paymentMethod,
     account,
     lines: lines.map((line, position) => ({
-      ...pictured(catalogue, line),
       id: randomUUID(),
+      ...pictured(catalogue, line),
       orderId: id,
       position,
       qty: line.qty,
@@ -106,7 +106,7 @@ export async function placeOrder(
   });
   const taken = new Map(lines.map(({ variantId, qty }) => [variantId, -qty]));
   const [order] = await together(inserting, moveLockedStock(tx, taken));
-  recordStep({ ...order, tx, staff: null }, 'placed', { at });
+  recordStep({ tx, staff: null, ...order }, 'placed', { at });
   if (user) {
     await addPoints(tx, { userId: user.id, delta: -order.pointsUsed, kind: 'redeem', refId: id });
     await takeFromCart(tx, user.id, lines);

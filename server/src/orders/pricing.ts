@@ -21,13 +21,13 @@ export async function priceLines(
     if (qty > LIMITS.lineQty) {
       throw invalid('lines', 'outOfRange', `At most ${LIMITS.lineQty} of one variant`);
     }
-    return { ...variant, qty };
+    return { qty, ...variant };
   });
 }
 
 /** What an order keeps of a variant: its words, its price and its picture as they are now. */
 export function pictured(catalogue: Catalogue, { stock, ...variant }: VariantForSale) {
-  return { ...variant, imageKey: catalogue.summaryOf(variant.variantId)?.imageKey ?? null };
+  return { imageKey: catalogue.summaryOf(variant.variantId)?.imageKey ?? null, ...variant };
 }
 
 export function quoteOf(

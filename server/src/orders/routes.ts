@@ -49,7 +49,7 @@ export const orderRoutes: Routes<WithCatalogue> = (api, shop) => {
         placeOrder(tx, shop.catalogue, buyer, request.body),
       );
       const accessToken = order.placedAsGuest ? orderTokenOf(order.id, idempotencyKey) : undefined;
-      return reply.code(201).send({ ...order, accessToken });
+      return reply.code(201).send({ accessToken, ...order });
     },
   );
 
