@@ -212,6 +212,20 @@ test.describe(() => {
     await save(page);
     expect(await shop.get('/shop')).toMatchObject({ nameAr: 'الربوة', nameEn: 'Rabwa' });
   });
+
+  test('new instructions keep the account number that a colleague changed', async ({
+    shop,
+    page,
+  }) => {
+    await page.goto('/staff/payment-accounts');
+    await button(page, /شام كاش/).click();
+    await shop.asStaff('PUT', '/staff/payment-accounts/sham_cash', { accountNumber: '99998888' });
+    await page.getByRole('textbox').last().fill('اكتب رقم الطلب');
+    await save(page);
+    expect((await shop.asStaff('GET', '/staff/payment-accounts')).items).toContainEqual(
+      expect.objectContaining({ accountNumber: '99998888', instructions: 'اكتب رقم الطلب' }),
+    );
+  });
 });
 
 test('of 14 photos, those left out are named, and a large PNG stays large', async ({

@@ -69,6 +69,10 @@ function qrAfter(before: PaymentAccount | undefined, moved: boolean, given?: str
   return moved ? null : (before?.qrImageKey ?? null);
 }
 
+function missing(field: string): never {
+  throw invalid(field, 'required', `A new account needs ${field}`);
+}
+
 export const paymentAccountRoutes: Routes = (api, shop) => {
   api.get(
     '/staff/payment-accounts',
@@ -85,7 +89,7 @@ export const paymentAccountRoutes: Routes = (api, shop) => {
       config: forOwner,
       schema: {
         params: z.object({ method: paymentMethod }),
-        body: paymentAccountInput,
+        body: paymentAccountInput.partial().describe('An absent field keeps what the account has'),
         response: { 200: paymentAccount },
       },
     },
@@ -95,9 +99,9 @@ export const paymentAccountRoutes: Routes = (api, shop) => {
         await lockNames(tx, `payment account ${method}`);
         const [before] = await accountFor(tx).execute({ method });
         const {
-          holder,
-          accountNumber,
-          active,
+          holder = before?.holder ?? missing('holder'),
+          accountNumber = before?.accountNumber ?? missing('accountNumber'),
+          active = before?.active ?? missing('active'),
           instructions = before?.instructions ?? null,
         } = request.body;
         const moved = holder !== before?.holder || accountNumber !== before.accountNumber;

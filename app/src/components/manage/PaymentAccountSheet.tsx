@@ -10,6 +10,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { savePaymentAccount } from '@/services/manage/paymentAccounts';
 
+import { onlyEdited } from './edits';
 import { CodeField, FormSwitch } from './fields';
 import { FormSheet } from './FormSheet';
 import { PhotosField } from './PhotosField';
@@ -45,10 +46,11 @@ export function PaymentAccountSheet({ method, account, ...sheet }: Props) {
       {...sheet}
       form={form}
       waiting={uploading}
-      save={(send, { qr: [key = null], ...values }) => {
-        // An untouched QR is left out, so that the server drops it along with its old account.
-        const qrImageKey = key === account?.qrImageKey ? undefined : key;
-        return savePaymentAccount(send, method, { ...values, qrImageKey });
+      save={(send, { qr: [key = null], ...values }, edited) => {
+        // An untouched QR is left out too, so that the server drops it along with its old account.
+        const qrImageKey = edited.has('qr') ? key : undefined;
+        const fields = account ? onlyEdited(values, edited) : values;
+        return savePaymentAccount(send, method, { ...fields, qrImageKey });
       }}
     >
       <FormField control={control} name="holder" label={t('accounts.holder')} />

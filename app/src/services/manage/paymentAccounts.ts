@@ -7,5 +7,5 @@ import type { Writer } from './writes';
 export const savePaymentAccount = (
   send: Writer,
   method: PaymentMethod,
-  account: z.input<typeof paymentAccountInput>,
+  account: Partial<z.input<typeof paymentAccountInput>>,
 ) => send.put(`/staff/payment-accounts/${method}`, account);

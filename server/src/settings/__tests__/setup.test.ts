@@ -1,7 +1,9 @@
 import { damascusInstant } from '@showroom/domain/time';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { placeOrder, toHoms } from '../../__tests__/buying';
 import { setTime, useShop } from '../../__tests__/harness';
+import { paymentAccounts } from '../tables';
 
 const shop = useShop();
 
@@ -36,6 +38,16 @@ test('a governorate or a method that is turned off is neither offered nor accept
   expect((await shop.anyone.get('/shop')).paymentMethods).toEqual(['sham_cash', 'bank_alsham']);
   await expect(placeOrder(shop, homs)).rejects.toThrow('governorateId');
   await expect(placeOrder(shop, { paymentMethod: 'ersal' })).rejects.toThrow('paymentMethod');
+});
+
+test('a payment account keeps the fields left out, and a new one needs them', async () => {
+  const path = '/staff/payment-accounts/ersal';
+  const account = await shop.staff.put(path, { accountNumber: '2222' });
+  expect(await shop.staff.put(path, { holder: 'آخر' })).toEqual({ ...account, holder: 'آخر' });
+
+  await shop.db.sql.delete(paymentAccounts).where(eq(paymentAccounts.method, 'ersal'));
+  const { body } = await shop.staff.call('PUT', path, { holder: 'آخر', active: true });
+  expect(body.error.details.fields).toEqual({ accountNumber: 'required' });
 });
 
 test('the management line is kept in a form that can be dialled', async () => {
