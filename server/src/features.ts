@@ -13,7 +13,7 @@ import { changeRoutes } from './changes';
 import { renewDemoSales } from './demo';
 import { deskRoutes } from './desk';
 import { favouriteRoutes } from './favourites';
-import { forgetOldKeys, type Routes } from './http';
+import { forgetOldKeys, takingFiles, type Routes } from './http';
 import { forgetOldAttempts } from './limits';
 import { discardUnusedUploads, mediaRoutes } from './media';
 import { forgetOldNotifications, notificationRoutes } from './notifications';
@@ -33,7 +33,7 @@ export const ROUTES: Routes<Shop>[] = [
   catalogueRoutes,
   settingsRoutes,
   mediaRoutes,
-  uploadRoutes,
+  takingFiles(uploadRoutes),
   accountRoutes,
   addressRoutes,
   memberRoutes,
@@ -50,7 +50,7 @@ export const ROUTES: Routes<Shop>[] = [
   deskRoutes,
   blockRoutes,
   notificationRoutes,
-  spreadsheetRoutes,
+  takingFiles(spreadsheetRoutes),
 ];
 
 /** Does whatever is due. It must be safe to run on several servers at once. */

@@ -2,7 +2,7 @@ export { answerOf } from './answers';
 export type { Routes } from './api';
 export { answerOrCloseKey, change, forgetOldKeys, logStaffAction, requiredKeyOf } from './change';
 export { errorBodyOf } from './errors';
-export { uploadedFile } from './upload';
+export { takingFiles, uploadedFile } from './upload';
 
 export const OK = { ok: true } as const;
 

@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { done } from '@showroom/domain/api/fields';
 import { LIMITS } from '@showroom/domain/limits';
@@ -51,9 +50,6 @@ async function registerApi(api: Api, shop: Shop): Promise<void> {
     globalDecompression: false,
     syncThreshold: 64 * 1024,
     zlibOptions: { level: 1 },
-  });
-  await api.register(multipart, {
-    limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: LIMITS.textLength },
   });
 
   api.get('/health', { schema: { response: { 200: done } } }, async () => {

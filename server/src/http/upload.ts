@@ -1,6 +1,17 @@
+import multipart from '@fastify/multipart';
 import { LIMITS } from '@showroom/domain/limits';
 import type { FastifyRequest } from 'fastify';
 import { invalid } from '../refusal';
+import type { Routes } from './api';
+
+/** Routes that call `uploadedFile`. The parser's hooks would slow every other request. */
+export const takingFiles =
+  <Needs>(routes: Routes<Needs>): Routes<Needs> =>
+  (api, shop) =>
+    void api.register(async (scope) => {
+      await scope.register(multipart, { limits: { files: 1, fields: 10 } });
+      routes(scope.withTypeProvider(), shop);
+    });
 
 /** The multipart field `file`, and the text fields before it. Past a limit: `too_large`. */
 export async function uploadedFile(
