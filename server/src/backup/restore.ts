@@ -55,17 +55,20 @@ export async function manifestOf(path: string): Promise<Manifest | undefined> {
 
 /** Reads the whole file and changes nothing, so damage is found before a restore begins. */
 export async function checkBackup(path: string, migrations = shippedMigrations()): Promise<Backup> {
-  let backup: Backup | undefined;
+  let stated: Buffer | undefined;
+  const parts: string[] = [];
   for await (const { name, content } of readArchive(path)) {
-    if (!backup && name === MANIFEST_PART) {
-      backup = describe(path, content, migrations);
-      continue;
-    }
-    const isRows = tablesAfter(backup?.applied ?? []).includes(tableOf(name) ?? '');
-    const isFile = pictureOf(name) || name === SHOP_VOCABULARY_FILE;
-    if (!backup || !(isRows || isFile)) throw notABackup(path);
+    if (stated) parts.push(name);
+    else if (name === MANIFEST_PART) stated = content;
+    else throw notABackup(path);
   }
-  if (!backup) throw notABackup(path);
+  // Judged only once the checksum has passed: a damaged manifest can read as a later version's.
+  if (!stated) throw notABackup(path);
+  const backup = describe(path, stated, migrations);
+  const tables = tablesAfter(backup.applied);
+  const isKnown = (part: string) =>
+    tables.includes(tableOf(part) ?? '') || pictureOf(part) || part === SHOP_VOCABULARY_FILE;
+  if (!parts.every(isKnown)) throw notABackup(path);
   return backup;
 }
 

@@ -195,14 +195,23 @@ describe('a restore', () => {
     },
   );
 
-  it.each([{ format: 2 }, { migrations: ['0000_shop', '9999_later'] }])(
-    'refuses %j',
-    async (change) => {
-      const path = await edited(([{ name, content }, ...rest]) => [
+  describe.each([{ format: 2 }, { migrations: ['0000_shop', '9999_later'] }])('of %j', (change) => {
+    const saying = () =>
+      edited(([{ name, content }, ...rest]) => [
         { name, content: JSON.stringify({ ...JSON.parse(content), ...change }) },
         ...rest,
+        { name: 'a/later/part', content: '' },
       ]);
-      await expect(checkBackup(path)).rejects.toThrow('a later version');
-    },
-  );
+
+    it('asks for the later version', async () => {
+      await expect(checkBackup(await saying())).rejects.toThrow('a later version');
+    });
+
+    it('calls it damage if the checksum is of other content', async () => {
+      const path = await saying();
+      const checksumAndSize = readFileSync(file).subarray(-8);
+      writeFileSync(path, Buffer.concat([readFileSync(path).subarray(0, -8), checksumAndSize]));
+      await expect(checkBackup(path)).rejects.toThrow('is damaged, or is not');
+    });
+  });
 });
