@@ -114,6 +114,17 @@ test('staff export the catalogue, mend it, and import it with a picture', async 
   await expectAccessible(page);
   expect(await shop.variant('SOF-01-01')).toEqual(before);
 
+  // The shop refuses the first; the browser, which has to convert WebP, the second.
+  for (const mimeType of ['image/jpeg', 'image/webp']) {
+    const broken = { name: 'RUG-01-01-room.webp', mimeType, buffer: Buffer.from('no picture') };
+    await chooseFiles(page, button(page, 'اختر الصور'), broken);
+    await button(page, 'استورد الآن').click();
+    await expect(page.getByText(/صور تعذّرت قراءتها/)).toBeInViewport();
+    await expect(page.getByText(/^.RUG-01-01-room\.webp.$/)).toBeVisible();
+    await expect(button(page, 'استورد الآن')).toBeDisabled();
+  }
+  expect(await shop.variant('SOF-01-01')).toEqual(before);
+
   await chooseFiles(page, button(page, 'اختر الصور'), demoFile('pictures/RUG-01-01-room.webp'));
   await button(page, 'استورد الآن').click();
   await expect(page.getByText('تم استيراد الجدول.')).toBeVisible();

@@ -2,8 +2,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
 
-import { failedWith } from '@/services/api';
-import { type PictureKind, uploadPicked } from '@/services/manage/pictures';
+import { isBadPicture, type PictureKind, uploadPicked } from '@/services/manage/pictures';
 
 const UPLOADS = ['staff photo'];
 
@@ -43,7 +42,7 @@ export function usePhotoQueue({ keys, onChange, most, kind = 'catalogue' }: Phot
       onChange([...kept, key]);
       return [...kept, key];
     } catch (error) {
-      if (!failedWith(error, 'unsupported_media', 'too_large')) throw error;
+      if (!isBadPicture(error)) throw error;
       leaveOut('unreadable', name);
       return kept;
     }

@@ -207,6 +207,7 @@ export default {
     oversold: 'أصناف جردها أقل من المحجوز لطلبات مفتوحة: {{variants}}',
     ignoredColumns: 'أعمدة لم نقرأها: {{columns}}',
     picturesMissing: 'صور يذكرها الجدول ولم تخترها بعد: {{pictures}}',
+    picturesUnreadable: 'صور تعذّرت قراءتها، فاختر نسخاً سليمة بالأسماء نفسها: {{pictures}}',
     choosePictures: 'اختر الصور',
     problemCount_zero: 'لا أخطاء في الملف',
     problemCount_one: 'في الملف خطأ واحد',

@@ -213,6 +213,8 @@ export default {
     oversold: 'Items counted at fewer units than open orders hold: {{variants}}',
     ignoredColumns: 'Columns not read: {{columns}}',
     picturesMissing: 'Pictures still to choose: {{pictures}}',
+    picturesUnreadable:
+      'Unreadable pictures, to replace with good copies of the same name: {{pictures}}',
     choosePictures: 'Choose the pictures',
     problemCount_one: 'The file has a problem',
     problemCount_other: 'The file has {{count}} problems',

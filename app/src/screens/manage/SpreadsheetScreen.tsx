@@ -24,6 +24,7 @@ import { saveExport } from '@/services/manage/spreadsheet';
 import { isolate } from '@/utils/ltr';
 
 const NAMES_SHOWN = 10;
+const PICTURE_WANTS = ['picturesMissing', 'picturesUnreadable'] as const;
 
 function ExportSection() {
   const { t } = useTranslation('manage');
@@ -51,7 +52,8 @@ function ExportSection() {
 export function SpreadsheetScreen() {
   const { t } = useTranslation('manage');
   const sheet = useImport();
-  const { choice, outcome, busy, applied, missingPictures } = sheet;
+  const { choice, outcome, busy, applied } = sheet;
+  const wants = PICTURE_WANTS.filter((want) => sheet[want].length > 0);
   const summary = outcome && 'summary' in outcome ? outcome.summary : undefined;
   const doing = t(sheet.applying ? 'spreadsheet.importing' : 'spreadsheet.checking');
 
@@ -63,11 +65,7 @@ export function SpreadsheetScreen() {
   ) : (
     summary &&
     !applied && (
-      <Button
-        label={t('spreadsheet.apply')}
-        disabled={missingPictures.length > 0}
-        onPress={sheet.apply}
-      />
+      <Button label={t('spreadsheet.apply')} disabled={wants.length > 0} onPress={sheet.apply} />
     )
   );
 
@@ -104,17 +102,21 @@ export function SpreadsheetScreen() {
               tone={applied ? 'good' : 'info'}
               text={t(applied ? 'spreadsheet.applied' : 'spreadsheet.preview')}
             />
-            {missingPictures.length > 0 && (
+            {wants.map((want) => (
               <Notice
+                key={want}
                 tone="warning"
-                title={t('spreadsheet.picturesMissing', { pictures: missingPictures.length })}
-                text={missingPictures.slice(0, NAMES_SHOWN).map(isolate).join(' · ')}
+                title={t(`spreadsheet.${want}`, { pictures: sheet[want].length })}
+                text={sheet[want]
+                  .slice(0, NAMES_SHOWN)
+                  .map(({ name }) => isolate(name))
+                  .join(' · ')}
                 action={{
                   label: t('spreadsheet.choosePictures'),
                   onPress: () => void sheet.addPictures(),
                 }}
               />
-            )}
+            ))}
             <SummaryCard summary={summary} />
             <ImportDetails summary={summary} />
           </>

@@ -4,7 +4,7 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-import { ApiFailure } from '../api';
+import { ApiFailure, failedWith } from '../api';
 import { postPhoto } from '../photos/postPhoto';
 import { mimeTypeOf, shrink } from '../photos/shrink';
 
@@ -13,6 +13,9 @@ const upload = (uri: string, type: string) => postPhoto(uri, type, { timeout: 5 
 function unreadable(): never {
   throw new ApiFailure('unsupported_media');
 }
+
+/** The picture itself is at fault, so sending it again is no use. */
+export const isBadPicture = (error: unknown) => failedWith(error, 'unsupported_media', 'too_large');
 
 export type PictureKind = 'catalogue' | 'qr';
 

@@ -2,7 +2,7 @@ import { SPREADSHEET_LIMITS, type SpreadsheetOutcome } from '@showroom/domain/ap
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
-import { uploadFile } from '@/services/manage/pictures';
+import { isBadPicture, uploadFile } from '@/services/manage/pictures';
 import {
   choosePictures,
   chooseSpreadsheet,
@@ -23,6 +23,7 @@ const TOO_LARGE: SpreadsheetOutcome = { problems: [{ kind: 'fileTooLarge' }], pr
 export function useImport() {
   const [progress, setProgress] = useState(0);
   const [pictureFiles, setPictureFiles] = useState<ChosenFile[]>([]);
+  const [unreadable, setUnreadable] = useState<ReadonlySet<ChosenFile>>(new Set());
   // Kept across attempts, so that a dropped line does not send every picture again.
   const uploadedKeys = useRef(new Map<string, string>());
 
@@ -37,23 +38,35 @@ export function useImport() {
   const summary = preview.data && 'summary' in preview.data ? preview.data.summary : undefined;
   const pairs = pairPictures(summary?.pictureNames ?? [], pictureFiles);
 
+  async function keyOf(picture: ChosenFile): Promise<string | undefined> {
+    try {
+      const key = uploadedKeys.current.get(picture.uri) ?? (await uploadFile(picture));
+      uploadedKeys.current.set(picture.uri, key);
+      return key;
+    } catch (error) {
+      if (!isBadPicture(error)) throw error;
+      setUnreadable((earlier) => new Set(earlier).add(picture));
+      return undefined;
+    }
+  }
+
   const apply = useMutation({
     onMutate: () => setProgress(0),
     mutationFn: async ({ file, setStock }: Choice) => {
       const steps = pairs.length + 1;
       const pictures: Record<string, string> = {};
       for (const [done, { name, file: picture }] of pairs.entries()) {
-        if (!picture) continue;
-        const key = uploadedKeys.current.get(picture.uri) ?? (await uploadFile(picture));
-        uploadedKeys.current.set(picture.uri, key);
-        pictures[name] = key;
+        const key = picture && (await keyOf(picture));
+        if (key) pictures[name] = key;
         setProgress((done + 1) / steps);
       }
+      // All were tried, so that the preview can name every bad one at once.
+      if (Object.keys(pictures).length < pairs.length) return undefined;
       return sendSpreadsheet('import', file, { setStock, pictures }, (done) =>
         setProgress((pairs.length + done) / steps),
       );
     },
-    onSuccess: () => void refreshAfterWrite(),
+    onSuccess: (outcome) => outcome && void refreshAfterWrite(),
   });
 
   function check(next: Choice) {
@@ -69,7 +82,8 @@ export function useImport() {
     applied: !!apply.data && 'summary' in apply.data,
     outcome: apply.data ?? preview.data,
     error: apply.error ?? preview.error,
-    missingPictures: pairs.filter(({ file }) => !file).map(({ name }) => name),
+    picturesMissing: pairs.filter(({ file }) => !file),
+    picturesUnreadable: pairs.filter(({ file }) => file && unreadable.has(file)),
     async chooseFile() {
       const file = await chooseSpreadsheet();
       if (file) check({ file, setStock: false });
