@@ -10,9 +10,8 @@ export function lazyChunk<Module>(download: () => Promise<Module>) {
   async function attempt(awaited: boolean): Promise<void> {
     const before = useChunk.getState();
     if (before.module) return;
-    useChunk.setState({ failed: false });
     try {
-      useChunk.setState({ module: await download() });
+      useChunk.setState({ module: await download(), failed: false });
     } catch {
       // Only a new page helps if the browser remembers the failure, or the shop has been updated.
       if (awaited && before.failed && (await shopAnswers())) return window.location.reload();
@@ -20,8 +19,12 @@ export function lazyChunk<Module>(download: () => Promise<Module>) {
     }
   }
 
-  const load = ({ awaited }: { awaited: boolean }) =>
-    (loading ??= attempt(awaited).finally(() => (loading = undefined)));
+  function load({ awaited }: { awaited: boolean }) {
+    loading ??= attempt(awaited).finally(() => (loading = undefined));
+    // A try in the background must not take the retry button from under the finger.
+    if (awaited && useChunk.getState().failed) useChunk.setState({ failed: false });
+    return loading;
+  }
 
   return { useChunk, load };
 }
