@@ -7,6 +7,7 @@ import {
   expectAccessible,
   keepEnglish,
   keepGuestOrders,
+  retryAsLineReturns,
   shown,
   test,
 } from './support/test';
@@ -248,8 +249,7 @@ test('pages seen before stay readable without the shop, and others offer a retry
   await expect(shown(page, 'error-state')).toContainText('لا يوجد اتصال — أعد المحاولة');
   await expect(shown(page, 'offline-banner')).toBeVisible();
 
-  await page.unroute('**/api/**');
-  await button(page, 'أعد المحاولة').click();
+  await retryAsLineReturns(button(page, 'أعد المحاولة'));
   await expect(shown(page, 'result-count')).toHaveText('34 قطعة');
 });
 

@@ -7,6 +7,7 @@ import {
   keepGuestOrders,
   keepSession,
   newPhone,
+  retryAsLineReturns,
   shown,
   test,
 } from './support/test';
@@ -80,11 +81,7 @@ test('Home needs one script, comes from the cache on a second visit, and a lost 
   await Promise.all([page.waitForEvent('requestfailed'), page.goto('/')]);
   await expect(rugs).toBeVisible();
   await shown(page, 'tab-Account').click();
-  await shown(page, 'error-state').getByRole('button').hover();
-  // The line returns mid-press: any sooner, and a try in the background could get there first.
-  await page.mouse.down();
-  await page.unrouteAll();
-  await page.mouse.up();
+  await retryAsLineReturns(shown(page, 'error-state').getByRole('button'));
   await expect(shown(page, 'account-card')).toBeVisible();
 
   await expect.poll(() => page.evaluate(() => localStorage.queries)).toContain('departments');

@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Session } from '@showroom/domain/api/account';
 import type { VariantSummary } from '@showroom/domain/api/catalogue';
 import type { Page as List } from '@showroom/domain/api/fields';
@@ -37,6 +37,15 @@ export async function keepCart(page: Page, shop: Shop, items: Record<string, num
 /** Screens under the open one stay in the page, hidden; this looks past them. */
 export const shown = (page: Page, testId: string) =>
   page.getByTestId(testId).filter({ visible: true });
+
+/** Blocked requests pass again from mid-press: any sooner, and the app's own retry could win. */
+export async function retryAsLineReturns(button: Locator) {
+  const page = button.page();
+  await button.hover();
+  await page.mouse.down();
+  await page.unrouteAll();
+  await page.mouse.up();
+}
 
 /** Fills the open sign-in form. Leave out `phone` when the form already knows it. */
 export async function fillSignIn(page: Page, phone?: string, code = DEMO_CODE) {
