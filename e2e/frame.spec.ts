@@ -4,6 +4,7 @@ import { button } from './support/manage';
 import {
   expect,
   fillSignIn,
+  isListening,
   keepGuestOrders,
   keepSession,
   newPhone,
@@ -26,8 +27,6 @@ const installTray = (page: Page, permission: NotificationPermission) =>
     );
     Object.assign(window, { tray, Notification });
   }, permission);
-
-const isListening = (page: Page) => page.waitForRequest(/notifications\?version=/);
 
 test('a guest hears of each step once, and the notice opens the order', async ({ page, shop }) => {
   const order = await shop.placeOrder();

@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { button } from './support/manage';
-import { expect, fillSignIn, keepSession, newPhone, shown, test } from './support/test';
+import {
+  expect,
+  fillSignIn,
+  isListening,
+  keepSession,
+  newPhone,
+  shown,
+  test,
+} from './support/test';
 
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
@@ -46,7 +54,9 @@ for (const screen of ['cashbook', 'order']) {
     await shop.asStaff('PUT', `/staff/members/${phone}`, {});
     const order = await shop.advanceOrder(await shop.placeOrder(), 'confirmed');
     await keepSession(page, await shop.signIn(phone));
-    await page.goto(screen === 'order' ? `/staff/orders/${order.id}` : '/staff/cashbook');
+    const path = screen === 'order' ? `/staff/orders/${order.id}` : '/staff/cashbook';
+    // The inbox's first answer refreshes the account, which would find the removal by chance.
+    await Promise.all([isListening(page), page.goto(path)]);
     await expect(page.locator('body')).toContainText(order.number);
 
     await expect.poll(() => stored(page)).toContain('"queries"');

@@ -38,6 +38,8 @@ export async function keepCart(page: Page, shop: Shop, items: Record<string, num
 export const shown = (page: Page, testId: string) =>
   page.getByTestId(testId).filter({ visible: true });
 
+export const isListening = (page: Page) => page.waitForRequest(/notifications\?version=/);
+
 /** Blocked requests pass again from mid-press: any sooner, and the app's own retry could win. */
 export async function retryAsLineReturns(button: Locator) {
   const page = button.page();

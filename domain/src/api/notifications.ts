@@ -41,7 +41,7 @@ export const LONGEST_WAIT_SECONDS = 25;
 /**
  * GET /notifications, for an account, for order tokens (comma-separated in X-Order-Token), or both.
  * Given the `version` of its last answer and `wait`, the server holds the request until the first
- * page differs or the seconds pass.
+ * page differs, the account's rights change or the seconds pass.
  */
 export const notificationsQuery = field.pageQuery.extend({
   version: z.string().max(64).optional(),

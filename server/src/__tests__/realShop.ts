@@ -47,6 +47,7 @@ export async function furnish(url, codeFor) {
 
 /** The same for a shop that runs in this process. */
 export async function furnishHere({ db, url }, codeFor) {
-  await setRole(db.sql, (await findOrAddUser(db.sql, OWNER_PHONE)).id, 'owner');
+  const owner = await findOrAddUser(db.sql, OWNER_PHONE);
+  await db.transaction((tx) => setRole(tx, owner.id, 'owner'));
   return furnish(url, codeFor);
 }

@@ -2,7 +2,7 @@ import type { profilePatch, User } from '@showroom/domain/api/account';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
 import { nowDate } from '../clock';
-import { only, type Sql } from '../database';
+import { announce, only, type Sql } from '../database';
 import { hasEarned, payBonusOnce } from '../rewards';
 import { CLEAR_LETTERS, randomText } from '../secrets';
 import { lockAccount } from '../viewer';
@@ -42,9 +42,11 @@ export async function updateProfile(tx: Sql, id: string, changes: z.output<typeo
   return userView(tx, only(await tx.select().from(users).where(eq(users.id, id))));
 }
 
-export async function setRole(db: Sql, userId: string, role: 'customer' | 'staff' | 'owner') {
-  await db
+/** The account's open apps are woken, so that they drop what the role no longer allows. */
+export async function setRole(tx: Sql, userId: string, role: 'customer' | 'staff' | 'owner') {
+  await tx
     .update(users)
     .set({ role: role === 'customer' ? role : 'staff', owner: role === 'owner' })
     .where(eq(users.id, userId));
+  announce(tx, 'inbox', [userId]);
 }

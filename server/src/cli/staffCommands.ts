@@ -16,7 +16,8 @@ async function addStaff(typed: string, options: { owner?: true; data?: string })
   const phone = mobileOf(typed);
   const role = options.owner ? 'owner' : 'staff';
   await withDatabase(options, async (db) => {
-    await setRole(db.sql, (await findOrAddUser(db.sql, phone)).id, role);
+    const user = await findOrAddUser(db.sql, phone);
+    await db.transaction((tx) => setRole(tx, user.id, role));
   });
   console.log(
     `${phone} is now ${options.owner ? 'staff and an owner' : 'staff, and not an owner'}.`,
@@ -28,7 +29,7 @@ async function removeStaff(typed: string, options: { data?: string }) {
   await withDatabase(options, async (db) => {
     const user = await userByPhone(db.sql, phone);
     if (user?.role !== 'staff') throw new CommandRefusal(`${phone} is not staff.`);
-    await setRole(db.sql, user.id, 'customer');
+    await db.transaction((tx) => setRole(tx, user.id, 'customer'));
   });
   console.log(`${phone} is no longer staff.`);
 }

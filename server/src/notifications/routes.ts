@@ -1,13 +1,21 @@
 import type { PageQuery } from '@showroom/domain/api/fields';
 import * as schemas from '@showroom/domain/api/notifications';
 import { SECOND } from '@showroom/domain/time';
-import { and } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import { paging, type Sql } from '../database';
 import { forBuyer, type Routes } from '../http';
 import { fingerprint } from '../secrets';
 import { belongsTo, type Viewer } from '../viewer';
 import { notifications } from './tables';
 import { WaitingRoom } from './waiting';
+
+/** Read anew, since the viewer of a held request is as old as the request. */
+async function rightsOf(db: Sql, { user }: Viewer): Promise<string> {
+  if (!user) return '';
+  const { role, owner } = users;
+  return JSON.stringify(await db.select({ role, owner }).from(users).where(eq(users.id, user.id)));
+}
 
 async function inboxOf(db: Sql, viewer: Viewer, query: PageQuery) {
   const pages = paging(notifications.seq, query);
@@ -26,7 +34,8 @@ async function inboxOf(db: Sql, viewer: Viewer, query: PageQuery) {
     ...facts,
   }));
   // Of the whole page, not its newest id: ids can commit out of order.
-  return { ...page, version: fingerprint(...page.items.map(({ id }) => id)).slice(0, 16) };
+  const ids = page.items.map(({ id }) => id);
+  return { ...page, version: fingerprint(await rightsOf(db, viewer), ...ids).slice(0, 16) };
 }
 
 export const notificationRoutes: Routes = (api, { db }) => {

@@ -154,7 +154,7 @@ describe('a restore', () => {
     const roles = async (...wanted) => {
       for (const [at, role] of wanted.entries()) {
         const { id } = await findOrAddUser(shop.db.sql, `+96395500000${at}`);
-        await setRole(shop.db.sql, id, role);
+        await shop.db.transaction((tx) => setRole(tx, id, role));
       }
       await recordRoles(shop);
     };

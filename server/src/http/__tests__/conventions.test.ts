@@ -47,7 +47,7 @@ test('every staff route checks the role before it reads the body', async () => {
 
 test('no route fails on a body or a query of the wrong shape', async () => {
   const reader = await shop.signIn();
-  await setRole(shop.db.sql, reader.user.id, 'owner');
+  await shop.db.transaction((tx) => setRole(tx, reader.user.id, 'owner'));
   const harmless = (await routes()).filter(
     ([method, path]) => path !== '/auth/sign-out' && `${method}${path}` !== 'DELETE/me',
   );
@@ -71,10 +71,10 @@ test('no route fails on a body or a query of the wrong shape', async () => {
 
 test('the role is read on each request, and only an owner changes payment accounts', async () => {
   const cashier = await shop.signIn();
-  await setRole(shop.db.sql, cashier.user.id, 'staff');
+  await shop.db.transaction((tx) => setRole(tx, cashier.user.id, 'staff'));
   expect((await cashier.call('GET', '/staff/proofs')).status).toBe(200);
   expect((await cashier.call('PUT', '/staff/payment-accounts/ersal', {})).code).toBe('forbidden');
-  await setRole(shop.db.sql, cashier.user.id, 'customer');
+  await shop.db.transaction((tx) => setRole(tx, cashier.user.id, 'customer'));
   expect((await cashier.call('GET', '/staff/proofs')).code).toBe('forbidden');
 });
 

@@ -7,7 +7,7 @@ const shop = useShop();
 
 async function awaitNews(reader) {
   const { version } = await reader.get('/notifications');
-  return { news: reader.get(`/notifications?wait=25&version=${version}`) };
+  return { version, news: reader.get(`/notifications?wait=25&version=${version}`) };
 }
 
 test('a guest hears of their own orders only', async () => {
@@ -32,6 +32,20 @@ test('a held request is answered with the next step', async () => {
     status: 'confirmed',
     orderNumber: order.number,
   });
+});
+
+test('a held request is answered when its account gains or loses a right', async () => {
+  const cashier = await shop.signIn();
+  const member = `/staff/members/${encodeURIComponent(cashier.phone)}`;
+  for (const change of [
+    () => shop.staff.put(member, { owner: true }),
+    () => shop.staff.put(member, { owner: false }),
+    () => shop.staff.delete(member),
+  ]) {
+    const { version, news } = await awaitNews(cashier);
+    await change();
+    expect((await news).version).not.toBe(version);
+  }
 });
 
 test.runIf(POSTGRES)('a step on one server wakes a request held by another', async () => {

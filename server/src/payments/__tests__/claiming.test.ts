@@ -10,7 +10,7 @@ let first, second;
 
 async function cashier(more?) {
   const account = await shop.signIn(undefined, more);
-  await setRole(shop.db.sql, account.user.id, 'staff');
+  await shop.db.transaction((tx) => setRole(tx, account.user.id, 'staff'));
   return account;
 }
 beforeAll(async () => {

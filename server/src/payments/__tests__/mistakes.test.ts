@@ -183,7 +183,7 @@ describe('a refund', () => {
 
   test('once claimed keeps its account through a cancellation, and names its sender', async () => {
     const cashier = await shop.signIn(undefined, { name: 'الصندوق' });
-    await setRole(shop.db.sql, cashier.user.id, 'staff');
+    await shop.db.transaction((tx) => setRole(tx, cashier.user.id, 'staff'));
     const order = await signedInOrder();
     const overpaid = await order.pay(3500);
     await cashier.post(refundPath(overpaid, 'claim'), { amountCents: 500, refundTo: null });
