@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
@@ -47,6 +48,8 @@ it('a backup taken while orders flow restores one instant of the shop, which tra
 
   // A server that has only started does not stand in the way, and shows the shop at once.
   const { url } = await copy.serve();
+  // Nor does an app that asks it about an unanswered order.
+  await clientOf(url).post('/orders/attempts/resolve', { idempotencyKey: randomUUID() });
   expect(await copy.run('restore', file)).toEqual(succeeded(/Restored.*\+963900000001 {2}owner/s));
   expect((await counterAt({ url }, counter).staff.call('GET', '/me')).status).toBe(401);
   const restored = counterOf(url, await signInAt(url, OWNER_PHONE, {}, gateway.codeFor));

@@ -36,6 +36,7 @@ const WRITTEN_UNASKED = [
   'shop_settings',
   'governorates',
   'attempts',
+  'idempotency_keys',
   'sign_in_codes',
 ];
 
