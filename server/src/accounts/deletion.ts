@@ -1,6 +1,6 @@
 import { hasPendingProof } from '@showroom/domain/books';
 import { HOLDING_STATUSES } from '@showroom/domain/orderSteps';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { cartLines } from '../cart/tables';
 import type { Sql } from '../database';
 import { favourites } from '../favourites/tables';
@@ -10,6 +10,9 @@ import { orders } from '../orders/tables';
 import { lockAccount } from '../viewer';
 import { requireAnotherOwner } from './members';
 import { addresses, sessions, users, type UserRow } from './tables';
+
+/** No token hashes to this, and it still ties a guest's order to its exchanges. */
+const ENDED_TOKEN = sql`'ended ' || ${orders.accessTokenHash}`;
 
 function isUnfinished(order: WholeOrder): boolean {
   return (
@@ -24,7 +27,7 @@ function isUnfinished(order: WholeOrder): boolean {
 export async function deleteAccount(tx: Sql, { id: userId, phone }: UserRow): Promise<void> {
   await requireAnotherOwner(tx, userId);
   // The update also locks the orders, so none can be reopened between the check and the commit.
-  await tx.update(orders).set({ accessTokenHash: null }).where(eq(orders.userId, userId));
+  await tx.update(orders).set({ accessTokenHash: ENDED_TOKEN }).where(eq(orders.userId, userId));
   // Or the number's next holder would get them. They keep their tokens: the phone may be mistyped.
   if (phone) await attachGuestOrders(tx, userId, phone);
   // Second, as in every action on an order: the other way round, the two could deadlock.

@@ -233,6 +233,28 @@ test("a deleted account's guest orders do not pass to the number's next holder",
   expect((await track(next, order)).afterSignIn).toBeNull();
 });
 
+test("an exchange follows its order's corrected phone after the stranger's account is deleted", async () => {
+  const { stranger, order } = await mistypedOrder();
+  await order.deliver();
+  await idsOf(stranger);
+  const [{ id: lineId, variantId }] = order.lines;
+  await shop.staff.post(`/staff/variants/${variantId}/stock`, { delta: 1 });
+  const lines = [{ lineId, qty: 1, exchangeFor: variantId }];
+  const { returns } = await stranger.post(`${order.path}/return`, { reason: 'تالف', lines });
+  await shop.staff.post(`/staff/returns/${returns[0].id}/approve`);
+  await shop.staff.post(`/staff/returns/${returns[0].id}/receive`, { restock: false });
+  const [exchangeId] = await idsOf(stranger);
+  for (const status of ['preparing', 'out_for_delivery', 'delivered']) {
+    await shop.staff.post(`/staff/orders/${exchangeId}/status`, { status });
+  }
+  await stranger.delete('/me');
+
+  const owner = await shop.signIn();
+  await shop.staff.post(`${order.path}/change`, { contactPhone: owner.phone, reason: 'رقم خاطئ' });
+  expect(await idsOf(owner)).toEqual([exchangeId, order.id]);
+  expect((await order.buyer.call('GET', order.path)).status).not.toBe(200);
+});
+
 test('a member of staff whose own phone the guest gave can correct it', async () => {
   const [order, contactPhone] = [
     await placeOrder(shop, { contactPhone: shop.staff.phone }),
