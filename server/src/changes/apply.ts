@@ -23,8 +23,8 @@ import {
 } from '../orders';
 import { orderLines } from '../orders/tables';
 import { invalid, Refusal } from '../refusal';
-import { restorePoints } from '../rewards';
-import { lockAccount, type Viewer } from '../viewer';
+import { lockPointsOf, restorePoints } from '../rewards';
+import type { Viewer } from '../viewer';
 import type { Place } from './place';
 import { namesOnlyContact, requireChangeable, workOut, type WorkedOut } from './plan';
 
@@ -86,12 +86,11 @@ async function changeGoodsAndPlace(
 ) {
   const { tx, userId, staff } = order;
   // Points may go back, and an account is locked before variants.
-  if (userId && order.pointsUsed > 0) await lockAccount(tx, userId);
+  if (userId && order.pointsUsed > 0) await lockPointsOf(tx, userId);
   const plan = await workOut(tx, viewer, order, request, 'lock');
   requireAsShown(order, request, plan.quote);
   const change = recordOf(order, plan);
   if (change.pieces.length === 0 && !change.place) return;
-  if (!staff) await spendAttempt(tx, changesOf(order.id));
 
   const note = request.reason;
   if (order.status === 'ready_for_pickup' && plan.place.fulfilment === 'delivery') {
@@ -119,10 +118,8 @@ export async function changeOrder(
 ): Promise<void> {
   if (order.staff && !request.reason) throw invalid('reason', 'required', 'Staff give a reason');
   requireChangeable(viewer, order, request);
-  if (namesOnlyContact(request)) {
-    if (!order.staff) await spendAttempt(order.tx, changesOf(order.id));
-    return correctContact(order, viewer, request);
-  }
+  if (!order.staff) await spendAttempt(order.tx, changesOf(order.id));
+  if (namesOnlyContact(request)) return correctContact(order, viewer, request);
   if (!order.staff && !guestMayCancel(order)) requireOwner(viewer, order);
   if ((request.revision ?? revisionOf(order.events)) !== revisionOf(order.events)) {
     throw new Refusal('price_changed', 'The order has changed since it was read');

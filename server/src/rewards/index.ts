@@ -1,4 +1,11 @@
-export { addPoints, hasEarned, payBonusOnce, restorePoints, spendPoints } from './points';
+export {
+  addPoints,
+  hasEarned,
+  lockPointsOf,
+  payBonusOnce,
+  restorePoints,
+  spendPoints,
+} from './points';
 export {
   releasePurchasePoints,
   rewardPurchase,

@@ -20,6 +20,10 @@ export async function addPoints(
   await tx.insert(pointsEntries).values({ ...entry, at: nowDate() });
 }
 
+/** Makes changes to an account's points take turns. It may be a deleted one: its orders stay. */
+export const lockPointsOf = async (tx: Sql, userId: string) =>
+  only(await tx.select().from(users).where(eq(users.id, userId)).for('no key update'));
+
 export const claimHashOf = (kind: 'profile' | 'invite', phone: string) => fingerprint(kind, phone);
 
 export async function hasEarned(db: Sql, kind: 'profile' | 'invite', phone: string) {
@@ -59,13 +63,7 @@ export async function spendPoints(
   { id, pointsUsed }: { id: string; pointsUsed: number },
 ): Promise<void> {
   if (pointsUsed === 0) return;
-  const { balance } = only(
-    await tx
-      .select({ balance: users.pointsBalance })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update'),
-  );
+  const { pointsBalance: balance } = await lockPointsOf(tx, userId);
   if (balance < pointsUsed) {
     const maxPoints = Math.max(balance, 0);
     throw new Refusal('points_unavailable', `The account has ${maxPoints} points`, { maxPoints });

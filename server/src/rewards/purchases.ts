@@ -1,9 +1,8 @@
 import { purchasePoints } from '@showroom/domain/points';
 import { and, eq, isNotNull, sql, sum } from 'drizzle-orm';
-import { users } from '../accounts/tables';
 import { only, type Sql } from '../database';
 import { orderLines, orders } from '../orders/tables';
-import { addPoints, claimHashOf, payBonusOnce } from './points';
+import { addPoints, claimHashOf, lockPointsOf, payBonusOnce } from './points';
 import { bonusClaims, pointsEntries } from './tables';
 
 /** What an account has from a guest's order. Those are placed with no points, so all was earned. */
@@ -46,20 +45,16 @@ export async function syncPurchasePoints(tx: Sql, orderId: string): Promise<void
     .where(eq(orders.id, orderId));
 }
 
-/** Locked, so that one order's delivery and the undoing of another's take turns. */
-const accountById = async (tx: Sql, id: string) =>
-  only(await tx.select().from(users).where(eq(users.id, id)).for('no key update'));
-
 /** For the moment an order is both delivered and attached to an account, whichever came last. */
 export async function rewardPurchase(tx: Sql, userId: string, order: { id: string }) {
   await syncPurchasePoints(tx, order.id);
-  const buyer = await accountById(tx, userId);
+  const buyer = await lockPointsOf(tx, userId);
   if (buyer.invitedBy) await payBonusOnce(tx, 'invite', buyer, buyer.invitedBy);
 }
 
 /** For a guest's order that leaves the account. Resolves to its points that were still unspent. */
 export async function releasePurchasePoints(tx: Sql, userId: string, orderId: string) {
-  const { pointsBalance } = await accountById(tx, userId);
+  const { pointsBalance } = await lockPointsOf(tx, userId);
   const unspent = Math.max(0, Math.min(pointsBalance, await pointsFrom(tx, userId, orderId)));
   await addPoints(tx, { userId, delta: -unspent, kind: 'reversal', refId: orderId });
   return unspent;
@@ -68,7 +63,7 @@ export async function releasePurchasePoints(tx: Sql, userId: string, orderId: st
 /** For a delivery that was undone. The invite bonus stays if another delivery has earned it. */
 export async function takeBackPurchase(tx: Sql, userId: string, order: { id: string }) {
   await syncPurchasePoints(tx, order.id);
-  const { invitedBy, phone } = await accountById(tx, userId);
+  const { invitedBy, phone } = await lockPointsOf(tx, userId);
   if (!invitedBy || !phone) return;
   const delivered = and(eq(orders.userId, userId), isNotNull(orders.deliveredAt));
   if ((await tx.$count(orders, delivered)) > 0) return;

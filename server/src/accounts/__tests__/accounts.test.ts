@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@showroom/domain/time';
 import { describe, expect, test } from 'vitest';
-import { balanceOf, placeOrder, toHoms } from '../../__tests__/buying';
+import { balanceOf, buyerWithPoints, placeOrder, toHoms } from '../../__tests__/buying';
 import { newPhone } from '../../__tests__/client';
 import { passTime, useShop } from '../../__tests__/harness';
 
@@ -64,6 +64,17 @@ describe('deleting an account', () => {
     await again.patch('/me', profile);
     expect([(await again.get('/orders')).items, await balanceOf(again)]).toEqual([[], 0]);
     expect((await order.read()).paidCents).toBe(3000);
+  });
+
+  test('leaves staff able to change an order that was paid with its points', async () => {
+    const buyer = await buyerWithPoints(shop, 100);
+    const { path, lines } = await placeOrder(shop, { as: buyer, pointsUsed: 100 });
+    await buyer.post(`${path}/cancel`);
+    await buyer.delete('/me');
+    const reason = 'بطلب من الزبون';
+    await shop.staff.post(`/staff${path}/reopen`, { reason });
+    const change = { lines: [{ lineId: lines[0].id, qty: 1 }], expectedTotalCents: 1400, reason };
+    expect(await shop.staff.post(`${path}/change`, change)).toMatchObject({ dueCents: 1400 });
   });
 });
 

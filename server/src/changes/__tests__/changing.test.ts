@@ -259,4 +259,12 @@ describe('who may', () => {
     passTime(DAY);
     expect(await move(22)).toBeUndefined();
   });
+
+  test('a new name counts as a change, also beside a place that stays', async () => {
+    const order = await paidOrder();
+    const rename = (number) =>
+      refusal(order, { fulfilment: 'pickup', contactName: `زبون ${number}` });
+    for (let number = 1; number <= 20; number++) expect(await rename(number)).toBeUndefined();
+    expect(await rename(21)).toBe('too_many_attempts');
+  });
 });
