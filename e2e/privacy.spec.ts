@@ -12,6 +12,8 @@ import {
 } from './support/test';
 
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+/** Answers are stored once a second, so a sooner look can miss one. */
+const storedNext = (page: Page) => page.waitForTimeout(1100).then(() => stored(page));
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 const results = (page: Page) => page.getByTestId(/^search-result/);
 
@@ -45,6 +47,24 @@ test('a sign-out made offline wipes the device at once, and ends the session whe
   await expect(shop.get('/me', buyer)).rejects.toThrow('401');
 });
 
+test('an order opened from the list is forgotten at sign-out', async ({ page, shop }) => {
+  const buyer = await shop.signIn();
+  const { number } = await shop.placeOrder({ as: buyer });
+  await keepSession(page, buyer);
+  await page.goto('/account');
+  await button(page, 'طلباتي').click();
+  await shown(page, 'order-card').click();
+  await expect.poll(() => stored(page)).toMatch(/orders\\",\\"detail/);
+  await shown(page, 'back').click();
+  await expect(shown(page, 'order-card')).toBeVisible();
+  await page.goBack();
+
+  await button(page, 'تسجيل الخروج').click();
+  await button(page, 'نعم').click();
+  await expect.poll(() => stored(page)).not.toContain(number);
+  expect(await storedNext(page)).not.toContain(number);
+});
+
 for (const screen of ['cashbook', 'order']) {
   test(`a removed cashier's open app leaves the ${screen}, and forgets it`, async ({
     page,
@@ -60,7 +80,7 @@ for (const screen of ['cashbook', 'order']) {
     await expect(page.locator('body')).toContainText(order.number);
 
     await expect.poll(() => stored(page)).toContain('"queries"');
-    expect(await stored(page)).not.toContain(order.number);
+    expect(await storedNext(page)).not.toContain(order.number);
 
     await shop.asStaff('DELETE', `/staff/members/${phone}`);
     await expect(shown(page, 'account-card')).toBeVisible();

@@ -33,6 +33,10 @@ AppState.addEventListener('change', (state) => focusManager.setFocused(state ===
 export function forgetPrivateQueries(): void {
   queryClient.getMutationCache().clear();
   void queryClient.resetQueries({ predicate: ({ queryKey }) => !isPublic(queryKey) });
+  // A reset brings back `initialData`, which for an order is the copy that its list held.
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: ['orders'] })) {
+    query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
+  }
 }
 
 onSignOut(forgetPrivateQueries);
