@@ -1,3 +1,4 @@
+import { deskSearchOf, isTooShort } from '@showroom/domain/desk';
 import { ORDER_STATUSES } from '@showroom/domain/orderSteps';
 import Package from 'lucide-react-native/icons/package';
 import Search from 'lucide-react-native/icons/search';
@@ -85,7 +86,7 @@ export function StaffOrdersScreen({ route, navigation }: ScreenProps<'StaffOrder
       <EmptyState
         icon={Search}
         title={t('orders.noMatch')}
-        text={q && t('search.tooShort')}
+        text={q && isTooShort(deskSearchOf(q)) ? t('search.tooShort') : undefined}
         action={{ label: t('orders.clear'), onPress: clear }}
       />
     ) : (

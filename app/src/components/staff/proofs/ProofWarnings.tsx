@@ -1,4 +1,5 @@
 import type { QueuedProof } from '@showroom/domain/api/staff';
+import { settle } from '@showroom/domain/books';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
@@ -9,7 +10,7 @@ import { ReuseNotice } from './ReuseNotice';
 
 export function ProofWarnings({ proof }: { proof: QueuedProof }) {
   const { t } = useTranslation('staff');
-  const { paidCents, totalCents } = proof;
+  const { heldCents, owedCents } = settle(proof.order);
   return (
     <>
       {proof.orderStatus === 'cancelled' && (
@@ -17,10 +18,8 @@ export function ProofWarnings({ proof }: { proof: QueuedProof }) {
       )}
       <ReuseNotice uses={proof.otherUses} linked />
       <AccountsShown accounts={proof.accountsShown} />
-      {paidCents > 0 && (
-        <Notice
-          text={t('proof.paidBefore', { paid: money(paidCents), total: money(totalCents) })}
-        />
+      {heldCents > 0 && (
+        <Notice text={t('proof.paidBefore', { paid: money(heldCents), total: money(owedCents) })} />
       )}
     </>
   );

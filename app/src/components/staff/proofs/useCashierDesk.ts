@@ -45,8 +45,9 @@ export function useCashierDesk({ method, proofId, openProof }: Options) {
 
   // Rows left over from the last search are not there to be chosen.
   const rows = noProof ? unpaid : current ? queue.items : [];
+  const openId = noProof ? order?.id : queue.item?.id;
   /** Enter never picks among several matches: one transfer would pay a stranger's order. */
-  const undecided = !!q && rows.length > 1 && !chosenId;
+  const undecided = !!q && rows.length > 1 && (!chosenId || chosenId !== openId);
 
   // Enter may come before the matches do, and then waits for them.
   const [entered, setEntered] = useState(false);
@@ -79,9 +80,8 @@ export function useCashierDesk({ method, proofId, openProof }: Options) {
 
   return {
     ...{ searchBox, review, query, unpaidQuery, queue, rows, unpaid, order, noProof, undecided },
-    ...{ q, current, recording, setRecording, backToSearch, clear },
+    ...{ q, openId, recording, setRecording, backToSearch, clear },
     typed: search.typed,
-    openId: noProof ? order?.id : queue.item?.id,
     type(text: string) {
       startOver();
       search.setTyped(text);
