@@ -209,6 +209,7 @@ test('search forgives spelling, keeps the newest answer, and remembers', async (
   await field.fill('اريكه');
   await expect(shown(page, 'search-result-SOF-03')).toContainText('أريكة');
   gate.emit('open');
+  await (await (await slowRequest).response())?.finished();
   expect((await found(page)())[0]).toBe('SOF-03');
 
   await field.fill('غسالة');
@@ -251,6 +252,23 @@ test('pages seen before stay readable without the shop, and others offer a retry
 
   await retryAsLineReturns(button(page, 'أعد المحاولة'));
   await expect(shown(page, 'result-count')).toHaveText('34 قطعة');
+});
+
+test('Home counts down only for an order that will cancel itself, and puts it first', async ({
+  page,
+  shop,
+}) => {
+  const short = await shop.advanceOrder(await shop.placeOrder(), 'confirmed');
+  const correction = { receivedCents: 50_000, reason: 'وصل أقل' };
+  await shop.asStaff('POST', `/staff/proofs/${short.proofs[0]?.id}/correct`, correction);
+  const unpaid = await shop.placeOrder();
+  await keepGuestOrders(page, short, unpaid);
+  await page.goto('/');
+  await expect(shown(page, 'pay-now')).toContainText(unpaid.number);
+
+  await shop.post(`/orders/${unpaid.id}/cancel`, {}, unpaid);
+  await expect(shown(page, 'pay-now')).toContainText(short.number);
+  await expect(shown(page, 'pay-now').getByRole('timer')).toHaveCount(0);
 });
 
 test('in English, Home leads to an unpaid order, the offers and the filters', async ({
