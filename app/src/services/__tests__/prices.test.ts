@@ -2,6 +2,8 @@ import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
 
 import { addToCart, useCart } from '@/stores/cart';
 
+import { api } from '../api';
+import { refillCart } from '../orderAgain';
 import { keepPricesFresh } from '../prices';
 import { queryClient } from '../queryClient';
 
@@ -30,7 +32,7 @@ test("a product page's price reaches the listing, favourites and the cart, and n
   ];
   await answer(['catalogue', 'listing'], { pages: [{ items: [{ id: 'product', ...rug }, lamp] }] });
   await answer(['account', 'favourites'], [rug]);
-  addToCart(rug);
+  addToCart(rug, 1);
   await answer(['catalogue', 'product'], { variants: [{ id: 'rug', ...plain(120) }] });
 
   const { items } = queryClient.getQueryData(['catalogue', 'listing']).pages[0];
@@ -38,6 +40,16 @@ test("a product page's price reaches the listing, favourites and the cart, and n
   expect(items[1]).toBe(lamp);
   expect(queryClient.getQueryData(['account', 'favourites'])).toMatchObject([plain(120)]);
   expect(useCart.getState().lines).toMatchObject([plain(120)]);
+});
+
+test("ordering again puts today's price in the cart, not one seen earlier", async () => {
+  const sofa = { variantId: 'sofa', stock: 1 };
+  await answer(['account', 'favourites'], [{ ...sofa, ...plain(100) }]);
+  jest.spyOn(api, 'get').mockResolvedValueOnce({ items: [{ ...sofa, ...plain(120) }] });
+  await refillCart([{ variantId: 'sofa', qty: 1 }]);
+  expect(useCart.getState().lines).toContainEqual(
+    expect.objectContaining({ ...sofa, ...plain(120) }),
+  );
 });
 
 test.each([
