@@ -124,6 +124,7 @@ test('staff take one broken chair out, and it stays off sale', async ({
   await shown(page, 'change-entry').click();
   await expect(button(sheet(page), 'اتصل بالإدارة')).toBeVisible();
   await expect(shown(page, 'change-pieces')).toHaveCount(0);
+  await expect(shown(page, 'cancel-order')).toHaveCount(0);
   await button(sheet(page), 'إغلاق').click();
   const plan = { day: damascusDay(shop.now()), note: 'بعد الظهر' };
   await shop.asStaff('POST', `/staff/orders/${order.id}/delivery-day`, plan);

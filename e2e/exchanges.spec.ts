@@ -40,6 +40,7 @@ test('the larger rug costs only the difference, on an order linked to the first'
 }) => {
   const { order } = await livingRoom(page, shop, 'delivered');
   await shop.addStock('RUG-01-04', 1);
+  await expect(shown(page, 'change-entry')).toBeVisible();
   await expect(button(page, 'اطلبه من جديد')).toHaveCount(0);
   await chooseOption(page, 'exchange-piece');
   await tick(page, 'تبريز', 'القياس غير مناسب');
