@@ -85,7 +85,6 @@ export const refunds = pgTable(
   },
   (table) => [
     index('refunds_order').on(table.orderId),
-    index('refunds_reference').on(table.reference),
     index('refunds_queue').on(table.seq).where(isWaitingRefund(table)),
     check('refunds_amount_positive', sql`${table.amountCents} > 0`),
   ],
