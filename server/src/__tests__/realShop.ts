@@ -3,7 +3,7 @@ import { photo } from './buying';
 import { clientOf, OWNER_PHONE, signInAt } from './client';
 
 export const RUG = 'RUG-1';
-export const RUG_CENTS = 12_550;
+const RUG_CENTS = 12_550;
 export const RUG_STOCK = 9000;
 
 /** What `buying.ts` needs of a shop, learnt over HTTP alone. */

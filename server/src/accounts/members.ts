@@ -4,10 +4,8 @@ import { asc, desc, eq, inArray } from 'drizzle-orm';
 import { lockNames, only, type Sql } from '../database';
 import { change, forOwner, OK, type Routes } from '../http';
 import { Refusal } from '../refusal';
-import { sessions, users } from './tables';
+import { isMember, sessions, users } from './tables';
 import { findOrAddUser, setRole, userByPhone } from './users';
-
-const isMember = eq(users.role, 'staff');
 
 /** Owners first. */
 export async function membersOf(db: Sql): Promise<Member[]> {

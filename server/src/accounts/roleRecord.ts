@@ -2,16 +2,15 @@
  * A backup brings back whoever was staff when it was taken. So the data folder, which can outlive
  * its database, keeps the present role of everyone who has been staff, a line for each account.
  */
-import { eq } from 'drizzle-orm';
 import type { Sql } from '../database';
 import type { FileStore, Storage } from '../storage';
-import { users } from './tables';
+import { isMember, users } from './tables';
 import { setRole } from './users';
 
 const FILE = 'staff-roles.txt';
 
 async function storedRoles(db: Sql) {
-  const rows = await db.select().from(users).where(eq(users.role, 'staff')).orderBy(users.id);
+  const rows = await db.select().from(users).where(isMember).orderBy(users.id);
   return rows.map(({ id, owner }) => [id, owner ? 'owner' : 'staff'] as const);
 }
 

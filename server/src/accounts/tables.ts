@@ -1,5 +1,5 @@
 import { ROLES } from '@showroom/domain/api/account';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -33,6 +33,8 @@ export const users = pgTable(
       .where(sql`${table.role} = 'staff'`),
   ],
 );
+
+export const isMember = eq(users.role, 'staff');
 
 /** How colleagues know a member of staff. */
 export const staffName = sql<string | null>`coalesce(${users.name}, ${users.phone})`;

@@ -25,7 +25,7 @@ export class ChangeRelay {
   statementsFor(changes: Changes): string {
     const messages: Changes[] = [];
     for (const [topic, changed] of Object.entries(changes)) {
-      const count = changed === 'all' ? 1 : Math.max(changed.length, 1);
+      const count = changed === 'all' ? 1 : changed.length;
       for (let start = 0; start < count; start += IDS_A_MESSAGE) {
         const part = changed === 'all' ? changed : changed.slice(start, start + IDS_A_MESSAGE);
         messages.push({ [topic]: part });

@@ -15,7 +15,7 @@ function stateOf(tx: object): Underway {
 }
 
 /** Listeners hear of it if the transaction commits, and before its caller carries on. */
-export function announce(tx: object, topic: Topic, ids: Iterable<string> | 'all' = []): void {
+export function announce(tx: object, topic: Topic, ids: Iterable<string> | 'all'): void {
   const { announced } = stateOf(tx);
   const named = announced.get(topic) ?? new Set();
   if (named === 'all' || ids === 'all') return void announced.set(topic, 'all');

@@ -3,6 +3,7 @@ import { netOf } from '@showroom/domain/desk';
 import { plainAmount } from '@showroom/domain/money';
 import { damascusClock } from '@showroom/domain/time';
 import { stringify } from 'csv-stringify/sync';
+import { EXCEL_CSV } from '../spreadsheet';
 
 /** What a spreadsheet would run as a formula, strip of its zeros, or round as a long number. */
 const NOT_KEPT = /^\s*[=+\-@＝＋－＠]|^[\t\r]|^0\d+$|^\d{12,}$|^\d+E\d+$/i;
@@ -29,10 +30,5 @@ const COLUMNS: Record<string, (entry: Cashbook['entries'][number]) => string | n
 /** Starts with a byte order mark, without which Excel garbles Arabic. */
 export function cashbookCsv({ entries }: Cashbook): string {
   const rows = entries.map((entry) => Object.values(COLUMNS).map((cellOf) => cellOf(entry)));
-  return stringify([Object.keys(COLUMNS), ...rows], {
-    bom: true,
-    record_delimiter: 'windows',
-    // A spreadsheet that splits on semicolons must not start a cell inside a name.
-    quoted_match: /[;\t\r\n]/,
-  });
+  return stringify([Object.keys(COLUMNS), ...rows], { ...EXCEL_CSV, bom: true });
 }

@@ -10,7 +10,7 @@ import { and, count, eq, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { now, nowDate } from '../clock';
 import type { Routes } from '../http';
-import { listOrders, onOrder, overdueAt, staffAction, type Queue } from '../orders';
+import { listOrders, onOrder, overdueAt, staffAction, UNPROVED, type Queue } from '../orders';
 import { orders } from '../orders/tables';
 import { PROOF_QUEUE, queuedProofs, REFUND_QUEUE } from '../payments';
 import { proofs } from '../payments/tables';
@@ -23,8 +23,7 @@ import { matchingOrders, matchingProofs } from './search';
 const sentBy = sql<PaymentMethod>`${proofs.account} ->> 'method'`;
 
 const OWING = {
-  due: () => sql`${orders.dueCents} > 0
-    and ${orders.id} not in (select order_id from ${proofs} where result = 'pending')`,
+  due: () => UNPROVED,
   overdue: () => overdueAt(nowDate()),
 };
 

@@ -22,7 +22,7 @@ export async function uploadedFile(
   try {
     const part = await request.file({ limits: { fileSize, fieldSize } });
     if (part?.fieldname === 'file') {
-      return { name: part.filename, bytes: await part.toBuffer(), fields: part.fields };
+      return { bytes: await part.toBuffer(), fields: part.fields };
     }
   } catch (error) {
     // The parser gives a status for limits, and none for a body that is cut or malformed.

@@ -58,11 +58,14 @@ export async function keepDeadlines({ db }: Storage, stop?: AbortSignal): Promis
   await visitWaiting(db, dueWithin(false, REMINDER_LEAD), remindOnce, stop);
 }
 
+/** Money is due, and no proof of it waits. */
+export const UNPROVED = sql`${orders.dueCents} > 0
+  and ${orders.id} not in (select order_id from ${proofs} where result = 'pending')`;
+
 /** `isOverdue` as a condition, leaving out the orders that are about to cancel themselves. */
 export function overdueAt(at: Date): SQL {
-  return sql`${orders.dueCents} > 0 and ${lte(orders.paymentDeadline, at)}
-    and not (${orders.status} = 'pending_payment' and ${expirable})
-    and ${orders.id} not in (select order_id from ${proofs} where result = 'pending')`;
+  return sql`${UNPROVED} and ${lte(orders.paymentDeadline, at)}
+    and not (${orders.status} = 'pending_payment' and ${expirable})`;
 }
 
 export async function extendDeadline(order: HeldOrder, extension: DeadlineExtension) {

@@ -14,7 +14,7 @@ export { checkNotBlocked, lockPhones } from './admission';
 export { attachGuestOrders, detachGuestOrder } from './attach';
 export { cancelOrder } from './cancel';
 export { moveCredit, passOnCredit } from './credit';
-export { keepDeadlines, overdueAt } from './deadlines';
+export { keepDeadlines, overdueAt, UNPROVED } from './deadlines';
 export { chosenAddress, destinationOf } from './destination';
 export { addEntry } from './entries';
 export { holdOrder, upToDate } from './hold';

@@ -6,8 +6,8 @@ import { DAY } from '@showroom/domain/time';
 import { eq } from 'drizzle-orm';
 import { limitOf, spendAttempt } from '../limits';
 import { isOpen, returns } from '../returns/tables';
-import type { Viewer } from '../viewer';
-import { requireOwner, requireRefundChoice } from './rights';
+import { requireTrusted, type Viewer } from '../viewer';
+import { requireOwner } from './rights';
 import { updateRefund } from './settle';
 import { takeStep, updateOrder, wrongStatus, type HeldOrder } from './steps';
 
@@ -33,7 +33,7 @@ export async function nameRefundAccount(
   refundTo: TransferAccount | null,
 ): Promise<void> {
   requireOwner(viewer, order);
-  requireRefundChoice(viewer, order);
+  requireTrusted(viewer, order);
   if (!mayNameRefundAccount(order)) {
     throw wrongStatus(order, 'No refund is waiting, or its transfer has begun');
   }

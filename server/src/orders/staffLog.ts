@@ -6,7 +6,7 @@ import { staffActions, subjectOf } from '../http/tables';
 import { proofs, refunds } from '../payments/tables';
 import { returns } from '../returns/tables';
 
-/** Every request by which staff changed an order, or one of its proofs, refunds or returns. */
+/** The changes that staff addressed to an order, or to one of its proofs, refunds or returns. */
 export async function staffLogOf(db: Sql, orderId: string): Promise<StaffLogEntry[]> {
   const parts = [proofs, refunds, returns].map(
     (part) => sql`select ${part.id}::text from ${part} where ${eq(part.orderId, orderId)}`,

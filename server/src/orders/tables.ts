@@ -48,7 +48,7 @@ export const orders = pgTable(
     deliveryFeeCents: amount().notNull(),
     pointsUsed: amount().notNull(),
     totalCents: amount().notNull(),
-    /** The purchase points that its account has for it now. */
+    /** The purchase points given for it, with any that a former account spent. */
     pointsEarned: amount().notNull().default(0),
     // Running totals of its money entries, kept by `addEntry`.
     paidCents: amount().notNull().default(0),

@@ -90,12 +90,12 @@ function timelineEntry(event: Part<'events'>, viewer?: Viewer): TimelineEntry {
   };
 }
 
-/** The shop's current account while money is due; after that, the one that was paid into. */
+/** The shop's current account while money is due; after that, the one on its last proof. */
 export function paymentOf(order: WholeOrder): PaymentAccount {
   const { method, holder, accountNumber, instructions, qrImageKey, active } = order.account;
-  const paidInto = order.proofs.at(-1)?.account;
-  if (order.dueCents === 0 && paidInto) {
-    return { ...paidInto, instructions: null, qrImageKey: null, active };
+  const lastProved = order.proofs.at(-1)?.account;
+  if (order.dueCents === 0 && lastProved) {
+    return { ...lastProved, instructions: null, qrImageKey: null, active };
   }
   return { method, holder, accountNumber, instructions, qrImageKey, active };
 }

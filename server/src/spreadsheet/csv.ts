@@ -45,12 +45,14 @@ export async function readCsv(bytes: Buffer, take: (row: Row) => void, progress:
   }
 }
 
+/** Quoted so that a spreadsheet that splits on semicolons starts no cell inside a name. */
+export const EXCEL_CSV = { record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ } as const;
+
 /** Starts with a byte order mark, without which Excel garbles Arabic. */
 export async function* writeCsv(batches: AsyncIterable<Cells[]>): AsyncGenerator<string> {
-  const dialect = { record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ } as const;
-  yield stringify([FIELDS.map((name) => COLUMNS[name].header)], { ...dialect, bom: true });
+  yield stringify([FIELDS.map((name) => COLUMNS[name].header)], { ...EXCEL_CSV, bom: true });
   for await (const rows of batches) {
     const records = rows.map((row) => FIELDS.map((name) => guardFormula(spelled(name, row[name]))));
-    yield stringify(records, dialect);
+    yield stringify(records, EXCEL_CSV);
   }
 }

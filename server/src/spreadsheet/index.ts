@@ -1,4 +1,5 @@
 export { Fault } from './cells';
+export { EXCEL_CSV } from './csv';
 export { exportSpreadsheet } from './export';
 export { loadSpreadsheet, saveSpreadsheet } from './load';
 export { loadedPictures, picturesInFolder } from './pictures';

@@ -121,7 +121,7 @@ describe('taking an approval back', () => {
   const takeBack = (order, index = 0) =>
     shop.staff.call('POST', `/staff/proofs/${order.proofs[index].id}/take-back`, reason);
 
-  test('counts as a rejection and withdraws the unsent excess', async () => {
+  test('marks the proof rejected and withdraws the unsent excess', async () => {
     const paid = await (await placeOrder(shop)).pay(5000);
     expect((await takeBack(paid)).body).toMatchObject({
       status: 'pending_payment',

@@ -17,13 +17,13 @@ export const newRow = (sku, more = {}) => ({
   ...more,
 });
 
-/** A workbook from another writer than ours. `edit` gets the tab, then the workbook. */
+/** A workbook from another writer than ours. `edit` gets the tab. */
 export async function xlsxOf(rows, edit?) {
   const workbook = new ExcelJS.Workbook();
   workbook.addWorksheet('Notes').addRow(['اقرأ قبل التعديل']);
   const tab = workbook.addWorksheet('Catalogue');
   tab.addRows([Object.keys(rows[0]), ...rows.map(Object.values)]);
-  edit?.(tab, workbook);
+  edit?.(tab);
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
