@@ -36,7 +36,6 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  web: { output: 'single', lang: 'ar', themeColor: page, favicon: './assets/icon.png' },
   plugins: [
     // The iOS 27 SDK refuses to launch an app that has no scene manifest.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

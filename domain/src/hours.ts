@@ -13,7 +13,7 @@ export interface Shift {
 
 export type OpeningHours = Partial<Record<Weekday, Shift[]>>;
 
-function shiftsOn(hours: OpeningHours, at: number) {
+export function shiftsOn(hours: OpeningHours, at: number) {
   const weekday = WEEKDAYS[damascusClock(at).getUTCDay()];
   return (weekday && hours[weekday]) ?? [];
 }

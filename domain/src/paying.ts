@@ -1,10 +1,10 @@
 /** What the person paying is told, whether that is the buyer or someone with a pay link. */
 import type { TransferAccount } from './api/payments';
 import type { PaymentProgress } from './api/payLinks';
-import { isOpenAt, type OpeningHours, WEEKDAYS } from './hours';
+import { isOpenAt, type OpeningHours, shiftsOn, WEEKDAYS } from './hours';
 import { hasPendingProof } from './books';
 import { hasExpired, proofsExhausted, type OrderFacts } from './orderActions';
-import { DAY, damascusClock, damascusDay, damascusInstant } from './time';
+import { DAY, damascusDay, damascusInstant } from './time';
 
 const PAY_LINK_AFTERLIFE = 7 * DAY;
 
@@ -35,8 +35,7 @@ export function nextCheckAt(showroomHours: readonly OpeningHours[], at: number):
   if (showroomHours.some((hours) => isOpenAt(hours, at))) return at;
   const days = Array.from({ length: WEEKDAYS.length + 1 }, (_, ahead) => at + ahead * DAY);
   const openings = days.flatMap((day) => {
-    const weekday = WEEKDAYS[damascusClock(day).getUTCDay()];
-    const shifts = showroomHours.flatMap((hours) => (weekday && hours[weekday]) ?? []);
+    const shifts = showroomHours.flatMap((hours) => shiftsOn(hours, day));
     return shifts.map(({ open }) => damascusInstant(damascusDay(day), open));
   });
   const coming = openings.filter((opening) => opening > at);

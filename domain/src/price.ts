@@ -69,7 +69,7 @@ export function pricesAfterSale(
 /** What an earlier answer says of the price at a later instant: the same object, if it still holds. */
 export function priceLater(price: ShownPrice, at: number): ShownPrice {
   if (price.saleEndsAt === null || at < Date.parse(price.saleEndsAt)) return price;
-  // Answers stored by version 1.0.0 know only the struck price.
+  // Answers stored by version 1 know only the struck price.
   const struck = { priceCents: price.compareAtCents ?? price.priceCents, compareAtCents: null };
   const [next = { ...struck, saleEndsAt: null }, ...rest] = price.afterSale ?? [];
   return priceLater({ ...next, afterSale: rest.length > 0 ? rest : undefined }, at);

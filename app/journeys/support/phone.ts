@@ -150,8 +150,7 @@ class Phone {
     else this.emit('hardwareBackPress');
   }
 
-  async signIn(phone?) {
-    if (phone) await this.type('sign-in-phone', phone);
+  async signIn() {
     await this.tap('send-code');
     await this.type('sign-in-code', global.outside.DEMO_CODE);
     await this.tap('verify-code');

@@ -50,7 +50,7 @@ export const homeView = (shopName: string, hero: SmallPicture | undefined) =>
     ${loading}
   </div>`;
 
-/** `payScript.ts` puts the bill in place of the waiting line. */
+/** `payScript.ts` puts the bill above the waiting line. */
 export const payView = (shopName: string) =>
   html`<div class="pay">
     ${header(shopName)}

@@ -36,7 +36,7 @@ const client = create({
   paramsSerializer: { indexes: null },
 });
 
-/** The headers that say who is asking. Private pictures need them too. */
+/** The headers that say who is asking. */
 function authHeaders(orderId?: string): Record<string, string> {
   const { token } = useSession.getState();
   const orderToken = orderId && useOrderTokens.getState().byOrderId[orderId];

@@ -6,7 +6,7 @@ import { SECOND } from '@showroom/domain/time';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api, failedWith, type RequestOptions } from './api';
-import { storeOrder, useOrderAction } from './orders';
+import { storeOrder } from './orders';
 import { queryClient, refreshQueries } from './queryClient';
 import { useRetryKeys } from './retryKeys';
 
@@ -56,6 +56,3 @@ export const useSwitchMethod = (payer: Payer) =>
 
 export const makePayLink = (orderId: string) =>
   api.post<PayLink>(`/orders/${orderId}/pay-link`, {}, { orderId });
-
-export const useCorrectPhone = (orderId: string) =>
-  useOrderAction<{ contactPhone: string }>(orderId, `/orders/${orderId}/change`);

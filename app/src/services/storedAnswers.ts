@@ -2,6 +2,7 @@
 // pages still open with no connection after an upgrade. Nothing of what is added could exist then.
 import type { Order } from '@showroom/domain/api/orders';
 import type { OrderReturn } from '@showroom/domain/api/returns';
+import { sum } from '@showroom/domain/money';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { InfiniteData } from '@tanstack/react-query';
 
@@ -9,7 +10,7 @@ export const STORED_FORMAT = '2';
 
 function upgradeReturn(request: OrderReturn, { lines }: Order): OrderReturn {
   const priceOf = (lineId: string) => lines.find(({ id }) => id === lineId)?.unitPriceCents ?? 0;
-  const value = request.lines.reduce((sum, { lineId, qty }) => sum + qty * priceOf(lineId), 0);
+  const value = sum(request.lines, ({ lineId, qty }) => qty * priceOf(lineId));
   return {
     ...request,
     dueCents: 0,

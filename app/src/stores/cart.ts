@@ -35,7 +35,7 @@ export const cartQty = (variantId: string, { lines } = useCart.getState()) =>
 export const useCartQty = (variantId: string) => useCart((state) => cartQty(variantId, state));
 
 /** False when nothing was added: the cart holds all the stock, or all the lines it may. */
-export function addToCart(variant: VariantSummary, qty = 1): boolean {
+export function addToCart(variant: VariantSummary, qty: number): boolean {
   const before = useCart.getState().lines;
   void changeCart({ type: 'add', variant, qty });
   return useCart.getState().lines !== before;

@@ -1,7 +1,6 @@
 /**
  * Checkout's states, and all the ways between them.
  *
- *   choosing ─confirmed→ preparing ─sent→ sending ─placed→ choosing
  *   choosing   → preparing    Confirm is pressed
  *   preparing  → sending      the cart is with the shop, and the attempt is on disk
  *   preparing  → choosing     no connection, or the session has ended: nothing was sent

@@ -11,7 +11,7 @@ import {
   type StateStorage,
 } from 'zustand/middleware';
 
-/** A store with any of these must be named in `restore.ts`, so that it is loaded before any wipe. */
+/** A store with any of these must be loaded before any wipe, as those in `restore.ts` are. */
 interface Options<State> extends Omit<PersistOptions<State, unknown>, 'storage'> {
   /** Instead of the app's own storage. */
   keptIn?: StateStorage;

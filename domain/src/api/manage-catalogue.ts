@@ -76,7 +76,7 @@ export const productInput = z.object({
 export const productPatch = productInput.extend({ archived: z.boolean() }).partial();
 
 /** A variant as stored: its listed price and its own photos. */
-export const staffVariant = variant.omit({ saleEndsAt: true }).extend({
+export const staffVariant = variant.omit({ saleEndsAt: true, afterSale: true }).extend({
   productId: id,
   priceCents: cents,
   archived: z.boolean(),

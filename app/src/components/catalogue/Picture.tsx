@@ -22,7 +22,7 @@ const ROOM_FOR_WORDS = 120;
 export const pictureUrl = (imageKey: string, width: number, framed = true) =>
   mediaUrl(imageKey, width * Math.min(PixelRatio.get(), MAX_DENSITY), framed);
 
-type Passed = 'contentFit' | 'priority' | 'draggable' | 'loading' | 'testID';
+type Passed = 'contentFit' | 'priority' | 'draggable' | 'loading';
 
 interface Props extends Pick<ImageProps, Passed> {
   imageKey: string | null | undefined;

@@ -2,11 +2,10 @@ import { deliveryAddress } from '@showroom/domain/api/account';
 import type { AddressCopy, Order } from '@showroom/domain/api/orders';
 import * as field from '@showroom/domain/api/fields';
 import { FULFILMENTS } from '@showroom/domain/orderSteps';
-import { stripMarks } from '@showroom/domain/typed';
 import * as z from 'zod';
 
 import { blankAddress } from '@/components/account/AddressFields';
-import { phoneText } from '@/utils/format';
+import { typedPhone } from '@/utils/format';
 
 const place = z.discriminatedUnion('fulfilment', [
   z.object({ fulfilment: z.literal('pickup'), showroomId: field.id }),
@@ -30,8 +29,6 @@ export const changeFields = (forStaff: boolean) =>
 
 export type TypedChange = z.input<ReturnType<typeof changeFields>>;
 export type CheckedChange = z.output<ReturnType<typeof changeFields>>;
-
-const typedPhone = (phone: string | null) => (phone ? stripMarks(phoneText(phone)) : '');
 
 export function typedAddress({ governorateId, city, street, details, phone }: AddressCopy) {
   return { governorateId, city, street, details: details ?? '', phone: typedPhone(phone) };

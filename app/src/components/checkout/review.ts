@@ -23,7 +23,7 @@ interface Sources {
 
 const FIGURES = ['deliveryFeeCents', 'pointsUsed', 'totalCents'] as const;
 
-export interface FigureChange {
+interface FigureChange {
   figure: (typeof FIGURES)[number];
   before: number;
   now: number;

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type DeliveryAddress, deliveryAddress } from '@showroom/domain/api/account';
 import { checkout } from '@showroom/domain/api/checkout';
-import { stripMarks } from '@showroom/domain/typed';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -10,7 +9,7 @@ import { blankAddress } from '@/components/account/AddressFields';
 import { changeDraft, useCheckoutDraft } from '@/stores/checkoutDraft';
 import { rememberedGovernorateId, rememberGovernorate } from '@/stores/preferences';
 import { useUser } from '@/stores/session';
-import { phoneText } from '@/utils/format';
+import { typedPhone } from '@/utils/format';
 
 import { governorateIn, type Offered } from './choices';
 
@@ -67,7 +66,7 @@ export function useTypedFields(offered: Offered, typesAddress: boolean) {
   const phone = user?.phone;
   useEffect(() => {
     if (name && !getValues('contactName')) setValue('contactName', name);
-    if (phone && !getValues('contactPhone')) setValue('contactPhone', stripMarks(phoneText(phone)));
+    if (phone && !getValues('contactPhone')) setValue('contactPhone', typedPhone(phone));
   }, [name, phone, getValues, setValue]);
 
   return form;

@@ -5,7 +5,7 @@ import type { ListingParams } from '@/navigation/routes';
 import { money } from '@/utils/format';
 import { change, chosen, rangeName, RANGES, toggle, type Facets, type Range } from './filters';
 
-export interface ActiveFilter {
+interface ActiveFilter {
   key: string;
   label: string;
   without: ListingParams;

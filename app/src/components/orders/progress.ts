@@ -51,7 +51,7 @@ const RAISES_DUE = new Set<OrderStep>([
 export const whyDue = ({ timeline }: Pick<Order, 'timeline'>) =>
   timeline.filter(({ step }) => RAISES_DUE.has(step)).at(-1)?.note ?? null;
 
-export interface Situation {
+interface Situation {
   sentence: keyof typeof english.now;
   note?: { label: 'reason' | 'instructions'; text: string | null };
 }

@@ -1,16 +1,12 @@
 import type { Order } from '@showroom/domain/api/orders';
-import { settle } from '@showroom/domain/books';
-import { hasExpired, type OrderAction } from '@showroom/domain/orderActions';
+import type { OrderAction } from '@showroom/domain/orderActions';
 
+import { billOf } from '@/components/payment/stage';
 import { useHasPassed } from '@/hooks/useServerTime';
 
 /** The deadline, if the order will cancel itself then. */
-export function expiryOf(order: Order): string | null {
-  const { paymentDeadline, timeline } = order;
-  const wasConfirmed = timeline.some(({ status }) => status === 'confirmed');
-  const facts = { ...order, wasConfirmed, heldCents: settle(order).heldCents };
-  return hasExpired(facts, Date.parse(paymentDeadline)) ? paymentDeadline : null;
-}
+export const expiryOf = (order: Order) =>
+  billOf(order).progress.cancelsAtDeadline ? order.paymentDeadline : null;
 
 /** The order's actions, less those whose time has run out since it was fetched. */
 export function useAllowed(order: Order): (action: OrderAction) => boolean {

@@ -13,14 +13,14 @@ import { InlineError } from '@/components/ui/ErrorState';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
-import { useCorrectPhone } from '@/services/paying';
+import { useChangeOrder } from '@/services/orders';
 import { phoneText } from '@/utils/format';
 
 const correction = z.object({ contactPhone: field.mobile });
 
 function CorrectionForm({ order, onClose }: { order: Order; onClose: () => void }) {
   const { t } = useTranslation('payment');
-  const correct = useCorrectPhone(order.id);
+  const correct = useChangeOrder(order.id);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(correction),
     defaultValues: { contactPhone: '' },

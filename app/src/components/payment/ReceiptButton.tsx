@@ -9,9 +9,9 @@ import { printPage } from '@/services/print';
 
 import { useReceipt } from './useReceipt';
 
-type Props = { order: Order } & Pick<ButtonProps, 'variant' | 'small' | 'style'>;
+type Props = { order: Order } & Pick<ButtonProps, 'small'>;
 
-export function ReceiptButton({ order, variant = 'secondary', ...look }: Props) {
+export function ReceiptButton({ order, small }: Props) {
   const { t } = useTranslation('payment');
   const receiptOf = useReceipt();
   const print = useMutation({
@@ -20,8 +20,8 @@ export function ReceiptButton({ order, variant = 'secondary', ...look }: Props) 
   });
   return (
     <Button
-      {...look}
-      variant={variant}
+      small={small}
+      variant="secondary"
       icon={Printer}
       label={t('printed.button')}
       busy={print.isPending}

@@ -24,7 +24,7 @@ import { ZoomArea } from './ZoomArea';
 const ZOOM_STEP = 1.6;
 const KEY_STEP = 80;
 
-export interface ViewedPhoto extends Pick<ImageProps, 'source' | 'placeholder' | 'cachePolicy'> {
+interface ViewedPhoto extends Pick<ImageProps, 'source' | 'placeholder' | 'cachePolicy'> {
   /** Read out in place of the photo. */
   label: string;
 }

@@ -1,7 +1,7 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { usePrivatePicture } from '@/services/photos/privatePicture';
@@ -9,29 +9,26 @@ import { colors, radius } from '@/theme';
 
 const DENSITY = 2;
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'testID'> {
+interface Props {
   imageKey: string;
   /** A guest sees the picture with this order's token. */
   orderId?: string;
   label: string;
   width: number;
   height?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function PrivatePicture(props: Props) {
-  const { imageKey, orderId, label, width, height = width, style, ...image } = props;
+export function PrivatePicture({ imageKey, orderId, label, width, height = width }: Props) {
   const { t } = useTranslation();
   const { data, error } = usePrivatePicture(imageKey, { orderId, pixels: width * DENSITY });
   return (
-    <View style={[styles.frame, { width, height }, style]}>
+    <View style={[styles.frame, { width, height }]}>
       {data ? (
         <Image
           source={data}
           cachePolicy="none"
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
-          {...image}
         />
       ) : (
         <View role="img" aria-label={`${label}: ${t(error ? 'photoFailed' : 'loading')}`}>

@@ -8,13 +8,13 @@ import { useShop } from '@/services/shop';
 
 type Subject = { product: string; link: string } | { orderNumber: string };
 
-interface Props extends Pick<ButtonProps, 'variant' | 'small' | 'style'> {
+interface Props extends Pick<ButtonProps, 'small' | 'style'> {
   /** A function is asked when the button is pressed. */
   about?: Subject | (() => Subject);
 }
 
 /** Draws nothing until the shop has set its WhatsApp number. */
-export function AskOnWhatsApp({ about, variant = 'secondary', ...look }: Props) {
+export function AskOnWhatsApp({ about, ...look }: Props) {
   const { t } = useTranslation('shop');
   const phone = useShop().data?.whatsappPhone;
   if (!phone) return null;
@@ -27,7 +27,7 @@ export function AskOnWhatsApp({ about, variant = 'secondary', ...look }: Props) 
     <Button
       {...look}
       role="link"
-      variant={variant}
+      variant="secondary"
       icon={MessageCircle}
       label={t('whatsapp.ask')}
       onPress={() => void openWhatsApp(phone, stripMarks(message()))}

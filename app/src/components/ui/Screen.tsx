@@ -14,7 +14,7 @@ import { ScreenToast } from './Toast';
 interface Props extends HeaderProps {
   /** Off when the child is a list that scrolls by itself. */
   scroll?: boolean;
-  /** Off for content that runs to the edges, such as a gallery. */
+  /** Follows `scroll` unless given: a list pads itself. */
   padded?: boolean;
   /** A wider column on a wide browser, for grids. */
   wide?: boolean;

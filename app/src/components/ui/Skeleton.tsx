@@ -5,7 +5,7 @@ import { colors, layout, radius, space } from '@/theme';
 import { Pulse } from './Pulse';
 
 /** A grey stand-in for content on its way. Goes inside `Loading`. */
-export function Skeleton(size: Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'flex'>) {
+export function Skeleton(size: Pick<ViewStyle, 'width' | 'height'>) {
   return <View style={[styles.block, size]} />;
 }
 

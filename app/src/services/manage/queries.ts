@@ -8,10 +8,10 @@ import { allItems, pagesAt } from '../paging';
 
 const PAGE_SIZE = 20;
 
-const useRecord = <Answer>(path: string, params?: object) =>
+const useRecord = <Answer>(path: string) =>
   useQuery({
-    queryKey: ['staff', 'manage', path, params],
-    queryFn: ({ signal }) => api.get<Answer>(path, { params, signal }),
+    queryKey: ['staff', 'manage', path],
+    queryFn: ({ signal }) => api.get<Answer>(path, { signal }),
   });
 
 const useList = <Item>(path: string) =>

@@ -1,5 +1,5 @@
 import { PICTURE_WIDTHS, nearestPictureWidth } from '@showroom/domain/pictures';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { fetchPicture } from './fetchPicture';
 
@@ -8,13 +8,13 @@ import { fetchPicture } from './fetchPicture';
  * and forgotten at sign-out.
  */
 export function usePrivatePicture(
-  imageKey: string | null | undefined,
+  imageKey: string,
   { orderId, pixels = Math.max(...PICTURE_WIDTHS) }: { orderId?: string; pixels?: number } = {},
 ) {
   const w = nearestPictureWidth(pixels);
   return useQuery({
     queryKey: ['private-picture', imageKey, w],
-    queryFn: imageKey ? ({ signal }) => fetchPicture(imageKey, w, { orderId, signal }) : skipToken,
+    queryFn: ({ signal }) => fetchPicture(imageKey, w, { orderId, signal }),
     staleTime: Infinity,
   });
 }

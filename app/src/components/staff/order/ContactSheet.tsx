@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import * as field from '@showroom/domain/api/fields';
 import { refusal } from '@showroom/domain/api/staff';
-import { stripMarks } from '@showroom/domain/typed';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PhoneField } from '@/components/account/PhoneField';
 import { useChangeOrder } from '@/services/orders';
-import { phoneText } from '@/utils/format';
+import { typedPhone } from '@/utils/format';
 
 import { ActionField, ActionSheet } from '../forms/ActionSheet';
 import { StaffReason } from '../forms/ReasonSheet';
@@ -30,7 +29,7 @@ export function ContactSheet({ order, onClose }: OrderSheetProps) {
     resolver: zodResolver(edits),
     defaultValues: {
       contactName: seen.contactName,
-      contactPhone: stripMarks(phoneText(seen.contactPhone)),
+      contactPhone: typedPhone(seen.contactPhone),
       reason: '',
     },
   });
