@@ -6,6 +6,7 @@ import {
   expect,
   expectAccessible,
   keepSession,
+  loseReply,
   newNetworkAddress,
   newPhone,
   type Shop,
@@ -91,9 +92,7 @@ test("one network's false orders are cancelled together, though the reply is los
   await page.getByRole('radio', { name: 'طلبات وهمية' }).click();
   await shop.advanceOrder(paidMeanwhile, 'confirmed');
 
-  await page.route('**/cancel-unpaid', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseReply(page, '**/cancel-unpaid');
   await shown(page, 'confirm-action').click();
   await expect(shown(page, 'inline-error')).toBeVisible();
   await shown(page, 'confirm-action').click();

@@ -16,6 +16,7 @@ import {
   fillSignIn,
   keepGuestOrders,
   keepSession,
+  loseReply,
   shown,
   test,
 } from './support/test';
@@ -124,7 +125,7 @@ test('a cancel that is offline, unanswered or too late says so', async ({ page, 
   await refreshed;
   expect((await stored()).status).toBe('confirmed');
 
-  await page.route('**/cancel', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(page, '**/cancel');
   await page.route(`**/api/orders/${order.id}`, () => undefined);
   await confirmCancel(page);
   await expect.poll(async () => (await stored()).status).toBe('cancelled');

@@ -1,10 +1,7 @@
 import sharp from 'sharp';
 
 import { button, chooseFiles, demoFile, field, fill, pressSave, save } from './support/manage';
-import { expect, expectAccessible, keepSession, shown, test } from './support/test';
-
-const loseReply = (page, url) =>
-  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+import { expect, expectAccessible, keepSession, loseReply, shown, test } from './support/test';
 
 /** An archived product, so that the shared shop's buyers never see it. */
 async function ownProduct(shop, variant?) {

@@ -10,6 +10,7 @@ import {
   fillSignIn,
   keepGuestOrders,
   keepSession,
+  loseReply,
   option,
   shown,
   test,
@@ -162,7 +163,7 @@ test('a double tap or a lost reply makes one change', async ({ page, shop }) => 
   expect(await chairs()).toBe(5);
 
   await oneChairFewer();
-  await page.route('**/change', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(page, '**/change');
   await page.route(`**/api/orders/${order.id}`, (route) => route.abort());
   await shown(page, 'confirm-change').click();
   await expect(shown(page, 'inline-error')).toBeVisible();

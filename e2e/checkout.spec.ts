@@ -10,21 +10,11 @@ import {
   keepCart,
   keepEnglish,
   keepSession,
+  loseReply,
   newPhone,
   shown,
   test,
 } from './support/test';
-
-/** The shop takes the order, and its answer never arrives. */
-const loseNextReply = (page: Page) =>
-  page.route(
-    '**/api/orders',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
 
 async function chooseGovernorate(page: Page, name: string) {
   await shown(page, 'address-governorateId').click();
@@ -125,7 +115,7 @@ test('a lost reply, a restart and a double tap each give one order', async ({ pa
   await keepCart(page, shop, { 'VAS-01-01': 1 });
   await page.goto('/checkout');
   await fillContact(page, phone);
-  await loseNextReply(page);
+  await loseReply(page, '**/api/orders');
   const id = await confirmOrder(page);
   expect((await ordersOfPhone(shop, phone)).map((order) => order.id)).toEqual([id]);
   await page.reload();
@@ -143,7 +133,7 @@ test('a lost reply, a restart and a double tap each give one order', async ({ pa
   await keepCart(page, shop, { 'VAS-01-01': 1 });
   await page.goto('/checkout');
   await fillContact(page, phone);
-  await loseNextReply(page);
+  await loseReply(page, '**/api/orders');
   await page.route('**/attempts/resolve', (route) => route.abort());
   await shown(page, 'confirm-order').click();
   await expect(shown(page, 'unanswered-order')).toContainText('لا يوجد اتصال');

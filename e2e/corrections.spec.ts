@@ -3,7 +3,15 @@ import { readFile } from 'node:fs/promises';
 import { addDays, damascusDay } from '@showroom/domain/time';
 
 import { button, confirmAction, expectStatus, sendProof, sheet } from './support/orders';
-import { expect, expectAccessible, keepGuestOrders, shown, test } from './support/test';
+import {
+  expect,
+  expectAccessible,
+  isListening,
+  keepGuestOrders,
+  loseReply,
+  shown,
+  test,
+} from './support/test';
 
 const openOrder = (page, { id }) => page.goto(`/staff/orders/${id}`);
 
@@ -111,9 +119,7 @@ test('a false approval’s refund is voided, and the order reopened when the mon
     await shown(page, 'confirm-action').click();
     await expect(sheet(page).getByRole('alert')).toBeVisible();
     await shown(page, 'allowance-amount').fill('1');
-    await page.route('**/allowance', (route) => route.fetch().then(() => route.abort()), {
-      times: 1,
-    });
+    await loseReply(page, '**/allowance');
     await shown(page, 'confirm-action').click();
     await expect(shown(page, 'inline-error')).toBeVisible();
     await confirmAction(page);
@@ -193,10 +199,7 @@ test('a delivery gets its day, the buyer is told, and the day’s list is printe
     await shop.asStaff('POST', `/staff/orders/${id}/delivery-day`, { day });
   }
   await keepGuestOrders(buyer, first);
-  await Promise.all([
-    buyer.waitForRequest(/notifications\?version=/),
-    buyer.goto(`/orders/${first.id}`),
-  ]);
+  await Promise.all([isListening(buyer), buyer.goto(`/orders/${first.id}`)]);
 
   await page.goto('/staff');
   await button(page, 'قائمة التوصيل').click();

@@ -9,6 +9,7 @@ import {
   expectAccessible,
   fillSignIn,
   keepGuestOrders,
+  loseReply,
   option,
   type Shop,
   shown,
@@ -107,7 +108,7 @@ test('a return starts with nothing ticked, and two pieces keep their own reasons
   await expect(shown(page, 'obstacle')).toContainText('اختر سبباً لكل قطعة');
   await piece(page, 'تبريز').getByRole('radio', { name: 'غيّرت رأيي' }).click();
   await expect(shown(page, 'obstacle')).toHaveCount(0);
-  await page.route('**/return', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(page, '**/return');
   await page.route(`**/api/orders/${order.id}`, (route) => route.abort());
   await shown(page, 'send-return').click();
   await expect(shown(page, 'inline-error')).toBeVisible();

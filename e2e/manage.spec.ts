@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { button, chooseFiles, demoFile, field, fill, pressSave, save } from './support/manage';
-import { expect, expectAccessible, keepEnglish, shown, test } from './support/test';
+import { expect, expectAccessible, keepEnglish, loseReply, shown, test } from './support/test';
 
 test.use({ server: 'fresh' });
 
@@ -16,7 +16,7 @@ test('staff sell from the floor, change a price, run a sale and archive', async 
   await expectAccessible(page);
 
   // The first reply is lost: the retry must not sell a second one.
-  await page.route('**/stock', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReply(page, '**/stock');
   await button(page, 'بعنا قطعة في الصالة').click();
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   await button(page, 'بعنا قطعة في الصالة').click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { button, chooseOption, confirmAction, sendRefund, sheet } from './support/orders';
-import { expect, keepEnglish, keepGuestOrders, shown, test } from './support/test';
+import { expect, isListening, keepEnglish, keepGuestOrders, shown, test } from './support/test';
 
 const MORE_THAN_A_PAGE = 27;
 
@@ -30,10 +30,7 @@ test('staff reach the end of queues longer than a page, and each side reads its 
   const open = shown(staffPage, 'proof');
   await keepEnglish(staffPage);
   await keepGuestOrders(page, last);
-  await Promise.all([
-    page.waitForRequest(/notifications\?version=/),
-    page.goto(`/orders/${last.id}`),
-  ]);
+  await Promise.all([isListening(page), page.goto(`/orders/${last.id}`)]);
 
   await staffPage.goto('/staff/proofs');
   await expect(queued).toHaveCount(25);

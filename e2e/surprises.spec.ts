@@ -16,6 +16,7 @@ import {
   keepGuestOrders,
   keepSession,
   leaveOnDevice,
+  loseReply,
   newPhone,
   type Shop,
   shown,
@@ -249,9 +250,7 @@ test('an address is retried, corrected, and then cannot be delivered to', async 
   await chooseGovernorate(page, 'Quneitra');
   await shown(page, 'address-city').fill('Khan Arnaba');
   await shown(page, 'address-street').fill('Main Stret');
-  await page.route('**/api/me/addresses', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseReply(page, '**/api/me/addresses');
   await press(page, 'Save');
   await expect(shown(page, 'inline-error')).toBeVisible();
   await shown(page, 'address-street').fill('Main Street');

@@ -20,7 +20,7 @@ export async function livingRoom(
   await keepSession(page, buyer);
   if (hearsNothing) await page.route('**/api/notifications**', () => undefined);
   await page.goto(`/orders/${order.id}`);
-  return { order, buyer, stored: () => shop.get<Order>(`/orders/${order.id}`, buyer) };
+  return { order, stored: () => shop.get<Order>(`/orders/${order.id}`, buyer) };
 }
 
 export function lineOf({ lines }: Order, skuStart: string) {

@@ -40,6 +40,10 @@ export const shown = (page: Page, testId: string) =>
 
 export const isListening = (page: Page) => page.waitForRequest(/notifications\?version=/);
 
+/** The shop does what the next such request asks, and its answer never arrives. */
+export const loseReply = (page: Page, url: string) =>
+  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
 /** Blocked requests pass again from mid-press: any sooner, and the app's own retry could win. */
 export async function retryAsLineReturns(button: Locator) {
   const page = button.page();
@@ -59,7 +63,7 @@ export async function fillSignIn(page: Page, phone?: string, code = DEMO_CODE) {
 
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
-    // The app has no frames, which spares each check a second tab.
+    // The app's only frame is for printing, so each check is spared a second tab.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();

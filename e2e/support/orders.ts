@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { Order, PlacedOrder } from '@showroom/domain/api/orders';
 
-import type { Caller, Shop } from './api';
+import type { Shop } from './api';
 import { shown } from './device';
 import { button } from './manage';
 
@@ -21,8 +21,8 @@ export async function chooseOption(page: Page, testID: string) {
 /** Shows the timeline's finished steps. */
 export const unfoldSteps = (page: Page) => shown(page, 'earlier-steps').click();
 
-export const sendProof = (shop: Shop, order: PlacedOrder, proof: object, as: Caller = order) =>
-  shop.post<Order>(`/orders/${order.id}/proof`, proof, as);
+export const sendProof = (shop: Shop, order: PlacedOrder, proof: object) =>
+  shop.post<Order>(`/orders/${order.id}/proof`, proof, order);
 
 /** Confirms the staff's open sheet, after choosing one of its presets. */
 export async function confirmAction(page: Page, preset?: string) {

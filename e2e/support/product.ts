@@ -11,9 +11,9 @@ export async function openVariant(page: Page, shop: Shop, sku: string) {
 }
 
 /** Opens a variant's page and adds it to the cart by tapping. The page stays open. */
-export async function addToCart(page: Page, shop: Shop, sku: string, qty = 1) {
+export async function addToCart(page: Page, shop: Shop, sku: string) {
   await openVariant(page, shop, sku);
-  for (let added = 0; added < qty; added++) await shown(page, 'add-to-cart').click();
+  await shown(page, 'add-to-cart').click();
   await expect(shown(page, 'go-to-checkout')).toBeVisible();
 }
 

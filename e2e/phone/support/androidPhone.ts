@@ -36,10 +36,9 @@ export class AndroidPhone {
     cancelAnimationFrame: clearTimeout,
   };
 
-  constructor(
-    readonly shopUrl,
-    readonly keychain = {},
-  ) {}
+  readonly keychain = {};
+
+  constructor(readonly shopUrl) {}
 
   start(bundle) {
     this.context = vm.createContext({
@@ -63,7 +62,6 @@ export class AndroidPhone {
     vm.runInContext(LACKING_IN_HERMES.map((name) => `delete ${name}`).join(';'), this.context);
     bundle.runInContext(this.context);
     this.context.RN$AppRegistry.runApplication('main', { rootTag: 1, fabric: true });
-    return this;
   }
 
   stop() {

@@ -11,10 +11,9 @@ const flatten = (node) => [node, ...node.children.flatMap(flatten)];
 /** Keeps the tree of native views that React commits. Nothing is laid out or drawn. */
 export class Fabric {
   private root = { name: 'Root', props: {}, children: [] };
-  private dispatch;
 
   manager = standIn({
-    createNode: (tag, name, _root, props, handle) => copyOf({ tag, name, handle }, props, []),
+    createNode: (_tag, name, _root, props) => copyOf({ name }, props, []),
     cloneNodeWithNewChildren: (node, children = []) => copyOf(node, {}, children),
     cloneNodeWithNewProps: (node, props) => copyOf(node, props, [...node.children]),
     cloneNodeWithNewChildrenAndProps: (node, ...rest) =>
@@ -23,7 +22,6 @@ export class Fabric {
     createChildSet: () => [],
     appendChildToSet: (children, child) => children.push(child),
     completeRoot: (_tag, children) => (this.root = { ...this.root, children }),
-    registerEventHandler: (handler) => (this.dispatch = handler),
     unstable_DefaultEventPriority: 0,
     unstable_DiscreteEventPriority: 1,
     unstable_getCurrentEventPriority: () => 0,
@@ -42,8 +40,4 @@ export class Fabric {
       .filter(({ name }) => name === 'RCTRawText')
       .map(({ props }) => props.text)
       .join('\n');
-
-  type({ handle, tag }, text) {
-    this.dispatch(handle, 'topChange', { target: tag, text, eventCount: 1 });
-  }
 }
