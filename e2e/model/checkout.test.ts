@@ -242,7 +242,7 @@ test('a phone whose keychain refuses, killed mid-order, finds that order again',
     fateOf: (path) => (path === '/orders' ? 'killed waiting' : 'answered'),
   };
   const killed = await openApp(shop.url, disk, line);
-  killed.addToCart(await variantOf(0));
+  killed.addToCart(await variantOf(0), 1);
   const [cart, offered] = [killed.useCart.getState(), await offeredNow()];
   const typed = { contactName: 'زبون', contactPhone: newPhone(), address: homs };
   void killed.confirmReview(killed.reviewOf({ cart, draft: {}, offered, user: null }), typed);
@@ -264,7 +264,7 @@ test('a session that ends away from checkout leaves no cart or address, and lose
   app.addToCart(await variantOf(0), 2);
   await app.syncCart();
   app.changeDraft({ typed: { contactName: 'اسم خاص', address: homs } });
-  app.addToCart(await variantOf(1));
+  app.addToCart(await variantOf(1), 1);
   await buyer.post('/auth/sign-out');
   await expect(app.syncCart()).rejects.toMatchObject({ code: 'unauthenticated' });
   expect(app.useCart.getState().lines).toEqual([]);
