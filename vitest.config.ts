@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     include: ['{domain,server}/src/**/*.test.ts', 'e2e/model/*.test.ts'],
     globalSetup: 'server/src/__tests__/template.ts',
+    // Each file compiles PGlite anew, and ends before optimising much of it would pay.
+    execArgv: ['--wasm-tiering-budget=100000000'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

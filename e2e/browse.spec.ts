@@ -193,7 +193,9 @@ test('a flash price decides the order, and Back returns to the same place in an 
   expect(asked).toHaveLength(1);
 });
 
-test('search forgives spelling, keeps the newest answer, and remembers', async ({ page }) => {
+test('search forgives spelling, keeps the newest answer, and remembers @connection', async ({
+  page,
+}) => {
   await page.goto('/');
   await shown(page, 'tab-Search').click();
   const field = page.getByLabel('ابحث في المعرض');

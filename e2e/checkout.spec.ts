@@ -144,7 +144,10 @@ test('a lost reply, a restart and a double tap each give one order', async ({ pa
   expect(await ordersOfPhone(shop, phone)).toHaveLength(3);
 });
 
-test('in English: the cart, offline, and the limits on guests', async ({ page, shop }) => {
+test('in English: the cart, offline, and the limits on guests @connection', async ({
+  page,
+  shop,
+}) => {
   const phone = newPhone();
   await shop.addStock('CSH-01-02', 21);
   await keepEnglish(page);

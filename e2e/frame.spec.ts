@@ -48,7 +48,7 @@ test('a guest hears of each step once, and the notice opens the order', async ({
   expect(await page.evaluate('tray')).toEqual([]);
 });
 
-test('with notices refused and switched off, the inbox still fills after a lost connection', async ({
+test('with notices refused and switched off, the inbox still fills after a lost connection @connection', async ({
   page,
   shop,
   context,

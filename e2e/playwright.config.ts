@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
-import { executablePath } from './support/chromium';
+import { executablePath, headlessShellPath } from './support/chromium';
+
+/** In the headless shell, the app is not told when the connection goes. */
+const HEARS_THE_LINE = /@connection/;
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
@@ -10,8 +13,15 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'whole', grep: HEARS_THE_LINE, use: { launchOptions: { executablePath } } },
+    {
+      name: 'shell',
+      grepInvert: HEARS_THE_LINE,
+      use: { launchOptions: { executablePath: headlessShellPath } },
+    },
+  ],
   use: {
-    launchOptions: { executablePath },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     // An English phone far from Damascus: the app must still open in Arabic, on Damascus time.
