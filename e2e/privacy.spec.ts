@@ -65,28 +65,33 @@ test('an order opened from the list is forgotten at sign-out', async ({ page, sh
   expect(await storedNext(page)).not.toContain(number);
 });
 
-for (const screen of ['cashbook', 'order']) {
-  test(`a removed cashier's open app leaves the ${screen}, and forgets it`, async ({
-    page,
-    shop,
-  }) => {
-    const phone = newPhone();
-    await shop.asStaff('PUT', `/staff/members/${phone}`, {});
-    const order = await shop.advanceOrder(await shop.placeOrder(), 'confirmed');
-    await keepSession(page, await shop.signIn(phone));
-    const path = screen === 'order' ? `/staff/orders/${order.id}` : '/staff/cashbook';
-    // The inbox's first answer refreshes the account, which would find the removal by chance.
-    await Promise.all([isListening(page), page.goto(path)]);
-    await expect(page.locator('body')).toContainText(order.number);
+test.describe('in a shop of their own', () => {
+  // A long cashbook draws only what is near the screen, and other tests' payments would fill it.
+  test.use({ server: 'fresh' });
 
-    await expect.poll(() => stored(page)).toContain('"queries"');
-    expect(await storedNext(page)).not.toContain(order.number);
+  for (const screen of ['cashbook', 'order']) {
+    test(`a removed cashier's open app leaves the ${screen}, and forgets it`, async ({
+      page,
+      shop,
+    }) => {
+      const phone = newPhone();
+      await shop.asStaff('PUT', `/staff/members/${phone}`, {});
+      const order = await shop.advanceOrder(await shop.placeOrder(), 'confirmed');
+      await keepSession(page, await shop.signIn(phone));
+      const path = screen === 'order' ? `/staff/orders/${order.id}` : '/staff/cashbook';
+      // The inbox's first answer refreshes the account, which would find the removal by chance.
+      await Promise.all([isListening(page), page.goto(path)]);
+      await expect(page.locator('body')).toContainText(order.number);
 
-    await shop.asStaff('DELETE', `/staff/members/${phone}`);
-    await expect(shown(page, 'account-card')).toBeVisible();
-    await expect(page.locator('body')).not.toContainText(order.number);
-  });
-}
+      await expect.poll(() => stored(page)).toContain('"queries"');
+      expect(await storedNext(page)).not.toContain(order.number);
+
+      await shop.asStaff('DELETE', `/staff/members/${phone}`);
+      await expect(shown(page, 'account-card')).toBeVisible();
+      await expect(page.locator('body')).not.toContainText(order.number);
+    });
+  }
+});
 
 test('results for other words are not shown while the new ones load', async ({ page }) => {
   await page.goto('/search?q=سجادة');
