@@ -26,6 +26,16 @@ async function mistypedOrder(more = {}) {
   return { stranger, order };
 }
 
+/** Exchanges one damaged unit for the same variant, as far as its exchange order. */
+async function exchangeOne(buyer, order) {
+  const [{ id: lineId, variantId }] = order.lines;
+  await shop.staff.post(`/staff/variants/${variantId}/stock`, { delta: 1 });
+  const lines = [{ lineId, qty: 1, exchangeFor: variantId }];
+  const { returns } = await buyer.post(`${order.path}/return`, { reason: 'تالف', lines });
+  await shop.staff.post(`/staff/returns/${returns[0].id}/approve`);
+  await shop.staff.post(`/staff/returns/${returns[0].id}/receive`, { restock: false });
+}
+
 function expectNoDetails(answer, ...more) {
   for (const secret of ['خاص', 'الحضارة', '955000111', '7788 9900', ...more]) {
     expect(JSON.stringify(answer)).not.toContain(secret);
@@ -138,12 +148,7 @@ test('it can still pay, earn, return and exchange, and sees what it sent itself'
   for (const status of ['preparing', 'out_for_delivery', 'delivered']) await order.move(status);
   expect(await balanceOf(stranger)).toBe(Math.floor(order.subtotalCents / 100));
 
-  const [{ id: lineId, variantId }] = order.lines;
-  await shop.staff.post(`/staff/variants/${variantId}/stock`, { delta: 1 });
-  const lines = [{ lineId, qty: 1, exchangeFor: variantId }];
-  const { returns } = await stranger.post(`${order.path}/return`, { reason: 'تالف', lines });
-  await shop.staff.post(`/staff/returns/${returns[0].id}/approve`);
-  await shop.staff.post(`/staff/returns/${returns[0].id}/receive`, { restock: false });
+  await exchangeOne(stranger, order);
   const { items } = await stranger.get('/orders');
   expect(items).toMatchObject([{ exchangeOfOrderId: order.id }, { id: order.id }]);
   expectNoDetails(items);
@@ -237,12 +242,7 @@ test("an exchange follows its order's corrected phone after the stranger's accou
   const { stranger, order } = await mistypedOrder();
   await order.deliver();
   await idsOf(stranger);
-  const [{ id: lineId, variantId }] = order.lines;
-  await shop.staff.post(`/staff/variants/${variantId}/stock`, { delta: 1 });
-  const lines = [{ lineId, qty: 1, exchangeFor: variantId }];
-  const { returns } = await stranger.post(`${order.path}/return`, { reason: 'تالف', lines });
-  await shop.staff.post(`/staff/returns/${returns[0].id}/approve`);
-  await shop.staff.post(`/staff/returns/${returns[0].id}/receive`, { restock: false });
+  await exchangeOne(stranger, order);
   const [exchangeId] = await idsOf(stranger);
   for (const status of ['preparing', 'out_for_delivery', 'delivered']) {
     await shop.staff.post(`/staff/orders/${exchangeId}/status`, { status });
